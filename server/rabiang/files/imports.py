@@ -1,0 +1,103 @@
+"""Reading of the text files and tables that users import. Call these in a thread."""
+
+import csv
+from collections.abc import Iterable, Iterator
+from dataclasses import dataclass
+from io import BytesIO, StringIO
+from xml.etree.ElementTree import ParseError
+from zipfile import BadZipFile, ZipFile
+
+import charset_normalizer
+from openpyxl import load_workbook
+
+from rabiang.core.errors import InvalidInputError, TooLargeError
+from rabiang.files.body_limit import build_file_too_large_error
+from rabiang.files.errors import FileErrorCode
+from rabiang.files.limits import MAX_EXPANDED_ARCHIVE_BYTES
+
+ZIP_SIGNATURE = b"PK\x03\x04"
+DELIMITERS = ("\t", ";", ",")
+DELIMITER_SAMPLE_LINE_COUNT = 50
+MAX_COLUMN_COUNT = 200
+
+
+@dataclass(frozen=True, slots=True)
+class TableRow:
+    sheet_name: str | None
+    line_number: int
+    cells: list[str]
+
+
+def build_unreadable_error(detail: str) -> InvalidInputError:
+    return InvalidInputError(FileErrorCode.FILE_UNREADABLE, detail, field="file")
+
+
+def decode_text(content: bytes) -> str:
+    match = charset_normalizer.from_bytes(content, cp_isolation=["utf_8", "utf_16", "cp874"]).best()
+    if match is None:
+        raise build_unreadable_error("the file is not UTF-8, UTF-16 or Windows-874 text")
+    return str(match)
+
+
+def list_archive_members(content: bytes) -> list[str]:
+    """Return the member names of an .xlsx or .docx, refusing one that expands past the limit."""
+    try:
+        members = ZipFile(BytesIO(content)).infolist()
+    except BadZipFile as error:
+        raise build_unreadable_error(f"the archive is damaged: {error}") from error
+    if sum(member.file_size for member in members) > MAX_EXPANDED_ARCHIVE_BYTES:
+        raise build_file_too_large_error(MAX_EXPANDED_ARCHIVE_BYTES)
+    return [member.filename for member in members]
+
+
+def format_cell(value: object) -> str:
+    if isinstance(value, float) and value.is_integer():
+        return str(int(value))
+    return "" if value is None else str(value).strip()
+
+
+def iterate_workbook_rows(content: bytes) -> Iterator[TableRow]:
+    if "xl/workbook.xml" not in list_archive_members(content):
+        raise build_unreadable_error("the archive is not an .xlsx workbook")
+    for sheet in load_workbook(BytesIO(content), read_only=True, data_only=True).worksheets:
+        if sheet.sheet_state != "visible":
+            continue
+        # Some exporters declare a wrong size, which read-only mode would trust.
+        sheet.reset_dimensions()
+        for line_number, values in enumerate(sheet.iter_rows(values_only=True), start=1):
+            cells = [format_cell(value) for value in values[:MAX_COLUMN_COUNT]]
+            yield TableRow(sheet.title, line_number, cells)
+
+
+def iterate_delimited_rows(text: str) -> Iterator[TableRow]:
+    # csv.Sniffer fails on title rows, so take the delimiter that the most lines hold.
+    lines = text.splitlines()[:DELIMITER_SAMPLE_LINE_COUNT]
+    delimiter = max(DELIMITERS, key=lambda candidate: sum(candidate in line for line in lines))
+    reader = csv.reader(StringIO(text, newline=None), delimiter=delimiter, skipinitialspace=True)
+    for cells in reader:
+        yield TableRow(None, reader.line_num, [cell.strip() for cell in cells[:MAX_COLUMN_COUNT]])
+
+
+def collect_rows(rows: Iterable[TableRow], max_row_count: int) -> list[TableRow]:
+    filled_rows = []
+    for row in rows:
+        if any(row.cells):
+            filled_rows.append(row)
+        if len(filled_rows) > max_row_count:
+            raise TooLargeError(
+                FileErrorCode.TOO_MANY_ROWS,
+                f"the table exceeds max_row_count={max_row_count}",
+                field="file",
+                params={"maxRows": f"{max_row_count:,}"},
+            )
+    return filled_rows
+
+
+def read_table(content: bytes, max_row_count: int) -> list[TableRow]:
+    """Return the non-blank rows of an .xlsx (every visible sheet), a CSV or pasted cells."""
+    try:
+        if content.startswith(ZIP_SIGNATURE):
+            return collect_rows(iterate_workbook_rows(content), max_row_count)
+        return collect_rows(iterate_delimited_rows(decode_text(content)), max_row_count)
+    except (BadZipFile, ParseError, KeyError, ValueError, csv.Error) as error:
+        raise build_unreadable_error(f"the table is damaged: {type(error).__name__}") from error

@@ -1,0 +1,41 @@
+from sqlalchemy import func, select
+
+from rabiang.core.agenda import AgendaItem
+from rabiang.core.unit_of_work import UnitOfWork
+from rabiang.domains import import_domain_modules
+from rabiang.home.schemas import Home
+from rabiang.home.tiles import list_tiles
+from rabiang.organisations.caller import Caller
+from rabiang.organisations.models import Membership, MembershipStatus
+from rabiang.organisations.people import load_people
+from rabiang.organisations.permissions import Permission
+
+AGENDA_MODULES = import_domain_modules("agenda")
+
+
+async def list_agenda(uow: UnitOfWork, caller: Caller) -> list[AgendaItem]:
+    items: list[AgendaItem] = []
+    for module in AGENDA_MODULES:
+        items += await module.list_agenda_items(uow, caller)
+    return sorted(items, key=lambda item: item.at)
+
+
+async def count_waiting_joiners(uow: UnitOfWork, caller: Caller) -> int:
+    if not caller.has_permission(Permission.APPROVE_JOINERS):
+        return 0
+    result = await uow.session.execute(
+        select(func.count()).where(
+            Membership.org_id == caller.org_id, Membership.status == MembershipStatus.INVITED
+        )
+    )
+    return result.scalar_one()
+
+
+async def load_home(uow: UnitOfWork, caller: Caller) -> Home:
+    people = await load_people(uow, caller, [caller.user_id])
+    return Home(
+        person=people[caller.user_id],
+        tiles=list_tiles(caller),
+        agenda=await list_agenda(uow, caller),
+        waiting_joiner_count=await count_waiting_joiners(uow, caller),
+    )

@@ -1,0 +1,67 @@
+from collections.abc import Iterable
+from dataclasses import asdict, dataclass
+from functools import partial
+from typing import ClassVar
+from uuid import UUID
+
+from sqlalchemy import insert, select
+
+from rabiang.accounts.models import Language, User
+from rabiang.adapters.push import PushPayload
+from rabiang.core.events import ServerEvent, get_member_room
+from rabiang.core.unit_of_work import UnitOfWork
+from rabiang.notifications.models import Notification, NotificationCategory
+from rabiang.organisations.models import Membership, MembershipStatus
+
+
+@dataclass(frozen=True)
+class NotificationContent:
+    """Shown on lock screens, so it holds no scores. `path` is the app's deep-link path."""
+
+    category: NotificationCategory
+    title_th: str
+    title_en: str
+    body: str
+    path: str
+
+
+class NotificationCreated(ServerEvent):
+    event_name: ClassVar[str] = "notification:new"
+
+    org_id: UUID
+
+
+async def push_to_members(
+    uow: UnitOfWork, org_id: UUID, user_ids: Iterable[UUID], content: NotificationContent
+) -> list[UUID]:
+    """Push to the active members among `user_ids` after the commit, and return their ids."""
+    result = await uow.session.execute(
+        select(User.id, User.language)
+        .join(Membership, Membership.user_id == User.id)
+        .where(
+            User.id.in_(set(user_ids)),
+            Membership.org_id == org_id,
+            Membership.status == MembershipStatus.ACTIVE,
+        )
+    )
+    recipients = result.all()
+    for recipient in recipients:
+        title = content.title_th if recipient.language is Language.THAI else content.title_en
+        payload = PushPayload(org_id=org_id, title=title, body=content.body, path=content.path)
+        uow.run_after_commit(partial(uow.runtime.adapters.push_sender.send, recipient.id, payload))
+    return [recipient.id for recipient in recipients]
+
+
+async def notify_members(
+    uow: UnitOfWork, org_id: UUID, user_ids: Iterable[UUID], content: NotificationContent
+) -> None:
+    """Store `content` in each active member's inbox and push it, in two statements."""
+    recipient_ids = await push_to_members(uow, org_id, user_ids, content)
+    if not recipient_ids:
+        return
+    columns = {**asdict(content), "org_id": org_id, "created_at": uow.now}
+    await uow.session.execute(
+        insert(Notification), [{**columns, "user_id": user_id} for user_id in recipient_ids]
+    )
+    rooms = [get_member_room(org_id, user_id) for user_id in recipient_ids]
+    uow.emit_event(NotificationCreated(org_id=org_id), rooms)

@@ -1,0 +1,59 @@
+from collections.abc import Collection
+from uuid import UUID
+
+from sqlalchemy import select, update
+
+from rabiang.accounts.models import SocketConnection, User
+from rabiang.accounts.sessions import disconnect_sockets
+from rabiang.core.events import get_user_room
+from rabiang.core.pagination import Page, fetch_page
+from rabiang.core.text import build_search_filter
+from rabiang.core.unit_of_work import UnitOfWork
+from rabiang.organisations.caller import Caller
+from rabiang.organisations.models import Membership, MembershipStatus
+from rabiang.organisations.people import PERSON_COLUMNS, build_person
+from rabiang.organisations.permissions import Permission
+from rabiang.organisations.schemas import JoinerDecision, Member, MemberQuery, MembershipChanged
+
+
+async def list_members(
+    uow: UnitOfWork, caller: Caller, query: MemberQuery, status: MembershipStatus
+) -> Page[Member]:
+    statement = (
+        select(*PERSON_COLUMNS, Membership.role)
+        .join(Membership, Membership.user_id == User.id)
+        .where(Membership.org_id == caller.org_id, Membership.status == status)
+    )
+    if query.search:
+        statement = statement.where(build_search_filter(User.search_name, query.search))
+    if query.roles:
+        statement = statement.where(Membership.role.in_(query.roles))
+    rows, next_cursor = await fetch_page(uow.session, statement, query, [User.sort_name, User.id])
+    members = [Member(**dict(build_person(caller, row)), role=row.role) for row in rows]
+    return Page(items=members, next_cursor=next_cursor)
+
+
+async def announce_membership_change(
+    uow: UnitOfWork, org_id: UUID, user_ids: Collection[UUID]
+) -> None:
+    """Tell the users, then disconnect them: the app reconnects with its new access."""
+    uow.emit_event(MembershipChanged(org_id=org_id), map(get_user_room, user_ids))
+    await disconnect_sockets(
+        uow, SocketConnection.org_id == org_id, SocketConnection.user_id.in_(user_ids)
+    )
+
+
+async def decide_joiners(uow: UnitOfWork, caller: Caller, decision: JoinerDecision) -> None:
+    caller.require_permission(Permission.APPROVE_JOINERS)
+    status = MembershipStatus.ACTIVE if decision.is_approved else MembershipStatus.REMOVED
+    user_ids = await uow.session.scalars(
+        update(Membership)
+        .where(
+            Membership.org_id == caller.org_id,
+            Membership.user_id.in_(decision.user_ids),
+            Membership.status == MembershipStatus.INVITED,
+        )
+        .values(status=status)
+        .returning(Membership.user_id)
+    )
+    await announce_membership_change(uow, caller.org_id, user_ids.all())

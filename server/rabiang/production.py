@@ -1,0 +1,21 @@
+import socketio
+from limits.aio.storage import RedisStorage
+
+from rabiang.adapters.mail import SmtpMailSender
+from rabiang.adapters.push import SocketPushSender
+from rabiang.adapters.storage import DiskFileStorage
+from rabiang.core.clock import SystemClock
+from rabiang.core.runtime import Adapters
+from rabiang.core.settings import Settings
+
+
+def create_production_adapters(settings: Settings) -> Adapters:
+    socket_manager = socketio.AsyncRedisManager(settings.redis_url, channel="rabiang")
+    return Adapters(
+        clock=SystemClock(),
+        mail_sender=SmtpMailSender(settings),
+        file_storage=DiskFileStorage(settings.storage_directory),
+        push_sender=SocketPushSender(socket_manager),
+        rate_limit_storage=RedisStorage(f"async+{settings.redis_url}", implementation="redispy"),
+        socket_manager=socket_manager,
+    )

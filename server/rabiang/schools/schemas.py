@@ -1,0 +1,20 @@
+from datetime import date
+from uuid import UUID
+
+from rabiang.core.curriculum import Level
+from rabiang.core.schemas import ApiModel
+
+
+class TermSummary(ApiModel):
+    id: UUID
+    label: str
+    academic_year: int
+    number: int
+    starts_on: date
+    ends_on: date
+
+
+class HomeroomSummary(ApiModel):
+    id: UUID
+    level: Level
+    room_number: int

@@ -1,0 +1,59 @@
+from datetime import date
+from uuid import UUID
+
+from sqlalchemy import ScalarSelect, select
+from sqlalchemy.dialects.postgresql import insert
+
+from rabiang.core.clock import get_local_date
+from rabiang.core.unit_of_work import UnitOfWork
+from rabiang.organisations.caller import Caller
+from rabiang.schools.models import Term
+
+BUDDHIST_YEAR_OFFSET = 543
+
+
+def get_calendar_term(day: date) -> tuple[int, int]:
+    """Return the (academic_year, number) of `day`. From April on, term 1 is being prepared."""
+    buddhist_year = day.year + BUDDHIST_YEAR_OFFSET
+    if day.month <= 3:
+        return buddhist_year - 1, 2
+    return buddhist_year, 1 if day.month <= 10 else 2
+
+
+def get_default_term_dates(academic_year: int, number: int) -> tuple[date, date]:
+    year = academic_year - BUDDHIST_YEAR_OFFSET
+    if number == 1:
+        return date(year, 5, 16), date(year, 10, 10)
+    return date(year, 11, 1), date(year + 1, 3, 31)
+
+
+def select_current_academic_year(org_id: UUID) -> ScalarSelect[int]:
+    """Subquery for the year of the school's current term."""
+    statement = select(Term.academic_year).where(Term.org_id == org_id)
+    return statement.order_by(Term.academic_year.desc()).limit(1).correlate(None).scalar_subquery()
+
+
+async def get_current_term(uow: UnitOfWork, caller: Caller) -> Term:
+    """Return the school's latest term. A school with none gets the calendar's."""
+    statement = (
+        select(Term)
+        .where(Term.org_id == caller.org_id)
+        .order_by(Term.academic_year.desc(), Term.number.desc())
+        .limit(1)
+    )
+    if term := await uow.session.scalar(statement):
+        return term
+    academic_year, number = get_calendar_term(get_local_date(uow.now, caller.time_zone))
+    starts_on, ends_on = get_default_term_dates(academic_year, number)
+    await uow.session.execute(
+        insert(Term)
+        .values(
+            org_id=caller.org_id,
+            academic_year=academic_year,
+            number=number,
+            starts_on=starts_on,
+            ends_on=ends_on,
+        )
+        .on_conflict_do_nothing()
+    )
+    return (await uow.session.scalars(statement)).one()

@@ -1,0 +1,28 @@
+async def test_health_route_answers(anonymous):
+    assert (await anonymous.get("/health")).status_code == 204
+
+
+async def test_mailed_link_forwards_to_the_app(anonymous):
+    response = await anonymous.get("/open/reset-password?token=abc")
+
+    assert response.headers["location"] == "rabiang://reset-password?token=abc"
+
+
+async def test_nul_character_is_refused_as_invalid_input(admin):
+    response = await admin.root.post("/orgs", json={"name": "a\u0000b", "type": "work"})
+
+    assert (response.status_code, response.json()["code"]) == (422, "invalid_input")
+
+
+async def test_malformed_cursor_is_refused(admin):
+    response = await admin.get("/members", params={"cursor": "WzFd"})
+
+    assert (response.status_code, response.json()["field"]) == (422, "cursor")
+
+
+async def test_request_log_holds_no_search_text(admin, capsys):
+    await admin.get("/members", params={"search": "somsri"})
+
+    log = capsys.readouterr().out
+    assert "list_members" in log
+    assert "somsri" not in log

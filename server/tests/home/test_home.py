@@ -1,0 +1,25 @@
+from rabiang.organisations.models import Role
+from tests.support.assignments import create_assignment
+
+
+async def test_school_has_the_classes_tile(student):
+    assert "classes" in (await student.get("/home")).json()["tiles"]
+
+
+async def test_company_has_no_classes_tile(company):
+    company_admin = await company.add_member(Role.ADMIN)
+
+    assert "classes" not in (await company_admin.get("/home")).json()["tiles"]
+
+
+async def test_student_has_no_people_tile(student):
+    assert "people" not in (await student.get("/home")).json()["tiles"]
+
+
+async def test_agenda_holds_work_due_today_in_the_school_time_zone(teacher, student, school_class):
+    await create_assignment(teacher, school_class, title="Today", dueAt="2027-01-11T23:59:00+07:00")
+    await create_assignment(teacher, school_class, title="Later", dueAt="2027-01-12T00:00:00+07:00")
+
+    agenda = (await student.get("/home")).json()["agenda"]
+
+    assert [item["title"] for item in agenda] == ["Today"]
