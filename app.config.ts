@@ -1,0 +1,64 @@
+import type { ExpoConfig } from 'expo/config';
+
+const APPLICATION_ID = 'app.rabiang';
+const BRAND_COLOR = '#126dcc';
+
+const { API_URL, GOOGLE_SERVICES_JSON, GOOGLE_SERVICES_PLIST } = process.env;
+
+// Prebuild fails when the Firebase plugins are listed without their service files.
+const firebasePlugins =
+  GOOGLE_SERVICES_JSON || GOOGLE_SERVICES_PLIST
+    ? ['@react-native-firebase/app', '@react-native-firebase/crashlytics']
+    : [];
+
+const createAppConfig = (apiUrl: string): ExpoConfig => ({
+  name: 'Rabiang',
+  slug: 'rabiang',
+  scheme: 'rabiang',
+  version: '0.1.0',
+  platforms: ['ios', 'android'],
+  userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
+  locales: { th: './assets/locales/th.json' },
+  extra: { apiUrl },
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    supportsTablet: true,
+    googleServicesFile: GOOGLE_SERVICES_PLIST,
+    infoPlist: { CFBundleAllowMixedLocalizations: true },
+  },
+  android: {
+    package: APPLICATION_ID,
+    // A backup would copy one user's cached data to another phone.
+    allowBackup: false,
+    adaptiveIcon: { foregroundImage: './assets/mark.png', backgroundColor: BRAND_COLOR },
+    googleServicesFile: GOOGLE_SERVICES_JSON,
+    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
+  },
+  plugins: [
+    [
+      'expo-splash-screen',
+      { image: './assets/mark.png', imageWidth: 200, backgroundColor: BRAND_COLOR },
+    ],
+    ['expo-build-properties', { ios: { useFrameworks: 'static' } }],
+    ['expo-localization', { supportedLocales: ['th', 'en'] }],
+    ['expo-secure-store', { faceIDPermission: false }],
+    [
+      'expo-image-picker',
+      {
+        cameraPermission: 'Rabiang uses the camera to photograph work and for video calls.',
+        photosPermission: 'Rabiang opens your photos so that you can attach them.',
+        microphonePermission: 'Rabiang uses the microphone for calls and meetings.',
+      },
+    ],
+    'expo-video',
+    '@react-native-community/datetimepicker',
+    '@config-plugins/react-native-pdf',
+    ...firebasePlugins,
+  ],
+});
+
+export default function loadAppConfig() {
+  if (!API_URL) throw new Error('API_URL must be set to the address of the Rabiang server');
+  return createAppConfig(API_URL);
+}

@@ -1,0 +1,40 @@
+import { useEventListener } from 'expo';
+import { useVideoPlayer, VideoView, type VideoPlayer } from 'expo-video';
+import { useEffect } from 'react';
+import { StyleSheet } from 'react-native';
+
+import type { VideoPlayerProps } from '@/adapters/core';
+
+const PROGRESS_INTERVAL_SECONDS = 1;
+
+const seekPlayer = (player: VideoPlayer, seconds: number) => {
+  player.currentTime = seconds;
+};
+
+const setPlaybackRate = (player: VideoPlayer, playbackRate: number) => {
+  player.playbackRate = playbackRate;
+};
+
+export const NativeVideoPlayer = (props: VideoPlayerProps) => {
+  const { uri, headers, startSeconds = 0, playbackRate = 1, onProgress, onEnd, onError } = props;
+  const player = useVideoPlayer({ uri, headers }, createdPlayer => {
+    createdPlayer.timeUpdateEventInterval = PROGRESS_INTERVAL_SECONDS;
+  });
+
+  useEffect(() => setPlaybackRate(player, playbackRate), [player, playbackRate]);
+  useEventListener(player, 'sourceLoad', () => {
+    seekPlayer(player, startSeconds);
+    player.play();
+  });
+  useEventListener(player, 'timeUpdate', ({ currentTime }) => {
+    if (player.playing) onProgress?.(currentTime, player.duration);
+  });
+  useEventListener(player, 'playToEnd', () => onEnd?.());
+  useEventListener(player, 'statusChange', ({ status }) => {
+    if (status === 'error') onError();
+  });
+
+  return <VideoView player={player} fullscreenOptions={{ enable: true }} style={styles.view} />;
+};
+
+const styles = StyleSheet.create({ view: { flex: 1 } });

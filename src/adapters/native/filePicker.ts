@@ -1,0 +1,56 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import { File } from 'expo-file-system';
+import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import * as ImagePicker from 'expo-image-picker';
+
+import type { FilePicker, TemporaryFile } from '@/adapters/files';
+
+const MAX_PHOTO_SIDE = 2000;
+const PHOTO_QUALITY = 0.8;
+
+const convertToJpeg = async (asset: ImagePicker.ImagePickerAsset): Promise<TemporaryFile> => {
+  const context = ImageManipulator.manipulate(asset.uri);
+  if (Math.max(asset.width, asset.height) > MAX_PHOTO_SIDE) {
+    context.resize({ [asset.width > asset.height ? 'width' : 'height']: MAX_PHOTO_SIDE });
+  }
+  const image = await context.renderAsync();
+  const { uri } = await image.saveAsync({ format: SaveFormat.JPEG, compress: PHOTO_QUALITY });
+  image.release();
+  context.release();
+  const baseName = asset.fileName?.replace(/\.[^.]+$/, '') ?? 'photo';
+  return { uri, name: `${baseName}.jpg`, mime: 'image/jpeg', sizeBytes: new File(uri).size };
+};
+
+const convertPhotos = async (result: ImagePicker.ImagePickerResult) => {
+  const photos: TemporaryFile[] = [];
+  // One at a time: a decoded camera photo takes about 50 MB.
+  for (const asset of result.assets ?? []) photos.push(await convertToJpeg(asset));
+  return photos;
+};
+
+export const nativeFilePicker: FilePicker = {
+  pickDocuments: async ({ mimes, isMultiple }) => {
+    const result = await getDocumentAsync({ type: mimes ?? '*/*', multiple: isMultiple });
+    return (result.assets ?? []).map(asset => ({
+      uri: asset.uri,
+      name: asset.name,
+      mime: asset.mimeType ?? 'application/octet-stream',
+      sizeBytes: asset.size ?? new File(asset.uri).size,
+    }));
+  },
+
+  pickPhotos: async ({ isMultiple }) =>
+    convertPhotos(
+      await ImagePicker.launchImageLibraryAsync({
+        mediaTypes: 'images',
+        allowsMultipleSelection: isMultiple,
+        orderedSelection: true,
+      })
+    ),
+
+  takePhoto: async () => {
+    const { granted } = await ImagePicker.requestCameraPermissionsAsync();
+    if (!granted) return 'permissionDenied';
+    return convertPhotos(await ImagePicker.launchCameraAsync({ mediaTypes: 'images' }));
+  },
+};

@@ -1,0 +1,7 @@
+import type { Adapters } from '@/adapters';
+
+import { createNativeCoreAdapters } from './core';
+
+export const createNativeAdapters = (apiUrl: string): Adapters => ({
+  ...createNativeCoreAdapters(apiUrl),
+});

@@ -1,0 +1,23 @@
+import Lock from 'lucide-react-native/icons/lock';
+import Mail from 'lucide-react-native/icons/mail';
+
+export const EMAIL_INPUT_PROPS = {
+  icon: Mail,
+  keyboardType: 'email-address',
+  autoComplete: 'email',
+  autoCapitalize: 'none',
+  autoCorrect: false,
+} as const;
+
+export const PASSWORD_INPUT_PROPS = {
+  icon: Lock,
+  secureTextEntry: true,
+  autoComplete: 'current-password',
+  autoCapitalize: 'none',
+  autoCorrect: false,
+} as const;
+
+export const NEW_PASSWORD_INPUT_PROPS = {
+  ...PASSWORD_INPUT_PROPS,
+  autoComplete: 'new-password',
+} as const;

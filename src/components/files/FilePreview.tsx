@@ -1,0 +1,74 @@
+import { Image } from 'expo-image';
+import File from 'lucide-react-native/icons/file';
+import FileX from 'lucide-react-native/icons/file-x';
+import Share from 'lucide-react-native/icons/share';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Column, EmptyState, ProgressBar, QueryFallback, Text } from '@/components/ui';
+import { useAdapters } from '@/hooks/app/useServices';
+import { useDownloadedFile } from '@/hooks/files/useDownloadedFile';
+import type { FileRef } from '@/services/api/generated/types.gen';
+import { spacing } from '@/theme';
+
+import { describeFile } from './FileList';
+import { ZoomableView } from './ZoomableView';
+
+const DownloadProgress = ({ progress }: { progress: number }) => {
+  const { t } = useTranslation('files');
+  const label = t('downloading', { percent: Math.round(progress * 100) });
+
+  return (
+    <Column align="center" style={styles.progress}>
+      <Text variant="secondary">{label}</Text>
+      <ProgressBar label={label} segments={[{ fraction: progress, tone: 'cyan' }]} />
+    </Column>
+  );
+};
+
+/** Downloads `file` once and shows it: an image with zoom, a PDF, video or audio. Key it by file id. */
+export const FilePreview = ({ file }: { file: FileRef }) => {
+  const { t } = useTranslation('files');
+  const { PdfView, VideoPlayer, fileStore } = useAdapters();
+  const { query, progress } = useDownloadedFile(file);
+  const [hasFailed, setHasFailed] = useState(false);
+
+  if (!query.data) {
+    return (
+      <Column fill justify="center">
+        <QueryFallback query={query} skeleton={<DownloadProgress progress={progress} />} />
+      </Column>
+    );
+  }
+
+  const { uri, localFile } = query.data;
+  const onError = () => setHasFailed(true);
+  if (!hasFailed && file.mime.startsWith('image/')) {
+    return (
+      <ZoomableView>
+        <Image
+          source={{ uri }}
+          alt={file.name}
+          contentFit="contain"
+          onError={onError}
+          style={styles.fill}
+        />
+      </ZoomableView>
+    );
+  }
+  if (!hasFailed && file.mime === 'application/pdf') return <PdfView uri={uri} onError={onError} />;
+  if (!hasFailed && /^(video|audio)\//.test(file.mime)) {
+    return <VideoPlayer uri={uri} onError={onError} />;
+  }
+  return (
+    <EmptyState
+      icon={hasFailed ? FileX : File}
+      title={hasFailed ? t('previewFailed') : file.name}
+      message={describeFile(file)}
+      action={{ label: t('openWith'), icon: Share, onPress: () => fileStore.shareFile(localFile) }}
+    />
+  );
+};
+
+const styles = StyleSheet.create({ fill: { flex: 1 }, progress: { padding: spacing.xl } });

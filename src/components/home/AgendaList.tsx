@@ -1,0 +1,53 @@
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
+import PencilLine from 'lucide-react-native/icons/pencil-line';
+import { useTranslation } from 'react-i18next';
+
+import { LEARNING_AREA_STYLES } from '@/components/curriculum/learningAreas';
+import { Badge, IconTile, ListRow, RowGroup, type IconSource } from '@/components/ui';
+import { useDateFormatter } from '@/hooks/app/useDateFormatter';
+import type { AgendaItem, AgendaKind } from '@/services/api/generated/types.gen';
+import { openPath } from '@/store/pendingLink';
+import type { Tone } from '@/theme';
+
+const KIND_STYLES: Record<AgendaKind, { icon: IconSource; tone: Tone }> = {
+  assignment: { icon: PencilLine, tone: 'amber' },
+  grading: { icon: ClipboardCheck, tone: 'amber' },
+};
+
+const AgendaRow = ({ item }: { item: AgendaItem }) => {
+  const { t } = useTranslation('home');
+  const { formatTime, formatDay, getDayOffset } = useDateFormatter();
+  const { icon, tone } = KIND_STYLES[item.kind];
+  const time = getDayOffset(item.at) === 0 ? formatTime(item.at) : formatDay(item.at);
+  const iconTone = item.learningArea ? LEARNING_AREA_STYLES[item.learningArea].tone : tone;
+
+  return (
+    <ListRow
+      title={item.title}
+      subtitle={item.context}
+      leading={<IconTile icon={icon} tone={iconTone} />}
+      trailing={<Badge tone={tone} label={t(`agenda.${item.kind}`, { time, total: item.count })} />}
+      onPress={() => openPath(item.path)}
+    />
+  );
+};
+
+export const AgendaList = ({ items }: { items: AgendaItem[] }) => {
+  const { t } = useTranslation('home');
+
+  return (
+    <RowGroup>
+      {items.map(item => (
+        <AgendaRow key={`${item.kind}:${item.id}`} item={item} />
+      ))}
+      {items.length === 0 && (
+        <ListRow
+          title={t('emptyAgenda.title')}
+          subtitle={t('emptyAgenda.message')}
+          leading={<IconTile icon={CalendarCheck} tone="green" />}
+        />
+      )}
+    </RowGroup>
+  );
+};

@@ -1,0 +1,143 @@
+import Calendar from 'lucide-react-native/icons/calendar';
+import Clock from 'lucide-react-native/icons/clock';
+import X from 'lucide-react-native/icons/x';
+import { useState } from 'react';
+import { useController, type FieldValues } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useDateFormatter } from '@/hooks/app/useDateFormatter';
+import { useAdapters } from '@/hooks/app/useServices';
+
+import { Button, IconButton } from './Button';
+import { Field, type FieldProps } from './Field';
+import { PickerButton } from './SelectField';
+import { Sheet } from './Sheet';
+import { Row } from './Stack';
+import type { FormFieldProps } from './TextField';
+
+interface WallClockInputProps {
+  mode: 'date' | 'time';
+  label: string;
+  /** `yyyy-MM-dd` or `HH:mm`. */
+  value: string | null;
+  onChange: (value: string) => void;
+  isInvalid?: boolean;
+}
+
+/** A calendar date or a time of day, without a time zone. Wrap it in `Field` for a label. */
+export const WallClockInput = ({
+  mode,
+  label,
+  value,
+  onChange,
+  isInvalid,
+}: WallClockInputProps) => {
+  const { t, i18n } = useTranslation();
+  const { Picker, presentation } = useAdapters().dateTimePicker;
+  const formatter = useDateFormatter();
+  const [isOpen, setIsOpen] = useState(false);
+  const [pickedValue, setPickedValue] = useState('');
+
+  const openPicker = () => {
+    const formatNow = mode === 'date' ? formatter.toCalendarDate : formatter.formatTime;
+    setPickedValue(value ?? formatNow(Date.now()));
+    setIsOpen(true);
+  };
+  const closePicker = () => setIsOpen(false);
+  const confirmValue = (confirmedValue: string) => {
+    closePicker();
+    onChange(confirmedValue);
+  };
+  const pickerProps = { mode, label, value: pickedValue, language: i18n.language };
+
+  return (
+    <>
+      <PickerButton
+        label={label}
+        valueText={(value && mode === 'date' ? formatter.formatDate(value) : value) ?? undefined}
+        placeholder={t(mode)}
+        icon={mode === 'date' ? Calendar : Clock}
+        isInvalid={isInvalid}
+        onPress={openPicker}
+      />
+      {presentation === 'dialog' ? (
+        isOpen && <Picker {...pickerProps} onChange={confirmValue} onCancel={closePicker} />
+      ) : (
+        <Sheet title={label} isOpen={isOpen} onClose={closePicker}>
+          <Picker {...pickerProps} onChange={setPickedValue} onCancel={closePicker} />
+          <Button label={t('done')} onPress={() => confirmValue(pickedValue)} />
+        </Sheet>
+      )}
+    </>
+  );
+};
+
+interface DateTimeFieldProps extends FieldProps {
+  /** An ISO timestamp. It is shown and picked in the organisation's time zone. */
+  value: string | null;
+  onChange: (value: string | null) => void;
+  /** The time that goes with the first picked date. */
+  defaultTime?: string;
+  isClearable?: boolean;
+}
+
+export const DateTimeField = (props: DateTimeFieldProps) => {
+  const { value, onChange, defaultTime = '23:59', isClearable, ...fieldProps } = props;
+  const { t } = useTranslation();
+  const { toCalendarDate, formatTime, toInstant } = useDateFormatter();
+  const date = value && toCalendarDate(value);
+  const time = value && formatTime(value);
+
+  return (
+    <Field {...fieldProps}>
+      <Row gap="sm">
+        <View style={styles.date}>
+          <WallClockInput
+            mode="date"
+            label={`${props.label} (${t('date')})`}
+            value={date}
+            isInvalid={!!props.error}
+            onChange={newDate => onChange(toInstant(newDate, time ?? defaultTime))}
+          />
+        </View>
+        <View style={styles.time}>
+          <WallClockInput
+            mode="time"
+            label={`${props.label} (${t('time')})`}
+            value={time}
+            isInvalid={!!props.error}
+            onChange={newTime => onChange(toInstant(date ?? toCalendarDate(Date.now()), newTime))}
+          />
+        </View>
+        {isClearable && !!value && (
+          <IconButton
+            icon={X}
+            label={t('clear')}
+            color="mutedText"
+            onPress={() => onChange(null)}
+          />
+        )}
+      </Row>
+    </Field>
+  );
+};
+
+export const FormDateTimeField = <Values extends FieldValues>({
+  control,
+  name,
+  ...props
+}: FormFieldProps<Values> & Omit<DateTimeFieldProps, 'value' | 'onChange'>) => {
+  const { field, fieldState } = useController({ control, name });
+
+  return (
+    <DateTimeField
+      {...props}
+      value={field.value ?? null}
+      onChange={field.onChange}
+      error={fieldState.error?.message}
+    />
+  );
+};
+
+const styles = StyleSheet.create({ date: { flex: 3 }, time: { flex: 2 } });

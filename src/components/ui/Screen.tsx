@@ -1,0 +1,90 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { useIsFocused } from '@react-navigation/native';
+import { StatusBar } from 'expo-status-bar';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { useContext, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useIsOnline } from '@/hooks/app/useIsOnline';
+import { createStylesHook, sizes, spacing, usePalette } from '@/theme';
+
+import { Banner } from './Banner';
+import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
+import { BottomInsetContext } from './ScrollContent';
+import { Row } from './Stack';
+
+interface ScreenProps extends ScreenHeaderProps {
+  /** Replaces the standard header, and pads for the status bar itself. */
+  header?: ReactNode;
+  hasLightStatusBar?: boolean;
+  /** Replaces the standard text of the offline banner. Null hides the banner. */
+  offlineMessage?: string | null;
+  /** A row of buttons, pinned to the bottom and lifted by the keyboard. */
+  footer?: ReactNode;
+  floatingAction?: ReactNode;
+  children?: ReactNode;
+}
+
+export const Screen = (props: ScreenProps) => {
+  const { header, hasLightStatusBar, offlineMessage, footer, floatingAction, children } = props;
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { isDark } = usePalette();
+  const isFocused = useIsFocused();
+  const isOnline = useIsOnline();
+  const insets = useSafeAreaInsets();
+  const hasTabBar = useContext(BottomTabBarHeightContext) !== undefined;
+  const homeBarInset = hasTabBar ? 0 : insets.bottom;
+  const bodyInset = footer ? 0 : homeBarInset;
+
+  return (
+    <View style={styles.screen}>
+      {isFocused && <StatusBar style={isDark || hasLightStatusBar ? 'light' : 'dark'} />}
+      {header ?? <ScreenHeader {...props} />}
+      {!isOnline && offlineMessage !== null && (
+        <Banner
+          isFullWidth
+          tone="amber"
+          icon={WifiOff}
+          title={offlineMessage ?? t('offline.banner')}
+        />
+      )}
+      <View style={styles.body}>
+        <BottomInsetContext
+          value={bodyInset + (floatingAction ? sizes.control + spacing.gutter : 0)}
+        >
+          {children}
+        </BottomInsetContext>
+        {!!floatingAction && (
+          <View style={[styles.floating, { bottom: bodyInset + spacing.gutter }]}>
+            {floatingAction}
+          </View>
+        )}
+      </View>
+      {!!footer && (
+        <KeyboardStickyView offset={{ opened: homeBarInset }} style={styles.footer}>
+          <Row style={[styles.footerRow, { paddingBottom: homeBarInset + spacing.gap }]}>
+            {footer}
+          </Row>
+        </KeyboardStickyView>
+      )}
+    </View>
+  );
+};
+
+const useStyles = createStylesHook(palette => ({
+  screen: { flex: 1, backgroundColor: palette.background },
+  body: { flex: 1 },
+  floating: { position: 'absolute', right: spacing.gutter },
+  footer: { borderTopWidth: 1, borderColor: palette.border, backgroundColor: palette.surface },
+  footerRow: {
+    width: '100%',
+    maxWidth: sizes.contentMaxWidth,
+    alignSelf: 'center',
+    paddingTop: spacing.gap,
+    paddingHorizontal: spacing.gutter,
+  },
+}));

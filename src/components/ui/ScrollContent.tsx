@@ -1,0 +1,88 @@
+import { createContext, useContext, useState, type ReactNode } from 'react';
+import { RefreshControl, StyleSheet } from 'react-native';
+import {
+  KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
+import { useAnimatedRef, type AnimatedRef } from 'react-native-reanimated';
+
+import { useIsOnline } from '@/hooks/app/useIsOnline';
+import { sizes, spacing, usePalette } from '@/theme';
+
+// The footer rides on the keyboard, so a focused field must clear both.
+const KEYBOARD_CLEARANCE = 110;
+
+/** The space that `Screen` needs at the end of its content: the home bar and a floating button. */
+export const BottomInsetContext = createContext(0);
+
+const ScrollRefContext = createContext<AnimatedRef<KeyboardAwareScrollViewRef> | undefined>(
+  undefined
+);
+
+/** The enclosing `ScrollContent`'s scroll view. */
+export const useScrollRef = () => useContext(ScrollRefContext);
+
+export const useContentStyle = () => [
+  styles.content,
+  { paddingBottom: spacing.gutter + useContext(BottomInsetContext) },
+];
+
+/** Spins only for the user's own pull, not for a refetch in the background. */
+export const useRefreshControl = (onRefresh?: () => Promise<unknown>) => {
+  const { primary } = usePalette();
+  const isOnline = useIsOnline();
+  const [isRefreshing, setIsRefreshing] = useState(false);
+
+  const handleRefresh = async () => {
+    setIsRefreshing(true);
+    await onRefresh?.();
+    setIsRefreshing(false);
+  };
+
+  return (
+    onRefresh && (
+      <RefreshControl
+        refreshing={isRefreshing && isOnline}
+        onRefresh={handleRefresh}
+        tintColor={primary}
+        colors={[primary]}
+      />
+    )
+  );
+};
+
+interface ScrollContentProps {
+  children: ReactNode;
+  onRefresh?: () => Promise<unknown>;
+  isScrollEnabled?: boolean;
+}
+
+/** A screen's scrolling body, with gutters and gaps. It keeps the focused field in view. */
+export const ScrollContent = ({ children, onRefresh, isScrollEnabled }: ScrollContentProps) => {
+  const scrollRef = useAnimatedRef<KeyboardAwareScrollViewRef>();
+
+  return (
+    <KeyboardAwareScrollView
+      ref={scrollRef}
+      bottomOffset={KEYBOARD_CLEARANCE}
+      keyboardShouldPersistTaps="handled"
+      scrollEnabled={isScrollEnabled}
+      refreshControl={useRefreshControl(onRefresh)}
+      contentContainerStyle={[useContentStyle(), styles.column]}
+    >
+      <ScrollRefContext value={scrollRef}>{children}</ScrollRefContext>
+    </KeyboardAwareScrollView>
+  );
+};
+
+const styles = StyleSheet.create({
+  content: {
+    flexGrow: 1,
+    width: '100%',
+    maxWidth: sizes.contentMaxWidth,
+    alignSelf: 'center',
+    paddingTop: spacing.gutter,
+    paddingHorizontal: spacing.gutter,
+  },
+  column: { gap: spacing.gap },
+});

@@ -1,0 +1,143 @@
+import {
+  BottomSheetBackdrop,
+  BottomSheetModal,
+  BottomSheetScrollView,
+  type BottomSheetBackdropProps,
+} from '@gorhom/bottom-sheet';
+import X from 'lucide-react-native/icons/x';
+import { createContext, useEffect, useRef, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useAndroidBack } from '@/hooks/app/useAndroidBack';
+import { createStylesHook, PaletteContext, radii, spacing, usePalette } from '@/theme';
+
+import { IconButton } from './Button';
+import { IconTile, type IconSource } from './Icon';
+import { ListRow } from './ListRow';
+import { Column, Row } from './Stack';
+import { Text } from './Text';
+
+const MAX_HEIGHT_FRACTION = 0.88;
+
+export const IsInSheetContext = createContext(false);
+
+const Backdrop = (props: BottomSheetBackdropProps) => (
+  <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} accessible={false} />
+);
+
+interface SheetProps {
+  title: string;
+  isOpen: boolean;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** A bottom sheet as tall as its content. It renders at the app's root, outside screen contexts. */
+export const Sheet = ({ title, isOpen, onClose, children }: SheetProps) => {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const palette = usePalette();
+  const insets = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
+  const modalRef = useRef<BottomSheetModal>(null);
+  const isPresented = useRef(false);
+
+  useEffect(() => {
+    if (isOpen) {
+      Keyboard.dismiss();
+      modalRef.current?.present();
+    } else if (isPresented.current) {
+      modalRef.current?.dismiss();
+    }
+    isPresented.current = isOpen;
+  }, [isOpen]);
+  useAndroidBack(isOpen, onClose);
+
+  const handleDismiss = () => {
+    // Dismissed by a gesture. After a close through `isOpen`, the owner may have another sheet open.
+    if (!isPresented.current) return;
+    isPresented.current = false;
+    onClose();
+  };
+
+  return (
+    <BottomSheetModal
+      ref={modalRef}
+      onDismiss={handleDismiss}
+      stackBehavior="push"
+      accessible={false}
+      topInset={insets.top}
+      maxDynamicContentSize={height * MAX_HEIGHT_FRACTION}
+      keyboardBlurBehavior="restore"
+      backdropComponent={Backdrop}
+      backgroundStyle={styles.background}
+      handleIndicatorStyle={styles.handle}
+    >
+      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+        <PaletteContext value={palette}>
+          <IsInSheetContext value>
+            <Column
+              role="dialog"
+              aria-modal
+              aria-label={title}
+              style={[styles.content, { paddingBottom: insets.bottom + spacing.gutter }]}
+            >
+              <Row justify="space-between" style={styles.header}>
+                <Text role="heading" variant="header">
+                  {title}
+                </Text>
+                <IconButton icon={X} label={t('close')} color="mutedText" onPress={onClose} />
+              </Row>
+              {children}
+            </Column>
+          </IsInSheetContext>
+        </PaletteContext>
+      </BottomSheetScrollView>
+    </BottomSheetModal>
+  );
+};
+
+export interface SheetAction {
+  label: string;
+  description?: string;
+  icon: IconSource;
+  isDestructive?: boolean;
+  onPress: () => void;
+}
+
+interface ActionSheetProps extends Omit<SheetProps, 'children'> {
+  /** `false` entries are skipped, so that an action can be conditional. */
+  actions: (SheetAction | false)[];
+}
+
+export const ActionSheet = ({ actions, ...sheetProps }: ActionSheetProps) => (
+  <Sheet {...sheetProps}>
+    <Column gap="none">
+      {actions
+        .filter(action => action !== false)
+        .map(({ label, description, icon, isDestructive, onPress }) => (
+          <ListRow
+            key={label}
+            title={label}
+            subtitle={description}
+            titleColor={isDestructive ? 'red' : 'text'}
+            leading={<IconTile icon={icon} tone={isDestructive ? 'red' : 'cyan'} size={36} />}
+            trailing={null}
+            onPress={() => {
+              sheetProps.onClose();
+              onPress();
+            }}
+          />
+        ))}
+    </Column>
+  </Sheet>
+);
+
+const useStyles = createStylesHook(palette => ({
+  background: { backgroundColor: palette.surface, borderRadius: radii.sheet },
+  handle: { width: 40, backgroundColor: palette.border },
+  content: { paddingHorizontal: spacing.gutter },
+  header: { marginRight: -spacing.gap, marginBottom: -spacing.sm },
+}));

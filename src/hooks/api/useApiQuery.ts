@@ -1,0 +1,44 @@
+import { useIsFocused } from '@react-navigation/native';
+import {
+  useInfiniteQuery,
+  useQuery,
+  type InfiniteData,
+  type QueryKey,
+  type UseInfiniteQueryOptions,
+  type UseQueryOptions,
+} from '@tanstack/react-query';
+import { useMemo } from 'react';
+
+/** Spread into a query's options to keep its data on the device for offline reading. */
+export const PERSISTED = { meta: { isPersisted: true }, gcTime: Infinity } as const;
+
+/** A query that fetches only while its screen is focused, and catches up when it is again. */
+export const useApiQuery = <Fetched, Error, Data, Key extends QueryKey>(
+  options: UseQueryOptions<Fetched, Error, Data, Key>
+) => useQuery({ ...options, subscribed: useIsFocused() });
+
+interface Page {
+  items: unknown[];
+  nextCursor: string | null;
+}
+
+/** `useApiQuery` for a cursor-paginated list. Takes the generated `…InfiniteOptions`. */
+export const usePagedQuery = <Fetched extends Page, Error, Key extends QueryKey, PageParam>(
+  options: Omit<
+    UseInfiniteQueryOptions<Fetched, Error, InfiniteData<Fetched>, Key, PageParam>,
+    'initialPageParam' | 'getNextPageParam' | 'select'
+  >
+) => {
+  const query = useInfiniteQuery({
+    ...options,
+    // The generated query function takes a cursor, or an object of extra request options.
+    initialPageParam: {} as PageParam,
+    getNextPageParam: lastPage => lastPage.nextCursor as PageParam,
+    subscribed: useIsFocused(),
+  });
+  const items = useMemo(
+    () => query.data?.pages.flatMap<Fetched['items'][number]>(page => page.items) ?? [],
+    [query.data]
+  );
+  return { ...query, items };
+};

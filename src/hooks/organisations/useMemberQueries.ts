@@ -1,0 +1,25 @@
+import { keepPreviousData } from '@tanstack/react-query';
+
+import { usePagedQuery } from '@/hooks/api/useApiQuery';
+import { useMembership } from '@/hooks/app/useMembership';
+import { useSettledValue } from '@/hooks/app/useSettledValue';
+import {
+  listJoinersInfiniteOptions,
+  listMembersInfiniteOptions,
+} from '@/services/api/generated/@tanstack/react-query.gen';
+import type { Role } from '@/services/api/generated/types.gen';
+
+export const useMemberListQuery = (search: string, roles?: Role[]) => {
+  const { orgId } = useMembership();
+  const query = { search: useSettledValue(search), roles, limit: 50 };
+  return usePagedQuery({
+    ...listMembersInfiniteOptions({ path: { orgId }, query }),
+    placeholderData: keepPreviousData,
+  });
+};
+
+export const useJoinerListQuery = () => {
+  const { orgId } = useMembership();
+  const options = listJoinersInfiniteOptions({ path: { orgId }, query: { limit: 100 } });
+  return usePagedQuery({ ...options, staleTime: 0 });
+};

@@ -1,0 +1,32 @@
+export const assignments = {
+  empty: 'No work yet',
+  due: 'Due {{time}}',
+  sentAt: 'Sent {{time}}',
+  points_one: '{{count}} point',
+  points_other: '{{count}} points',
+  waitingCount: '{{total}} to mark',
+  yourWork: 'Your work',
+  answer: 'Your answer',
+  files: 'Files',
+  submit: 'Submit',
+  score: 'Score',
+  comment: 'Comment',
+  status: {
+    notSubmitted: 'Not submitted',
+    submitted: 'Submitted',
+    late: 'Late',
+  },
+  form: {
+    heading: 'New assignment',
+    title: 'Title',
+    brief: 'Instructions',
+    dueAt: 'Due',
+    maxScore: 'Maximum score',
+    assign: 'Assign',
+  },
+  errors: {
+    submission_empty: 'Type an answer or attach a file',
+    already_submitted: 'You’ve already submitted this work',
+    score_out_of_range: 'Enter a score from 0 to {{maxScore}}',
+  },
+};

@@ -1,0 +1,5 @@
+export type AssignmentRouteParams = {
+  AssignmentForm: { classId: string };
+  Assignment: { assignmentId: string };
+  Grading: { assignmentId: string; studentId: string };
+};

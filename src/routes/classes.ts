@@ -1,0 +1,5 @@
+export type ClassRouteParams = {
+  ClassForm: undefined;
+  ClassDetail: { classId: string };
+  AddStudents: { classId: string };
+};

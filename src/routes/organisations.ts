@@ -1,0 +1,5 @@
+export type OrganisationRouteParams = {
+  FirstOrganisation: undefined;
+  AddOrganisation: undefined;
+  Joiners: undefined;
+};

@@ -1,0 +1,76 @@
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import School from 'lucide-react-native/icons/school';
+import UserCheck from 'lucide-react-native/icons/user-check';
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import { useTranslation } from 'react-i18next';
+
+import { AgendaList } from '@/components/home/AgendaList';
+import { HomeHeader } from '@/components/home/HomeHeader';
+import { HomeTiles } from '@/components/home/HomeTiles';
+import {
+  EmptyState,
+  IconTile,
+  ListRow,
+  QueryView,
+  RowGroup,
+  Screen,
+  ScrollContent,
+  SectionHeader,
+} from '@/components/ui';
+import { useMembership } from '@/hooks/app/useMembership';
+import { useHomeQuery } from '@/hooks/home/useHomeQuery';
+import type { Home } from '@/services/api/generated/types.gen';
+import { refreshOrganisations } from '@/services/session';
+import { openPath } from '@/store/pendingLink';
+
+const WaitingState = () => {
+  const { t } = useTranslation('organisations');
+  const { organisation } = useMembership();
+
+  return (
+    <EmptyState
+      icon={Hourglass}
+      accentIcons={[School, UserCheck]}
+      title={t('waiting.title')}
+      message={t('waiting.message', { name: organisation.name })}
+    />
+  );
+};
+
+const HomeContent = ({ home }: { home: Home }) => {
+  const { t } = useTranslation('home');
+
+  return (
+    <>
+      {home.waitingJoinerCount > 0 && (
+        <RowGroup>
+          <ListRow
+            title={t('waitingJoiners', { count: home.waitingJoinerCount })}
+            leading={<IconTile icon={UserPlus} tone="amber" />}
+            onPress={() => openPath('joiners')}
+          />
+        </RowGroup>
+      )}
+      <SectionHeader title={t('today')} />
+      <AgendaList items={home.agenda} />
+      <HomeTiles tiles={home.tiles} />
+    </>
+  );
+};
+
+export const HomeScreen = () => {
+  const isWaiting = useMembership().organisation.status === 'invited';
+  const query = useHomeQuery();
+
+  return (
+    <Screen header={<HomeHeader person={query.data?.person} />} hasLightStatusBar>
+      <ScrollContent onRefresh={isWaiting ? refreshOrganisations : query.refetch}>
+        {isWaiting ? (
+          <WaitingState />
+        ) : (
+          <QueryView query={query}>{home => <HomeContent home={home} />}</QueryView>
+        )}
+      </ScrollContent>
+    </Screen>
+  );
+};

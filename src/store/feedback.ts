@@ -1,0 +1,37 @@
+import { create } from 'zustand';
+
+export interface Toast {
+  message: string;
+  kind?: 'success' | 'error';
+  action?: { label: string; onPress: () => void };
+}
+
+export interface Confirmation {
+  title: string;
+  message?: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  isDestructive?: boolean;
+}
+
+interface Feedback {
+  toast: Toast | null;
+  confirmation: (Confirmation & { resolve: (isConfirmed: boolean) => void }) | null;
+}
+
+export const useFeedbackStore = create<Feedback>(() => ({ toast: null, confirmation: null }));
+
+export const showToast = (toast: Toast) => useFeedbackStore.setState({ toast });
+
+export const hideToast = () => useFeedbackStore.setState({ toast: null });
+
+export const askConfirmation = (confirmation: Confirmation) =>
+  new Promise<boolean>(resolve => {
+    useFeedbackStore.getState().confirmation?.resolve(false);
+    useFeedbackStore.setState({ confirmation: { ...confirmation, resolve } });
+  });
+
+export const answerConfirmation = (isConfirmed: boolean) => {
+  useFeedbackStore.getState().confirmation?.resolve(isConfirmed);
+  useFeedbackStore.setState({ confirmation: null });
+};
