@@ -1,0 +1,32 @@
+import { test } from './fixtures';
+import { fillField, openLink, pressButton, pressTab } from '../support/actions';
+import { generateEmail, PASSWORD } from '../support/api';
+
+test('signing in and up', async ({ openApp, capture, text }) => {
+  const page = await openApp();
+  await capture(page, 'sign-in');
+  await pressButton(page, text.accounts.signIn.forgotPassword);
+  await fillField(page, text.accounts.email, generateEmail());
+  await pressButton(page, text.accounts.forgot.action);
+  await capture(page, 'forgot-password');
+  await openLink(page, 'reset-password?token=unused');
+  await capture(page, 'reset-password');
+  await openLink(page, 'sign-up');
+  await pressButton(page, text.accounts.signUp.submit);
+  await capture(page, 'sign-up-errors');
+  await fillField(page, text.accounts.name, 'สมชาย ใจดี');
+  await fillField(page, text.accounts.email, generateEmail());
+  await fillField(page, text.accounts.password, PASSWORD);
+  await pressButton(page, text.accounts.signUp.submit);
+  await capture(page, 'join');
+  await pressTab(page, text.organisations.create.tab);
+  await capture(page, 'create-organisation');
+});
+
+test('profile', async ({ openApp, signInDemo, capture, text }) => {
+  const page = await openApp(await signInDemo('teacher'));
+  await openLink(page, 'profile');
+  await capture(page, 'profile');
+  await pressButton(page, text.accounts.signOut.action);
+  await capture(page, 'sign-out');
+});

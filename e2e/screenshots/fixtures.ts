@@ -1,0 +1,41 @@
+import { basename, resolve } from 'node:path';
+
+import type { Page } from '@playwright/test';
+
+import * as en from '@/i18n/en';
+import * as th from '@/i18n/th';
+
+import type { Member } from '../support/api';
+import { expect, test as base } from '../support/fixtures';
+
+const DEMO_PASSWORD = 'rabiang-demo';
+const OUTPUT_DIRECTORY = resolve(__dirname, '../../screenshots');
+const SETTLE_DELAY_MS = 500;
+
+interface ScreenshotFixtures {
+  /** The app's text in this project's language, for locators. */
+  text: typeof en;
+  /** `login` is the local part of a demo e-mail address, such as `teacher`. */
+  signInDemo: (login: string) => Promise<Member>;
+  /** Writes screenshots/<project>/<domain>-<name>.png, by default once nothing is loading. */
+  capture: (page: Page, name: string, options?: { isLoading: boolean }) => Promise<void>;
+}
+
+export const test = base.extend<ScreenshotFixtures>({
+  text: ({ locale }, provide) => provide(locale === 'th-TH' ? th : en),
+
+  signInDemo: ({ api }, provide) =>
+    provide(login => api.signIn(`${login}@example.com`, DEMO_PASSWORD)),
+
+  capture: ({ text }, provide, { project, file }) =>
+    provide(async (page, name, options) => {
+      await page.waitForTimeout(SETTLE_DELAY_MS);
+      if (!options?.isLoading) {
+        await expect(
+          page.getByRole('progressbar', { name: text.common.loading, exact: true })
+        ).toHaveCount(0);
+      }
+      const domain = basename(file, '.screenshots.ts');
+      await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${project.name}/${domain}-${name}.png` });
+    }),
+});

@@ -1,0 +1,36 @@
+import { test } from './fixtures';
+import { openLink, pressButton } from '../support/actions';
+
+for (const login of ['student', 'teacher', 'admin', 'manager']) {
+  test(`home of ${login}`, async ({ openApp, signInDemo, capture }) => {
+    await capture(await openApp(await signInDemo(login)), login);
+  });
+}
+
+test('organisation switcher', async ({ openApp, signInDemo, capture }) => {
+  const page = await openApp(await signInDemo('student'));
+  await pressButton(page, /โรงเรียนริมน้ำวิทยา/);
+  await capture(page, 'switcher');
+});
+
+test('waiting for approval', async ({ api, openApp, capture }) => {
+  const school = await api.createOrganisation('school', 'โรงเรียนบ้านสวน');
+  await capture(await openApp(await school.addMember('student', 'ธนา', 'invited')), 'waiting');
+});
+
+test('states of a query', async ({ openApp, signInDemo, capture, text }) => {
+  const page = await openApp(await signInDemo('teacher'));
+  const classListUrl = /\/classes(\?|$)/;
+  await page.route(classListUrl, () => undefined);
+  await openLink(page, 'classes');
+  await capture(page, 'state-loading', { isLoading: true });
+  await page.getByText(text.common.loadFailed).waitFor();
+  await capture(page, 'state-error');
+  await page.unroute(classListUrl);
+  await pressButton(page, text.common.retry);
+  await page.context().setOffline(true);
+  await capture(page, 'state-offline');
+  await page.context().setOffline(false);
+  await openLink(page, 'classes/00000000-0000-4000-8000-000000000000');
+  await capture(page, 'state-not-found');
+});
