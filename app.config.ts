@@ -3,7 +3,8 @@ import type { ExpoConfig } from 'expo/config';
 const APPLICATION_ID = 'app.rabiang';
 const BRAND_COLOR = '#126dcc';
 
-const { API_URL, GOOGLE_SERVICES_JSON, GOOGLE_SERVICES_PLIST } = process.env;
+const { API_URL, GOOGLE_MAPS_ANDROID_API_KEY, GOOGLE_SERVICES_JSON, GOOGLE_SERVICES_PLIST } =
+  process.env;
 
 // Prebuild fails when the Firebase plugins are listed without their service files.
 const firebasePlugins =
@@ -51,6 +52,18 @@ const createAppConfig = (apiUrl: string): ExpoConfig => ({
         microphonePermission: 'Rabiang uses the microphone for calls and meetings.',
       },
     ],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission: 'Rabiang records your location only while you are checked in.',
+        locationAlwaysPermission: false,
+        locationAlwaysAndWhenInUsePermission: false,
+        motionUsagePermission: false,
+      },
+    ],
+    ['react-native-maps', { androidGoogleMapsApiKey: GOOGLE_MAPS_ANDROID_API_KEY }],
+    ['expo-notifications', { icon: './assets/mark.png', color: BRAND_COLOR }],
+    './plugins/withAppShortcuts',
     'expo-video',
     '@react-native-community/datetimepicker',
     '@config-plugins/react-native-pdf',

@@ -6,6 +6,7 @@ import {
   fillField,
   findText,
   getBangkokDate,
+  openLink,
   pickWallClock,
   pressButton,
   pressTab,
@@ -30,7 +31,7 @@ test('acceptance 9: in a new school, late work is flagged and graded 8/10', asyn
     await pressTab(teacher, 'Create new');
     await fillField(teacher, 'School name', 'Riverside School');
     await pressButton(teacher, 'Create');
-    await pressButton(teacher, 'People');
+    await openLink(teacher, 'joiners');
     const inviteCode = await teacher.getByTestId('invite-code').innerText();
     await signUp(student, 'Nicha Saengthong');
     await fillField(student, 'Invite code', inviteCode);

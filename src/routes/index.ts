@@ -2,10 +2,27 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { AccountRouteParams } from './accounts';
+import type { ApprovalRouteParams } from './approvals';
 import type { AssignmentRouteParams } from './assignments';
+import type { LibraryRouteParams } from './library';
+import type { DiscoverRouteParams } from './discover';
+import type { CheckInRouteParams } from './checkIn';
+import type { TaskRouteParams } from './tasks';
+import type { FormRouteParams } from './forms';
+import type { CardRouteParams } from './cards';
+import type { ChatRouteParams } from './chat';
+import type { IntegrationRouteParams } from './integrations';
 import type { ClassRouteParams } from './classes';
+import type { ContentRouteParams } from './content';
+import type { ExamRouteParams } from './exams';
 import type { FileRouteParams } from './files';
+import type { GradebookRouteParams } from './gradebook';
+import type { MeetingRouteParams } from './meetings';
+import type { NotificationRouteParams } from './notifications';
 import type { OrganisationRouteParams } from './organisations';
+import type { PortalRouteParams } from './portal';
+import type { ReportRouteParams } from './reports';
+import type { SchoolRouteParams } from './schools';
 
 export type TabName = 'Home' | 'ClassList' | 'TaskList' | 'ChatList' | 'Portal' | 'Profile';
 
@@ -17,6 +34,23 @@ export type RootStackParamList = {
   AssignmentRouteParams &
   ClassRouteParams &
   FileRouteParams &
+  NotificationRouteParams &
+  SchoolRouteParams &
+  ContentRouteParams &
+  ExamRouteParams &
+  GradebookRouteParams &
+  ReportRouteParams &
+  ChatRouteParams &
+  MeetingRouteParams &
+  PortalRouteParams &
+  LibraryRouteParams &
+  DiscoverRouteParams &
+  CheckInRouteParams &
+  TaskRouteParams &
+  FormRouteParams &
+  CardRouteParams &
+  IntegrationRouteParams &
+  ApprovalRouteParams &
   OrganisationRouteParams;
 
 export type ScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<

@@ -11,6 +11,12 @@ from rabiang.core.schemas import ApiModel
 class AgendaKind(StrEnum):
     ASSIGNMENT = "assignment"
     GRADING = "grading"
+    EXAM = "exam"
+    LESSON = "lesson"
+    LIVE_MEETING = "liveMeeting"
+    MEETING = "meeting"
+    TASK = "task"
+    CARD = "card"
 
 
 class AgendaItem(ApiModel):

@@ -9,11 +9,32 @@ class Tile(StrEnum):
     """Home's tiles, in display order."""
 
     CLASSES = "classes"
+    LESSONS = "lessons"
+    REPORT_CARD = "reportCard"
+    CHECK_IN = "checkIn"
+    MEETINGS = "meetings"
+    TASKS = "tasks"
+    CHATS = "chats"
+    PORTAL = "portal"
+    LIBRARY = "library"
+    DISCOVER = "discover"
+    FORMS = "forms"
+    CARDS = "cards"
+    ATTENDANCE = "attendance"
+    APPROVALS = "approvals"
+    CONTENT_WORKSPACE = "contentWorkspace"
     PEOPLE = "people"
+    ORGANISATION_SETTINGS = "organisationSettings"
 
 
-SCHOOL_TILES = frozenset({Tile.CLASSES})
-REQUIRED_PERMISSIONS = {Tile.PEOPLE: Permission.MANAGE_ORGANISATION}
+SCHOOL_TILES = frozenset({Tile.CLASSES, Tile.LESSONS, Tile.REPORT_CARD})
+REQUIRED_PERMISSIONS = {
+    Tile.ATTENDANCE: Permission.VIEW_ATTENDANCE,
+    Tile.APPROVALS: Permission.ASSIGN_TASKS,
+    Tile.CONTENT_WORKSPACE: Permission.PUBLISH_CONTENT,
+    Tile.PEOPLE: Permission.MANAGE_ORGANISATION,
+    Tile.ORGANISATION_SETTINGS: Permission.MANAGE_ORGANISATION,
+}
 
 
 def is_tile_visible(caller: Caller, tile: Tile) -> bool:

@@ -1,6 +1,11 @@
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import CirclePlay from 'lucide-react-native/icons/circle-play';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
+import Flag from 'lucide-react-native/icons/flag';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
+import SquareKanban from 'lucide-react-native/icons/square-kanban';
+import Timer from 'lucide-react-native/icons/timer';
+import Video from 'lucide-react-native/icons/video';
 import { useTranslation } from 'react-i18next';
 
 import { LEARNING_AREA_STYLES } from '@/components/curriculum/learningAreas';
@@ -13,6 +18,12 @@ import type { Tone } from '@/theme';
 const KIND_STYLES: Record<AgendaKind, { icon: IconSource; tone: Tone }> = {
   assignment: { icon: PencilLine, tone: 'amber' },
   grading: { icon: ClipboardCheck, tone: 'amber' },
+  exam: { icon: Timer, tone: 'blue' },
+  lesson: { icon: CirclePlay, tone: 'cyan' },
+  liveMeeting: { icon: Video, tone: 'red' },
+  meeting: { icon: Video, tone: 'indigo' },
+  task: { icon: Flag, tone: 'amber' },
+  card: { icon: SquareKanban, tone: 'indigo' },
 };
 
 const AgendaRow = ({ item }: { item: AgendaItem }) => {

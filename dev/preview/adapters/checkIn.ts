@@ -1,0 +1,3 @@
+import type { CheckInAdapters } from '@/adapters/checkIn';
+
+export const browserCheckInAdapters: CheckInAdapters = {};

@@ -1,0 +1,3 @@
+import type { MeetingAdapters } from '@/adapters/meetings';
+
+export const browserMeetingAdapters: MeetingAdapters = {};

@@ -1,0 +1,1 @@
+export type CheckInAdapters = Record<never, never>;

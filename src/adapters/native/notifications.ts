@@ -1,0 +1,3 @@
+import type { NotificationAdapters } from '@/adapters/notifications';
+
+export const nativeNotificationAdapters: NotificationAdapters = {};

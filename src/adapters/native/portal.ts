@@ -1,0 +1,3 @@
+import type { PortalAdapters } from '@/adapters/portal';
+
+export const nativePortalAdapters: PortalAdapters = {};

@@ -1,0 +1,1 @@
+export type NotificationAdapters = Record<never, never>;

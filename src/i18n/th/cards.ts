@@ -1,0 +1,3 @@
+import type { cards as english } from '@/i18n/en/cards';
+
+export const cards: typeof english = {};

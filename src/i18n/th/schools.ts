@@ -1,0 +1,3 @@
+import type { schools as english } from '@/i18n/en/schools';
+
+export const schools: typeof english = {};

@@ -1,0 +1,4 @@
+import type { DomainNavigation } from '@/navigation/definitions';
+import type { ChatRouteParams } from '@/routes/chat';
+
+export const chatNavigation: DomainNavigation<ChatRouteParams> = { screens: {} };

@@ -1,0 +1,1 @@
+export type ApprovalRouteParams = Record<never, never>;

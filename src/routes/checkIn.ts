@@ -1,0 +1,1 @@
+export type CheckInRouteParams = Record<never, never>;

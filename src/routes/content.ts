@@ -1,0 +1,1 @@
+export type ContentRouteParams = Record<never, never>;

@@ -1,0 +1,1 @@
+export type ExamRouteParams = Record<never, never>;

@@ -1,0 +1,1 @@
+export type FormRouteParams = Record<never, never>;

@@ -1,0 +1,1 @@
+export type IntegrationRouteParams = Record<never, never>;

@@ -1,0 +1,1 @@
+export type LibraryRouteParams = Record<never, never>;

@@ -1,0 +1,1 @@
+export type MeetingRouteParams = Record<never, never>;

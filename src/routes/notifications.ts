@@ -1,0 +1,1 @@
+export type NotificationRouteParams = Record<never, never>;

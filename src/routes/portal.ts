@@ -1,0 +1,1 @@
+export type PortalRouteParams = Record<never, never>;

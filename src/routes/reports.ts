@@ -1,0 +1,1 @@
+export type ReportRouteParams = Record<never, never>;

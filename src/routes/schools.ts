@@ -1,0 +1,1 @@
+export type SchoolRouteParams = Record<never, never>;

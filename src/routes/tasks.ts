@@ -1,0 +1,1 @@
+export type TaskRouteParams = Record<never, never>;
