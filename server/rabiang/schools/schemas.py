@@ -3,6 +3,7 @@ from uuid import UUID
 
 from rabiang.core.curriculum import Level
 from rabiang.core.schemas import ApiModel
+from rabiang.organisations.schemas import Person
 
 
 class TermSummary(ApiModel):
@@ -18,3 +19,12 @@ class HomeroomSummary(ApiModel):
     id: UUID
     level: Level
     room_number: int
+
+
+class TermListItem(TermSummary):
+    is_current: bool
+
+
+class HomeroomListItem(HomeroomSummary):
+    teacher: Person | None
+    student_count: int

@@ -7,7 +7,9 @@ from sqlalchemy.dialects.postgresql import insert
 from rabiang.core.clock import get_local_date
 from rabiang.core.unit_of_work import UnitOfWork
 from rabiang.organisations.caller import Caller
+from rabiang.organisations.models import OrganisationType
 from rabiang.schools.models import Term
+from rabiang.schools.schemas import TermListItem, TermSummary
 
 BUDDHIST_YEAR_OFFSET = 543
 
@@ -57,3 +59,19 @@ async def get_current_term(uow: UnitOfWork, caller: Caller) -> Term:
         .on_conflict_do_nothing()
     )
     return (await uow.session.scalars(statement)).one()
+
+
+async def list_terms(uow: UnitOfWork, caller: Caller) -> list[TermListItem]:
+    """Return the school's terms, newest first. A workplace has none."""
+    if caller.org_type is not OrganisationType.SCHOOL:
+        return []
+    statement = (
+        select(Term)
+        .where(Term.org_id == caller.org_id)
+        .order_by(Term.academic_year.desc(), Term.number.desc())
+    )
+    terms = (await uow.session.scalars(statement)).all() or [await get_current_term(uow, caller)]
+    return [
+        TermListItem(**dict(TermSummary.model_validate(term)), is_current=term is terms[0])
+        for term in terms
+    ]
