@@ -1,0 +1,98 @@
+"""Students' class exam scores, for the domains above this one."""
+
+from collections.abc import Collection
+from dataclasses import dataclass
+from datetime import datetime
+from fractions import Fraction
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, Select, SQLColumnExpression, exists, func, or_, select
+from sqlalchemy.dialects.postgresql import distinct_on
+
+from rabiang.core.unit_of_work import UnitOfWork
+from rabiang.exams.models import ClassExam, ExamAttempt, ExamReleaseRule
+
+
+@dataclass(frozen=True, slots=True)
+class ExamScore:
+    """A student's counting attempt. Show it to that student only if `is_released`."""
+
+    class_id: UUID
+    class_exam_id: UUID
+    student_id: UUID
+    correct_count: int
+    question_count: int
+    score: int
+    finished_at: datetime
+    is_released: bool
+
+    @property
+    def fraction(self) -> Fraction:
+        return Fraction(self.correct_count, self.question_count)
+
+
+def build_released_filter(now: datetime) -> ColumnElement[bool]:
+    """Condition on `ClassExam`: students may see the results of their finished attempts."""
+    return or_(
+        ClassExam.release_rule == ExamReleaseRule.ON_FINISH,
+        func.coalesce(ClassExam.releases_at <= now, False),
+    )
+
+
+def is_released(class_exam: ClassExam, now: datetime) -> bool:
+    """`build_released_filter` for a loaded row."""
+    if class_exam.release_rule is ExamReleaseRule.ON_FINISH:
+        return True
+    return class_exam.releases_at is not None and class_exam.releases_at <= now
+
+
+def build_finished_filter(student_id: UUID | SQLColumnExpression[UUID]) -> ColumnElement[bool]:
+    """Condition on `ClassExam`: the student has finished an attempt."""
+    return (
+        exists()
+        .where(
+            ExamAttempt.class_exam_id == ClassExam.id,
+            ExamAttempt.student_id == student_id,
+            ExamAttempt.finished_at.is_not(None),
+        )
+        .correlate_except(ExamAttempt)
+    )
+
+
+def select_counting_attempts() -> Select[ExamAttempt]:
+    """Each student's best finished attempt of each class exam, joined to `ClassExam`."""
+    return (
+        select(ExamAttempt)
+        .join(ClassExam, ClassExam.id == ExamAttempt.class_exam_id)
+        .where(ExamAttempt.finished_at.is_not(None))
+        .ext(distinct_on(ExamAttempt.class_exam_id, ExamAttempt.student_id))
+        .order_by(
+            ExamAttempt.class_exam_id,
+            ExamAttempt.student_id,
+            ExamAttempt.correct_count.desc(),
+            ExamAttempt.number,
+        )
+    )
+
+
+async def list_exam_scores(
+    uow: UnitOfWork, class_ids: Collection[UUID], student_id: UUID | None = None
+) -> list[ExamScore]:
+    """Return the counting scores of `class_ids` in one statement. The caller checks access."""
+    statement = (
+        select_counting_attempts()
+        .with_only_columns(
+            ClassExam.class_id,
+            ExamAttempt.class_exam_id,
+            ExamAttempt.student_id,
+            ExamAttempt.correct_count,
+            ExamAttempt.question_count,
+            ExamAttempt.score,
+            ExamAttempt.finished_at,
+            build_released_filter(uow.now).label("is_released"),
+        )
+        .where(ClassExam.class_id.in_(class_ids))
+    )
+    if student_id:
+        statement = statement.where(ExamAttempt.student_id == student_id)
+    return [ExamScore(**row) for row in (await uow.session.execute(statement)).mappings()]
