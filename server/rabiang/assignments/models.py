@@ -31,6 +31,8 @@ class Assignment(Base):
     # Null means that the gradebook chooses the part by `due_at`.
     grade_part: Mapped[GradePart | None]
     created_at: Mapped[datetime]
+    # Null for a draft or a scheduled assignment, which students cannot see.
+    posted_at: Mapped[datetime | None]
 
 
 class Submission(Base):

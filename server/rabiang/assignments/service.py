@@ -92,7 +92,7 @@ async def create_assignment(
     await get_editable_class(uow, caller, class_id)
     await uow.session.execute(
         insert(Assignment)
-        .values(**dict(request), class_id=class_id, created_at=uow.now)
+        .values(**dict(request), class_id=class_id, created_at=uow.now, posted_at=uow.now)
         .on_conflict_do_nothing()
     )
     return await get_assignment_detail(uow, caller, request.id)

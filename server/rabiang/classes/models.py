@@ -1,9 +1,9 @@
-from datetime import datetime
+from datetime import date, datetime
 from decimal import Decimal
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Numeric
+from sqlalchemy import ForeignKey, Index, Numeric
 from sqlalchemy.orm import Mapped, mapped_column
 
 from rabiang.accounts.models import User
@@ -16,6 +16,13 @@ from rabiang.schools.models import Homeroom, Term
 class ClassRole(StrEnum):
     TEACHER = "teacher"
     STUDENT = "student"
+
+
+class RollCallStatus(StrEnum):
+    PRESENT = "present"
+    LATE = "late"
+    EXCUSED = "excused"
+    ABSENT = "absent"
 
 
 class SchoolClass(Base):
@@ -46,3 +53,67 @@ class ClassMember(Base):
     )
     user_id: Mapped[UUID] = mapped_column(ForeignKey(User.id), primary_key=True, index=True)
     role: Mapped[ClassRole]
+
+
+class RollCall(Base):
+    """One period of a class."""
+
+    __tablename__ = "roll_calls"
+    __table_args__ = (Index(None, "class_id", "held_on", "created_at", "id"),)
+
+    id: Mapped[PrimaryKey]
+    class_id: Mapped[UUID] = mapped_column(ForeignKey(SchoolClass.id, ondelete="CASCADE"))
+    held_on: Mapped[date]
+    created_at: Mapped[datetime]
+
+
+class RollCallMark(Base):
+    """A student who joined the class after a period has no mark for it."""
+
+    __tablename__ = "roll_call_marks"
+
+    roll_call_id: Mapped[UUID] = mapped_column(
+        ForeignKey(RollCall.id, ondelete="CASCADE"), primary_key=True
+    )
+    student_id: Mapped[UUID] = mapped_column(ForeignKey(User.id), primary_key=True, index=True)
+    status: Mapped[RollCallStatus]
+
+
+class Announcement(Base):
+    __tablename__ = "announcements"
+    __table_args__ = (Index(None, "class_id", "created_at", "id"),)
+
+    id: Mapped[PrimaryKey]
+    class_id: Mapped[UUID] = mapped_column(ForeignKey(SchoolClass.id, ondelete="CASCADE"))
+    author_id: Mapped[UUID] = mapped_column(ForeignKey(User.id))
+    text: Mapped[str]
+    links: Mapped[list[str]]
+    file_ids: Mapped[list[UUID]]
+    is_pinned: Mapped[bool] = mapped_column(default=False)
+    created_at: Mapped[datetime]
+    edited_at: Mapped[datetime | None]
+
+
+class AnnouncementComment(Base):
+    __tablename__ = "announcement_comments"
+    __table_args__ = (Index(None, "announcement_id", "created_at", "id"),)
+
+    id: Mapped[PrimaryKey]
+    announcement_id: Mapped[UUID] = mapped_column(ForeignKey(Announcement.id, ondelete="CASCADE"))
+    author_id: Mapped[UUID] = mapped_column(ForeignKey(User.id))
+    text: Mapped[str]
+    created_at: Mapped[datetime]
+
+
+class ClassResource(Base):
+    """A link that the teacher keeps at the top of the class."""
+
+    __tablename__ = "class_resources"
+
+    id: Mapped[PrimaryKey]
+    class_id: Mapped[UUID] = mapped_column(
+        ForeignKey(SchoolClass.id, ondelete="CASCADE"), index=True
+    )
+    title: Mapped[str]
+    url: Mapped[str]
+    created_at: Mapped[datetime]

@@ -1,13 +1,17 @@
+from collections.abc import Collection
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Select, SQLColumnExpression, and_, select
+from sqlalchemy import Select, SQLColumnExpression, and_, delete, literal, select
 from sqlalchemy.dialects.postgresql import insert
 
 from rabiang.accounts.models import User
 from rabiang.classes.access import get_class_access, get_editable_class
+from rabiang.classes.attendance import PeriodCounts, count_attended_periods
+from rabiang.classes.errors import ClassErrorCode
 from rabiang.classes.models import ClassMember, ClassRole, SchoolClass
-from rabiang.classes.schemas import ClassRoster, ClassStudent
+from rabiang.classes.schemas import ClassAttendanceSummary, ClassRoster, ClassStudent, RosterStudent
+from rabiang.core.errors import ConflictError, NotFoundError
 from rabiang.core.unit_of_work import UnitOfWork
 from rabiang.organisations.caller import Caller
 from rabiang.organisations.models import Membership, MembershipStatus, Role
@@ -55,29 +59,104 @@ def build_class_student(caller: Caller, row: Any) -> ClassStudent:
     return ClassStudent(**dict(build_person(caller, row)), roll_number=row.roll_number)
 
 
+async def list_member_ids(
+    uow: UnitOfWork, school_class: SchoolClass, role: ClassRole
+) -> list[UUID]:
+    statement = select_member_ids(school_class.org_id, school_class.id, role)
+    return list(await uow.session.scalars(statement))
+
+
+async def require_class_student(
+    uow: UnitOfWork, school_class: SchoolClass, student_id: UUID
+) -> None:
+    student_ids = select_member_ids(school_class.org_id, school_class.id, ClassRole.STUDENT)
+    if await uow.session.scalar(student_ids.where(ClassMember.user_id == student_id)) is None:
+        raise NotFoundError(f"student_id={student_id} is not in class_id={school_class.id}")
+
+
 async def get_roster(uow: UnitOfWork, caller: Caller, class_id: UUID) -> ClassRoster:
-    school_class = (await get_class_access(uow, caller, class_id)).school_class
+    access = await get_class_access(uow, caller, class_id)
     teacher_rows = await uow.session.execute(
         select(*PERSON_COLUMNS)
         .where(User.id.in_(select_member_ids(caller.org_id, class_id, ClassRole.TEACHER)))
         .order_by(User.sort_name)
     )
-    student_rows = await uow.session.execute(select_students(school_class))
+    student_rows = await uow.session.execute(select_students(access.school_class))
+    period_counts = await count_attended_periods(
+        uow, [class_id], None if access.is_teacher else caller.user_id
+    )
+
+    def build_attendance(student_id: UUID) -> ClassAttendanceSummary | None:
+        if not access.is_teacher and student_id != caller.user_id:
+            return None
+        counts = period_counts.get((class_id, student_id), PeriodCounts())
+        return ClassAttendanceSummary.model_validate(counts)
+
     return ClassRoster(
         teachers=[build_person(caller, row) for row in teacher_rows],
-        students=[build_class_student(caller, row) for row in student_rows],
+        students=[
+            RosterStudent(
+                **dict(build_class_student(caller, row)), attendance=build_attendance(row.person_id)
+            )
+            for row in student_rows
+        ],
     )
 
 
-async def add_students(
-    uow: UnitOfWork, caller: Caller, class_id: UUID, user_ids: list[UUID]
+async def add_members(
+    uow: UnitOfWork, caller: Caller, class_id: UUID, user_ids: Collection[UUID], role: ClassRole
 ) -> None:
     await get_editable_class(uow, caller, class_id)
-    await require_active_members(uow, caller.org_id, user_ids, [Role.STUDENT])
+    org_roles = [Role.STUDENT] if role is ClassRole.STUDENT else [Role.TEACHER, Role.ADMIN]
+    await require_active_members(uow, caller.org_id, user_ids, org_roles)
     await uow.session.execute(
-        insert(ClassMember).on_conflict_do_nothing(),
-        [
-            {"class_id": class_id, "user_id": user_id, "role": ClassRole.STUDENT}
-            for user_id in user_ids
-        ],
+        insert(ClassMember).on_conflict_do_update(
+            index_elements=[ClassMember.class_id, ClassMember.user_id], set_={"role": role}
+        ),
+        [{"class_id": class_id, "user_id": user_id, "role": role} for user_id in set(user_ids)],
+    )
+
+
+async def insert_homeroom_students(
+    uow: UnitOfWork, school_class: SchoolClass, homeroom_id: UUID
+) -> None:
+    students = (
+        select(literal(school_class.id), Enrolment.student_id, literal(ClassRole.STUDENT.value))
+        .join(Membership, Membership.user_id == Enrolment.student_id)
+        .where(
+            Enrolment.homeroom_id == homeroom_id,
+            Membership.org_id == school_class.org_id,
+            Membership.status == MembershipStatus.ACTIVE,
+            Membership.role == Role.STUDENT,
+        )
+    )
+    await uow.session.execute(
+        insert(ClassMember)
+        .from_select(["class_id", "user_id", "role"], students)
+        .on_conflict_do_nothing()
+    )
+
+
+async def add_homeroom(uow: UnitOfWork, caller: Caller, class_id: UUID, homeroom_id: UUID) -> None:
+    """Add the homeroom's students. A class with no homeroom adopts one of its own level."""
+    school_class = await get_editable_class(uow, caller, class_id)
+    homeroom = await uow.session.get(Homeroom, homeroom_id)
+    if homeroom is None or homeroom.org_id != caller.org_id:
+        raise NotFoundError(f"homeroom_id={homeroom_id} not found")
+    if school_class.homeroom_id is None and homeroom.level is school_class.level:
+        school_class.homeroom_id = homeroom_id
+    await insert_homeroom_students(uow, school_class, homeroom_id)
+
+
+async def remove_member(uow: UnitOfWork, caller: Caller, class_id: UUID, user_id: UUID) -> None:
+    """A removed student's work and marks are kept, and return if the student is added again."""
+    school_class = await get_editable_class(uow, caller, class_id)
+    # The lock stops two co-teachers from removing each other at once.
+    await uow.session.refresh(school_class, with_for_update={"key_share": True})
+    if await list_member_ids(uow, school_class, ClassRole.TEACHER) == [user_id]:
+        raise ConflictError(
+            ClassErrorCode.CLASS_NEEDS_TEACHER, f"user_id={user_id} is the only teacher"
+        )
+    await uow.session.execute(
+        delete(ClassMember).where(ClassMember.class_id == class_id, ClassMember.user_id == user_id)
     )

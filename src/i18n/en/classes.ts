@@ -29,6 +29,11 @@ export const classes = {
     subjectHint: 'The same every term, such as Maths',
   },
   errors: {
+    class_needs_teacher: 'A class needs a teacher. Add another one first',
+    class_homeroom_unavailable: 'Choose homerooms of this level and school year',
+    class_resource_limit: 'A class can have up to {{limit}} links',
+    announcement_empty: 'Write something, or add a file or link',
+    roll_call_in_future: 'Choose today or an earlier date',
     class_archived: 'This class is archived and can’t be changed',
   },
 };

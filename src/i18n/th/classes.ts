@@ -31,6 +31,11 @@ export const classes: typeof english = {
     subjectHint: 'ใช้ชื่อเดียวกันทุกภาคเรียน เช่น คณิตศาสตร์',
   },
   errors: {
+    class_needs_teacher: 'ห้องเรียนต้องมีครูอย่างน้อย 1 คน กรุณาเพิ่มครูคนอื่นก่อน',
+    class_homeroom_unavailable: 'กรุณาเลือกห้องที่ตรงกับระดับชั้นและปีการศึกษา',
+    class_resource_limit: 'เพิ่มลิงก์ได้ไม่เกิน {{limit}} รายการ',
+    announcement_empty: 'พิมพ์ข้อความ หรือแนบไฟล์หรือลิงก์ก่อน',
+    roll_call_in_future: 'เลือกได้เฉพาะวันนี้หรือวันที่ผ่านมาแล้ว',
     class_archived: 'ห้องเรียนนี้ถูกเก็บถาวรแล้ว จึงแก้ไขไม่ได้',
   },
 };

@@ -1,0 +1,89 @@
+"""Comments under an announcement, which the whole class reads."""
+
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import select
+
+from rabiang.accounts.models import User
+from rabiang.classes.announcements import NOTIFICATION_BODY_LENGTH, get_visible_announcement
+from rabiang.classes.models import AnnouncementComment
+from rabiang.classes.schemas import ClassComment, ClassCommentCreate
+from rabiang.core.errors import NotFoundError
+from rabiang.core.pagination import Page, PageQuery, fetch_page
+from rabiang.core.unit_of_work import UnitOfWork
+from rabiang.notifications.delivery import NotificationContent, notify_members
+from rabiang.notifications.models import NotificationCategory
+from rabiang.organisations.caller import Caller
+from rabiang.organisations.people import PERSON_COLUMNS, build_person
+
+
+def build_class_comment(caller: Caller, row: Any, *, can_delete: bool) -> ClassComment:
+    """`row` has `id`, `text`, `created_at` and `PERSON_COLUMNS`."""
+    return ClassComment(
+        id=row.id,
+        author=build_person(caller, row),
+        text=row.text,
+        created_at=row.created_at,
+        can_delete=can_delete,
+    )
+
+
+async def list_comments(
+    uow: UnitOfWork, caller: Caller, announcement_id: UUID, query: PageQuery
+) -> Page[ClassComment]:
+    _, access = await get_visible_announcement(uow, caller, announcement_id)
+    sort_key = [AnnouncementComment.created_at, AnnouncementComment.id]
+    statement = (
+        select(*sort_key, AnnouncementComment.text, *PERSON_COLUMNS)
+        .join(User, User.id == AnnouncementComment.author_id)
+        .where(AnnouncementComment.announcement_id == announcement_id)
+    )
+    rows, next_cursor = await fetch_page(uow.session, statement, query, sort_key)
+    comments = [
+        build_class_comment(
+            caller, row, can_delete=access.is_teacher or row.person_id == caller.user_id
+        )
+        for row in rows
+    ]
+    return Page(items=comments, next_cursor=next_cursor)
+
+
+async def create_comment(
+    uow: UnitOfWork, caller: Caller, announcement_id: UUID, request: ClassCommentCreate
+) -> None:
+    announcement, access = await get_visible_announcement(uow, caller, announcement_id)
+    access.require_unarchived()
+    if await uow.session.get(AnnouncementComment, request.id):
+        return
+    uow.session.add(
+        AnnouncementComment(
+            **dict(request),
+            announcement_id=announcement_id,
+            author_id=caller.user_id,
+            created_at=uow.now,
+        )
+    )
+    if announcement.author_id != caller.user_id:
+        content = NotificationContent(
+            category=NotificationCategory.CLASSES,
+            title_th=f"{caller.display_name} แสดงความคิดเห็นในประกาศของคุณ",
+            title_en=f"{caller.display_name} commented on your announcement",
+            body=request.text[:NOTIFICATION_BODY_LENGTH],
+            path=f"announcements/{announcement_id}",
+        )
+        await notify_members(uow, caller.org_id, [announcement.author_id], content)
+
+
+async def delete_comment(
+    uow: UnitOfWork, caller: Caller, announcement_id: UUID, comment_id: UUID
+) -> None:
+    _, access = await get_visible_announcement(uow, caller, announcement_id)
+    comment = await uow.session.get(AnnouncementComment, comment_id)
+    if (
+        comment is None
+        or comment.announcement_id != announcement_id
+        or not (access.is_teacher or comment.author_id == caller.user_id)
+    ):
+        raise NotFoundError(f"comment_id={comment_id} not found")
+    await uow.session.delete(comment)
