@@ -1,1 +1,41 @@
-export const richText = {};
+export const richText = {
+  write: 'Write',
+  preview: 'Preview',
+  emptyPreview: 'Nothing to preview yet',
+  zoomImage: 'Zoom image {{alt}}',
+  placeholderText: 'text',
+  tableTemplate: '| Heading 1 | Heading 2 |\n| --- | --- |\n| Text | Text |',
+  tools: {
+    bold: 'Bold',
+    italic: 'Italic',
+    formula: 'Formula',
+    image: 'Insert image',
+    heading: 'Heading',
+    bulletList: 'Bulleted list',
+    numberedList: 'Numbered list',
+    table: 'Table',
+    callout: 'Key point',
+  },
+  formulaHelp: 'Formulas are LaTeX between $ signs. Use $$ to put one on its own line.',
+  formulas: {
+    power: 'Power',
+    subscript: 'Subscript',
+    fraction: 'Fraction',
+    root: 'Square root',
+    operators: 'Multiply and divide',
+    comparison: 'Comparison',
+    angle: 'Angle',
+  },
+  problemAtLine: 'Line {{line}}: {{problem}}',
+  problems: {
+    invalidFormula: 'this formula has a mistake. Check its brackets and commands.',
+    unsupportedFormulaCharacter: 'a formula can’t hold Thai letters. Put them outside the $ signs.',
+    formulaLimit: 'this formula is too long, or there are too many formulas.',
+    unavailableImage: 'this image can’t be shown. Insert it again from the toolbar.',
+    imageInTable: 'a table can’t hold an image. Move it above or below.',
+  },
+  errors: {
+    rich_text_invalid:
+      'A formula or image on line {{line}} needs fixing. Open the preview to see it.',
+  },
+};
