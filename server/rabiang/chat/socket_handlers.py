@@ -1,0 +1,84 @@
+from datetime import timedelta
+
+from sqlalchemy import select, update
+
+from rabiang.accounts.models import SocketConnection
+from rabiang.chat.access import (
+    get_conversation_access,
+    require_contact_allowed,
+    select_own_conversation_ids,
+)
+from rabiang.chat.models import Conversation, ConversationKind, ConversationMember
+from rabiang.chat.schemas import (
+    ChatMessage,
+    ChatMessageSend,
+    MemberTyping,
+    OnlinePartners,
+    PartnerArrived,
+    PresenceSignal,
+    TypingSignal,
+)
+from rabiang.chat.sending import send_message
+from rabiang.core.events import get_member_room
+from rabiang.moderation.blocks import select_blocked_ids
+from rabiang.organisations.client_events import ClientEvent, SocketRequest
+
+# The app sends `presence` every 30 seconds while it is in the foreground.
+PRESENCE_TIMEOUT = timedelta(seconds=75)
+
+
+async def handle_message_send(request: SocketRequest, payload: ChatMessageSend) -> ChatMessage:
+    return await send_message(request.uow, request.caller, payload)
+
+
+async def handle_typing(request: SocketRequest, payload: TypingSignal) -> None:
+    uow, caller = request.uow, request.caller
+    access = await get_conversation_access(uow, caller, payload.conversation_id)
+    await require_contact_allowed(uow, caller, access)
+    event = MemberTyping(
+        conversation_id=payload.conversation_id,
+        user_id=caller.user_id,
+        display_name=caller.display_name,
+    )
+    other_ids = access.list_other_ids(caller.user_id)
+    uow.emit_event(event, [get_member_room(caller.org_id, user_id) for user_id in other_ids])
+
+
+async def handle_presence(request: SocketRequest, payload: PresenceSignal) -> OnlinePartners:
+    """Record the heartbeat, and return the online partners of the caller's direct conversations."""
+    uow, caller = request.uow, request.caller
+    await uow.session.execute(
+        update(SocketConnection).filter_by(socket_id=request.socket_id).values(last_seen_at=uow.now)
+    )
+    partner_ids = (
+        select(ConversationMember.user_id)
+        .join(Conversation, Conversation.id == ConversationMember.conversation_id)
+        .where(
+            Conversation.id.in_(select_own_conversation_ids(caller)),
+            Conversation.org_id == caller.org_id,
+            Conversation.kind == ConversationKind.DIRECT,
+            ConversationMember.user_id != caller.user_id,
+            ConversationMember.user_id.not_in(select_blocked_ids(caller)),
+        )
+    )
+    result = await uow.session.scalars(
+        select(SocketConnection.user_id)
+        .where(
+            SocketConnection.user_id.in_(partner_ids),
+            SocketConnection.org_id == caller.org_id,
+            SocketConnection.last_seen_at > uow.now - PRESENCE_TIMEOUT,
+        )
+        .distinct()
+    )
+    online_ids = list(result)
+    if payload.is_arrival:
+        rooms = [get_member_room(caller.org_id, user_id) for user_id in online_ids]
+        uow.emit_event(PartnerArrived(user_id=caller.user_id), rooms)
+    return OnlinePartners(user_ids=online_ids)
+
+
+CLIENT_EVENTS = [
+    ClientEvent("message:send", ChatMessageSend, ChatMessage, handle_message_send),
+    ClientEvent("typing", TypingSignal, None, handle_typing),
+    ClientEvent("presence", PresenceSignal, OnlinePartners, handle_presence),
+]
