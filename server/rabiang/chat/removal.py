@@ -8,7 +8,7 @@ from rabiang.chat.models import ChatMessageKind, Message
 from rabiang.chat.schemas import ChatMessageDeleted
 from rabiang.core.errors import ConflictError, NotFoundError
 from rabiang.core.unit_of_work import UnitOfWork
-from rabiang.moderation.models import ReportReason, ReportTargetKind
+from rabiang.moderation.models import ModerationReason, ModerationTargetKind
 from rabiang.moderation.reports import ReportTarget, create_report, settle_deleted_target
 from rabiang.organisations.caller import Caller
 from rabiang.organisations.permissions import Permission
@@ -26,7 +26,7 @@ async def get_readable_message(
 def build_report_target(message: Message) -> ReportTarget:
     file_ids = [message.file_id] if message.file_id else []
     return ReportTarget(
-        ReportTargetKind.MESSAGE, message.id, message.sender_id, message.text, file_ids
+        ModerationTargetKind.MESSAGE, message.id, message.sender_id, message.text, file_ids
     )
 
 
@@ -55,7 +55,7 @@ async def delete_message(uow: UnitOfWork, caller: Caller, message_id: UUID) -> N
 
 
 async def report_message(
-    uow: UnitOfWork, caller: Caller, message_id: UUID, reason: ReportReason
+    uow: UnitOfWork, caller: Caller, message_id: UUID, reason: ModerationReason
 ) -> None:
     message, _ = await get_readable_message(uow, caller, message_id)
     if message.kind not in (ChatMessageKind.TEXT, ChatMessageKind.FILE):
@@ -69,4 +69,4 @@ async def remove_reported_message(uow: UnitOfWork, moderator: Caller, message_id
     replace_with_marker(uow, message, access)
 
 
-REMOVERS = {ReportTargetKind.MESSAGE: remove_reported_message}
+REMOVERS = {ModerationTargetKind.MESSAGE: remove_reported_message}

@@ -21,7 +21,7 @@ from rabiang.chat.schemas import (
 from rabiang.classes.access import ClassId
 from rabiang.core.pagination import Page
 from rabiang.core.unit_of_work import RequestUnitOfWork
-from rabiang.moderation.schemas import ContentReportCreate
+from rabiang.moderation.schemas import ModerationReportCreate
 from rabiang.organisations.caller import RequestCaller
 
 MessageId = Annotated[UUID, Path(alias="messageId")]
@@ -133,6 +133,9 @@ async def delete_chat_message(
 
 @router.post("/messages/{messageId}/reports", status_code=204)
 async def report_chat_message(
-    uow: RequestUnitOfWork, caller: RequestCaller, message_id: MessageId, body: ContentReportCreate
+    uow: RequestUnitOfWork,
+    caller: RequestCaller,
+    message_id: MessageId,
+    body: ModerationReportCreate,
 ) -> None:
     await removal.report_message(uow, caller, message_id, body.reason)

@@ -1,7 +1,7 @@
 from collections.abc import Collection
 from uuid import UUID
 
-from sqlalchemy import CompoundSelect, delete, select, union_all
+from sqlalchemy import CompoundSelect, Select, delete, select, union_all
 from sqlalchemy.dialects.postgresql import insert
 
 from rabiang.accounts.models import User
@@ -17,16 +17,15 @@ from rabiang.organisations.permissions import Permission
 from rabiang.organisations.schemas import Person
 
 
+def select_ids_blocked_by(caller: Caller) -> Select[UUID]:
+    return select(MemberBlock.blocked_id).filter_by(org_id=caller.org_id, blocker_id=caller.user_id)
+
+
 def select_blocked_ids(caller: Caller) -> CompoundSelect[UUID]:
     """User ids that `caller` blocks or is blocked by. A block applies in both directions."""
-    is_in_organisation = MemberBlock.org_id == caller.org_id
     return union_all(
-        select(MemberBlock.blocked_id).where(
-            is_in_organisation, MemberBlock.blocker_id == caller.user_id
-        ),
-        select(MemberBlock.blocker_id).where(
-            is_in_organisation, MemberBlock.blocked_id == caller.user_id
-        ),
+        select_ids_blocked_by(caller),
+        select(MemberBlock.blocker_id).filter_by(org_id=caller.org_id, blocked_id=caller.user_id),
     )
 
 
@@ -81,10 +80,6 @@ async def unblock_member(uow: UnitOfWork, caller: Caller, user_id: UUID) -> None
 
 
 async def list_blocked_members(uow: UnitOfWork, caller: Caller, query: PageQuery) -> Page[Person]:
-    statement = (
-        select(*PERSON_COLUMNS)
-        .join(MemberBlock, MemberBlock.blocked_id == User.id)
-        .where(MemberBlock.org_id == caller.org_id, MemberBlock.blocker_id == caller.user_id)
-    )
+    statement = select(*PERSON_COLUMNS).where(User.id.in_(select_ids_blocked_by(caller)))
     rows, next_cursor = await fetch_page(uow.session, statement, query, [User.sort_name, User.id])
     return Page(items=[build_person(caller, row) for row in rows], next_cursor=next_cursor)

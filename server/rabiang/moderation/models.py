@@ -10,29 +10,29 @@ from rabiang.core.database import Base, PrimaryKey
 from rabiang.organisations.models import Organisation
 
 
-class ReportTargetKind(StrEnum):
+class ModerationTargetKind(StrEnum):
     MESSAGE = "message"
     THREAD = "thread"
     COMMENT = "comment"
 
 
-class ReportReason(StrEnum):
+class ModerationReason(StrEnum):
     BULLYING = "bullying"
     INAPPROPRIATE = "inappropriate"
     SPAM = "spam"
     OTHER = "other"
 
 
-class ReportStatus(StrEnum):
+class ModerationStatus(StrEnum):
     OPEN = "open"
     REMOVED = "removed"
     DISMISSED = "dismissed"
 
 
-class ContentReport(Base):
+class ModerationReport(Base):
     """Holds a copy of the reported text, which is all of a conversation that a moderator sees."""
 
-    __tablename__ = "content_reports"
+    __tablename__ = "moderation_reports"
     __table_args__ = (
         UniqueConstraint("target_id", "target_kind", "reporter_id"),
         Index(None, "org_id", "created_at", "id"),
@@ -40,15 +40,15 @@ class ContentReport(Base):
 
     id: Mapped[PrimaryKey]
     org_id: Mapped[UUID] = mapped_column(ForeignKey(Organisation.id))
-    target_kind: Mapped[ReportTargetKind]
+    target_kind: Mapped[ModerationTargetKind]
     # No foreign key: `chat` and `discover` are above `moderation` in the import order.
     target_id: Mapped[UUID]
     author_id: Mapped[UUID] = mapped_column(ForeignKey(User.id))
     text: Mapped[str]
     file_ids: Mapped[list[UUID]]
     reporter_id: Mapped[UUID] = mapped_column(ForeignKey(User.id))
-    reason: Mapped[ReportReason]
-    status: Mapped[ReportStatus]
+    reason: Mapped[ModerationReason]
+    status: Mapped[ModerationStatus]
     created_at: Mapped[datetime]
 
 

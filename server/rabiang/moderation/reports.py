@@ -10,8 +10,13 @@ from rabiang.core.unit_of_work import UnitOfWork
 from rabiang.domains import import_domain_modules
 from rabiang.files.service import delete_files, load_file_refs, pick_file_refs
 from rabiang.moderation.errors import ModerationErrorCode
-from rabiang.moderation.models import ContentReport, ReportReason, ReportStatus, ReportTargetKind
-from rabiang.moderation.schemas import ContentReportQuery, ContentReportSummary
+from rabiang.moderation.models import (
+    ModerationReason,
+    ModerationReport,
+    ModerationStatus,
+    ModerationTargetKind,
+)
+from rabiang.moderation.schemas import ModerationReportQuery, ModerationReportSummary
 from rabiang.notifications.delivery import NotificationContent, notify_members
 from rabiang.notifications.models import NotificationCategory
 from rabiang.organisations.caller import Caller
@@ -32,7 +37,7 @@ REPORT_NOTIFICATION = NotificationContent(
 class ReportTarget:
     """A message, thread or comment, as its own domain describes it."""
 
-    target_kind: ReportTargetKind
+    target_kind: ModerationTargetKind
     target_id: UUID
     author_id: UUID
     text: str
@@ -40,18 +45,18 @@ class ReportTarget:
 
 
 def build_open_report_filter(
-    caller: Caller, target_kind: ReportTargetKind, target_id: UUID
+    caller: Caller, target_kind: ModerationTargetKind, target_id: UUID
 ) -> ColumnElement[bool]:
     return and_(
-        ContentReport.org_id == caller.org_id,
-        ContentReport.target_kind == target_kind,
-        ContentReport.target_id == target_id,
-        ContentReport.status == ReportStatus.OPEN,
+        ModerationReport.org_id == caller.org_id,
+        ModerationReport.target_kind == target_kind,
+        ModerationReport.target_id == target_id,
+        ModerationReport.status == ModerationStatus.OPEN,
     )
 
 
 async def has_open_report(
-    uow: UnitOfWork, caller: Caller, target_kind: ReportTargetKind, target_id: UUID
+    uow: UnitOfWork, caller: Caller, target_kind: ModerationTargetKind, target_id: UUID
 ) -> bool:
     is_open = build_open_report_filter(caller, target_kind, target_id)
     return bool(await uow.session.scalar(select(exists().where(is_open))))
@@ -60,16 +65,16 @@ async def has_open_report(
 async def close_reports(
     uow: UnitOfWork,
     caller: Caller,
-    target_kind: ReportTargetKind,
+    target_kind: ModerationTargetKind,
     target_id: UUID,
-    status: ReportStatus,
+    status: ModerationStatus,
 ) -> None:
     is_open = build_open_report_filter(caller, target_kind, target_id)
-    await uow.session.execute(update(ContentReport).where(is_open).values(status=status))
+    await uow.session.execute(update(ModerationReport).where(is_open).values(status=status))
 
 
 async def create_report(
-    uow: UnitOfWork, caller: Caller, target: ReportTarget, reason: ReportReason
+    uow: UnitOfWork, caller: Caller, target: ReportTarget, reason: ModerationReason
 ) -> None:
     """`caller` must be allowed to read `target`. A repeat by the same caller changes nothing."""
     if target.author_id == caller.user_id:
@@ -77,17 +82,17 @@ async def create_report(
             ModerationErrorCode.CANNOT_REPORT_OWN_CONTENT, "author_id is the caller's"
         )
     report_id = await uow.session.scalar(
-        insert(ContentReport)
+        insert(ModerationReport)
         .values(
             **asdict(target),
             org_id=caller.org_id,
             reporter_id=caller.user_id,
             reason=reason,
-            status=ReportStatus.OPEN,
+            status=ModerationStatus.OPEN,
             created_at=uow.now,
         )
         .on_conflict_do_nothing()
-        .returning(ContentReport.id)
+        .returning(ModerationReport.id)
     )
     if report_id:
         admin_ids = await uow.session.scalars(
@@ -103,15 +108,17 @@ async def settle_deleted_target(uow: UnitOfWork, caller: Caller, target: ReportT
     those show, for a moderator.
     """
     if caller.has_permission(Permission.MODERATE):
-        await close_reports(uow, caller, target.target_kind, target.target_id, ReportStatus.REMOVED)
+        await close_reports(
+            uow, caller, target.target_kind, target.target_id, ModerationStatus.REMOVED
+        )
     elif await has_open_report(uow, caller, target.target_kind, target.target_id):
         return
     await delete_files(uow, target.file_ids)
 
 
-async def get_report(uow: UnitOfWork, caller: Caller, report_id: UUID) -> ContentReport:
+async def get_report(uow: UnitOfWork, caller: Caller, report_id: UUID) -> ModerationReport:
     caller.require_permission(Permission.MODERATE)
-    report = await uow.session.get(ContentReport, report_id)
+    report = await uow.session.get(ModerationReport, report_id)
     if report is None or report.org_id != caller.org_id:
         raise NotFoundError(f"report_id={report_id} not found")
     return report
@@ -120,38 +127,40 @@ async def get_report(uow: UnitOfWork, caller: Caller, report_id: UUID) -> Conten
 async def remove_reported_content(uow: UnitOfWork, caller: Caller, report_id: UUID) -> None:
     """Delete the target, if it still exists, through `REMOVERS` in its domain's `removal`."""
     report = await get_report(uow, caller, report_id)
-    if report.status is not ReportStatus.OPEN:
+    if report.status is not ModerationStatus.OPEN:
         return
     for module in import_domain_modules("removal"):
         if remove_target := module.REMOVERS.get(report.target_kind):
             await remove_target(uow, caller, report.target_id)
-    await close_reports(uow, caller, report.target_kind, report.target_id, ReportStatus.REMOVED)
+    await close_reports(uow, caller, report.target_kind, report.target_id, ModerationStatus.REMOVED)
     await delete_files(uow, report.file_ids)
 
 
 async def dismiss_report(uow: UnitOfWork, caller: Caller, report_id: UUID) -> None:
     """Dismiss every open report of the same target."""
     report = await get_report(uow, caller, report_id)
-    await close_reports(uow, caller, report.target_kind, report.target_id, ReportStatus.DISMISSED)
+    await close_reports(
+        uow, caller, report.target_kind, report.target_id, ModerationStatus.DISMISSED
+    )
 
 
 async def list_reports(
-    uow: UnitOfWork, caller: Caller, query: ContentReportQuery
-) -> Page[ContentReportSummary]:
+    uow: UnitOfWork, caller: Caller, query: ModerationReportQuery
+) -> Page[ModerationReportSummary]:
     caller.require_permission(Permission.MODERATE)
-    is_open = ContentReport.status == ReportStatus.OPEN
-    statement = select(ContentReport).where(
-        ContentReport.org_id == caller.org_id, is_open if query.is_open else ~is_open
+    is_open = ModerationReport.status == ModerationStatus.OPEN
+    statement = select(ModerationReport).where(
+        ModerationReport.org_id == caller.org_id, is_open if query.is_open else ~is_open
     )
-    sort_key = [ContentReport.created_at, ContentReport.id]
+    sort_key = [ModerationReport.created_at, ModerationReport.id]
     rows, next_cursor = await fetch_page(uow.session, statement, query, sort_key, descending=True)
-    reports: list[ContentReport] = [row.ContentReport for row in rows]
+    reports: list[ModerationReport] = [row.ModerationReport for row in rows]
     user_ids = [user_id for report in reports for user_id in (report.author_id, report.reporter_id)]
     people = await load_people(uow, caller, user_ids)
     file_ids = [file_id for report in reports for file_id in report.file_ids]
     file_refs = await load_file_refs(uow, caller, file_ids)
     summaries = [
-        ContentReportSummary(
+        ModerationReportSummary(
             id=report.id,
             target_kind=report.target_kind,
             target_id=report.target_id,

@@ -7,8 +7,8 @@ from rabiang.core.pagination import Page, PageQuery
 from rabiang.core.unit_of_work import RequestUnitOfWork
 from rabiang.moderation import blocks, reports, student_settings
 from rabiang.moderation.schemas import (
-    ContentReportQuery,
-    ContentReportSummary,
+    ModerationReportQuery,
+    ModerationReportSummary,
     StudentSocialSettings,
 )
 from rabiang.organisations.caller import RequestCaller
@@ -35,9 +35,9 @@ async def save_student_social_settings(
 
 
 @router.get("/reports")
-async def list_content_reports(
-    uow: RequestUnitOfWork, caller: RequestCaller, query: Annotated[ContentReportQuery, Query()]
-) -> Page[ContentReportSummary]:
+async def list_moderation_reports(
+    uow: RequestUnitOfWork, caller: RequestCaller, query: Annotated[ModerationReportQuery, Query()]
+) -> Page[ModerationReportSummary]:
     return await reports.list_reports(uow, caller, query)
 
 
@@ -49,7 +49,7 @@ async def remove_reported_content(
 
 
 @router.post("/reports/{reportId}/dismissal", status_code=204)
-async def dismiss_content_report(
+async def dismiss_moderation_report(
     uow: RequestUnitOfWork, caller: RequestCaller, report_id: ReportId
 ) -> None:
     await reports.dismiss_report(uow, caller, report_id)

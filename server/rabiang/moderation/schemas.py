@@ -4,7 +4,7 @@ from uuid import UUID
 from rabiang.core.pagination import PageQuery
 from rabiang.core.schemas import ApiModel
 from rabiang.files.schemas import FileRef
-from rabiang.moderation.models import ReportReason, ReportStatus, ReportTargetKind
+from rabiang.moderation.models import ModerationReason, ModerationStatus, ModerationTargetKind
 from rabiang.organisations.schemas import Person
 
 
@@ -17,22 +17,22 @@ class StudentSocialSettings(ApiModel):
     can_secondary_post: bool
 
 
-class ContentReportCreate(ApiModel):
-    reason: ReportReason
+class ModerationReportCreate(ApiModel):
+    reason: ModerationReason
 
 
-class ContentReportQuery(PageQuery):
+class ModerationReportQuery(PageQuery):
     is_open: bool = True
 
 
-class ContentReportSummary(ApiModel):
+class ModerationReportSummary(ApiModel):
     id: UUID
-    target_kind: ReportTargetKind
+    target_kind: ModerationTargetKind
     target_id: UUID
     author: Person
     text: str
     files: list[FileRef]
     reporter: Person
-    reason: ReportReason
-    status: ReportStatus
+    reason: ModerationReason
+    status: ModerationStatus
     created_at: datetime
