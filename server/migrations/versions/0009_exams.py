@@ -16,42 +16,12 @@ def upgrade() -> None:
         sa.Column("rendered_explanations", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
         sa.Column("answer_key", postgresql.ARRAY(sa.Integer()), nullable=False),
         sa.Column("choice_counts", postgresql.ARRAY(sa.Integer()), nullable=False),
+        sa.Column("movable_choice_counts", postgresql.ARRAY(sa.Integer()), nullable=False),
+        sa.Column("is_question_movable", postgresql.ARRAY(sa.Boolean()), nullable=False),
         sa.Column("standard_codes", postgresql.ARRAY(sa.Text()), nullable=False),
         sa.Column("indicators", postgresql.ARRAY(sa.Text()), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_exam_versions")),
-    )
-    op.create_table(
-        "exam_papers",
-        sa.Column("id", sa.Uuid(), nullable=False),
-        sa.Column("org_id", sa.Uuid(), nullable=False),
-        sa.Column("owner_id", sa.Uuid(), nullable=False),
-        sa.Column("content_item_id", sa.Uuid(), nullable=True),
-        sa.Column("title", sa.Text(), nullable=False),
-        sa.Column(
-            "label_style",
-            sa.Enum("thai", "latin", name="choicelabelstyle", native_enum=False, length=40),
-            nullable=False,
-        ),
-        sa.Column("questions", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
-        sa.Column("version_id", sa.Uuid(), nullable=True),
-        sa.Column("revision", sa.Integer(), nullable=False),
-        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
-        sa.ForeignKeyConstraint(
-            ["org_id"], ["organisations.id"], name=op.f("fk_exam_papers_org_id")
-        ),
-        sa.ForeignKeyConstraint(["owner_id"], ["users.id"], name=op.f("fk_exam_papers_owner_id")),
-        sa.ForeignKeyConstraint(
-            ["version_id"], ["exam_versions.id"], name=op.f("fk_exam_papers_version_id")
-        ),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_exam_papers")),
-        sa.UniqueConstraint("content_item_id", name=op.f("uq_exam_papers_content_item_id")),
-    )
-    op.create_index(
-        op.f("ix_exam_papers_org_id_owner_id_updated_at_id"),
-        "exam_papers",
-        ["org_id", "owner_id", "updated_at", "id"],
-        unique=False,
     )
     op.create_table(
         "class_exams",
@@ -60,7 +30,6 @@ def upgrade() -> None:
         sa.Column("class_id", sa.Uuid(), nullable=False),
         sa.Column("author_id", sa.Uuid(), nullable=False),
         sa.Column("version_id", sa.Uuid(), nullable=False),
-        sa.Column("is_from_catalogue", sa.Boolean(), nullable=False),
         sa.Column("title", sa.Text(), nullable=False),
         sa.Column("unit", sa.Text(), nullable=False),
         sa.Column("instructions", sa.Text(), nullable=False),
@@ -99,6 +68,7 @@ def upgrade() -> None:
         ),
         sa.Column("releases_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("announced_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("release_announced_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.CheckConstraint(
             "closes_at > opens_at", name=op.f("ck_class_exams_closes_after_opening")
@@ -130,6 +100,52 @@ def upgrade() -> None:
         ["opens_at"],
         unique=False,
         postgresql_where=sa.text("announced_at IS NULL"),
+    )
+    op.create_index(
+        op.f("ix_class_exams_releases_at"),
+        "class_exams",
+        ["releases_at"],
+        unique=False,
+        postgresql_where=sa.text("release_announced_at IS NULL"),
+    )
+    op.create_table(
+        "exam_papers",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("org_id", sa.Uuid(), nullable=False),
+        sa.Column("owner_id", sa.Uuid(), nullable=False),
+        sa.Column("content_item_id", sa.Uuid(), nullable=True),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column(
+            "label_style",
+            sa.Enum("thai", "latin", name="choicelabelstyle", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("questions", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("image_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("version_id", sa.Uuid(), nullable=True),
+        sa.Column("revision", sa.Integer(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["content_item_id"],
+            ["content_items.id"],
+            name=op.f("fk_exam_papers_content_item_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["org_id"], ["organisations.id"], name=op.f("fk_exam_papers_org_id")
+        ),
+        sa.ForeignKeyConstraint(["owner_id"], ["users.id"], name=op.f("fk_exam_papers_owner_id")),
+        sa.ForeignKeyConstraint(
+            ["version_id"], ["exam_versions.id"], name=op.f("fk_exam_papers_version_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_exam_papers")),
+        sa.UniqueConstraint("content_item_id", name=op.f("uq_exam_papers_content_item_id")),
+    )
+    op.create_index(
+        op.f("ix_exam_papers_org_id_owner_id_updated_at_id"),
+        "exam_papers",
+        ["org_id", "owner_id", "updated_at", "id"],
+        unique=False,
     )
     op.create_table(
         "exam_allowances",
@@ -190,6 +206,12 @@ def upgrade() -> None:
             ["class_exam_id"],
             ["class_exams.id"],
             name=op.f("fk_exam_attempts_class_exam_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["content_item_id"],
+            ["content_items.id"],
+            name=op.f("fk_exam_attempts_content_item_id"),
             ondelete="CASCADE",
         ),
         sa.ForeignKeyConstraint(
@@ -261,6 +283,6 @@ def downgrade() -> None:
     op.drop_table("exam_key_changes")
     op.drop_table("exam_attempts")
     op.drop_table("exam_allowances")
-    op.drop_table("class_exams")
     op.drop_table("exam_papers")
+    op.drop_table("class_exams")
     op.drop_table("exam_versions")

@@ -3,12 +3,13 @@ from enum import StrEnum
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index, Integer, text
+from sqlalchemy import Boolean, CheckConstraint, ForeignKey, Index, Integer, text
 from sqlalchemy.dialects.postgresql import ARRAY, JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
 from rabiang.accounts.models import User
 from rabiang.classes.models import SchoolClass
+from rabiang.content.models import ContentItem
 from rabiang.core.curriculum import GradePart
 from rabiang.core.database import Base, PrimaryKey
 from rabiang.organisations.models import Organisation
@@ -42,6 +43,9 @@ class ExamVersion(Base):
     rendered_explanations: Mapped[list[Any]] = mapped_column(JSONB)
     answer_key: Mapped[list[int]] = mapped_column(ARRAY(Integer))
     choice_counts: Mapped[list[int]] = mapped_column(ARRAY(Integer))
+    # What a shuffle may move without changing a question's meaning.
+    movable_choice_counts: Mapped[list[int]] = mapped_column(ARRAY(Integer))
+    is_question_movable: Mapped[list[bool]] = mapped_column(ARRAY(Boolean))
     # An empty string means that the question has no standard, or no indicator.
     standard_codes: Mapped[list[str]]
     indicators: Mapped[list[str]]
@@ -57,11 +61,14 @@ class ExamPaper(Base):
     id: Mapped[PrimaryKey]
     org_id: Mapped[UUID] = mapped_column(ForeignKey(Organisation.id))
     owner_id: Mapped[UUID] = mapped_column(ForeignKey(User.id))
-    content_item_id: Mapped[UUID | None] = mapped_column(unique=True)
+    content_item_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey(ContentItem.id, ondelete="CASCADE"), unique=True
+    )
     title: Mapped[str]
     label_style: Mapped[ChoiceLabelStyle]
     # Serialised `ExamQuestionSource` items.
     questions: Mapped[list[Any]] = mapped_column(JSONB)
+    image_ids: Mapped[list[UUID]]
     # Null while the paper is empty or a question is incomplete.
     version_id: Mapped[UUID | None] = mapped_column(ForeignKey(ExamVersion.id))
     revision: Mapped[int]
@@ -74,6 +81,7 @@ class ClassExam(Base):
         Index(None, "class_id", "opens_at", "id"),
         Index(None, "group_id", "class_id", unique=True),
         Index(None, "opens_at", postgresql_where=text("announced_at IS NULL")),
+        Index(None, "releases_at", postgresql_where=text("release_announced_at IS NULL")),
         CheckConstraint("closes_at > opens_at", name="closes_after_opening"),
     )
 
@@ -83,7 +91,6 @@ class ClassExam(Base):
     class_id: Mapped[UUID] = mapped_column(ForeignKey(SchoolClass.id, ondelete="CASCADE"))
     author_id: Mapped[UUID] = mapped_column(ForeignKey(User.id))
     version_id: Mapped[UUID] = mapped_column(ForeignKey(ExamVersion.id))
-    is_from_catalogue: Mapped[bool] = mapped_column(default=False)
     title: Mapped[str]
     unit: Mapped[str] = mapped_column(default="")
     instructions: Mapped[str] = mapped_column(default="")
@@ -103,6 +110,7 @@ class ClassExam(Base):
     # Null under `ON_FINISH`, and under `MANUAL` until the teacher releases the results.
     releases_at: Mapped[datetime | None]
     announced_at: Mapped[datetime | None]
+    release_announced_at: Mapped[datetime | None]
     created_at: Mapped[datetime]
 
 
@@ -136,7 +144,9 @@ class ExamAttempt(Base):
     org_id: Mapped[UUID] = mapped_column(ForeignKey(Organisation.id))
     student_id: Mapped[UUID] = mapped_column(ForeignKey(User.id))
     class_exam_id: Mapped[UUID | None] = mapped_column(ForeignKey(ClassExam.id, ondelete="CASCADE"))
-    content_item_id: Mapped[UUID | None]
+    content_item_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey(ContentItem.id, ondelete="CASCADE")
+    )
     version_id: Mapped[UUID] = mapped_column(ForeignKey(ExamVersion.id))
     number: Mapped[int]
     started_at: Mapped[datetime]

@@ -1,0 +1,176 @@
+"""Setting, editing and reading a class exam."""
+
+from dataclasses import asdict
+from datetime import datetime
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import exists, select
+from sqlalchemy.dialects.postgresql import insert
+
+from rabiang.classes.access import ClassAccess, get_editable_class
+from rabiang.core.errors import ConflictError
+from rabiang.core.unit_of_work import UnitOfWork
+from rabiang.exams.access import get_own_paper, get_visible_exam, lock_editable_exam
+from rabiang.exams.attempts import build_attempt_summary, list_own_attempts
+from rabiang.exams.errors import ExamErrorCode
+from rabiang.exams.models import ClassExam, ExamAllowance, ExamAttempt, ExamReleaseRule
+from rabiang.exams.papers import get_complete_version
+from rabiang.exams.past_exams import get_past_exam
+from rabiang.exams.schedule import (
+    GRACE_PERIOD,
+    StudentSchedule,
+    build_student_schedule,
+    calculate_release_time,
+)
+from rabiang.exams.schemas.class_exams import (
+    ClassExamAction,
+    ClassExamCreate,
+    ClassExamDetail,
+    ClassExamPhase,
+    ClassExamReference,
+    ClassExamSettings,
+    ExamSourceKind,
+)
+from rabiang.exams.scores import is_released
+from rabiang.organisations.caller import Caller
+
+SETTINGS_FIXED_ONCE_STARTED = ("duration_minutes", "shuffles_questions", "shuffles_choices")
+
+
+def build_settings_columns(settings: ClassExamSettings, now: datetime) -> dict[str, Any]:
+    columns = {name: getattr(settings, name) for name in ClassExamSettings.model_fields}
+    opens_at = columns["opens_at"] = settings.opens_at or now
+    if settings.closes_at and settings.closes_at <= opens_at:
+        raise ConflictError(
+            ExamErrorCode.EXAM_CLOSES_TOO_EARLY,
+            f"closes_at={settings.closes_at} is not after opens_at={opens_at}",
+            field="closesAt",
+        )
+    if settings.release_rule is ExamReleaseRule.AFTER_CLOSE and settings.closes_at is None:
+        columns["release_rule"] = ExamReleaseRule.ON_FINISH
+    return columns
+
+
+async def create_class_exams(
+    uow: UnitOfWork, caller: Caller, request: ClassExamCreate
+) -> list[ClassExamReference]:
+    for class_id in request.class_ids:
+        await get_editable_class(uow, caller, class_id)
+    if request.source_kind is ExamSourceKind.PAPER:
+        version_id = (await get_own_paper(uow, caller, request.source_id)).version_id
+    else:
+        _, version_id = await get_past_exam(uow, caller, request.source_id)
+    version = await get_complete_version(uow, version_id)
+    columns = build_settings_columns(request, uow.now) | {
+        "group_id": request.id,
+        "author_id": caller.user_id,
+        "version_id": version.id,
+        "answer_key": version.answer_key,
+        "question_count": len(version.answer_key),
+        "created_at": uow.now,
+    }
+    if request.closes_at and request.release_rule is ExamReleaseRule.AFTER_CLOSE:
+        columns["releases_at"] = request.closes_at + GRACE_PERIOD
+    await uow.session.execute(
+        insert(ClassExam).on_conflict_do_nothing(),
+        [{**columns, "class_id": class_id} for class_id in request.class_ids],
+    )
+    rows = await uow.session.execute(
+        select(ClassExam.id, ClassExam.class_id).where(
+            ClassExam.group_id == request.id, ClassExam.class_id.in_(request.class_ids)
+        )
+    )
+    return [ClassExamReference.model_validate(row) for row in rows]
+
+
+async def update_class_exam(
+    uow: UnitOfWork, caller: Caller, class_exam_id: UUID, settings: ClassExamSettings
+) -> None:
+    exam = await lock_editable_exam(uow, caller, class_exam_id)
+    columns = build_settings_columns(settings, uow.now)
+    changed_names = {name for name, value in columns.items() if getattr(exam, name) != value}
+    fixed_names = changed_names.intersection(SETTINGS_FIXED_ONCE_STARTED)
+    has_attempts = exists().where(ExamAttempt.class_exam_id == exam.id).select()
+    if fixed_names and await uow.session.scalar(has_attempts):
+        raise ConflictError(
+            ExamErrorCode.EXAM_ALREADY_STARTED,
+            f"{sorted(fixed_names)} cannot change after a student has started",
+        )
+    for name in changed_names:
+        setattr(exam, name, columns[name])
+    follows_closing_time = exam.release_rule is ExamReleaseRule.AFTER_CLOSE
+    if "release_rule" in changed_names or ("closes_at" in changed_names and follows_closing_time):
+        exam.releases_at = await calculate_release_time(uow, exam)
+        exam.release_announced_at = None
+
+
+async def delete_class_exam(uow: UnitOfWork, caller: Caller, class_exam_id: UUID) -> None:
+    await uow.session.delete(await lock_editable_exam(uow, caller, class_exam_id))
+
+
+async def release_results(uow: UnitOfWork, caller: Caller, class_exam_id: UUID) -> None:
+    exam = await lock_editable_exam(uow, caller, class_exam_id)
+    if not is_released(exam, uow.now):
+        exam.releases_at = uow.now
+
+
+def get_phase(schedule: StudentSchedule, now: datetime) -> ClassExamPhase:
+    if now < schedule.opens_at:
+        return ClassExamPhase.SCHEDULED
+    if schedule.closes_at and now >= schedule.closes_at:
+        return ClassExamPhase.CLOSED
+    return ClassExamPhase.OPEN
+
+
+def list_teacher_actions(access: ClassAccess, has_released: bool) -> list[ClassExamAction]:
+    if access.school_class.archived_at:
+        return [ClassExamAction.VIEW_RESULTS]
+    actions = [ClassExamAction.VIEW_RESULTS, ClassExamAction.EDIT]
+    return actions if has_released else [*actions, ClassExamAction.RELEASE]
+
+
+def list_student_actions(
+    access: ClassAccess, schedule: StudentSchedule, attempts: list[ExamAttempt], now: datetime
+) -> list[ClassExamAction]:
+    if any(attempt.finished_at is None for attempt in attempts):
+        return [ClassExamAction.RESUME]
+    if access.school_class.archived_at or schedule.find_start_refusal(len(attempts), now):
+        return []
+    return [ClassExamAction.START]
+
+
+async def get_class_exam_detail(
+    uow: UnitOfWork, caller: Caller, class_exam_id: UUID
+) -> ClassExamDetail:
+    exam, access = await get_visible_exam(uow, caller, class_exam_id)
+    has_released = is_released(exam, uow.now)
+    if access.is_teacher:
+        attempts = []
+        schedule = build_student_schedule(exam, None)
+        allowed_actions = list_teacher_actions(access, has_released)
+    else:
+        attempts = await list_own_attempts(uow, caller, ExamAttempt.class_exam_id == exam.id)
+        allowance = await uow.session.get(ExamAllowance, (exam.id, caller.user_id))
+        schedule = build_student_schedule(exam, allowance)
+        allowed_actions = list_student_actions(access, schedule, attempts, uow.now)
+    return ClassExamDetail(
+        **asdict(schedule),
+        id=exam.id,
+        class_id=exam.class_id,
+        class_name=access.school_class.name,
+        learning_area=access.school_class.learning_area,
+        title=exam.title,
+        unit=exam.unit,
+        instructions=exam.instructions,
+        question_count=exam.question_count,
+        shuffles_questions=exam.shuffles_questions,
+        shuffles_choices=exam.shuffles_choices,
+        grade_part=exam.grade_part,
+        release_rule=exam.release_rule,
+        releases_at=exam.releases_at,
+        is_released=has_released,
+        phase=get_phase(schedule, uow.now),
+        own_attempts=[build_attempt_summary(attempt, has_released) for attempt in attempts],
+        allowed_actions=allowed_actions,
+    )

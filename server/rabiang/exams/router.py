@@ -1,0 +1,8 @@
+from fastapi import APIRouter
+
+from rabiang.exams.routes import attempts, class_exams, papers
+
+router = APIRouter()
+router.include_router(attempts.router)
+router.include_router(class_exams.router)
+router.include_router(papers.router)
