@@ -10,12 +10,27 @@ down_revision = "0007"
 
 def upgrade() -> None:
     op.create_table(
+        "saved_comments",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("owner_id", sa.Uuid(), nullable=False),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["owner_id"], ["users.id"], name=op.f("fk_saved_comments_owner_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_saved_comments")),
+        sa.UniqueConstraint("owner_id", "text", name=op.f("uq_saved_comments_owner_id_text")),
+    )
+    op.create_table(
         "assignments",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("class_id", sa.Uuid(), nullable=False),
         sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("unit", sa.Text(), nullable=False),
         sa.Column("brief", sa.Text(), nullable=False),
         sa.Column("links", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("file_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("lesson_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
         sa.Column("due_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("max_score", sa.Integer(), nullable=False),
         sa.Column(
@@ -33,6 +48,9 @@ def upgrade() -> None:
         ),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("posted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("scheduled_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("remind_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("reminded_at", sa.DateTime(timezone=True), nullable=True),
         sa.ForeignKeyConstraint(
             ["class_id"], ["classes.id"], name=op.f("fk_assignments_class_id"), ondelete="CASCADE"
         ),
@@ -44,20 +62,35 @@ def upgrade() -> None:
         ["class_id", "due_at", "id"],
         unique=False,
     )
+    op.create_index(
+        op.f("ix_assignments_class_id_posted_at_id"),
+        "assignments",
+        ["class_id", "posted_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_assignments_remind_at"),
+        "assignments",
+        ["remind_at"],
+        unique=False,
+        postgresql_where=sa.text("remind_at IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_assignments_scheduled_at"),
+        "assignments",
+        ["scheduled_at"],
+        unique=False,
+        postgresql_where=sa.text("scheduled_at IS NOT NULL"),
+    )
     op.create_table(
         "submissions",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("assignment_id", sa.Uuid(), nullable=False),
         sa.Column("student_id", sa.Uuid(), nullable=False),
-        sa.Column("text", sa.Text(), nullable=False),
-        sa.Column("file_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
-        sa.Column("submitted_at", sa.DateTime(timezone=True), nullable=False),
-        sa.Column("late", sa.Boolean(), nullable=False),
-        sa.Column("score", sa.Integer(), nullable=True),
-        sa.Column("comment", sa.Text(), nullable=False),
         sa.Column(
             "status",
             sa.Enum(
+                "unsubmitted",
                 "submitted",
                 "graded",
                 "returned",
@@ -66,6 +99,17 @@ def upgrade() -> None:
                 length=40,
             ),
             nullable=False,
+        ),
+        sa.Column("revision", sa.Integer(), nullable=False),
+        sa.Column("first_submitted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("score", sa.Integer(), nullable=True),
+        sa.Column("comment", sa.Text(), nullable=False),
+        sa.Column("extended_due_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("remind_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("has_open_question", sa.Boolean(), nullable=False),
+        sa.CheckConstraint(
+            "(status = 'graded') = (score IS NOT NULL)",
+            name=op.f("ck_submissions_scored_when_graded"),
         ),
         sa.CheckConstraint("score >= 0", name=op.f("ck_submissions_score_not_negative")),
         sa.ForeignKeyConstraint(
@@ -82,9 +126,71 @@ def upgrade() -> None:
             "assignment_id", "student_id", name=op.f("uq_submissions_assignment_id_student_id")
         ),
     )
+    op.create_index(
+        op.f("ix_submissions_assignment_id"),
+        "submissions",
+        ["assignment_id"],
+        unique=False,
+        postgresql_where=sa.text("status = 'submitted'"),
+    )
+    op.create_index(
+        op.f("ix_submissions_remind_at"),
+        "submissions",
+        ["remind_at"],
+        unique=False,
+        postgresql_where=sa.text("remind_at IS NOT NULL"),
+    )
     op.create_index(op.f("ix_submissions_student_id"), "submissions", ["student_id"], unique=False)
+    op.create_table(
+        "private_comments",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("submission_id", sa.Uuid(), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=False),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["author_id"], ["users.id"], name=op.f("fk_private_comments_author_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["submission_id"],
+            ["submissions.id"],
+            name=op.f("fk_private_comments_submission_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_private_comments")),
+    )
+    op.create_index(
+        op.f("ix_private_comments_submission_id_created_at_id"),
+        "private_comments",
+        ["submission_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "submission_versions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("submission_id", sa.Uuid(), nullable=False),
+        sa.Column("revision", sa.Integer(), nullable=False),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("file_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("submitted_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("is_withdrawn", sa.Boolean(), nullable=False),
+        sa.Column("return_comment", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["submission_id"],
+            ["submissions.id"],
+            name=op.f("fk_submission_versions_submission_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_submission_versions")),
+        sa.UniqueConstraint(
+            "submission_id", "revision", name=op.f("uq_submission_versions_submission_id_revision")
+        ),
+    )
 
 
 def downgrade() -> None:
+    op.drop_table("submission_versions")
+    op.drop_table("private_comments")
     op.drop_table("submissions")
     op.drop_table("assignments")
+    op.drop_table("saved_comments")

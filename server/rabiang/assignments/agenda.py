@@ -1,49 +1,82 @@
-from sqlalchemy import exists, select
+from typing import Any
 
-from rabiang.assignments.models import Assignment, Submission
-from rabiang.classes.access import build_visible_class_filter
-from rabiang.classes.models import SchoolClass
+from sqlalchemy import Select, func, null, select
+
+from rabiang.assignments.models import Assignment, Submission, SubmissionStatus
+from rabiang.assignments.status import IS_OUTSTANDING, STUDENT_DUE_AT, build_submission_join
+from rabiang.classes.models import ClassMember, ClassRole, SchoolClass
+from rabiang.classes.roster import select_member_ids
 from rabiang.core.agenda import AgendaItem, AgendaKind
 from rabiang.core.clock import get_day_bounds, get_local_date
 from rabiang.core.unit_of_work import UnitOfWork
 from rabiang.organisations.caller import Caller
 from rabiang.organisations.models import Role
+from rabiang.organisations.permissions import Permission
+
+MAX_GRADING_ITEM_COUNT = 3
+
+
+def select_own_assignments(caller: Caller, role: ClassRole) -> Select[*tuple[Any, ...]]:
+    """Posted assignments of the unarchived classes in which `caller` has `role`."""
+    own_class_ids = select(ClassMember.class_id).where(
+        ClassMember.user_id == caller.user_id, ClassMember.role == role
+    )
+    return (
+        select(Assignment.id, Assignment.title, SchoolClass.name, SchoolClass.learning_area)
+        .join(SchoolClass, SchoolClass.id == Assignment.class_id)
+        .where(
+            SchoolClass.org_id == caller.org_id,
+            SchoolClass.id.in_(own_class_ids),
+            SchoolClass.archived_at.is_(None),
+            Assignment.posted_at.is_not(None),
+        )
+    )
+
+
+def select_work_due_today(uow: UnitOfWork, caller: Caller) -> Select[*tuple[Any, ...]]:
+    start, end = get_day_bounds(get_local_date(uow.now, caller.time_zone), caller.time_zone)
+    return (
+        select_own_assignments(caller, ClassRole.STUDENT)
+        .add_columns(STUDENT_DUE_AT.label("at"), null().label("waiting_count"))
+        .outerjoin(Submission, build_submission_join(caller.user_id))
+        .where(IS_OUTSTANDING, start <= STUDENT_DUE_AT, end > STUDENT_DUE_AT)
+    )
+
+
+def select_work_to_grade(caller: Caller) -> Select[*tuple[Any, ...]]:
+    student_ids = select_member_ids(caller.org_id, Assignment.class_id, ClassRole.STUDENT)
+    return (
+        select_own_assignments(caller, ClassRole.TEACHER)
+        .add_columns(Assignment.due_at.label("at"), func.count().label("waiting_count"))
+        .join(Submission, Submission.assignment_id == Assignment.id)
+        .where(
+            Submission.status == SubmissionStatus.SUBMITTED,
+            student_ids.where(ClassMember.user_id == Submission.student_id).exists(),
+        )
+        .group_by(Assignment.id, SchoolClass.id)
+        .order_by(Assignment.due_at)
+        .limit(MAX_GRADING_ITEM_COUNT)
+    )
 
 
 async def list_agenda_items(uow: UnitOfWork, caller: Caller) -> list[AgendaItem]:
-    """A student's unsubmitted work that is due today."""
-    if caller.role is not Role.STUDENT:
+    """A student's outstanding work that is due today, or a teacher's oldest ungraded work."""
+    if caller.role is Role.STUDENT:
+        kind, statement = AgendaKind.ASSIGNMENT, select_work_due_today(uow, caller)
+    elif caller.has_permission(Permission.TEACH):
+        kind, statement = AgendaKind.GRADING, select_work_to_grade(caller)
+    else:
         return []
-    start, end = get_day_bounds(get_local_date(uow.now, caller.time_zone), caller.time_zone)
-    is_submitted = exists().where(
-        Submission.assignment_id == Assignment.id, Submission.student_id == caller.user_id
-    )
-    rows = await uow.session.execute(
-        select(
-            Assignment.id,
-            Assignment.title,
-            Assignment.due_at,
-            SchoolClass.name,
-            SchoolClass.learning_area,
-        )
-        .join(SchoolClass, SchoolClass.id == Assignment.class_id)
-        .where(
-            build_visible_class_filter(caller),
-            SchoolClass.archived_at.is_(None),
-            Assignment.due_at >= start,
-            Assignment.due_at < end,
-            ~is_submitted,
-        )
-    )
     return [
         AgendaItem(
             id=row.id,
-            kind=AgendaKind.ASSIGNMENT,
+            kind=kind,
             title=row.title,
             context=row.name,
-            at=row.due_at,
+            at=row.at,
+            count=row.waiting_count,
             learning_area=row.learning_area,
             path=f"assignments/{row.id}",
         )
-        for row in rows
+        for row in await uow.session.execute(statement)
     ]

@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint
+from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from rabiang.accounts.models import User
@@ -12,6 +12,7 @@ from rabiang.core.database import Base, PrimaryKey
 
 
 class SubmissionStatus(StrEnum):
+    UNSUBMITTED = "unsubmitted"
     SUBMITTED = "submitted"
     GRADED = "graded"
     RETURNED = "returned"
@@ -19,13 +20,21 @@ class SubmissionStatus(StrEnum):
 
 class Assignment(Base):
     __tablename__ = "assignments"
-    __table_args__ = (Index(None, "class_id", "due_at", "id"),)
+    __table_args__ = (
+        Index(None, "class_id", "due_at", "id"),
+        Index(None, "class_id", "posted_at", "id"),
+        Index(None, "scheduled_at", postgresql_where=text("scheduled_at IS NOT NULL")),
+        Index(None, "remind_at", postgresql_where=text("remind_at IS NOT NULL")),
+    )
 
     id: Mapped[PrimaryKey]
     class_id: Mapped[UUID] = mapped_column(ForeignKey(SchoolClass.id, ondelete="CASCADE"))
     title: Mapped[str]
-    brief: Mapped[str]
-    links: Mapped[list[str]]
+    unit: Mapped[str] = mapped_column(default="")
+    brief: Mapped[str] = mapped_column(default="")
+    links: Mapped[list[str]] = mapped_column(default=list)
+    file_ids: Mapped[list[UUID]] = mapped_column(default=list)
+    lesson_ids: Mapped[list[UUID]] = mapped_column(default=list)
     due_at: Mapped[datetime]
     max_score: Mapped[int]
     # Null means that the gradebook chooses the part by `due_at`.
@@ -33,22 +42,77 @@ class Assignment(Base):
     created_at: Mapped[datetime]
     # Null for a draft or a scheduled assignment, which students cannot see.
     posted_at: Mapped[datetime | None]
+    # When a sweep will post it, and when a sweep will send the due-soon notification.
+    scheduled_at: Mapped[datetime | None]
+    remind_at: Mapped[datetime | None]
+    # When a teacher last reminded the students who have not submitted.
+    reminded_at: Mapped[datetime | None]
 
 
 class Submission(Base):
+    """One student's state in one assignment. No row means the same as `UNSUBMITTED`."""
+
     __tablename__ = "submissions"
     __table_args__ = (
         UniqueConstraint("assignment_id", "student_id"),
         CheckConstraint("score >= 0", name="score_not_negative"),
+        CheckConstraint("(status = 'graded') = (score IS NOT NULL)", name="scored_when_graded"),
+        Index(None, "assignment_id", postgresql_where=text("status = 'submitted'")),
+        Index(None, "remind_at", postgresql_where=text("remind_at IS NOT NULL")),
     )
 
     id: Mapped[PrimaryKey]
     assignment_id: Mapped[UUID] = mapped_column(ForeignKey(Assignment.id, ondelete="CASCADE"))
     student_id: Mapped[UUID] = mapped_column(ForeignKey(User.id), index=True)
+    status: Mapped[SubmissionStatus]
+    # Grows with each change to the work or its score, so that a stale write can be refused.
+    revision: Mapped[int] = mapped_column(default=0)
+    # Of the first version that was not withdrawn. Null for work done on paper.
+    first_submitted_at: Mapped[datetime | None]
+    score: Mapped[int | None]
+    comment: Mapped[str] = mapped_column(default="")
+    extended_due_at: Mapped[datetime | None]
+    # When a sweep will send the due-soon notification for `extended_due_at`.
+    remind_at: Mapped[datetime | None]
+    has_open_question: Mapped[bool] = mapped_column(default=False)
+
+
+class SubmissionVersion(Base):
+    """What a student sent at one time. Its text and files never change."""
+
+    __tablename__ = "submission_versions"
+    __table_args__ = (UniqueConstraint("submission_id", "revision"),)
+
+    id: Mapped[PrimaryKey]
+    submission_id: Mapped[UUID] = mapped_column(ForeignKey(Submission.id, ondelete="CASCADE"))
+    revision: Mapped[int]
     text: Mapped[str]
     file_ids: Mapped[list[UUID]]
     submitted_at: Mapped[datetime]
-    late: Mapped[bool]
-    score: Mapped[int | None]
-    comment: Mapped[str] = mapped_column(default="")
-    status: Mapped[SubmissionStatus]
+    is_withdrawn: Mapped[bool] = mapped_column(default=False)
+    return_comment: Mapped[str] = mapped_column(default="")
+
+
+class PrivateComment(Base):
+    """A message about an assignment between one student and the class's teachers."""
+
+    __tablename__ = "private_comments"
+    __table_args__ = (Index(None, "submission_id", "created_at", "id"),)
+
+    id: Mapped[PrimaryKey]
+    submission_id: Mapped[UUID] = mapped_column(ForeignKey(Submission.id, ondelete="CASCADE"))
+    author_id: Mapped[UUID] = mapped_column(ForeignKey(User.id))
+    text: Mapped[str]
+    created_at: Mapped[datetime]
+
+
+class SavedComment(Base):
+    """A phrase that a teacher reuses when grading."""
+
+    __tablename__ = "saved_comments"
+    __table_args__ = (UniqueConstraint("owner_id", "text"),)
+
+    id: Mapped[PrimaryKey]
+    owner_id: Mapped[UUID] = mapped_column(ForeignKey(User.id))
+    text: Mapped[str]
+    created_at: Mapped[datetime]

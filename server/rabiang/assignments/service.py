@@ -1,98 +1,98 @@
 from uuid import UUID
 
-from sqlalchemy import ScalarSelect, func, select
-from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy import select
 
 from rabiang.assignments.access import get_visible_assignment
-from rabiang.assignments.models import Assignment, Submission, SubmissionStatus
+from rabiang.assignments.lessons import list_attached_lessons
+from rabiang.assignments.models import Assignment
 from rabiang.assignments.schemas import (
     AssignmentAction,
-    AssignmentCreate,
     AssignmentDetail,
-    AssignmentSummary,
+    ReusableAssignment,
+    StudentSubmission,
 )
-from rabiang.assignments.submissions import find_submission_detail
-from rabiang.classes.access import get_class_access, get_editable_class
+from rabiang.assignments.status import WorkStatus
+from rabiang.assignments.tracking import load_progress, load_student_submission
+from rabiang.classes.access import ClassAccess, build_visible_class_filter
+from rabiang.classes.models import SchoolClass
 from rabiang.core.pagination import Page, PageQuery, fetch_page
 from rabiang.core.unit_of_work import UnitOfWork
+from rabiang.files.service import load_file_refs, pick_file_refs
 from rabiang.organisations.caller import Caller
+from rabiang.organisations.permissions import Permission
+
+STUDENT_ACTIONS = {
+    WorkStatus.ASSIGNED: [AssignmentAction.SUBMIT],
+    WorkStatus.MISSING: [AssignmentAction.SUBMIT],
+    WorkStatus.RETURNED: [AssignmentAction.SUBMIT],
+    WorkStatus.SUBMITTED: [AssignmentAction.WITHDRAW],
+    WorkStatus.GRADED: [],
+}
 
 
-def select_submission_count(status: SubmissionStatus) -> ScalarSelect[int]:
-    return (
-        select(func.count())
-        .where(Submission.assignment_id == Assignment.id, Submission.status == status)
-        .correlate(Assignment)
-        .scalar_subquery()
-    )
-
-
-async def list_assignments(
-    uow: UnitOfWork, caller: Caller, class_id: UUID, query: PageQuery
-) -> Page[AssignmentSummary]:
-    access = await get_class_access(uow, caller, class_id)
-    statement = (
-        select(
-            Assignment,
-            Submission,
-            select_submission_count(SubmissionStatus.SUBMITTED).label("waiting_count"),
-            select_submission_count(SubmissionStatus.GRADED).label("graded_count"),
-        )
-        .outerjoin(
-            Submission,
-            (Submission.assignment_id == Assignment.id) & (Submission.student_id == caller.user_id),
-        )
-        .where(Assignment.class_id == class_id)
-    )
-    sort_key = [Assignment.due_at, Assignment.id]
-    rows, next_cursor = await fetch_page(uow.session, statement, query, sort_key, descending=True)
-    summaries = [
-        AssignmentSummary(
-            id=row.Assignment.id,
-            title=row.Assignment.title,
-            due_at=row.Assignment.due_at,
-            max_score=row.Assignment.max_score,
-            own_submission=row.Submission,
-            waiting_count=row.waiting_count if access.is_teacher else None,
-            graded_count=row.graded_count if access.is_teacher else None,
-        )
-        for row in rows
-    ]
-    return Page(items=summaries, next_cursor=next_cursor)
+def list_allowed_actions(
+    assignment: Assignment, access: ClassAccess, own_submission: StudentSubmission | None
+) -> list[AssignmentAction]:
+    if access.school_class.archived_at:
+        return []
+    if own_submission:
+        return [*STUDENT_ACTIONS[own_submission.status], AssignmentAction.ASK]
+    if assignment.posted_at:
+        return [AssignmentAction.EDIT, AssignmentAction.GRADE, AssignmentAction.ASK]
+    return [AssignmentAction.EDIT]
 
 
 async def get_assignment_detail(
     uow: UnitOfWork, caller: Caller, assignment_id: UUID
 ) -> AssignmentDetail:
     assignment, access = await get_visible_assignment(uow, caller, assignment_id)
-    own_submission = await find_submission_detail(uow, caller, assignment_id)
-    allowed_actions = []
+    school_class = access.school_class
+    own_submission = progress = None
     if access.is_teacher:
-        allowed_actions.append(AssignmentAction.GRADE)
-    elif own_submission is None and access.school_class.archived_at is None:
-        allowed_actions.append(AssignmentAction.SUBMIT)
+        progress = await load_progress(uow, school_class, assignment_id)
+    else:
+        own_submission = await load_student_submission(
+            uow, caller, school_class, assignment_id, caller.user_id
+        )
+    file_refs = await load_file_refs(uow, caller, assignment.file_ids)
     return AssignmentDetail(
         id=assignment.id,
         class_id=assignment.class_id,
-        class_name=access.school_class.name,
-        learning_area=access.school_class.learning_area,
+        class_name=school_class.name,
+        learning_area=school_class.learning_area,
         title=assignment.title,
+        unit=assignment.unit,
         brief=assignment.brief,
         links=assignment.links,
+        files=pick_file_refs(file_refs, assignment.file_ids),
+        lessons=await list_attached_lessons(uow, caller, assignment, access),
         due_at=assignment.due_at,
         max_score=assignment.max_score,
+        grade_part=assignment.grade_part,
+        posted_at=assignment.posted_at,
+        scheduled_at=assignment.scheduled_at,
         own_submission=own_submission,
-        allowed_actions=allowed_actions,
+        progress=progress,
+        allowed_actions=list_allowed_actions(assignment, access, own_submission),
     )
 
 
-async def create_assignment(
-    uow: UnitOfWork, caller: Caller, class_id: UUID, request: AssignmentCreate
-) -> AssignmentDetail:
-    await get_editable_class(uow, caller, class_id)
-    await uow.session.execute(
-        insert(Assignment)
-        .values(**dict(request), class_id=class_id, created_at=uow.now, posted_at=uow.now)
-        .on_conflict_do_nothing()
+async def list_reusable_assignments(
+    uow: UnitOfWork, caller: Caller, query: PageQuery
+) -> Page[ReusableAssignment]:
+    """The assignments of the caller's classes, archived ones included, newest first."""
+    caller.require_permission(Permission.TEACH)
+    statement = (
+        select(
+            Assignment.id,
+            Assignment.title,
+            Assignment.due_at,
+            SchoolClass.name.label("class_name"),
+            SchoolClass.learning_area,
+        )
+        .join(SchoolClass, SchoolClass.id == Assignment.class_id)
+        .where(build_visible_class_filter(caller))
     )
-    return await get_assignment_detail(uow, caller, request.id)
+    sort_key = [Assignment.due_at, Assignment.id]
+    rows, next_cursor = await fetch_page(uow.session, statement, query, sort_key, descending=True)
+    return Page(items=list(map(ReusableAssignment.model_validate, rows)), next_cursor=next_cursor)

@@ -2,7 +2,7 @@ from collections.abc import Collection
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Select, SQLColumnExpression, and_, delete, literal, select
+from sqlalchemy import Select, SQLColumnExpression, and_, delete, func, literal, select
 from sqlalchemy.dialects.postgresql import insert
 
 from rabiang.accounts.models import User
@@ -18,9 +18,20 @@ from rabiang.organisations.models import Membership, MembershipStatus, Role
 from rabiang.organisations.people import PERSON_COLUMNS, build_person, require_active_members
 from rabiang.schools.models import Enrolment, Homeroom, Term
 
+UNNUMBERED = 1_000_000
+# The sort key of `select_students`. Students without a homeroom or a roll number come last.
+ROLL_ORDER = (
+    func.coalesce(Homeroom.room_number, UNNUMBERED),
+    func.coalesce(Enrolment.roll_number, UNNUMBERED),
+    User.sort_name,
+    User.id,
+)
+
 
 def select_member_ids(
-    org_id: UUID, class_id: UUID | SQLColumnExpression[UUID], role: ClassRole
+    org_id: UUID | SQLColumnExpression[UUID],
+    class_id: UUID | SQLColumnExpression[UUID],
+    role: ClassRole,
 ) -> Select[UUID]:
     """User ids of the class's members with `role` who are still active in the organisation."""
     return (
@@ -50,7 +61,7 @@ def select_students(school_class: SchoolClass) -> Select[*tuple[Any, ...]]:
         .outerjoin(Enrolment, is_enrolled_that_year)
         .outerjoin(Homeroom, Homeroom.id == Enrolment.homeroom_id)
         .where(User.id.in_(student_ids))
-        .order_by(Homeroom.room_number, Enrolment.roll_number, User.sort_name, User.id)
+        .order_by(*ROLL_ORDER)
     )
 
 

@@ -21,3 +21,28 @@ async def submit_work(student, assignment, **overrides):
 async def grade_work(teacher, assignment, student, score, **overrides):
     url = f"/assignments/{assignment['id']}/grades/{student.user_id}"
     return await teacher.put(url, json={"score": score, **overrides})
+
+
+async def return_work(teacher, assignment, student, **overrides):
+    url = f"/assignments/{assignment['id']}/returns/{student.user_id}"
+    return await teacher.put(url, json={"comment": "แสดงวิธีทำด้วย", **overrides})
+
+
+async def withdraw_work(student, assignment):
+    version = (await get_own_submission(student, assignment))["versions"][0]
+    return await student.post(f"/assignments/{assignment['id']}/versions/{version['id']}/withdraw")
+
+
+async def extend_due_time(teacher, assignment, student, due_at):
+    url = f"/assignments/{assignment['id']}/extensions/{student.user_id}"
+    return await teacher.put(url, json={"dueAt": due_at})
+
+
+async def update_assignment(teacher, assignment, **overrides):
+    body = {name: assignment[name] for name in ("title", "dueAt", "maxScore")}
+    return await teacher.put(f"/assignments/{assignment['id']}", json={**body, **overrides})
+
+
+async def get_own_submission(student, assignment):
+    response = await student.get(f"/assignments/{assignment['id']}")
+    return response.raise_for_status().json()["ownSubmission"]

@@ -1,0 +1,4 @@
+from rabiang.assignments.posting import post_scheduled_assignments
+from rabiang.assignments.reminders import send_due_soon_notices, send_extension_due_soon_notices
+
+SWEEPS = [post_scheduled_assignments, send_due_soon_notices, send_extension_due_soon_notices]

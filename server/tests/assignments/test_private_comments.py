@@ -1,0 +1,37 @@
+from uuid import uuid4
+
+from tests.support.assignments import get_own_submission
+
+
+def build_thread_url(assignment, student):
+    return f"/assignments/{assignment['id']}/comments/{student.user_id}"
+
+
+async def send_comment(author, assignment, student, **overrides):
+    body = {"id": str(uuid4()), "text": "ข้อ 3 ต้องวาดรูปไหมคะ", **overrides}
+    (await author.post(build_thread_url(assignment, student), json=body)).raise_for_status()
+
+
+async def test_classmate_cannot_read_the_thread(student, classmate, assignment):
+    await send_comment(student, assignment, student)
+
+    assert (await classmate.get(build_thread_url(assignment, student))).status_code == 404
+
+
+async def test_question_stays_open_until_a_teacher_replies(student, teacher, assignment):
+    open_states = []
+
+    for author in (student, teacher):
+        await send_comment(author, assignment, student)
+        open_states.append((await get_own_submission(student, assignment))["hasOpenQuestion"])
+
+    assert open_states == [True, False]
+
+
+async def test_retried_comment_is_stored_once(student, teacher, assignment):
+    comment_id = str(uuid4())
+
+    for _ in range(2):
+        await send_comment(student, assignment, student, id=comment_id)
+
+    assert len((await teacher.get(build_thread_url(assignment, student))).json()["items"]) == 1

@@ -1,0 +1,59 @@
+from uuid import uuid4
+
+import pytest
+
+from tests.support.classes import create_announcement
+
+
+@pytest.fixture
+async def announcement(teacher, school_class):
+    return await create_announcement(teacher, school_class)
+
+
+async def create_comment(author, announcement):
+    """Return the comment's URL."""
+    body = {"id": str(uuid4()), "text": "รับทราบ"}
+    url = f"/announcements/{announcement['id']}/comments"
+    (await author.post(url, json=body)).raise_for_status()
+    return f"{url}/{body['id']}"
+
+
+async def test_empty_announcement_is_refused(teacher, school_class):
+    url = f"/classes/{school_class['id']}/announcements"
+
+    response = await teacher.post(url, json={"id": str(uuid4()), "text": " "})
+
+    assert response.json()["code"] == "announcement_empty"
+
+
+async def test_retry_notifies_once(teacher, school_class, announcement, pushes):
+    await create_announcement(teacher, school_class, id=announcement["id"])
+
+    assert len(pushes) == 1
+
+
+async def test_student_cannot_delete_the_comment_of_another(teacher, student, announcement):
+    assert (await student.delete(await create_comment(teacher, announcement))).status_code == 404
+
+
+async def test_teacher_deletes_a_students_comment(teacher, student, announcement):
+    await teacher.delete(await create_comment(student, announcement))
+
+    assert (await teacher.get(f"/announcements/{announcement['id']}/comments")).json()[
+        "items"
+    ] == []
+
+
+@pytest.mark.parametrize(("method", "path"), [("GET", ""), ("DELETE", ""), ("GET", "/comments")])
+async def test_admin_of_another_school_finds_nothing(outsider, announcement, method, path):
+    response = await outsider.request(method, f"/announcements/{announcement['id']}{path}")
+
+    assert response.status_code == 404
+
+
+async def test_resource_address_gets_a_scheme(teacher, student, school_class):
+    url = f"/classes/{school_class['id']}/resources"
+
+    await teacher.put(f"{url}/{uuid4()}", json={"title": "Graphs", "url": "example.com/graphs"})
+
+    assert (await student.get(url)).json()[0]["url"] == "https://example.com/graphs"
