@@ -134,6 +134,9 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(
+        op.f("ix_content_items_cover_file_id"), "content_items", ["cover_file_id"], unique=False
+    )
+    op.create_index(
         op.f("ix_content_items_org_id_status_updated_at_id"),
         "content_items",
         ["org_id", "status", "updated_at", "id"],
@@ -153,6 +156,9 @@ def upgrade() -> None:
         ["standard_codes"],
         unique=False,
         postgresql_using="gin",
+    )
+    op.create_index(
+        op.f("ix_content_items_video_file_id"), "content_items", ["video_file_id"], unique=False
     )
     op.create_table(
         "content_bookmarks",

@@ -13,13 +13,19 @@ from rabiang.organisations.permissions import Permission
 ItemId = Annotated[UUID, Path(alias="itemId")]
 
 
+def build_audience_filter(caller: Caller) -> ColumnElement[bool]:
+    is_shared = ContentItem.org_id.in_(select(ContentPublisher.org_id))
+    return or_(ContentItem.org_id == caller.org_id, is_shared)
+
+
 def build_catalogue_filter(caller: Caller) -> ColumnElement[bool]:
     """Condition on `ContentItem`: published by the caller's school or an approved publisher."""
-    is_shared = ContentItem.org_id.in_(select(ContentPublisher.org_id))
-    return and_(
-        ContentItem.status == ContentStatus.PUBLISHED,
-        or_(ContentItem.org_id == caller.org_id, is_shared),
-    )
+    return and_(ContentItem.status == ContentStatus.PUBLISHED, build_audience_filter(caller))
+
+
+def build_listed_filter(caller: Caller) -> ColumnElement[bool]:
+    """The catalogue and its unpublished items, of which only the summary stays visible."""
+    return and_(ContentItem.status != ContentStatus.DRAFT, build_audience_filter(caller))
 
 
 def build_readable_filter(caller: Caller) -> ColumnElement[bool]:

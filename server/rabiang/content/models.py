@@ -92,8 +92,8 @@ class ContentItem(Base):
     video_seconds: Mapped[int | None]
     # Written by the exams domain: the number of publishable questions, or 0 until all are valid.
     question_count: Mapped[int] = mapped_column(default=0)
-    video_file_id: Mapped[UUID | None] = mapped_column(ForeignKey(StoredFile.id))
-    cover_file_id: Mapped[UUID | None] = mapped_column(ForeignKey(StoredFile.id))
+    video_file_id: Mapped[UUID | None] = mapped_column(ForeignKey(StoredFile.id), index=True)
+    cover_file_id: Mapped[UUID | None] = mapped_column(ForeignKey(StoredFile.id), index=True)
     body_markdown: Mapped[str] = mapped_column(default="")
     body: Mapped[StoredRichText] = mapped_column(JSONB, default=lambda: {"blocks": []})
     image_ids: Mapped[list[UUID]] = mapped_column(default=list)
