@@ -20,6 +20,7 @@ def upgrade() -> None:
         sa.Column("invite_code", sa.Text(), nullable=False),
         sa.Column("time_zone", sa.Text(), nullable=False),
         sa.Column("logo_file_id", sa.Uuid(), nullable=True),
+        sa.Column("checklist_dismissed_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_organisations")),
         sa.UniqueConstraint("invite_code", name=op.f("uq_organisations_invite_code")),

@@ -9,6 +9,32 @@ down_revision = "0004"
 
 def upgrade() -> None:
     op.create_table(
+        "activation_codes",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("org_id", sa.Uuid(), nullable=False),
+        sa.Column("student_id", sa.Uuid(), nullable=False),
+        sa.Column("code_hash", sa.Text(), nullable=True),
+        sa.Column("issuer_id", sa.Uuid(), nullable=False),
+        sa.Column("issued_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["issuer_id"], ["users.id"], name=op.f("fk_activation_codes_issuer_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["org_id"], ["organisations.id"], name=op.f("fk_activation_codes_org_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["student_id"], ["users.id"], name=op.f("fk_activation_codes_student_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_activation_codes")),
+    )
+    op.create_index(
+        op.f("ix_activation_codes_org_id"), "activation_codes", ["org_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_activation_codes_student_id"), "activation_codes", ["student_id"], unique=False
+    )
+    op.create_table(
         "homerooms",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("org_id", sa.Uuid(), nullable=False),
@@ -48,6 +74,16 @@ def upgrade() -> None:
         ),
     )
     op.create_table(
+        "school_codes",
+        sa.Column("org_id", sa.Uuid(), nullable=False),
+        sa.Column("code", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["org_id"], ["organisations.id"], name=op.f("fk_school_codes_org_id")
+        ),
+        sa.PrimaryKeyConstraint("org_id", name=op.f("pk_school_codes")),
+        sa.UniqueConstraint("code", name=op.f("uq_school_codes_code")),
+    )
+    op.create_table(
         "student_records",
         sa.Column("org_id", sa.Uuid(), nullable=False),
         sa.Column("student_id", sa.Uuid(), nullable=False),
@@ -71,6 +107,7 @@ def upgrade() -> None:
         sa.Column("number", sa.Integer(), nullable=False),
         sa.Column("starts_on", sa.Date(), nullable=False),
         sa.Column("ends_on", sa.Date(), nullable=False),
+        sa.Column("end_reminded_at", sa.DateTime(timezone=True), nullable=True),
         sa.ForeignKeyConstraint(["org_id"], ["organisations.id"], name=op.f("fk_terms_org_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_terms")),
         sa.UniqueConstraint(
@@ -104,4 +141,6 @@ def downgrade() -> None:
     op.drop_table("enrolments")
     op.drop_table("terms")
     op.drop_table("student_records")
+    op.drop_table("school_codes")
     op.drop_table("homerooms")
+    op.drop_table("activation_codes")

@@ -4,13 +4,13 @@ from functools import partial
 from typing import ClassVar
 from uuid import UUID
 
-from sqlalchemy import insert, select
+from sqlalchemy import exists, insert, select
 
 from rabiang.accounts.models import Language, User
 from rabiang.adapters.push import PushPayload
 from rabiang.core.events import ServerEvent, get_member_room
 from rabiang.core.unit_of_work import UnitOfWork
-from rabiang.notifications.models import Notification, NotificationCategory
+from rabiang.notifications.models import MutedCategory, Notification, NotificationCategory
 from rabiang.organisations.models import Membership, MembershipStatus
 
 
@@ -34,9 +34,15 @@ class NotificationCreated(ServerEvent):
 async def push_to_members(
     uow: UnitOfWork, org_id: UUID, user_ids: Iterable[UUID], content: NotificationContent
 ) -> list[UUID]:
-    """Push to the active members among `user_ids` after the commit, and return their ids."""
+    """Push to the active members among `user_ids` after the commit, and return their ids.
+
+    A member who muted the category gets no push, and is still in the result.
+    """
+    is_muted = exists().where(
+        MutedCategory.user_id == User.id, MutedCategory.category == content.category
+    )
     result = await uow.session.execute(
-        select(User.id, User.language)
+        select(User.id, User.language, is_muted.label("is_muted"))
         .join(Membership, Membership.user_id == User.id)
         .where(
             User.id.in_(set(user_ids)),
@@ -46,6 +52,8 @@ async def push_to_members(
     )
     recipients = result.all()
     for recipient in recipients:
+        if recipient.is_muted:
+            continue
         title = content.title_th if recipient.language is Language.THAI else content.title_en
         payload = PushPayload(org_id=org_id, title=title, body=content.body, path=content.path)
         uow.run_after_commit(partial(uow.runtime.adapters.push_sender.send, recipient.id, payload))

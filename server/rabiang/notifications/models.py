@@ -5,7 +5,7 @@ from uuid import UUID
 from sqlalchemy import ForeignKey, Index
 from sqlalchemy.orm import Mapped, mapped_column
 
-from rabiang.accounts.models import User
+from rabiang.accounts.models import LoginSession, User
 from rabiang.core.database import Base, PrimaryKey
 from rabiang.organisations.models import Organisation
 
@@ -24,7 +24,10 @@ class NotificationCategory(StrEnum):
 
 class Notification(Base):
     __tablename__ = "notifications"
-    __table_args__ = (Index(None, "user_id", "org_id", "created_at", "id"),)
+    __table_args__ = (
+        Index(None, "user_id", "org_id", "created_at", "id"),
+        Index("ix_notifications_unread", "user_id", "org_id", postgresql_where="read_at IS NULL"),
+    )
 
     id: Mapped[PrimaryKey]
     org_id: Mapped[UUID] = mapped_column(ForeignKey(Organisation.id))
@@ -36,3 +39,22 @@ class Notification(Base):
     path: Mapped[str]
     created_at: Mapped[datetime]
     read_at: Mapped[datetime | None]
+
+
+class MutedCategory(Base):
+    """A category that the user wants in the inbox only, in every organisation."""
+
+    __tablename__ = "muted_notification_categories"
+
+    user_id: Mapped[UUID] = mapped_column(ForeignKey(User.id), primary_key=True)
+    category: Mapped[NotificationCategory] = mapped_column(primary_key=True)
+
+
+class PushRegistration(Base):
+    """The login session that a device's push token belongs to, so that both end together."""
+
+    __tablename__ = "push_registrations"
+
+    token: Mapped[str] = mapped_column(primary_key=True)
+    user_id: Mapped[UUID] = mapped_column(ForeignKey(User.id))
+    login_session_id: Mapped[UUID] = mapped_column(ForeignKey(LoginSession.id), index=True)

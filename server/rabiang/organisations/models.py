@@ -39,6 +39,7 @@ class Organisation(Base):
     time_zone: Mapped[str] = mapped_column(default="Asia/Bangkok")
     # No foreign key: `files` is above `organisations` in the import order.
     logo_file_id: Mapped[UUID | None]
+    checklist_dismissed_at: Mapped[datetime | None]
     created_at: Mapped[datetime]
 
 

@@ -12,6 +12,7 @@ from rabiang.core.unit_of_work import UnitOfWork
 from rabiang.organisations.caller import Caller
 from rabiang.organisations.errors import OrganisationErrorCode
 from rabiang.organisations.models import Membership, MembershipStatus, Role
+from rabiang.organisations.permissions import Permission, list_roles_with
 from rabiang.organisations.schemas import Person
 
 # Add these to a statement that joins `User`, and pass each row to `build_person`.
@@ -39,6 +40,17 @@ async def load_people(
     """Load, in one statement, the people named by records that `caller` may read."""
     rows = await uow.session.execute(select(*PERSON_COLUMNS).where(User.id.in_(set(user_ids))))
     return {row.person_id: build_person(caller, row) for row in rows}
+
+
+async def list_member_ids_with(uow: UnitOfWork, org_id: UUID, permission: Permission) -> list[UUID]:
+    user_ids = await uow.session.scalars(
+        select(Membership.user_id).where(
+            Membership.org_id == org_id,
+            Membership.status == MembershipStatus.ACTIVE,
+            Membership.role.in_(list_roles_with(permission)),
+        )
+    )
+    return list(user_ids)
 
 
 async def require_active_members(

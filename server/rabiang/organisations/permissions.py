@@ -39,6 +39,10 @@ PERMISSIONS_BY_ROLE: dict[Role, frozenset[Permission]] = {
 }
 
 
+def list_roles_with(permission: Permission) -> list[Role]:
+    return [role for role, permissions in PERMISSIONS_BY_ROLE.items() if permission in permissions]
+
+
 def get_permissions(role: Role, org_type: OrganisationType) -> frozenset[Permission]:
     permissions = PERMISSIONS_BY_ROLE[role]
     if org_type is OrganisationType.SCHOOL:

@@ -15,7 +15,6 @@ from rabiang.organisations.schemas import (
     Member,
     MemberQuery,
     OrganisationCreate,
-    OrganisationJoin,
 )
 
 router = APIRouter(prefix="/orgs", tags=["organisations"])
@@ -31,13 +30,6 @@ async def create_organisation(
     uow: RequestUnitOfWork, user: RequestUser, body: OrganisationCreate
 ) -> JoinedOrganisation:
     return await service.create_organisation(uow, user.user_id, body)
-
-
-@router.post("/join")
-async def join_organisation(
-    uow: RequestUnitOfWork, user: RequestUser, body: OrganisationJoin
-) -> JoinedOrganisation:
-    return await service.join_organisation(uow, user.user_id, body.invite_code)
 
 
 @router.get("/{orgId}/members")

@@ -70,6 +70,11 @@ async def list_joined_organisations(uow: UnitOfWork, user_id: UUID) -> list[Join
     return [build_joined_organisation(uow, row.Organisation, row.Membership) for row in rows]
 
 
+async def lock_organisation(uow: UnitOfWork, org_id: UUID) -> Organisation:
+    """Serialise changes to the admins, the roster and the term. Inserts that refer to it go on."""
+    return await uow.session.get_one(Organisation, org_id, with_for_update={"key_share": True})
+
+
 async def require_email_account(uow: UnitOfWork, user_id: UUID) -> None:
     if await uow.session.scalar(select(User.email).where(User.id == user_id)) is None:
         raise ConflictError(

@@ -1,4 +1,4 @@
-from datetime import date
+from datetime import date, datetime
 from uuid import UUID
 
 from sqlalchemy import ForeignKey, UniqueConstraint
@@ -21,6 +21,7 @@ class Term(Base):
     number: Mapped[int]
     starts_on: Mapped[date]
     ends_on: Mapped[date]
+    end_reminded_at: Mapped[datetime | None]
 
     @property
     def label(self) -> str:
@@ -60,3 +61,27 @@ class StudentRecord(Base):
     org_id: Mapped[UUID] = mapped_column(ForeignKey(Organisation.id), primary_key=True)
     student_id: Mapped[UUID] = mapped_column(ForeignKey(User.id), primary_key=True)
     student_code: Mapped[str]
+
+
+class SchoolCode(Base):
+    """The permanent code that a school's students type at sign-in."""
+
+    __tablename__ = "school_codes"
+
+    org_id: Mapped[UUID] = mapped_column(ForeignKey(Organisation.id), primary_key=True)
+    code: Mapped[str] = mapped_column(unique=True)
+
+
+class ActivationCode(Base):
+    """A one-time code for setting a password. The row stays as the record of who issued it."""
+
+    __tablename__ = "activation_codes"
+
+    id: Mapped[PrimaryKey]
+    org_id: Mapped[UUID] = mapped_column(ForeignKey(Organisation.id), index=True)
+    student_id: Mapped[UUID] = mapped_column(ForeignKey(User.id), index=True)
+    # Null once the code is used or replaced.
+    code_hash: Mapped[str | None]
+    issuer_id: Mapped[UUID] = mapped_column(ForeignKey(User.id))
+    issued_at: Mapped[datetime]
+    expires_at: Mapped[datetime]

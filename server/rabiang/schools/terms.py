@@ -5,11 +5,14 @@ from sqlalchemy import ScalarSelect, select
 from sqlalchemy.dialects.postgresql import insert
 
 from rabiang.core.clock import get_local_date
+from rabiang.core.errors import InvalidInputError, NotFoundError
 from rabiang.core.unit_of_work import UnitOfWork
 from rabiang.organisations.caller import Caller
 from rabiang.organisations.models import OrganisationType
+from rabiang.organisations.permissions import Permission
+from rabiang.schools.errors import SchoolErrorCode
 from rabiang.schools.models import Term
-from rabiang.schools.schemas import TermListItem, TermSummary
+from rabiang.schools.schemas import TermDates, TermListItem, TermSummary
 
 BUDDHIST_YEAR_OFFSET = 543
 
@@ -75,3 +78,23 @@ async def list_terms(uow: UnitOfWork, caller: Caller) -> list[TermListItem]:
         TermListItem(**dict(TermSummary.model_validate(term)), is_current=term is terms[0])
         for term in terms
     ]
+
+
+async def update_term_dates(
+    uow: UnitOfWork, caller: Caller, term_id: UUID, dates: TermDates
+) -> None:
+    caller.require_permission(Permission.MANAGE_ALL_CLASSES)
+    term = await uow.session.get(Term, term_id)
+    if term is None or term.org_id != caller.org_id:
+        raise NotFoundError(f"term_id={term_id} not found")
+    year = term.academic_year - BUDDHIST_YEAR_OFFSET
+    if not date(year, 1, 1) <= dates.starts_on < dates.ends_on <= date(year + 1, 12, 31):
+        raise InvalidInputError(
+            SchoolErrorCode.TERM_DATES_INVALID,
+            f"starts_on={dates.starts_on} must precede ends_on={dates.ends_on}, "
+            f"both in {year}..{year + 1}",
+            field="endsOn",
+        )
+    if dates.ends_on != term.ends_on:
+        term.end_reminded_at = None
+    term.starts_on, term.ends_on = dates.starts_on, dates.ends_on

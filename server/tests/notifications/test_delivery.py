@@ -1,9 +1,12 @@
+from datetime import timedelta
 from uuid import UUID
 
 from rabiang.core.unit_of_work import open_unit_of_work
 from rabiang.notifications.delivery import NotificationContent, notify_members
 from rabiang.notifications.models import NotificationCategory
 from rabiang.organisations.models import MembershipStatus
+from rabiang.sweeps import run_sweeps
+from tests.support.schools import read_json
 
 CONTENT = NotificationContent(NotificationCategory.CLASSES, "งานใหม่", "New work", "3.2", "classes")
 
@@ -33,3 +36,74 @@ async def test_open_app_hears_of_the_notification(runtime, student, connect_sock
     await notify_member(runtime, student)
 
     assert await socket.wait_for_event("notification:new") == {"orgId": student.org_id}
+
+
+async def list_inbox(member):
+    return (await read_json(member, "/notifications"))["items"]
+
+
+async def test_muted_category_reaches_the_inbox_without_a_push(runtime, student, pushes):
+    await student.put("/push-settings", json={"category": "classes", "isEnabled": False})
+
+    await notify_member(runtime, student)
+
+    assert (pushes, len(await list_inbox(student))) == ([], 1)
+
+
+async def test_inbox_is_newest_first_in_two_statements(runtime, student, clock, record_statements):
+    await notify_member(runtime, student)
+    clock.advance(timedelta(days=1))
+    await notify_member(runtime, student)
+
+    with record_statements() as statements:
+        items = await list_inbox(student)
+
+    days = [item["createdAt"][:10] for item in items]
+    assert (days, len(statements)) == (["2027-01-12", "2027-01-11"], 2)
+
+
+async def test_reading_one_leaves_the_others_unread(runtime, student):
+    await notify_member(runtime, student)
+    await notify_member(runtime, student)
+    first_id = (await list_inbox(student))[0]["id"]
+
+    await student.post("/notifications/read", json={"notificationId": first_id})
+
+    assert [item["readAt"] is None for item in await list_inbox(student)] == [False, True]
+
+
+async def test_inbox_is_private(runtime, student, admin):
+    await notify_member(runtime, student)
+
+    await admin.post("/notifications/read", json={})
+
+    assert (await list_inbox(admin), (await list_inbox(student))[0]["readAt"]) == ([], None)
+
+
+def list_token_owners(runtime):
+    return [str(token.user_id) for token in runtime.adapters.push_sender.tokens]
+
+
+async def test_push_token_of_a_shared_phone_moves_to_the_next_user(runtime, student, teacher):
+    for member in (student, teacher):
+        await member.root.put("/me/push-token", json={"token": "phone"})
+
+    assert list_token_owners(runtime) == [teacher.user_id]
+
+
+async def test_push_token_is_unregistered_on_request(runtime, student):
+    await student.root.put("/me/push-token", json={"token": "phone"})
+
+    await student.root.delete("/me/push-token")
+
+    assert list_token_owners(runtime) == []
+
+
+async def test_push_token_ends_with_its_session(runtime, student, teacher):
+    await student.root.put("/me/push-token", json={"token": "first phone"})
+    await teacher.root.put("/me/push-token", json={"token": "second phone"})
+    await student.root.post("/auth/logout")
+
+    await run_sweeps(runtime)
+
+    assert list_token_owners(runtime) == [teacher.user_id]

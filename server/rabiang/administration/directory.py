@@ -1,0 +1,85 @@
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import or_, select
+
+from rabiang.accounts.models import User
+from rabiang.administration.memberships import ASSIGNABLE_ROLES
+from rabiang.administration.schemas import (
+    ActivationCodeRecord,
+    DirectoryAction,
+    DirectoryDetail,
+    DirectoryEntry,
+    DirectoryQuery,
+)
+from rabiang.core.pagination import Page, fetch_page
+from rabiang.core.text import build_search_filter
+from rabiang.core.unit_of_work import UnitOfWork
+from rabiang.organisations.caller import Caller
+from rabiang.organisations.models import Membership, Role
+from rabiang.organisations.people import build_person
+from rabiang.organisations.permissions import Permission
+from rabiang.schools.access import get_supervised_member, select_member_records
+from rabiang.schools.models import ActivationCode, Enrolment, StudentRecord
+
+
+def build_directory_entry(caller: Caller, row: Any) -> DirectoryEntry:
+    """`row` comes from `select_member_records`."""
+    return DirectoryEntry(
+        **dict(build_person(caller, row)),
+        role=row.role,
+        email=row.email,
+        student_code=row.student_code,
+        homeroom=row.Homeroom,
+        roll_number=row.roll_number,
+        login_state=row.login_state,
+    )
+
+
+async def list_directory(
+    uow: UnitOfWork, caller: Caller, query: DirectoryQuery
+) -> Page[DirectoryEntry]:
+    caller.require_permission(Permission.MANAGE_ORGANISATION)
+    statement = select_member_records(caller.org_id)
+    if query.search:
+        columns: list[Any] = [User.search_name, User.email, StudentRecord.student_code]
+        statement = statement.where(
+            or_(*(build_search_filter(column, query.search) for column in columns))
+        )
+    if query.role:
+        statement = statement.where(Membership.role == query.role)
+    if query.homeroom_id:
+        statement = statement.where(Enrolment.homeroom_id == query.homeroom_id)
+    rows, next_cursor = await fetch_page(uow.session, statement, query, [User.sort_name, User.id])
+    return Page(items=[build_directory_entry(caller, row) for row in rows], next_cursor=next_cursor)
+
+
+def list_allowed_actions(caller: Caller, entry: DirectoryEntry) -> list[DirectoryAction]:
+    is_admin = caller.has_permission(Permission.MANAGE_ORGANISATION)
+    is_school_login = entry.email is None
+    is_allowed = {
+        DirectoryAction.CHANGE_ROLE: is_admin and not is_school_login,
+        DirectoryAction.EDIT_STUDENT: is_admin and entry.role is Role.STUDENT,
+        DirectoryAction.RESET_LOGIN: is_school_login,
+        DirectoryAction.REMOVE: is_admin and entry.id != caller.user_id,
+        DirectoryAction.DELETE_LOGIN: is_admin and is_school_login,
+    }
+    return [action for action in DirectoryAction if is_allowed[action]]
+
+
+async def get_directory_detail(uow: UnitOfWork, caller: Caller, user_id: UUID) -> DirectoryDetail:
+    entry = build_directory_entry(caller, await get_supervised_member(uow, caller, user_id))
+    result = await uow.session.execute(
+        select(User.display_name.label("issuer_name"), ActivationCode.issued_at)
+        .join(User, User.id == ActivationCode.issuer_id)
+        .where(ActivationCode.student_id == user_id)
+        .order_by(ActivationCode.issued_at.desc())
+        .limit(1)
+    )
+    last_code = result.one_or_none()
+    return DirectoryDetail(
+        **dict(entry),
+        last_activation_code=ActivationCodeRecord.model_validate(last_code) if last_code else None,
+        assignable_roles=ASSIGNABLE_ROLES[caller.org_type],
+        allowed_actions=list_allowed_actions(caller, entry),
+    )

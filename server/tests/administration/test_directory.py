@@ -1,0 +1,115 @@
+import asyncio
+
+from rabiang.organisations.models import Role
+from tests.support.schools import (
+    build_student,
+    create_school_login,
+    import_students,
+    read_json,
+    save_homeroom,
+    sign_up_member,
+)
+
+
+async def list_names(admin, **filters):
+    page = await read_json(admin, "/directory", **filters)
+    return [entry["displayName"] for entry in page["items"]]
+
+
+async def test_people_are_in_thai_order_without_their_prefix(school, admin, record_statements):
+    expected = ["นายกมล", "ด.ช.เกษม", "ไก่", "ด.ญ.ขวัญ", "อนันต์"]
+    for name in reversed(expected):
+        await school.add_member(Role.STUDENT, name)
+
+    with record_statements() as statements:
+        names = await list_names(admin, role="student")
+
+    assert (names, len(statements)) == (expected, 2)
+
+
+async def test_search_finds_a_thai_substring(school, admin):
+    await school.add_member(Role.TEACHER, "น้ำฝน แก้วใส")
+
+    assert await list_names(admin, search="เเก้ว") == ["น้ำฝน แก้วใส"]
+
+
+async def test_homeroom_filter(admin):
+    homeroom_id = await save_homeroom(admin, room_number=2)
+    await import_students(admin, build_student(), build_student("102", firstName="ก", roomNumber=2))
+
+    assert await list_names(admin, homeroomId=homeroom_id) == ["ด.ช.ก ใจดี"]
+
+
+async def test_directory_is_for_admins(teacher):
+    assert (await teacher.get("/directory")).status_code == 403
+
+
+async def test_role_change_applies_at_once(admin, student, connect_socket):
+    socket = await connect_socket(student)
+
+    await admin.put(f"/members/{student.user_id}/role", json={"role": "teacher"})
+
+    assert await socket.wait_for_event("membership:changed") == {"orgId": admin.org_id}
+    assert (await student.get("/joiners")).status_code == 200
+
+
+async def test_last_admin_cannot_be_demoted_or_leave(admin):
+    demotion = await admin.put(f"/members/{admin.user_id}/role", json={"role": "teacher"})
+    departure = await admin.delete(f"/members/{admin.user_id}")
+
+    assert [demotion.json()["code"], departure.json()["code"]] == ["last_admin", "last_admin"]
+
+
+async def test_two_admins_cannot_both_leave(school, admin):
+    admins = [admin, await school.add_member(Role.ADMIN)]
+
+    responses = await asyncio.gather(*(each.delete(f"/members/{each.user_id}") for each in admins))
+
+    assert sorted(response.status_code for response in responses) == [204, 409]
+
+
+async def test_school_login_stays_a_student(app, admin):
+    student = await create_school_login(app, admin)
+
+    response = await admin.put(f"/members/{student.user_id}/role", json={"role": "teacher"})
+
+    assert response.json()["code"] == "school_login_restricted"
+
+
+async def test_workplace_has_no_teachers(company):
+    owner = await company.add_member(Role.ADMIN)
+    member = await company.add_member(Role.MEMBER)
+
+    response = await owner.put(f"/members/{member.user_id}/role", json={"role": "teacher"})
+
+    assert response.json()["code"] == "role_not_assignable"
+
+
+async def test_removed_teacher_loses_access_and_their_homeroom(admin, teacher):
+    await save_homeroom(admin, teacher=teacher)
+
+    await admin.delete(f"/members/{teacher.user_id}")
+
+    assert (await teacher.get("/homerooms")).status_code == 403
+    assert (await read_json(admin, "/homerooms"))[0]["teacher"] is None
+
+
+async def test_teacher_cannot_remove_someone_else(teacher, student):
+    assert (await teacher.delete(f"/members/{student.user_id}")).status_code == 403
+
+
+async def test_another_organisation_cannot_reach_a_member(outsider, student):
+    responses = [
+        await outsider.get(f"/directory/{student.user_id}"),
+        await outsider.put(f"/members/{student.user_id}/role", json={"role": "admin"}),
+        await outsider.delete(f"/members/{student.user_id}"),
+    ]
+
+    assert {response.status_code for response in responses} == {404}
+
+
+async def test_approver_gets_one_notice_for_several_joiners(app, school, teacher, student, pushes):
+    await sign_up_member(app, school, "first@example.com")
+    await sign_up_member(app, school, "second@example.com")
+
+    assert [(str(user_id), push.path) for user_id, push in pushes] == [(teacher.user_id, "joiners")]

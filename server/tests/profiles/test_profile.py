@@ -1,0 +1,84 @@
+from io import BytesIO
+
+import pytest
+from PIL import Image
+
+from tests.support.members import create_client
+from tests.support.schools import PASSWORD, create_school_login, read_json, sign_up_member
+
+CREDENTIALS = {"email": "somsri@example.com", "password": PASSWORD}
+
+
+@pytest.fixture
+async def member(app, company):
+    return await sign_up_member(app, company)
+
+
+def build_picture_upload():
+    Image.new("RGB", (8, 8)).save(content := BytesIO(), "PNG")
+    return {"file": ("a.png", content.getvalue())}
+
+
+async def test_new_name_is_found_by_search(member):
+    await member.root.patch("/me", json={"displayName": "สมศรี ใจงาม"})
+
+    assert len((await read_json(member, "/members", search="ใจงาม"))["items"]) == 1
+
+
+async def test_school_login_cannot_change_its_name(app, admin):
+    student = await create_school_login(app, admin)
+
+    response = await student.root.patch("/me", json={"displayName": "Batman"})
+
+    assert response.json()["code"] == "name_set_by_school"
+
+
+async def test_password_change_ends_the_other_sessions(app, anonymous, member):
+    grant = (await anonymous.post("/auth/login", json=CREDENTIALS)).json()
+    other_phone = create_client(app, grant["accessToken"])
+
+    await member.root.put(
+        "/me/password", json={"currentPassword": PASSWORD, "newPassword": "x" * 8}
+    )
+
+    responses = [
+        await member.root.get("/me"),
+        await other_phone.get("/me"),
+        await anonymous.post("/auth/login", json=CREDENTIALS | {"password": "x" * 8}),
+    ]
+    assert [response.status_code for response in responses] == [200, 401, 200]
+
+
+async def test_wrong_current_password_is_shown_at_its_field(member):
+    body = {"currentPassword": "wrong", "newPassword": "x" * 8}
+
+    response = await member.root.put("/me/password", json=body)
+
+    assert (response.status_code, response.json()["field"]) == (409, "currentPassword")
+
+
+async def test_new_photo_deletes_the_old_one(member):
+    profiles = [
+        (await member.post("/profile/photo", files=build_picture_upload())).json() for _ in range(2)
+    ]
+
+    responses = [await member.root.get(profile["photoUrl"]) for profile in profiles]
+
+    assert [response.status_code for response in responses] == [404, 200]
+
+
+async def test_file_that_is_no_image_leaves_the_photo(member):
+    profile = (await member.post("/profile/photo", files=build_picture_upload())).json()
+
+    response = await member.post("/profile/photo", files={"file": ("a.png", b"text")})
+
+    assert response.json()["code"] == "picture_required"
+    assert (await member.root.get(profile["photoUrl"])).status_code == 200
+
+
+async def test_members_can_read_the_logo(admin, student):
+    await admin.post("/logo", files=build_picture_upload())
+
+    [organisation] = await read_json(student.root, "/orgs")
+
+    assert (await student.root.get(organisation["logoUrl"])).status_code == 200
