@@ -26,6 +26,8 @@ class QuestionImportProblemCode(StrEnum):
     UNKNOWN_STANDARD = "unknown_standard"
     IMAGE_NOT_IMPORTED = "image_not_imported"
     EQUATION_NOT_IMPORTED = "equation_not_imported"
+    UNDERLINE_NOT_IMPORTED = "underline_not_imported"
+    PASSAGE_TOO_LONG = "passage_too_long"
     MISSING_HEADER = "missing_header"
 
 

@@ -1,0 +1,91 @@
+import re
+
+from rabiang.content.standards import find_standard
+from rabiang.exams.importing import limits
+from rabiang.exams.importing.drafts import QuestionDraft, SourceLine
+from rabiang.exams.importing.formats import parse_file
+from rabiang.exams.importing.keys import resolve_key
+from rabiang.exams.importing.schemas import ImportedQuestion, QuestionImportPreview
+from rabiang.exams.importing.schemas import QuestionImportProblemCode as ProblemCode
+from rabiang.exams.importing.source_text import convert_to_source_text
+
+UNDERLINE_REFERENCE = re.compile(r"ขีดเส้นใต้|underlined", re.IGNORECASE)
+
+
+def check_content(draft: QuestionDraft) -> None:
+    if not draft.stem:
+        draft.report_problem(ProblemCode.EMPTY_QUESTION)
+    if len(draft.choices) < limits.MIN_CHOICE_COUNT:
+        draft.report_problem(ProblemCode.TOO_FEW_CHOICES)
+    if len(draft.choices) > limits.MAX_CHOICE_COUNT:
+        draft.report_problem(ProblemCode.TOO_MANY_CHOICES)
+    if not all(draft.choices):
+        draft.report_problem(ProblemCode.EMPTY_CHOICE)
+    if UNDERLINE_REFERENCE.search(draft.stem):
+        draft.report_problem(ProblemCode.UNDERLINE_NOT_IMPORTED)
+    if len(draft.passage) > limits.MAX_PASSAGE_LENGTH:
+        draft.report_problem(ProblemCode.PASSAGE_TOO_LONG)
+        draft.passage = ""
+
+
+def resolve_answer_index(draft: QuestionDraft) -> int | None:
+    """Return the one choice on which every key of `draft` agrees, or report why there is none."""
+    if not draft.choices:
+        return None
+    indexes = set(draft.marked_indexes)
+    for key in draft.keys:
+        key_indexes, remark = resolve_key(draft, key.value)
+        if not key_indexes:
+            draft.report_problem(ProblemCode.INVALID_KEY, key.line)
+            return None
+        indexes |= key_indexes
+        if len(indexes) > 1:
+            draft.report_problem(ProblemCode.CONFLICTING_KEYS, key.line)
+            return None
+        draft.explanation = draft.explanation or remark
+    if len(indexes) == 1:
+        return indexes.pop()
+    draft.report_problem(ProblemCode.CONFLICTING_KEYS if indexes else ProblemCode.MISSING_KEY)
+    return None
+
+
+def resolve_standard_code(draft: QuestionDraft) -> str | None:
+    standard = find_standard(draft.standard)
+    if draft.standard and standard is None:
+        draft.report_problem(ProblemCode.UNKNOWN_STANDARD)
+    return standard.code if standard else None
+
+
+def build_question(draft: QuestionDraft) -> ImportedQuestion:
+    check_content(draft)
+    answer_index = resolve_answer_index(draft)
+    convert = str if draft.is_markdown else convert_to_source_text
+    return ImportedQuestion(
+        q=convert(draft.stem),
+        choices=[convert(choice) for choice in draft.choices],
+        answer_index=answer_index,
+        line_number=draft.line.number,
+        passage=convert(draft.passage) or None,
+        explanation=convert(draft.explanation) or None,
+        standard_code=resolve_standard_code(draft),
+    )
+
+
+def build_import_preview(content: bytes, file_name: str) -> QuestionImportPreview:
+    """Parse a file into questions and problems. Call it in a thread."""
+    parsed_file = parse_file(content, file_name)
+    drafts = parsed_file.drafts[: limits.MAX_QUESTION_COUNT]
+    if len(parsed_file.drafts) > len(drafts):
+        parsed_file.report_problem(
+            ProblemCode.TOO_MANY_QUESTIONS, parsed_file.drafts[len(drafts)].line
+        )
+    if not drafts and not parsed_file.problems:
+        parsed_file.report_problem(ProblemCode.NO_QUESTIONS, SourceLine(1, ""))
+    questions = [build_question(draft) for draft in drafts]
+    problems = parsed_file.problems + [
+        problem.model_copy(update={"question_index": index})
+        for index, draft in enumerate(drafts)
+        for problem in draft.problems
+    ]
+    problems.sort(key=lambda problem: problem.line_number)
+    return QuestionImportPreview(questions=questions, errors=problems)

@@ -1,0 +1,35 @@
+from io import BytesIO
+
+import pytest
+from openpyxl import Workbook
+
+ROWS = [["ข้อ", "โจทย์", "ก", "ข", "ค", "เฉลย"], ["1", "1 + 1", "1", "2", "", "ข"]]
+QUESTION = ("1 + 1", ["1", "2"], 1)
+
+
+@pytest.mark.parametrize("delimiter", [",", ";", "\t"])
+def test_delimited_text_with_a_title_row(read_questions, delimiter):
+    text = "\n".join(["ข้อสอบ", *(delimiter.join(row) for row in ROWS)])
+
+    assert read_questions(text) == [QUESTION]
+
+
+def test_workbook_with_numeric_cells(read_questions):
+    workbook, content = Workbook(), BytesIO()
+    workbook.active.append(["Question", "Option 1", "Option 2", "Correct answer"])
+    workbook.active.append(["1 + 1", 1, 2.0, 2])
+    workbook.save(content)
+
+    assert read_questions(content.getvalue(), "questions.xlsx") == [QUESTION]
+
+
+def test_key_may_be_the_text_of_a_choice(read_questions):
+    assert read_questions("question,A,B,answer\nPick,a cat,a bird,a bird")[0][2] == 1
+
+
+def test_table_with_no_header_is_reported(read_problems):
+    assert read_problems("1 + 1,1,2,ข", "questions.csv") == [(1, "missing_header")]
+
+
+def test_gap_between_choices_is_reported(read_problems):
+    assert read_problems("โจทย์,ก,ข,ค,เฉลย\nเลือก,แมว,,ปลา,ค") == [(2, "empty_choice")]
