@@ -3,7 +3,7 @@ import type { ExpoConfig } from 'expo/config';
 const APPLICATION_ID = 'app.rabiang';
 const BRAND_COLOR = '#126dcc';
 
-const { API_URL, GOOGLE_MAPS_ANDROID_API_KEY, GOOGLE_SERVICES_JSON, GOOGLE_SERVICES_PLIST } =
+const { API_URL, APPLE_TEAM_ID, GOOGLE_MAPS_ANDROID_API_KEY, GOOGLE_SERVICES_JSON, GOOGLE_SERVICES_PLIST } =
   process.env;
 
 // Prebuild fails when the Firebase plugins are listed without their service files.
@@ -24,6 +24,7 @@ const createAppConfig = (apiUrl: string): ExpoConfig => ({
   extra: { apiUrl },
   ios: {
     bundleIdentifier: APPLICATION_ID,
+    appleTeamId: APPLE_TEAM_ID,
     supportsTablet: true,
     googleServicesFile: GOOGLE_SERVICES_PLIST,
     infoPlist: { CFBundleAllowMixedLocalizations: true },
@@ -64,6 +65,8 @@ const createAppConfig = (apiUrl: string): ExpoConfig => ({
     ['react-native-maps', { androidGoogleMapsApiKey: GOOGLE_MAPS_ANDROID_API_KEY }],
     ['expo-notifications', { icon: './assets/mark.png', color: BRAND_COLOR }],
     './plugins/withAppShortcuts',
+    './plugins/withMeetings',
+    '@bacons/apple-targets',
     'expo-video',
     '@react-native-community/datetimepicker',
     '@config-plugins/react-native-pdf',

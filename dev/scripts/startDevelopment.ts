@@ -1,22 +1,22 @@
 import { spawnSync } from 'node:child_process';
 import { existsSync } from 'node:fs';
-import { networkInterfaces } from 'node:os';
 import { delimiter, resolve } from 'node:path';
 
 import concurrently from 'concurrently';
 
-const { API_PORT = '8000', METRO_PORT = '8081', PREVIEW_PORT = '8082' } = process.env;
+import { configureJanus } from './janus';
+import { findLanAddress } from './network';
+
+const { API_PORT = '8000', JANUS_PORT = '8188', METRO_PORT = '8081', PREVIEW_PORT = '8082' } = process.env;
 const PYTHON = resolve('server/.venv/bin/python');
 const CELERY = `"${PYTHON}" -m celery --quiet --app dev.server.main:celery`;
 
-const findLanAddress = () =>
-  Object.values(networkInterfaces())
-    .flat()
-    .find(network => network?.family === 'IPv4' && !network.internal)?.address ?? 'localhost';
-
-const apiUrl = `http://${findLanAddress()}:${API_PORT}`;
+const lanAddress = findLanAddress();
+const janus = configureJanus(resolve('var/janus'), Number(JANUS_PORT));
+const apiUrl = `http://${lanAddress}:${API_PORT}`;
 const env = {
   PUBLIC_URL: apiUrl,
+  ...janus?.serverEnv,
   ...process.env,
   PYTHONPATH: [resolve('server'), resolve('.')].join(delimiter),
   EXPO_PUBLIC_API_PORT: API_PORT,
@@ -34,10 +34,12 @@ if (spawnSync(PYTHON, ['-m', 'dev.server.prepare'], { env, stdio: 'inherit' }).s
 }
 
 console.log(`API      ${apiUrl}`);
-console.log(`Phone    http://${findLanAddress()}:${METRO_PORT} (open it in a development build)`);
+console.log(`Phone    http://${lanAddress}:${METRO_PORT} (open it in a development build)`);
 console.log(`Preview  http://localhost:${PREVIEW_PORT}`);
+if (!janus) console.log('Meetings and calls are off: Janus is not on PATH.');
 
 const commands = {
+  ...(janus && { janus: `janus ${janus.commandArguments.map(text => `"${text}"`).join(' ')}` }),
   api: `"${PYTHON}" -m uvicorn dev.server.main:app --host 0.0.0.0 --port ${API_PORT} --no-access-log --reload --reload-dir server/rabiang`,
   worker: `${CELERY} worker --pool solo`,
   beat: `${CELERY} beat --schedule var/beat-schedule`,

@@ -16,6 +16,8 @@ interface TestFixtures {
 
 interface WorkerFixtures {
   isSeeded: boolean;
+  /** Extra environment variables of the test server. */
+  serverEnv: object;
   sharedServerUrl: string;
 }
 
@@ -30,11 +32,12 @@ const buildLocalStorage = async (api: Api, { token, userId, orgId }: Member) => 
 
 export const test = base.extend<TestFixtures, WorkerFixtures>({
   isSeeded: [false, { option: true, scope: 'worker' }],
+  serverEnv: [{}, { option: true, scope: 'worker' }],
   hasOwnServer: [false, { option: true }],
 
   sharedServerUrl: [
-    async ({ isSeeded }, provide) => {
-      const server = await startServer({ isSeeded });
+    async ({ isSeeded, serverEnv }, provide) => {
+      const server = await startServer({ isSeeded, env: serverEnv });
       await provide(server.url);
       await server.stop();
     },
@@ -42,8 +45,8 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
   ],
 
   serverUrl: [
-    async ({ hasOwnServer, isSeeded, sharedServerUrl }, provide) => {
-      const server = hasOwnServer ? await startServer({ isSeeded }) : null;
+    async ({ hasOwnServer, isSeeded, serverEnv, sharedServerUrl }, provide) => {
+      const server = hasOwnServer ? await startServer({ isSeeded, env: serverEnv }) : null;
       await provide(server?.url ?? sharedServerUrl);
       await server?.stop();
     },

@@ -6,13 +6,13 @@ import { createInterface } from 'node:readline';
 const REPOSITORY_ROOT = resolve(__dirname, '../..');
 
 /** Starts test/server with its own database on a free port. */
-export const startServer = async ({ isSeeded }: { isSeeded: boolean }) => {
+export const startServer = async ({ isSeeded, env }: { isSeeded: boolean; env?: object }) => {
   const child = spawn(
     'server/.venv/bin/python',
     ['test/server/main.py', ...(isSeeded ? ['--seed'] : [])],
     {
       cwd: REPOSITORY_ROOT,
-      env: { ...process.env, PYTHONPATH: ['server', '.'].join(delimiter) },
+      env: { ...process.env, ...env, PYTHONPATH: ['server', '.'].join(delimiter) },
       stdio: ['pipe', 'pipe', 'inherit'],
     }
   );

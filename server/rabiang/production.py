@@ -1,6 +1,7 @@
 import socketio
 from limits.aio.storage import RedisStorage
 
+from rabiang.adapters.janus import JanusMediaServer
 from rabiang.adapters.mail import SmtpMailSender
 from rabiang.adapters.push import SocketPushSender
 from rabiang.adapters.storage import DiskFileStorage
@@ -16,6 +17,7 @@ def create_production_adapters(settings: Settings) -> Adapters:
         mail_sender=SmtpMailSender(settings),
         file_storage=DiskFileStorage(settings.storage_directory),
         push_sender=SocketPushSender(socket_manager),
+        media_server=JanusMediaServer(settings.janus_url, settings.janus_secret.get_secret_value()),
         rate_limit_storage=RedisStorage(f"async+{settings.redis_url}", implementation="redispy"),
         socket_manager=socket_manager,
     )

@@ -1,1 +1,6 @@
-export type MeetingRouteParams = Record<never, never>;
+export type MeetingRouteParams = {
+  MeetingList: undefined;
+  NewMeeting: undefined;
+  EditMeeting: { meetingId: string };
+  Meeting: { meetingId: string };
+};

@@ -21,6 +21,7 @@ from sqlalchemy import update
 
 from dev.server.adapters import OffsetClock
 from dev.server.seed.runner import seed_demo
+from rabiang.adapters.janus import JanusMediaServer
 from rabiang.adapters.push import SocketPushSender
 from rabiang.app import create_app
 from rabiang.core.unit_of_work import RequestUnitOfWork
@@ -65,8 +66,12 @@ async def main(should_seed):
             settings = create_test_settings(database_url, storage_directory)
             clock = OffsetClock()
             adapters = create_memory_adapters(settings, clock)
-            push_sender = SocketPushSender(adapters.socket_manager)
-            app = create_app(settings, replace(adapters, push_sender=push_sender))
+            adapters = replace(
+                adapters,
+                push_sender=SocketPushSender(adapters.socket_manager),
+                media_server=JanusMediaServer(settings.janus_url, settings.janus_secret.get_secret_value()),
+            )
+            app = create_app(settings, adapters)
             app.include_router(router)
             app.mount("/", StaticFiles(directory=PREVIEW_DIRECTORY, html=True))
             if should_seed:

@@ -5,6 +5,7 @@ from limits.aio.storage import Storage
 from sqlalchemy.ext.asyncio import async_sessionmaker
 
 from rabiang.adapters.mail import MailSender
+from rabiang.adapters.media import MediaServer
 from rabiang.adapters.push import PushSender
 from rabiang.adapters.storage import FileStorage
 from rabiang.core.clock import Clock
@@ -22,6 +23,7 @@ class Adapters:
     mail_sender: MailSender
     file_storage: FileStorage
     push_sender: PushSender
+    media_server: MediaServer
     rate_limit_storage: Storage
     socket_manager: socketio.AsyncManager
 

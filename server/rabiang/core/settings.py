@@ -28,6 +28,10 @@ class Settings(BaseSettings):
     smtp_username: str | None = None
     smtp_password: SecretStr | None = None
     mail_from: str
+    janus_url: str | None = None
+    janus_secret: SecretStr = SecretStr("")
+    turn_urls: list[str] = []
+    turn_secret: SecretStr = SecretStr("")
 
     @field_validator("secret_key")
     @classmethod

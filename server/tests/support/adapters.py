@@ -6,6 +6,7 @@ from limits.aio.storage import MemoryStorage
 from rabiang.adapters.storage import DiskFileStorage
 from rabiang.core.runtime import Adapters
 from rabiang.core.settings import Settings
+from tests.support.media import RecordingMediaServer
 
 
 class ManualClock:
@@ -63,6 +64,7 @@ def create_memory_adapters(settings, clock):
         mail_sender=RecordingMailSender(),
         file_storage=DiskFileStorage(settings.storage_directory),
         push_sender=RecordingPushSender(),
+        media_server=RecordingMediaServer(),
         rate_limit_storage=MemoryStorage(),
         socket_manager=socketio.AsyncManager(),
     )

@@ -1,3 +1,64 @@
-import type { MeetingAdapters } from '@/adapters/meetings';
+import { requireOptionalNativeModule } from 'expo';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import InCallManager from 'react-native-incall-manager';
+import { mediaDevices, RTCPeerConnection, type MediaStream, type MediaStreamTrack } from 'react-native-webrtc';
 
-export const nativeMeetingAdapters: MeetingAdapters = {};
+import type { MediaTrack, MeetingAdapters, PeerConnection } from '@/adapters/meetings';
+
+import { NativeTrackView, ScreenCaptureHost, showBroadcastPicker } from './NativeRtcViews';
+
+const KEEP_AWAKE_TAG = 'meeting';
+const CAMERA_SIZE = { width: 960, height: 540, frameRate: 24 };
+const RING_WITHOUT_TIME_LIMIT = -1;
+// InCallManager vibrates only when it is given an array.
+const NO_VIBRATION = 0;
+
+/** modules/call-service. It exists only on Android: iOS uses the `audio` background mode. */
+const callService = requireOptionalNativeModule<{ start(text: string): void; stop(): void }>('CallService');
+
+const takeTrack = (stream: MediaStream) => {
+  const [track] = stream.getTracks();
+  if (!track) throw new Error('the captured stream has no track');
+  // Frees the stream object alone. The track stays live until `releaseTrack`.
+  stream.release(false);
+  return track as unknown as MediaTrack;
+};
+
+export const nativeMeetingAdapters: MeetingAdapters = {
+  rtc: {
+    createPeerConnection: iceServers =>
+      new RTCPeerConnection({ iceServers, bundlePolicy: 'max-bundle' }) as unknown as PeerConnection,
+    captureMicrophone: async () => takeTrack(await mediaDevices.getUserMedia({ audio: true })),
+    captureCamera: async facingMode =>
+      takeTrack(await mediaDevices.getUserMedia({ video: { ...CAMERA_SIZE, facingMode } })),
+    captureScreen: async () => {
+      // The capture opens the socket that the iOS broadcast extension then connects to.
+      const track = takeTrack(await mediaDevices.getDisplayMedia());
+      showBroadcastPicker();
+      return track;
+    },
+    releaseTrack: track => {
+      track.stop();
+      (track as unknown as MediaStreamTrack).release();
+    },
+    // react-native-webrtc plays every received audio track by itself.
+    playAudio: () => () => undefined,
+    startCallSession: ({ isVideo, notificationText }) => {
+      InCallManager.start({ media: isVideo ? 'video' : 'audio' });
+      callService?.start(notificationText);
+      void activateKeepAwakeAsync(KEEP_AWAKE_TAG);
+      return () => {
+        InCallManager.stop();
+        callService?.stop();
+        void deactivateKeepAwake(KEEP_AWAKE_TAG);
+      };
+    },
+    setSpeakerOn: isOn => InCallManager.setForceSpeakerphoneOn(isOn),
+    startRingtone: () => {
+      InCallManager.startRingtone('_DEFAULT_', NO_VIBRATION, 'default', RING_WITHOUT_TIME_LIMIT);
+      return () => InCallManager.stopRingtone();
+    },
+    TrackView: NativeTrackView,
+    ScreenCaptureHost,
+  },
+};

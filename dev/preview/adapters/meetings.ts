@@ -1,3 +1,0 @@
-import type { MeetingAdapters } from '@/adapters/meetings';
-
-export const browserMeetingAdapters: MeetingAdapters = {};

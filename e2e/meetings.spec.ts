@@ -1,0 +1,122 @@
+import { randomUUID } from 'node:crypto';
+
+import { isJanusInstalled } from '../dev/scripts/janus';
+import { confirmDialog, fillField, findText, openLink, pressButton } from './support/actions';
+import { test as base, expect } from './support/fixtures';
+import { expectMovingVideo, JANUS_TIMEOUT_SECONDS, provideJanus, scheduleMeeting } from './support/meetings';
+
+const test = base.extend({
+  serverEnv: [provideJanus, { scope: 'worker' }],
+
+  /** A host and a guest who are both in a meeting. */
+  room: async ({ api, openApp }, provide) => {
+    const company = await api.createOrganisation('work');
+    const guestMember = await company.addMember('member', 'Gus Guest');
+    const meeting = await scheduleMeeting(company.admin, [guestMember]);
+    const [host, guest] = await Promise.all([openApp(company.admin), openApp(guestMember)]);
+    for (const page of [host, guest]) {
+      await openLink(page, `meetings/${meeting.id}`);
+      await pressButton(page, 'Join');
+      await page.getByRole('button', { name: /^Participants/ }).waitFor();
+    }
+    const guestTile = host.getByTestId(`tile-${guestMember.userId}`);
+    await provide({ host, guest, guestTile, hostTile: guest.getByTestId(`tile-${company.admin.userId}`) });
+  },
+});
+
+test.skip(!isJanusInstalled(), 'Janus is not on PATH');
+
+const manageGuest = async (host, action) => {
+  await pressButton(host, 'Participants (2)');
+  await pressButton(host, 'Manage Gus Guest');
+  await pressButton(host, action);
+};
+
+test.describe(() => {
+  test.use({ hasOwnServer: true });
+
+  test('acceptance 7: a shared screen is seen, and goes on past 60 minutes', async ({ room, api }) => {
+    await pressButton(room.host, 'More');
+    await pressButton(room.host, 'Share screen');
+    await expectMovingVideo(room.guest.getByTestId('shared-screen'));
+
+    await api.advanceClock(61 * 60);
+    await room.guest.waitForTimeout((JANUS_TIMEOUT_SECONDS + 5) * 1000);
+
+    await expectMovingVideo(room.guest.getByTestId('shared-screen'));
+  });
+});
+
+test('after a network change there is one tile, with media both ways', async ({ room }) => {
+  await expectMovingVideo(room.guestTile);
+
+  await room.guest.context().setOffline(true);
+  await findText(room.guest, 'Reconnecting…').waitFor();
+  await room.guest.context().setOffline(false);
+  await findText(room.guest, 'Reconnecting…').waitFor({ state: 'hidden' });
+
+  await expect(room.host.getByTestId(/^tile-/)).toHaveCount(2);
+  await expectMovingVideo(room.guestTile);
+  await expectMovingVideo(room.hostTile);
+  for (const page of [room.host, room.guest]) {
+    await expect.poll(() => page.locator('audio').evaluate(audio => audio.currentTime)).toBeGreaterThan(0);
+  }
+});
+
+test('the host mutes a guest, and then removes them', async ({ room }) => {
+  await manageGuest(room.host, 'Mute');
+  await expect(room.guest.getByRole('button', { name: 'Unmute' })).toBeVisible();
+
+  await manageGuest(room.host, 'Remove from the room');
+  await confirmDialog(room.host, 'Remove');
+
+  await expect(findText(room.guest, 'The host removed you from this room')).toBeVisible();
+});
+
+test('a new meeting appears for its invitee', async ({ api, openApp }) => {
+  const company = await api.createOrganisation('work');
+  const guest = await openApp(await company.addMember('member', 'Gus Guest'));
+  const host = await openApp(company.admin);
+
+  await pressButton(host, 'Meeting rooms');
+  await pressButton(host, 'New meeting');
+  await fillField(host, 'Title', 'Launch plan');
+  await host.getByRole('checkbox', { name: 'Gus Guest' }).click();
+  await pressButton(host, 'Save');
+  await pressButton(guest, 'Meeting rooms');
+
+  await expect(findText(guest, 'Launch plan')).toBeVisible();
+});
+
+test('a student joins a started lesson from Home', async ({ api, openApp }) => {
+  const school = await api.createOrganisation('school');
+  const studentMember = await school.addMember('student', 'Nicha');
+  const classId = randomUUID();
+  const body = { id: classId, name: 'Maths 4', level: 'M2', learningArea: 'mathematics', subject: 'Maths' };
+  await school.admin.callApi('POST', '/classes', body);
+  await school.admin.callApi('POST', `/classes/${classId}/students`, { userIds: [studentMember.userId] });
+  const [teacher, student] = await Promise.all([openApp(school.admin), openApp(studentMember)]);
+
+  await openLink(teacher, `classes/${classId}`);
+  await pressButton(teacher, 'Start lesson');
+  await pressButton(teacher, 'Join');
+  await pressButton(student, /Maths 4.*Join now/);
+  await pressButton(student, 'Join');
+
+  await expectMovingVideo(student.getByTestId(`tile-${school.admin.userId}`));
+});
+
+test('a video call rings, connects and ends for both', async ({ api, openApp }) => {
+  const company = await api.createOrganisation('work');
+  const calleeMember = await company.addMember('member', 'Gus Guest');
+  const conversation = await company.admin.callApi('POST', '/conversations', { id: randomUUID(), memberIds: [calleeMember.userId] });
+  const [caller, callee] = await Promise.all([openApp(company.admin), openApp(calleeMember)]);
+
+  await openLink(caller, `chats/${conversation.id}`);
+  await pressButton(caller, 'Video call');
+  await pressButton(callee, 'Accept');
+  await expectMovingVideo(caller.getByTestId(`tile-${calleeMember.userId}`));
+  await pressButton(callee, 'Leave');
+
+  await expect(findText(caller, 'Call ended')).toBeVisible();
+});

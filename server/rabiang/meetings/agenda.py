@@ -1,0 +1,33 @@
+from sqlalchemy import or_, select
+
+from rabiang.core.agenda import AgendaItem, AgendaKind
+from rabiang.core.clock import get_day_bounds, get_local_date
+from rabiang.core.unit_of_work import UnitOfWork
+from rabiang.meetings.models import Meeting, MeetingStatus, Participant
+from rabiang.meetings.notices import get_meeting_path
+from rabiang.meetings.service import build_upcoming_filter, select_visible_meetings
+from rabiang.organisations.caller import Caller
+
+
+async def list_agenda_items(uow: UnitOfWork, caller: Caller) -> list[AgendaItem]:
+    """The live rooms and today's meetings that the caller is invited to."""
+    _, day_end = get_day_bounds(get_local_date(uow.now, caller.time_zone), caller.time_zone)
+    invited_ids = select(Participant.meeting_id).where(Participant.user_id == caller.user_id)
+    rows = await uow.session.execute(
+        select_visible_meetings(caller).where(
+            build_upcoming_filter(uow.now),
+            Meeting.id.in_(invited_ids),
+            or_(Meeting.status == MeetingStatus.LIVE, Meeting.start_at < day_end),
+        )
+    )
+    return [
+        AgendaItem(
+            id=row.Meeting.id,
+            kind=AgendaKind.LIVE_MEETING if row.Meeting.live_since else AgendaKind.MEETING,
+            title=row.Meeting.title,
+            context=row.display_name,
+            at=row.Meeting.start_at,
+            path=get_meeting_path(row.Meeting),
+        )
+        for row in rows
+    ]

@@ -1,0 +1,31 @@
+from collections.abc import Iterable
+from typing import Literal
+from uuid import UUID
+
+from rabiang.core.unit_of_work import UnitOfWork
+from rabiang.meetings.models import Meeting
+from rabiang.notifications.delivery import NotificationContent, notify_members
+from rabiang.notifications.models import NotificationCategory
+
+Notice = Literal["invited", "rescheduled", "cancelled", "reminder", "lesson_started"]
+
+TITLES: dict[Notice, tuple[str, str]] = {
+    "invited": ("คุณได้รับเชิญเข้าประชุม", "You’re invited to a meeting"),
+    "rescheduled": ("การประชุมเปลี่ยนเวลา", "A meeting has a new time"),
+    "cancelled": ("การประชุมถูกยกเลิก", "A meeting was cancelled"),
+    "reminder": ("การประชุมใกล้จะเริ่มแล้ว", "Your meeting starts soon"),
+    "lesson_started": ("ครูเริ่มสอนแล้ว", "Your lesson has started"),
+}
+
+
+def get_meeting_path(meeting: Meeting) -> str:
+    return f"meetings/{meeting.id}"
+
+
+async def notify_about_meeting(
+    uow: UnitOfWork, meeting: Meeting, user_ids: Iterable[UUID], notice: Notice
+) -> None:
+    content = NotificationContent(
+        NotificationCategory.MEETINGS, *TITLES[notice], meeting.title, get_meeting_path(meeting)
+    )
+    await notify_members(uow, meeting.org_id, user_ids, content)

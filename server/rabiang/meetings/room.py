@@ -1,0 +1,136 @@
+"""A meeting and its participants under a row lock, and the changes that the media server follows."""
+
+from dataclasses import dataclass
+from functools import partial
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, select
+
+from rabiang.accounts.models import User
+from rabiang.chat.sending import post_call_entry
+from rabiang.core.events import get_member_room
+from rabiang.core.unit_of_work import UnitOfWork
+from rabiang.meetings.events import MeetingListChanged, MeetingState, ParticipantState
+from rabiang.meetings.models import Meeting, MeetingKind, MeetingStatus, Participant
+
+
+@dataclass
+class Room:
+    uow: UnitOfWork
+    meeting: Meeting
+    participants: dict[UUID, Participant]
+    display_names: dict[UUID, str]
+
+    def list_present(self) -> list[Participant]:
+        return [participant for participant in self.participants.values() if participant.is_present]
+
+    def is_answered(self) -> bool:
+        """Whether anyone but the person who started it has joined."""
+        return any(
+            participant.first_joined_at and participant.user_id != self.meeting.host_id
+            for participant in self.participants.values()
+        )
+
+    def build_participant_state(self, participant: Participant) -> ParticipantState:
+        display_name = self.display_names[participant.user_id]
+        return ParticipantState.model_validate({**vars(participant), "display_name": display_name})
+
+    def broadcast_state(self, *departed: Participant) -> MeetingState:
+        """Send the state to everyone present, and to those who have just `departed`."""
+        meeting = self.meeting
+        meeting.state_version += 1
+        present = self.list_present()
+        state = MeetingState(
+            meeting_id=meeting.id,
+            version=meeting.state_version,
+            status=meeting.status,
+            live_since=meeting.live_since,
+            participants=[self.build_participant_state(participant) for participant in present],
+        )
+        recipients = [*present, *departed]
+        self.uow.emit_event(state, (get_member_room(meeting.org_id, each.user_id) for each in recipients))
+        return state
+
+    def set_status(self, status: MeetingStatus) -> None:
+        self.meeting.status = status
+        self.meeting.live_since = self.uow.now if status is MeetingStatus.LIVE else None
+        self.uow.emit_event(
+            MeetingListChanged(meeting_id=self.meeting.id, status=status),
+            (get_member_room(self.meeting.org_id, user_id) for user_id in self.participants),
+        )
+
+    def set_muted(self, participant: Participant, is_muted: bool) -> None:
+        participant.is_muted = is_muted
+        if feed_id := participant.camera_feed_id:
+            mute_feed = self.uow.runtime.adapters.media_server.mute_feed
+            self.uow.run_after_commit(partial(mute_feed, self.meeting.room_name, feed_id, is_muted))
+
+    def stop_screen_share(self, participant: Participant) -> None:
+        if feed_id := participant.screen_feed_id:
+            remove_feed = self.uow.runtime.adapters.media_server.remove_feed
+            self.uow.run_after_commit(partial(remove_feed, self.meeting.room_name, feed_id))
+        participant.screen_feed_id = None
+
+    def disconnect_participants(self, *participants: Participant) -> None:
+        """Broadcast before the media ends, so that a phone learns why and does not rejoin."""
+        session_ids = [each.media_session_id for each in participants if each.media_session_id]
+        for participant in participants:
+            participant.media_session_id = participant.last_seen_at = None
+            participant.camera_feed_id = participant.screen_feed_id = None
+            participant.is_hand_raised = False
+        self.broadcast_state(*participants)
+        destroy_session = self.uow.runtime.adapters.media_server.destroy_session
+        for session_id in session_ids:
+            self.uow.run_after_commit(partial(destroy_session, session_id))
+
+    async def end_meeting(self) -> None:
+        meeting = self.meeting
+        if meeting.status is MeetingStatus.ENDED:
+            return
+        self.set_status(MeetingStatus.ENDED)
+        self.disconnect_participants(*self.list_present())
+        if any(participant.first_joined_at for participant in self.participants.values()):
+            destroy_room = self.uow.runtime.adapters.media_server.destroy_room
+            self.uow.run_after_commit(partial(destroy_room, meeting.room_name))
+        if meeting.conversation_id:
+            await post_call_entry(
+                self.uow,
+                meeting.org_id,
+                meeting.conversation_id,
+                meeting.host_id,
+                is_video=meeting.is_video,
+                is_missed=not self.is_answered(),
+            )
+
+    async def remove_from_room(self, *participants: Participant) -> None:
+        """The last one out ends the meeting, and either person ends a one-to-one call."""
+        meeting = self.meeting
+        if meeting.kind is MeetingKind.DIRECT_CALL:
+            return await self.end_meeting()
+        self.disconnect_participants(*participants)
+        if self.list_present():
+            return None
+        has_host_joined = self.participants[meeting.host_id].first_joined_at is not None
+        if meeting.kind is MeetingKind.MEETING and not has_host_joined:
+            # An invitee who gave up waiting must not end the meeting before its host arrives.
+            return self.set_status(MeetingStatus.SCHEDULED)
+        return await self.end_meeting()
+
+
+async def lock_room(uow: UnitOfWork, *conditions: ColumnElement[bool]) -> Room | None:
+    meeting = await uow.session.scalar(select(Meeting).where(*conditions).with_for_update(of=Meeting))
+    if meeting is None:
+        return None
+    result = await uow.session.execute(
+        select(Participant, User.display_name)
+        .join(User, User.id == Participant.user_id)
+        .where(Participant.meeting_id == meeting.id)
+        .order_by(Participant.is_host.desc(), Participant.first_joined_at, Participant.user_id)
+    )
+    rows = result.all()
+    return Room(
+        uow,
+        meeting,
+        participants={row.Participant.user_id: row.Participant for row in rows},
+        display_names={row.Participant.user_id: row.display_name for row in rows},
+    )

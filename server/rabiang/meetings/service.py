@@ -1,0 +1,163 @@
+"""Listing, scheduling and editing meetings."""
+
+from datetime import datetime, timedelta
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, Row, Select, and_, func, or_, select
+
+from rabiang.accounts.models import User
+from rabiang.core.errors import ConflictError, NotFoundError
+from rabiang.core.pagination import Page, PageQuery, fetch_page
+from rabiang.core.unit_of_work import UnitOfWork
+from rabiang.meetings.access import build_visible_meeting_filter, lock_hosted_room, lock_visible_room, require_invitable
+from rabiang.meetings.errors import MeetingErrorCode
+from rabiang.meetings.models import CALL_KINDS, Meeting, MeetingKind, MeetingStatus, Participant
+from rabiang.meetings.notices import notify_about_meeting
+from rabiang.meetings.room import Room
+from rabiang.meetings.schemas import MeetingAction, MeetingDetail, MeetingDraft, MeetingSummary
+from rabiang.organisations.caller import Caller
+from rabiang.organisations.people import PERSON_COLUMNS, build_person, require_active_members
+
+EARLY_JOIN_WINDOW = timedelta(minutes=15)
+# A meeting that nobody opened leaves the list this long after its start time.
+UNOPENED_MEETING_LIFETIME = timedelta(hours=12)
+
+
+def is_joinable(meeting: Meeting, caller: Caller, now: datetime) -> bool:
+    if meeting.status is MeetingStatus.SCHEDULED:
+        return meeting.host_id == caller.user_id or now >= meeting.start_at - EARLY_JOIN_WINDOW
+    return meeting.status is MeetingStatus.LIVE
+
+
+def build_upcoming_filter(now: datetime) -> ColumnElement[bool]:
+    """Live and scheduled meetings and lessons. Calls belong to their conversations."""
+    is_scheduled = and_(
+        Meeting.status == MeetingStatus.SCHEDULED, Meeting.start_at > now - UNOPENED_MEETING_LIFETIME
+    )
+    return and_(Meeting.kind.not_in(CALL_KINDS), or_(Meeting.status == MeetingStatus.LIVE, is_scheduled))
+
+
+def select_visible_meetings(caller: Caller) -> Select[*tuple[Any, ...]]:
+    present_count = (
+        select(func.count(Participant.media_session_id))
+        .where(Participant.meeting_id == Meeting.id)
+        .scalar_subquery()
+    )
+    return (
+        select(Meeting, present_count.label("present_count"), *PERSON_COLUMNS)
+        .join(User, User.id == Meeting.host_id)
+        .where(build_visible_meeting_filter(caller))
+    )
+
+
+def build_meeting_summary(caller: Caller, row: Row[*tuple[Any, ...]], now: datetime) -> MeetingSummary:
+    meeting: Meeting = row.Meeting
+    allowed_actions = [MeetingAction.JOIN] if is_joinable(meeting, caller, now) else []
+    if meeting.host_id == caller.user_id and meeting.status is MeetingStatus.SCHEDULED:
+        allowed_actions.append(MeetingAction.EDIT)
+    return MeetingSummary(
+        id=meeting.id,
+        kind=meeting.kind,
+        title=meeting.title,
+        status=meeting.status,
+        is_video=meeting.is_video,
+        start_at=meeting.start_at,
+        host=build_person(caller, row),
+        class_id=meeting.class_id,
+        present_count=row.present_count,
+        allowed_actions=allowed_actions,
+    )
+
+
+async def list_meetings(uow: UnitOfWork, caller: Caller, query: PageQuery) -> Page[MeetingSummary]:
+    statement = select_visible_meetings(caller).where(build_upcoming_filter(uow.now))
+    # "live" sorts before "scheduled".
+    sort_key = [Meeting.status, Meeting.start_at, Meeting.id]
+    rows, next_cursor = await fetch_page(uow.session, statement, query, sort_key)
+    return Page(items=[build_meeting_summary(caller, row, uow.now) for row in rows], next_cursor=next_cursor)
+
+
+async def get_meeting_detail(uow: UnitOfWork, caller: Caller, meeting_id: UUID) -> MeetingDetail:
+    statement = select_visible_meetings(caller).where(Meeting.id == meeting_id)
+    row = (await uow.session.execute(statement)).one_or_none()
+    if row is None:
+        raise NotFoundError(f"meeting_id={meeting_id} not found")
+    invitee_ids = await uow.session.scalars(
+        select(Participant.user_id).where(
+            Participant.meeting_id == meeting_id, Participant.user_id != row.Meeting.host_id
+        )
+    )
+    return MeetingDetail(**dict(build_meeting_summary(caller, row, uow.now)), invitee_ids=list(invitee_ids))
+
+
+async def add_meeting(
+    uow: UnitOfWork, caller: Caller, meeting: Meeting, host_ids: set[UUID], invitee_ids: set[UUID]
+) -> Room:
+    """Store `meeting` with a row for each host and invitee, and return its locked room."""
+    uow.session.add(meeting)
+    await uow.session.flush()
+    uow.session.add_all(
+        Participant(
+            meeting_id=meeting.id,
+            user_id=user_id,
+            is_host=user_id in host_ids,
+            is_presenter=user_id in host_ids or meeting.kind is MeetingKind.DIRECT_CALL,
+        )
+        for user_id in host_ids | invitee_ids
+    )
+    room = await lock_visible_room(uow, caller, meeting.id)
+    room.set_status(meeting.status)
+    return room
+
+
+async def create_meeting(uow: UnitOfWork, caller: Caller, meeting_id: UUID, draft: MeetingDraft) -> None:
+    invitee_ids = set(draft.invitee_ids) - {caller.user_id}
+    await require_invitable(uow, caller, invitee_ids)
+    meeting = Meeting(
+        id=meeting_id,
+        org_id=caller.org_id,
+        host_id=caller.user_id,
+        kind=MeetingKind.MEETING,
+        title=draft.title,
+        status=MeetingStatus.SCHEDULED,
+        start_at=draft.start_at,
+    )
+    await add_meeting(uow, caller, meeting, {caller.user_id}, invitee_ids)
+    await notify_about_meeting(uow, meeting, invitee_ids, "invited")
+
+
+async def lock_editable_room(uow: UnitOfWork, caller: Caller, meeting_id: UUID) -> Room:
+    room = await lock_hosted_room(uow, caller, meeting_id)
+    if room.meeting.status is not MeetingStatus.SCHEDULED:
+        raise ConflictError(MeetingErrorCode.MEETING_ALREADY_STARTED, f"status={room.meeting.status}")
+    return room
+
+
+async def update_meeting(uow: UnitOfWork, caller: Caller, meeting_id: UUID, draft: MeetingDraft) -> None:
+    room = await lock_editable_room(uow, caller, meeting_id)
+    meeting = room.meeting
+    old_ids = room.participants.keys() - {caller.user_id}
+    new_ids = set(draft.invitee_ids) - {caller.user_id}
+    await require_invitable(uow, caller, new_ids - old_ids)
+    for user_id in old_ids - new_ids:
+        await uow.session.delete(room.participants[user_id])
+    uow.session.add_all(Participant(meeting_id=meeting_id, user_id=user_id) for user_id in new_ids - old_ids)
+    meeting.title = draft.title
+    if meeting.start_at != draft.start_at:
+        meeting.start_at = draft.start_at
+        meeting.reminded_at = None
+        await notify_about_meeting(uow, meeting, old_ids & new_ids, "rescheduled")
+    await notify_about_meeting(uow, meeting, new_ids - old_ids, "invited")
+
+
+async def save_meeting(uow: UnitOfWork, caller: Caller, meeting_id: UUID, draft: MeetingDraft) -> MeetingDetail:
+    save = update_meeting if await uow.session.get(Meeting, meeting_id) else create_meeting
+    await save(uow, caller, meeting_id, draft)
+    return await get_meeting_detail(uow, caller, meeting_id)
+
+
+async def cancel_meeting(uow: UnitOfWork, caller: Caller, meeting_id: UUID) -> None:
+    room = await lock_editable_room(uow, caller, meeting_id)
+    await room.end_meeting()
+    await notify_about_meeting(uow, room.meeting, room.participants.keys() - {caller.user_id}, "cancelled")

@@ -1,0 +1,56 @@
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+
+import { useMembership } from '@/hooks/app/useMembership';
+import { useServices } from '@/hooks/app/useServices';
+import type { MeetingDetail } from '@/services/api/generated/types.gen';
+import { createLocalMedia } from '@/services/meetings/localMedia';
+import { createMeetingSession } from '@/services/meetings/meetingSession';
+
+export const isCall = ({ kind }: MeetingDetail) => kind === 'directCall' || kind === 'groupCall';
+
+/** Opens the microphone and camera at mount, joins a call at once, and leaves at unmount. */
+export const useMeetingSession = (meeting: MeetingDetail) => {
+  const { t } = useTranslation('meetings');
+  const services = useServices();
+  const { userId } = useMembership();
+  const [localMedia] = useState(() => createLocalMedia(services.adapters.rtc));
+  const [session] = useState(() => createMeetingSession({ services, localMedia, meetingId: meeting.id, userId }));
+  const state = useStore(session.store);
+  const media = useStore(localMedia.store);
+  const isInRoom = state.phase.name === 'connected' || state.phase.name === 'reconnecting';
+  const isClosed = state.phase.name === 'closed';
+  const notificationText = t('ongoing');
+
+  const prepareMedia = useEffectEvent(async () => {
+    const startsQuiet = meeting.kind === 'lesson' && meeting.host.id !== userId;
+    void localMedia.setMuted(false);
+    void localMedia.setMuted(startsQuiet);
+    await localMedia.setCameraOn(meeting.isVideo && !startsQuiet);
+    if (isCall(meeting)) session.join();
+  });
+
+  useEffect(() => {
+    const stopListening = session.startListening();
+    void prepareMedia();
+    return () => {
+      session.leave();
+      stopListening();
+      void localMedia.release();
+    };
+  }, [localMedia, session]);
+
+  useEffect(() => {
+    if (isClosed) void localMedia.release();
+  }, [isClosed, localMedia]);
+
+  useEffect(() => {
+    if (isInRoom) return services.adapters.rtc.startCallSession({ isVideo: meeting.isVideo, notificationText });
+  }, [isInRoom, meeting.isVideo, notificationText, services]);
+
+  const self = state.room?.participants.find(participant => participant.userId === userId);
+  return { ...state, meeting, session, localMedia, media, self, isInRoom };
+};
+
+export type MeetingControls = ReturnType<typeof useMeetingSession>;

@@ -1,0 +1,69 @@
+import { useNavigation } from '@react-navigation/native';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import PhoneOff from 'lucide-react-native/icons/phone-off';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { MeetingNotice } from '@/components/meetings/MeetingNotice';
+import { MeetingRoom } from '@/components/meetings/MeetingRoom';
+import { PreJoinView } from '@/components/meetings/PreJoinView';
+import { QueryScreen } from '@/components/ui';
+import { useDateFormatter } from '@/hooks/app/useDateFormatter';
+import { useMeetingQuery } from '@/hooks/meetings/useMeetingQueries';
+import { isCall, useMeetingSession } from '@/hooks/meetings/useMeetingSession';
+import type { ScreenProps } from '@/routes';
+import type { MeetingDetail } from '@/services/api/generated/types.gen';
+import { darkPalette, PaletteContext } from '@/theme';
+
+const JoinableMeeting = ({ meeting }: { meeting: MeetingDetail }) => {
+  const { t } = useTranslation('meetings');
+  const navigation = useNavigation();
+  const controls = useMeetingSession(meeting);
+  const reason = controls.phase.name === 'closed' ? controls.phase.reason : null;
+
+  useEffect(() => {
+    if (reason === 'left') navigation.goBack();
+  }, [navigation, reason]);
+
+  if (reason) {
+    const title = reason === 'ended' && isCall(meeting) ? t('call.ended') : t(`closed.${reason}`);
+    return <MeetingNotice meetingTitle={meeting.title} icon={PhoneOff} title={title} />;
+  }
+  return controls.isInRoom ? <MeetingRoom controls={controls} /> : <PreJoinView controls={controls} />;
+};
+
+const UnavailableMeeting = ({ meeting }: { meeting: MeetingDetail }) => {
+  const { t } = useTranslation('meetings');
+  const { formatDayAndTime } = useDateFormatter();
+
+  if (meeting.status === 'ended') {
+    return <MeetingNotice meetingTitle={meeting.title} icon={PhoneOff} title={t('closed.ended')} />;
+  }
+  return (
+    <MeetingNotice
+      meetingTitle={meeting.title}
+      icon={CalendarClock}
+      title={formatDayAndTime(meeting.startAt)}
+      message={t('errors.meeting_not_started')}
+    />
+  );
+};
+
+export const MeetingScreen = ({ route }: ScreenProps<'Meeting'>) => {
+  const query = useMeetingQuery(route.params.meetingId);
+  // Once the room is open, only the socket changes it: a failed refetch must not close it.
+  const [joinableMeeting, setJoinableMeeting] = useState<MeetingDetail>();
+  if (!joinableMeeting && query.data?.allowedActions.includes('join')) setJoinableMeeting(query.data);
+
+  return (
+    <PaletteContext value={darkPalette}>
+      {joinableMeeting ? (
+        <JoinableMeeting meeting={query.data ?? joinableMeeting} />
+      ) : (
+        <QueryScreen query={query} variant="modal">
+          {meeting => <UnavailableMeeting meeting={meeting} />}
+        </QueryScreen>
+      )}
+    </PaletteContext>
+  );
+};
