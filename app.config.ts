@@ -3,8 +3,13 @@ import type { ExpoConfig } from 'expo/config';
 const APPLICATION_ID = 'app.rabiang';
 const BRAND_COLOR = '#126dcc';
 
-const { API_URL, APPLE_TEAM_ID, GOOGLE_MAPS_ANDROID_API_KEY, GOOGLE_SERVICES_JSON, GOOGLE_SERVICES_PLIST } =
-  process.env;
+const {
+  API_URL,
+  APPLE_TEAM_ID,
+  GOOGLE_MAPS_ANDROID_API_KEY,
+  GOOGLE_SERVICES_JSON,
+  GOOGLE_SERVICES_PLIST,
+} = process.env;
 
 // Prebuild fails when the Firebase plugins are listed without their service files.
 const firebasePlugins =

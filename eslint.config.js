@@ -44,7 +44,7 @@ module.exports = defineConfig([
       ],
     },
   },
-  { files: ['dev/**'], rules: { 'no-console': 'off' } },
+  { files: ['dev/**', 'e2e/benchmarks/**'], rules: { 'no-console': 'off' } },
   // These run in Node, where process.env is an ordinary object.
   { files: ['app.config.ts', 'dev/scripts/**'], rules: { 'expo/no-env-var-destructuring': 'off' } },
   { files: ['**/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },

@@ -26,7 +26,9 @@ const EXPECTED_TEXT = {
     'android:scheme="rabiang"',
     '<queries>',
   ],
-  'android/app/src/main/java/app/rabiang/MainApplication.kt': ['enableMediaProjectionService = true'],
+  'android/app/src/main/java/app/rabiang/MainApplication.kt': [
+    'enableMediaProjectionService = true',
+  ],
   'ios/Rabiang/Info.plist': [
     'NSCameraUsageDescription',
     'NSLocationWhenInUseUsageDescription',

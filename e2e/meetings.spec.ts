@@ -1,41 +1,25 @@
 import { randomUUID } from 'node:crypto';
 
-import { isJanusInstalled } from '../dev/scripts/janus';
 import { confirmDialog, fillField, findText, openLink, pressButton } from './support/actions';
-import { test as base, expect } from './support/fixtures';
-import { expectMovingVideo, JANUS_TIMEOUT_SECONDS, provideJanus, scheduleMeeting } from './support/meetings';
-
-const test = base.extend({
-  serverEnv: [provideJanus, { scope: 'worker' }],
-
-  /** A host and a guest who are both in a meeting. */
-  room: async ({ api, openApp }, provide) => {
-    const company = await api.createOrganisation('work');
-    const guestMember = await company.addMember('member', 'Gus Guest');
-    const meeting = await scheduleMeeting(company.admin, [guestMember]);
-    const [host, guest] = await Promise.all([openApp(company.admin), openApp(guestMember)]);
-    for (const page of [host, guest]) {
-      await openLink(page, `meetings/${meeting.id}`);
-      await pressButton(page, 'Join');
-      await page.getByRole('button', { name: /^Participants/ }).waitFor();
-    }
-    const guestTile = host.getByTestId(`tile-${guestMember.userId}`);
-    await provide({ host, guest, guestTile, hostTile: guest.getByTestId(`tile-${company.admin.userId}`) });
-  },
-});
+import { expect } from './support/fixtures';
+import { expectMovingVideo, JANUS_TIMEOUT_SECONDS, test } from './support/meetings';
+import { isJanusInstalled } from '../dev/scripts/janus';
 
 test.skip(!isJanusInstalled(), 'Janus is not on PATH');
 
 const manageGuest = async (host, action) => {
   await pressButton(host, 'Participants (2)');
   await pressButton(host, 'Manage Gus Guest');
-  await pressButton(host, action);
+  await host.getByRole('dialog').getByRole('button', { name: action, exact: true }).click();
 };
 
 test.describe(() => {
   test.use({ hasOwnServer: true });
 
-  test('acceptance 7: a shared screen is seen, and goes on past 60 minutes', async ({ room, api }) => {
+  test('acceptance 7: a shared screen is seen, and goes on past 60 minutes', async ({
+    room,
+    api,
+  }) => {
     await pressButton(room.host, 'More');
     await pressButton(room.host, 'Share screen');
     await expectMovingVideo(room.guest.getByTestId('shared-screen'));
@@ -59,7 +43,9 @@ test('after a network change there is one tile, with media both ways', async ({ 
   await expectMovingVideo(room.guestTile);
   await expectMovingVideo(room.hostTile);
   for (const page of [room.host, room.guest]) {
-    await expect.poll(() => page.locator('audio').evaluate(audio => audio.currentTime)).toBeGreaterThan(0);
+    await expect
+      .poll(() => page.locator('audio').evaluate(audio => audio.currentTime))
+      .toBeGreaterThan(0);
   }
 });
 
@@ -92,9 +78,17 @@ test('a student joins a started lesson from Home', async ({ api, openApp }) => {
   const school = await api.createOrganisation('school');
   const studentMember = await school.addMember('student', 'Nicha');
   const classId = randomUUID();
-  const body = { id: classId, name: 'Maths 4', level: 'M2', learningArea: 'mathematics', subject: 'Maths' };
+  const body = {
+    id: classId,
+    name: 'Maths 4',
+    level: 'M2',
+    learningArea: 'mathematics',
+    subject: 'Maths',
+  };
   await school.admin.callApi('POST', '/classes', body);
-  await school.admin.callApi('POST', `/classes/${classId}/students`, { userIds: [studentMember.userId] });
+  await school.admin.callApi('POST', `/classes/${classId}/students`, {
+    userIds: [studentMember.userId],
+  });
   const [teacher, student] = await Promise.all([openApp(school.admin), openApp(studentMember)]);
 
   await openLink(teacher, `classes/${classId}`);
@@ -109,7 +103,10 @@ test('a student joins a started lesson from Home', async ({ api, openApp }) => {
 test('a video call rings, connects and ends for both', async ({ api, openApp }) => {
   const company = await api.createOrganisation('work');
   const calleeMember = await company.addMember('member', 'Gus Guest');
-  const conversation = await company.admin.callApi('POST', '/conversations', { id: randomUUID(), memberIds: [calleeMember.userId] });
+  const conversation = await company.admin.callApi('POST', '/conversations', {
+    id: randomUUID(),
+    memberIds: [calleeMember.userId],
+  });
   const [caller, callee] = await Promise.all([openApp(company.admin), openApp(calleeMember)]);
 
   await openLink(caller, `chats/${conversation.id}`);

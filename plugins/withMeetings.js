@@ -1,5 +1,11 @@
 // What react-native-webrtc needs for calls in the background and for screen sharing.
-const { AndroidConfig, withEntitlementsPlist, withInfoPlist, withMainApplication, withPlugins } = require('expo/config-plugins');
+const {
+  AndroidConfig,
+  withEntitlementsPlist,
+  withInfoPlist,
+  withMainApplication,
+  withPlugins,
+} = require('expo/config-plugins');
 
 const ANDROID_PERMISSIONS = [
   'ACCESS_NETWORK_STATE',
@@ -17,14 +23,19 @@ const ENABLE_PROJECTION_SERVICE =
 
 const getAppGroup = config => `group.${config.ios.bundleIdentifier}`;
 
-const withAndroidPermissions = config => AndroidConfig.Permissions.withPermissions(config, ANDROID_PERMISSIONS);
+const withAndroidPermissions = config =>
+  AndroidConfig.Permissions.withPermissions(config, ANDROID_PERMISSIONS);
 
 const withProjectionService = config =>
   withMainApplication(config, mod => {
     const { contents } = mod.modResults;
-    if (!contents.includes(ON_CREATE_CALL)) throw new Error(`MainApplication lacks ${ON_CREATE_CALL}`);
+    if (!contents.includes(ON_CREATE_CALL))
+      throw new Error(`MainApplication lacks ${ON_CREATE_CALL}`);
     if (!contents.includes(ENABLE_PROJECTION_SERVICE)) {
-      mod.modResults.contents = contents.replace(ON_CREATE_CALL, `${ON_CREATE_CALL}\n    ${ENABLE_PROJECTION_SERVICE}`);
+      mod.modResults.contents = contents.replace(
+        ON_CREATE_CALL,
+        `${ON_CREATE_CALL}\n    ${ENABLE_PROJECTION_SERVICE}`
+      );
     }
     return mod;
   });
@@ -45,4 +56,9 @@ const withAppGroup = config =>
   });
 
 module.exports = config =>
-  withPlugins(config, [withAndroidPermissions, withProjectionService, withBroadcastKeys, withAppGroup]);
+  withPlugins(config, [
+    withAndroidPermissions,
+    withProjectionService,
+    withBroadcastKeys,
+    withAppGroup,
+  ]);

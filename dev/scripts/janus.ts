@@ -15,11 +15,19 @@ export const configureJanus = (directory: string, port: number, sessionTimeoutSe
   if (!isJanusInstalled()) return null;
   const secret = randomBytes(24).toString('hex');
   // Janus does no ICE on loopback, so media uses the LAN address even on one machine.
-  const values: Record<string, unknown> = { secret, port, sessionTimeoutSeconds, address: findLanAddress() };
+  const values: Record<string, unknown> = {
+    secret,
+    port,
+    sessionTimeoutSeconds,
+    address: findLanAddress(),
+  };
   mkdirSync(directory, { recursive: true });
   for (const name of readdirSync(TEMPLATE_DIRECTORY)) {
     const template = readFileSync(join(TEMPLATE_DIRECTORY, name), 'utf8');
-    writeFileSync(join(directory, name), template.replace(/{{(\w+)}}/g, (_, key) => String(values[key])));
+    writeFileSync(
+      join(directory, name),
+      template.replace(/{{(\w+)}}/g, (_, key) => String(values[key]))
+    );
   }
   return {
     commandArguments: ['--config', join(directory, 'janus.jcfg'), '--configs-folder', directory],

@@ -7,7 +7,12 @@ import concurrently from 'concurrently';
 import { configureJanus } from './janus';
 import { findLanAddress } from './network';
 
-const { API_PORT = '8000', JANUS_PORT = '8188', METRO_PORT = '8081', PREVIEW_PORT = '8082' } = process.env;
+const {
+  API_PORT = '8000',
+  JANUS_PORT = '8188',
+  METRO_PORT = '8081',
+  PREVIEW_PORT = '8082',
+} = process.env;
 const PYTHON = resolve('server/.venv/bin/python');
 const CELERY = `"${PYTHON}" -m celery --quiet --app dev.server.main:celery`;
 

@@ -19,9 +19,13 @@ test('list and form', async ({ api, openApp, signInDemo, capture, text }) => {
 test('room', async ({ openApp, signInDemo, capture, text }) => {
   test.skip(!isJanusInstalled(), 'Janus is not on PATH');
   const { controls } = text.meetings;
-  const [hostMember, ...guestMembers] = await Promise.all(['teacher', 'student', 'student2'].map(signInDemo));
+  const [hostMember, ...guestMembers] = await Promise.all(
+    ['teacher', 'student', 'student2'].map(signInDemo)
+  );
   const meeting = await scheduleMeeting(hostMember, guestMembers, 'ติวก่อนสอบกลางภาค');
-  const [host, guest, otherGuest] = await Promise.all([hostMember, ...guestMembers].map(member => openApp(member)));
+  const [host, guest, otherGuest] = await Promise.all(
+    [hostMember, ...guestMembers].map(member => openApp(member))
+  );
   for (const page of [host, guest, otherGuest]) {
     await openLink(page, `meetings/${meeting.id}`);
     await pressButton(page, controls.cameraOff);

@@ -8,7 +8,9 @@ import { join } from 'node:path';
 
 import { expect, type Locator } from '@playwright/test';
 
+import { openLink, pressButton } from './actions';
 import type { Member } from './api';
+import { test as base } from './fixtures';
 import { configureJanus } from '../../dev/scripts/janus';
 
 /** Short, so that a test outlasts it and shows that the server keeps sessions alive. */
@@ -47,3 +49,27 @@ export const expectMovingVideo = async (tile: Locator) => {
   const initialFrameCount = await countFrames();
   await expect.poll(countFrames, { timeout: 60_000 }).toBeGreaterThan(initialFrameCount + 2);
 };
+
+export const test = base.extend({
+  serverEnv: [provideJanus, { scope: 'worker' }],
+
+  /** A host and a guest who are both in a meeting. */
+  room: async ({ api, openApp }, provide) => {
+    const company = await api.createOrganisation('work');
+    const guestMember = await company.addMember('member', 'Gus Guest');
+    const meeting = await scheduleMeeting(company.admin, [guestMember]);
+    const [host, guest] = await Promise.all([openApp(company.admin), openApp(guestMember)]);
+    for (const page of [host, guest]) {
+      await openLink(page, `meetings/${meeting.id}`);
+      await pressButton(page, 'Join');
+      await page.getByRole('button', { name: /^Participants/ }).waitFor();
+    }
+    const guestTile = host.getByTestId(`tile-${guestMember.userId}`);
+    await provide({
+      host,
+      guest,
+      guestTile,
+      hostTile: guest.getByTestId(`tile-${company.admin.userId}`),
+    });
+  },
+});

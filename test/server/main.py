@@ -69,7 +69,9 @@ async def main(should_seed):
             adapters = replace(
                 adapters,
                 push_sender=SocketPushSender(adapters.socket_manager),
-                media_server=JanusMediaServer(settings.janus_url, settings.janus_secret.get_secret_value()),
+                media_server=JanusMediaServer(
+                    settings.janus_url, settings.janus_secret.get_secret_value()
+                ),
             )
             app = create_app(settings, adapters)
             app.include_router(router)

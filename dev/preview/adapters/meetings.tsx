@@ -1,6 +1,10 @@
+import type {
+  MediaTrack,
+  MeetingAdapters,
+  PeerConnection,
+  TrackViewProps,
+} from '@/adapters/meetings';
 import { useCallback } from 'react';
-
-import type { MediaTrack, MeetingAdapters, PeerConnection, TrackViewProps } from '@/adapters/meetings';
 
 const CAMERA_SIZE = { width: 640, height: 360, frameRate: 15 };
 
@@ -10,7 +14,8 @@ const takeTrack = (stream: MediaStream) => stream.getTracks()[0] as MediaTrack;
 
 const BrowserTrackView = ({ track, fit, isMirrored }: TrackViewProps) => {
   const attachTrack = useCallback(
-    (video: HTMLVideoElement | null) => void Object.assign(video ?? {}, { srcObject: toStream(track) }),
+    (video: HTMLVideoElement | null) =>
+      void Object.assign(video ?? {}, { srcObject: toStream(track) }),
     [track]
   );
   const transform = isMirrored ? 'scaleX(-1)' : undefined;
@@ -31,11 +36,17 @@ const skipPhoneFeature = () => () => undefined;
 export const browserMeetingAdapters: MeetingAdapters = {
   rtc: {
     createPeerConnection: iceServers =>
-      new RTCPeerConnection({ iceServers, bundlePolicy: 'max-bundle' }) as unknown as PeerConnection,
+      new RTCPeerConnection({
+        iceServers,
+        bundlePolicy: 'max-bundle',
+      }) as unknown as PeerConnection,
     captureMicrophone: () => navigator.mediaDevices.getUserMedia({ audio: true }).then(takeTrack),
     captureCamera: facingMode =>
-      navigator.mediaDevices.getUserMedia({ video: { ...CAMERA_SIZE, facingMode } }).then(takeTrack),
-    captureScreen: () => navigator.mediaDevices.getDisplayMedia({ video: { frameRate: 5 } }).then(takeTrack),
+      navigator.mediaDevices
+        .getUserMedia({ video: { ...CAMERA_SIZE, facingMode } })
+        .then(takeTrack),
+    captureScreen: () =>
+      navigator.mediaDevices.getDisplayMedia({ video: { frameRate: 5 } }).then(takeTrack),
     releaseTrack: track => track.stop(),
     playAudio: track => {
       const audio = Object.assign(new Audio(), { srcObject: toStream(track), autoplay: true });

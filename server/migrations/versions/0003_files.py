@@ -9,6 +9,11 @@ down_revision = "0002"
 
 def upgrade() -> None:
     op.create_table(
+        "deleted_files",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_deleted_files")),
+    )
+    op.create_table(
         "files",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("org_id", sa.Uuid(), nullable=False),
@@ -29,3 +34,4 @@ def upgrade() -> None:
 
 def downgrade() -> None:
     op.drop_table("files")
+    op.drop_table("deleted_files")

@@ -47,11 +47,15 @@ class JanusHandle:
         self.session_id = session_id
         self.handle_id = handle_id
 
-    async def send_message(self, request: str, jsep: Message | None = None, **body: object) -> Message:
+    async def send_message(
+        self, request: str, jsep: Message | None = None, **body: object
+    ) -> Message:
         fields: Message = {"session_id": self.session_id, "handle_id": self.handle_id}
         if jsep:
             fields["jsep"] = jsep
-        return await self.transport.send_request("message", body={"request": request, **body}, **fields)
+        return await self.transport.send_request(
+            "message", body={"request": request, **body}, **fields
+        )
 
 
 async def create_session_id(transport: JanusTransport) -> int:
@@ -59,7 +63,9 @@ async def create_session_id(transport: JanusTransport) -> int:
 
 
 async def attach_handle(transport: JanusTransport, session_id: int) -> JanusHandle:
-    reply = await transport.send_request("attach", session_id=session_id, plugin="janus.plugin.videoroom")
+    reply = await transport.send_request(
+        "attach", session_id=session_id, plugin="janus.plugin.videoroom"
+    )
     return JanusHandle(transport, session_id, reply["data"]["id"])
 
 
@@ -103,7 +109,8 @@ class JanusSession:
             streams = [stream for stream in data["streams"] if "feed_id" in stream]
             self.video_mids = [stream["mid"] for stream in streams if stream["type"] == "video"]
             tracks_by_mid = {
-                stream["mid"]: FeedTrack(stream["feed_id"], stream["feed_mid"]) for stream in streams
+                stream["mid"]: FeedTrack(stream["feed_id"], stream["feed_mid"])
+                for stream in streams
             }
             await self.listener.handle_offer(event["jsep"]["sdp"], tracks_by_mid)
 
@@ -112,7 +119,9 @@ class JanusSession:
         # A new id each time: Janus refuses the id of a publisher that it has not dropped yet.
         feed_id = uuid4().hex
         self.feeds_by_handle[handle.handle_id] = (kind, feed_id)
-        joined = await handle.send_message("join", ptype="publisher", room=self.room_name, id=feed_id)
+        joined = await handle.send_message(
+            "join", ptype="publisher", room=self.room_name, id=feed_id
+        )
         if kind is FeedKind.CAMERA:
             self.private_id = get_plugin_data(joined)["private_id"]
         reply = await handle.send_message("publish", {"type": "offer", "sdp": offer_sdp})
@@ -141,7 +150,9 @@ class JanusSession:
         async with self.subscription_lock:
             removed_tracks = self.subscribed_tracks - set(tracks)
             if removed_tracks and self.subscriber:
-                await self.subscriber.send_message("unsubscribe", streams=encode_tracks(removed_tracks))
+                await self.subscriber.send_message(
+                    "unsubscribe", streams=encode_tracks(removed_tracks)
+                )
                 self.subscribed_tracks -= removed_tracks
             if added_tracks := set(tracks) - self.subscribed_tracks:
                 # A publisher that has just left fails the request. The next state omits it.
@@ -186,7 +197,9 @@ class JanusMediaServer:
         # At every join, so that a meeting continues after Janus restarts.
         with ignore_error_codes(ROOM_EXISTS):
             await self.manage_room("create", room_name, **ROOM_SETTINGS)
-        return JanusSession(self.transport, await create_session_id(self.transport), room_name, listener)
+        return JanusSession(
+            self.transport, await create_session_id(self.transport), room_name, listener
+        )
 
     async def destroy_session(self, session_id: int) -> None:
         with ignore_error_codes(NO_SUCH_SESSION):

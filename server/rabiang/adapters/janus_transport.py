@@ -45,7 +45,9 @@ class JanusTransport:
                     replies.put_nowait(message)
                 # A reply that carries an offer is also an event, so that offers keep their order.
                 is_event = replies is None or "jsep" in message
-                if is_event and (events := self.events_by_session.get(message.get("session_id", 0))):
+                if is_event and (
+                    events := self.events_by_session.get(message.get("session_id", 0))
+                ):
                     events.put_nowait(message)
         self.connection = None
 

@@ -31,3 +31,11 @@ class StoredFile(Base):
     @property
     def thumbnail_key(self) -> str:
         return f"{self.key}.thumbnail"
+
+
+class DeletedFile(Base):
+    """Keeps the id taken, so that other bytes can never appear under a record's old file id."""
+
+    __tablename__ = "deleted_files"
+
+    id: Mapped[PrimaryKey]

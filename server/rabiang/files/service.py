@@ -13,7 +13,7 @@ from rabiang.files.body_limit import build_file_too_large_error
 from rabiang.files.errors import FileErrorCode
 from rabiang.files.images import process_image
 from rabiang.files.limits import MAX_FILE_BYTES
-from rabiang.files.models import StoredFile
+from rabiang.files.models import DeletedFile, StoredFile
 from rabiang.files.schemas import FileRef
 from rabiang.organisations.caller import Caller
 
@@ -47,6 +47,8 @@ async def store_file(
     existing = await uow.session.get(StoredFile, file_id)
     if existing and existing.owner_id == caller.user_id:
         return existing
+    if await uow.session.get(DeletedFile, file_id):
+        raise ConflictError(FileErrorCode.FILE_UNAVAILABLE, f"file_id={file_id} was deleted")
     size_bytes = measure_and_rewind(content)
     if size_bytes > MAX_FILE_BYTES:
         raise build_file_too_large_error(MAX_FILE_BYTES)
@@ -119,5 +121,6 @@ async def delete_files(uow: UnitOfWork, file_ids: Collection[UUID]) -> None:
         delete(StoredFile).where(StoredFile.id.in_(file_ids)).returning(StoredFile)
     )
     for file in files:
+        uow.session.add(DeletedFile(id=file.id))
         uow.run_after_commit(partial(storage.delete_file, file.key))
         uow.run_after_commit(partial(storage.delete_file, file.thumbnail_key))

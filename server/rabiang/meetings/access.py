@@ -5,10 +5,6 @@ from fastapi import Path
 from sqlalchemy import ColumnElement, and_, exists, or_, select
 
 from rabiang.chat.errors import ChatErrorCode
-from rabiang.moderation.blocks import require_unblocked
-from rabiang.moderation.student_settings import can_students_chat
-from rabiang.organisations.models import Role
-from rabiang.organisations.people import require_active_members
 from rabiang.classes.access import build_visible_class_filter
 from rabiang.classes.models import SchoolClass
 from rabiang.core.errors import ConflictError, NotFoundError
@@ -16,7 +12,11 @@ from rabiang.core.unit_of_work import UnitOfWork
 from rabiang.meetings.errors import MeetingErrorCode
 from rabiang.meetings.models import Meeting, Participant
 from rabiang.meetings.room import Room, lock_room
+from rabiang.moderation.blocks import require_unblocked
+from rabiang.moderation.student_settings import can_students_chat
 from rabiang.organisations.caller import Caller
+from rabiang.organisations.models import Role
+from rabiang.organisations.people import require_active_members
 
 MeetingId = Annotated[UUID, Path(alias="meetingId")]
 
@@ -57,7 +57,9 @@ async def require_invitable(uow: UnitOfWork, caller: Caller, user_ids: set[UUID]
     """A meeting must not get round a block, or the school's limit on chats between students."""
     await require_active_members(uow, caller.org_id, user_ids)
     await require_unblocked(uow, caller, user_ids)
-    if caller.role is Role.STUDENT and not await can_students_chat(uow, caller.org_id, user_ids | {caller.user_id}):
+    if caller.role is Role.STUDENT and not await can_students_chat(
+        uow, caller.org_id, user_ids | {caller.user_id}
+    ):
         raise ConflictError(
             ChatErrorCode.STUDENT_CHAT_DISABLED, "the school's settings forbid this student meeting"
         )

@@ -27,7 +27,9 @@ async def list_busy_user_ids(uow: UnitOfWork, user_ids: set[UUID]) -> set[UUID]:
     return set(await uow.session.scalars(statement))
 
 
-async def enter_live_call(uow: UnitOfWork, caller: Caller, conversation: Conversation) -> UUID | None:
+async def enter_live_call(
+    uow: UnitOfWork, caller: Caller, conversation: Conversation
+) -> UUID | None:
     """Return the conversation's live call, which a member added since it began may also join."""
     meeting_id = await uow.session.scalar(
         select(Meeting.id).where(
@@ -39,7 +41,9 @@ async def enter_live_call(uow: UnitOfWork, caller: Caller, conversation: Convers
     return meeting_id
 
 
-async def start_call(uow: UnitOfWork, caller: Caller, conversation_id: UUID, is_video: bool) -> CallOutcome:
+async def start_call(
+    uow: UnitOfWork, caller: Caller, conversation_id: UUID, is_video: bool
+) -> CallOutcome:
     access = await get_conversation_access(uow, caller, conversation_id, lock=True)
     await require_contact_allowed(uow, caller, access)
     conversation = access.conversation
@@ -49,7 +53,9 @@ async def start_call(uow: UnitOfWork, caller: Caller, conversation_id: UUID, is_
     callee_ids = set(access.list_other_ids(caller.user_id))
     free_ids = callee_ids - await list_busy_user_ids(uow, callee_ids)
     if is_direct and not free_ids:
-        await post_call_entry(uow, caller.org_id, conversation_id, caller.user_id, is_video=is_video, is_missed=True)
+        await post_call_entry(
+            uow, caller.org_id, conversation_id, caller.user_id, is_video=is_video, is_missed=True
+        )
         return CallOutcome(meeting_id=None)
     meeting = Meeting(
         org_id=caller.org_id,
@@ -61,7 +67,13 @@ async def start_call(uow: UnitOfWork, caller: Caller, conversation_id: UUID, is_
         conversation_id=conversation_id,
         start_at=uow.now,
     )
-    room = await add_meeting(uow, caller, meeting, set() if is_direct else {caller.user_id}, callee_ids | {caller.user_id})
+    room = await add_meeting(
+        uow,
+        caller,
+        meeting,
+        set() if is_direct else {caller.user_id},
+        callee_ids | {caller.user_id},
+    )
     if is_direct:
         meeting.title = ", ".join(room.display_names.values())
     ringing = CallRinging(

@@ -28,10 +28,14 @@ async def set_presenter(
     room.broadcast_state()
 
 
-async def mute_participants(uow: UnitOfWork, caller: Caller, meeting_id: UUID, user_id: UUID | None) -> None:
+async def mute_participants(
+    uow: UnitOfWork, caller: Caller, meeting_id: UUID, user_id: UUID | None
+) -> None:
     room = await lock_hosted_room(uow, caller, meeting_id)
     for participant in room.list_present():
-        is_target = participant.user_id == user_id if user_id else participant.user_id != caller.user_id
+        is_target = (
+            participant.user_id == user_id if user_id else participant.user_id != caller.user_id
+        )
         if is_target and not participant.is_muted:
             room.set_muted(participant, True)
     room.broadcast_state()

@@ -37,7 +37,10 @@ async def drop_silent_participants(uow: UnitOfWork) -> None:
     """Covers a lost phone and a crashed API process alike: both stop the heartbeat."""
     cutoff = (await uow.session.execute(select(func.now()))).scalar_one() - PRESENCE_TIMEOUT
     meeting_ids = await uow.session.scalars(
-        select(Participant.meeting_id).where(Participant.last_seen_at < cutoff).distinct().order_by(Participant.meeting_id)
+        select(Participant.meeting_id)
+        .where(Participant.last_seen_at < cutoff)
+        .distinct()
+        .order_by(Participant.meeting_id)
     )
     for meeting_id in meeting_ids.all():
         room = await lock_room(uow, Meeting.id == meeting_id)
@@ -63,7 +66,9 @@ async def end_unattended_rooms(uow: UnitOfWork) -> None:
         & ~has_joined
     )
     is_unattended = (Meeting.status == MeetingStatus.LIVE) & (is_missed_call | is_unopened_lesson)
-    meeting_ids = await uow.session.scalars(select(Meeting.id).where(is_unattended).order_by(Meeting.id))
+    meeting_ids = await uow.session.scalars(
+        select(Meeting.id).where(is_unattended).order_by(Meeting.id)
+    )
     for meeting_id in meeting_ids.all():
         if room := await lock_room(uow, Meeting.id == meeting_id, is_unattended):
             await room.end_meeting()

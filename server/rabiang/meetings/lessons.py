@@ -31,8 +31,12 @@ async def start_lesson(uow: UnitOfWork, caller: Caller, class_id: UUID) -> UUID:
     await uow.session.refresh(school_class, with_for_update={"key_share": True})
     if meeting_id := await find_live_lesson_id(uow, caller, class_id):
         return meeting_id
-    teacher_ids = set(await uow.session.scalars(select_member_ids(caller.org_id, class_id, ClassRole.TEACHER)))
-    student_ids = set(await uow.session.scalars(select_member_ids(caller.org_id, class_id, ClassRole.STUDENT)))
+    teacher_ids = set(
+        await uow.session.scalars(select_member_ids(caller.org_id, class_id, ClassRole.TEACHER))
+    )
+    student_ids = set(
+        await uow.session.scalars(select_member_ids(caller.org_id, class_id, ClassRole.STUDENT))
+    )
     meeting = Meeting(
         org_id=caller.org_id,
         host_id=caller.user_id,
@@ -47,7 +51,9 @@ async def start_lesson(uow: UnitOfWork, caller: Caller, class_id: UUID) -> UUID:
     return meeting.id
 
 
-async def list_lesson_attendees(uow: UnitOfWork, caller: Caller, class_id: UUID, day: date) -> list[UUID] | None:
+async def list_lesson_attendees(
+    uow: UnitOfWork, caller: Caller, class_id: UUID, day: date
+) -> list[UUID] | None:
     """The students who joined a lesson of the class on `day`, or None when it had no lesson."""
     (await get_class_access(uow, caller, class_id)).require_teacher()
     start, end = get_day_bounds(day, caller.time_zone)

@@ -1,4 +1,4 @@
-"""A meeting and its participants under a row lock, and the changes that the media server follows."""
+"""A meeting and its participants under a row lock, and changes that the media server follows."""
 
 from dataclasses import dataclass
 from functools import partial
@@ -48,7 +48,9 @@ class Room:
             participants=[self.build_participant_state(participant) for participant in present],
         )
         recipients = [*present, *departed]
-        self.uow.emit_event(state, (get_member_room(meeting.org_id, each.user_id) for each in recipients))
+        self.uow.emit_event(
+            state, (get_member_room(meeting.org_id, each.user_id) for each in recipients)
+        )
         return state
 
     def set_status(self, status: MeetingStatus) -> None:
@@ -118,7 +120,9 @@ class Room:
 
 
 async def lock_room(uow: UnitOfWork, *conditions: ColumnElement[bool]) -> Room | None:
-    meeting = await uow.session.scalar(select(Meeting).where(*conditions).with_for_update(of=Meeting))
+    meeting = await uow.session.scalar(
+        select(Meeting).where(*conditions).with_for_update(of=Meeting)
+    )
     if meeting is None:
         return None
     result = await uow.session.execute(

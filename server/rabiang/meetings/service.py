@@ -10,14 +10,19 @@ from rabiang.accounts.models import User
 from rabiang.core.errors import ConflictError, NotFoundError
 from rabiang.core.pagination import Page, PageQuery, fetch_page
 from rabiang.core.unit_of_work import UnitOfWork
-from rabiang.meetings.access import build_visible_meeting_filter, lock_hosted_room, lock_visible_room, require_invitable
+from rabiang.meetings.access import (
+    build_visible_meeting_filter,
+    lock_hosted_room,
+    lock_visible_room,
+    require_invitable,
+)
 from rabiang.meetings.errors import MeetingErrorCode
 from rabiang.meetings.models import CALL_KINDS, Meeting, MeetingKind, MeetingStatus, Participant
 from rabiang.meetings.notices import notify_about_meeting
 from rabiang.meetings.room import Room
 from rabiang.meetings.schemas import MeetingAction, MeetingDetail, MeetingDraft, MeetingSummary
 from rabiang.organisations.caller import Caller
-from rabiang.organisations.people import PERSON_COLUMNS, build_person, require_active_members
+from rabiang.organisations.people import PERSON_COLUMNS, build_person
 
 EARLY_JOIN_WINDOW = timedelta(minutes=15)
 # A meeting that nobody opened leaves the list this long after its start time.
@@ -33,9 +38,12 @@ def is_joinable(meeting: Meeting, caller: Caller, now: datetime) -> bool:
 def build_upcoming_filter(now: datetime) -> ColumnElement[bool]:
     """Live and scheduled meetings and lessons. Calls belong to their conversations."""
     is_scheduled = and_(
-        Meeting.status == MeetingStatus.SCHEDULED, Meeting.start_at > now - UNOPENED_MEETING_LIFETIME
+        Meeting.status == MeetingStatus.SCHEDULED,
+        Meeting.start_at > now - UNOPENED_MEETING_LIFETIME,
     )
-    return and_(Meeting.kind.not_in(CALL_KINDS), or_(Meeting.status == MeetingStatus.LIVE, is_scheduled))
+    return and_(
+        Meeting.kind.not_in(CALL_KINDS), or_(Meeting.status == MeetingStatus.LIVE, is_scheduled)
+    )
 
 
 def select_visible_meetings(caller: Caller) -> Select[*tuple[Any, ...]]:
@@ -51,7 +59,9 @@ def select_visible_meetings(caller: Caller) -> Select[*tuple[Any, ...]]:
     )
 
 
-def build_meeting_summary(caller: Caller, row: Row[*tuple[Any, ...]], now: datetime) -> MeetingSummary:
+def build_meeting_summary(
+    caller: Caller, row: Row[*tuple[Any, ...]], now: datetime
+) -> MeetingSummary:
     meeting: Meeting = row.Meeting
     allowed_actions = [MeetingAction.JOIN] if is_joinable(meeting, caller, now) else []
     if meeting.host_id == caller.user_id and meeting.status is MeetingStatus.SCHEDULED:
@@ -75,7 +85,9 @@ async def list_meetings(uow: UnitOfWork, caller: Caller, query: PageQuery) -> Pa
     # "live" sorts before "scheduled".
     sort_key = [Meeting.status, Meeting.start_at, Meeting.id]
     rows, next_cursor = await fetch_page(uow.session, statement, query, sort_key)
-    return Page(items=[build_meeting_summary(caller, row, uow.now) for row in rows], next_cursor=next_cursor)
+    return Page(
+        items=[build_meeting_summary(caller, row, uow.now) for row in rows], next_cursor=next_cursor
+    )
 
 
 async def get_meeting_detail(uow: UnitOfWork, caller: Caller, meeting_id: UUID) -> MeetingDetail:
@@ -88,7 +100,9 @@ async def get_meeting_detail(uow: UnitOfWork, caller: Caller, meeting_id: UUID) 
             Participant.meeting_id == meeting_id, Participant.user_id != row.Meeting.host_id
         )
     )
-    return MeetingDetail(**dict(build_meeting_summary(caller, row, uow.now)), invitee_ids=list(invitee_ids))
+    return MeetingDetail(
+        **dict(build_meeting_summary(caller, row, uow.now)), invitee_ids=list(invitee_ids)
+    )
 
 
 async def add_meeting(
@@ -111,7 +125,9 @@ async def add_meeting(
     return room
 
 
-async def create_meeting(uow: UnitOfWork, caller: Caller, meeting_id: UUID, draft: MeetingDraft) -> None:
+async def create_meeting(
+    uow: UnitOfWork, caller: Caller, meeting_id: UUID, draft: MeetingDraft
+) -> None:
     invitee_ids = set(draft.invitee_ids) - {caller.user_id}
     await require_invitable(uow, caller, invitee_ids)
     meeting = Meeting(
@@ -130,11 +146,15 @@ async def create_meeting(uow: UnitOfWork, caller: Caller, meeting_id: UUID, draf
 async def lock_editable_room(uow: UnitOfWork, caller: Caller, meeting_id: UUID) -> Room:
     room = await lock_hosted_room(uow, caller, meeting_id)
     if room.meeting.status is not MeetingStatus.SCHEDULED:
-        raise ConflictError(MeetingErrorCode.MEETING_ALREADY_STARTED, f"status={room.meeting.status}")
+        raise ConflictError(
+            MeetingErrorCode.MEETING_ALREADY_STARTED, f"status={room.meeting.status}"
+        )
     return room
 
 
-async def update_meeting(uow: UnitOfWork, caller: Caller, meeting_id: UUID, draft: MeetingDraft) -> None:
+async def update_meeting(
+    uow: UnitOfWork, caller: Caller, meeting_id: UUID, draft: MeetingDraft
+) -> None:
     room = await lock_editable_room(uow, caller, meeting_id)
     meeting = room.meeting
     old_ids = room.participants.keys() - {caller.user_id}
@@ -142,7 +162,9 @@ async def update_meeting(uow: UnitOfWork, caller: Caller, meeting_id: UUID, draf
     await require_invitable(uow, caller, new_ids - old_ids)
     for user_id in old_ids - new_ids:
         await uow.session.delete(room.participants[user_id])
-    uow.session.add_all(Participant(meeting_id=meeting_id, user_id=user_id) for user_id in new_ids - old_ids)
+    uow.session.add_all(
+        Participant(meeting_id=meeting_id, user_id=user_id) for user_id in new_ids - old_ids
+    )
     meeting.title = draft.title
     if meeting.start_at != draft.start_at:
         meeting.start_at = draft.start_at
@@ -151,7 +173,9 @@ async def update_meeting(uow: UnitOfWork, caller: Caller, meeting_id: UUID, draf
     await notify_about_meeting(uow, meeting, new_ids - old_ids, "invited")
 
 
-async def save_meeting(uow: UnitOfWork, caller: Caller, meeting_id: UUID, draft: MeetingDraft) -> MeetingDetail:
+async def save_meeting(
+    uow: UnitOfWork, caller: Caller, meeting_id: UUID, draft: MeetingDraft
+) -> MeetingDetail:
     save = update_meeting if await uow.session.get(Meeting, meeting_id) else create_meeting
     await save(uow, caller, meeting_id, draft)
     return await get_meeting_detail(uow, caller, meeting_id)
@@ -160,4 +184,6 @@ async def save_meeting(uow: UnitOfWork, caller: Caller, meeting_id: UUID, draft:
 async def cancel_meeting(uow: UnitOfWork, caller: Caller, meeting_id: UUID) -> None:
     room = await lock_editable_room(uow, caller, meeting_id)
     await room.end_meeting()
-    await notify_about_meeting(uow, room.meeting, room.participants.keys() - {caller.user_id}, "cancelled")
+    await notify_about_meeting(
+        uow, room.meeting, room.participants.keys() - {caller.user_id}, "cancelled"
+    )

@@ -45,7 +45,9 @@ def convert_media_errors() -> Iterator[None]:
 async def get_connection(request: SocketRequest) -> MeetingConnection:
     connection = await find_connection(request.uow.runtime, request.socket_id)
     if connection is None:
-        raise ConflictError(MeetingErrorCode.MEETING_NOT_JOINED, "this socket has joined no meeting")
+        raise ConflictError(
+            MeetingErrorCode.MEETING_NOT_JOINED, "this socket has joined no meeting"
+        )
     return connection
 
 

@@ -15,5 +15,9 @@ def issue_ice_servers(settings: Settings, user_id: UUID, now: datetime) -> list[
     if not settings.turn_urls:
         return []
     username = f"{int((now + CREDENTIAL_LIFETIME).timestamp())}:{user_id}"
-    digest = hmac.digest(settings.turn_secret.get_secret_value().encode(), username.encode(), "sha1")
-    return [IceServer(urls=settings.turn_urls, username=username, credential=b64encode(digest).decode())]
+    digest = hmac.digest(
+        settings.turn_secret.get_secret_value().encode(), username.encode(), "sha1"
+    )
+    return [
+        IceServer(urls=settings.turn_urls, username=username, credential=b64encode(digest).decode())
+    ]

@@ -5,7 +5,9 @@ from uuid import uuid4
 import pytest
 from PIL import ExifTags, Image
 
+from rabiang.core.unit_of_work import open_unit_of_work
 from rabiang.files.limits import MAX_FILE_BYTES, MEGABYTE
+from rabiang.files.service import delete_files
 from rabiang.organisations.models import MembershipStatus
 
 MULTIPART_HEADERS = {"Content-Type": "multipart/form-data; boundary=b"}
@@ -143,3 +145,15 @@ async def test_removed_member_cannot_download(student, school):
     await school.update_membership(student, status=MembershipStatus.REMOVED)
 
     assert (await student.root.get(file["url"])).status_code == 403
+
+
+async def test_id_of_a_deleted_file_cannot_be_reused(runtime, student):
+    file = await student.upload_file()
+    async with open_unit_of_work(runtime) as uow:
+        await delete_files(uow, [file["id"]])
+
+    response = await student.root.post(
+        "/files", data={"orgId": student.org_id, "id": file["id"]}, files={"file": ("a.txt", b"a")}
+    )
+
+    assert response.json()["code"] == "file_unavailable"

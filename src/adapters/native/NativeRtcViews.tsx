@@ -1,6 +1,11 @@
 import { createRef, useEffect, useMemo, type ComponentRef } from 'react';
 import { findNodeHandle, NativeModules, Platform, StyleSheet, View } from 'react-native';
-import { MediaStream, RTCView, ScreenCapturePickerView, type MediaStreamTrack } from 'react-native-webrtc';
+import {
+  MediaStream,
+  RTCView,
+  ScreenCapturePickerView,
+  type MediaStreamTrack,
+} from 'react-native-webrtc';
 
 import type { TrackViewProps } from '@/adapters/meetings';
 
@@ -9,7 +14,14 @@ export const NativeTrackView = ({ track, fit, isMirrored }: TrackViewProps) => {
 
   useEffect(() => () => stream.release(false), [stream]);
 
-  return <RTCView streamURL={stream.toURL()} objectFit={fit} mirror={isMirrored} style={StyleSheet.absoluteFill} />;
+  return (
+    <RTCView
+      streamURL={stream.toURL()}
+      objectFit={fit}
+      mirror={isMirrored}
+      style={StyleSheet.absoluteFill}
+    />
+  );
 };
 
 const pickerRef = createRef<ComponentRef<typeof ScreenCapturePickerView>>();
@@ -23,7 +35,10 @@ export const ScreenCaptureHost = () =>
   );
 
 export const showBroadcastPicker = () => {
-  if (pickerRef.current) NativeModules.ScreenCapturePickerViewManager.show(findNodeHandle(pickerRef.current));
+  if (pickerRef.current)
+    NativeModules.ScreenCapturePickerViewManager.show(findNodeHandle(pickerRef.current));
 };
 
-const styles = StyleSheet.create({ hidden: { position: 'absolute', width: 0, height: 0, overflow: 'hidden' } });
+const styles = StyleSheet.create({
+  hidden: { position: 'absolute', width: 0, height: 0, overflow: 'hidden' },
+});

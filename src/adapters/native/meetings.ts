@@ -1,7 +1,12 @@
 import { requireOptionalNativeModule } from 'expo';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import InCallManager from 'react-native-incall-manager';
-import { mediaDevices, RTCPeerConnection, type MediaStream, type MediaStreamTrack } from 'react-native-webrtc';
+import {
+  mediaDevices,
+  RTCPeerConnection,
+  type MediaStream,
+  type MediaStreamTrack,
+} from 'react-native-webrtc';
 
 import type { MediaTrack, MeetingAdapters, PeerConnection } from '@/adapters/meetings';
 
@@ -14,7 +19,9 @@ const RING_WITHOUT_TIME_LIMIT = -1;
 const NO_VIBRATION = 0;
 
 /** modules/call-service. It exists only on Android: iOS uses the `audio` background mode. */
-const callService = requireOptionalNativeModule<{ start(text: string): void; stop(): void }>('CallService');
+const callService = requireOptionalNativeModule<{ start(text: string): void; stop(): void }>(
+  'CallService'
+);
 
 const takeTrack = (stream: MediaStream) => {
   const [track] = stream.getTracks();
@@ -27,13 +34,16 @@ const takeTrack = (stream: MediaStream) => {
 export const nativeMeetingAdapters: MeetingAdapters = {
   rtc: {
     createPeerConnection: iceServers =>
-      new RTCPeerConnection({ iceServers, bundlePolicy: 'max-bundle' }) as unknown as PeerConnection,
+      new RTCPeerConnection({
+        iceServers,
+        bundlePolicy: 'max-bundle',
+      }) as unknown as PeerConnection,
     captureMicrophone: async () => takeTrack(await mediaDevices.getUserMedia({ audio: true })),
     captureCamera: async facingMode =>
       takeTrack(await mediaDevices.getUserMedia({ video: { ...CAMERA_SIZE, facingMode } })),
     captureScreen: async () => {
       // The capture opens the socket that the iOS broadcast extension then connects to.
-      const track = takeTrack(await mediaDevices.getDisplayMedia());
+      const track = takeTrack(await mediaDevices.getDisplayMedia({}));
       showBroadcastPicker();
       return track;
     },

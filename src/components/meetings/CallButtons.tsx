@@ -22,12 +22,23 @@ export const CallButtons = ({ conversationId }: { conversationId: string }) => {
       else showToast({ kind: 'error', message: t('call.busy') });
     },
   });
-  const startCall = (isVideo: boolean) => call.mutate({ path: { orgId, conversationId }, body: { isVideo } });
+  const startCall = (isVideo: boolean) =>
+    call.mutate({ path: { orgId, conversationId }, body: { isVideo } });
 
   return (
     <>
-      <IconButton icon={Phone} label={t('call.voice')} isDisabled={call.isPending} onPress={() => startCall(false)} />
-      <IconButton icon={Video} label={t('call.video')} isDisabled={call.isPending} onPress={() => startCall(true)} />
+      <IconButton
+        icon={Phone}
+        label={t('call.voice')}
+        isDisabled={call.isPending}
+        onPress={() => startCall(false)}
+      />
+      <IconButton
+        icon={Video}
+        label={t('call.video')}
+        isDisabled={call.isPending}
+        onPress={() => startCall(true)}
+      />
     </>
   );
 };

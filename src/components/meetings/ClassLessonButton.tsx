@@ -9,13 +9,22 @@ import { useLiveLessonQuery } from '@/hooks/meetings/useMeetingQueries';
 import { startLiveLessonMutation } from '@/services/api/generated/@tanstack/react-query.gen';
 
 /** "Start lesson" for a teacher, and "Join lesson" for everyone while one is live. */
-export const ClassLessonButton = ({ classId, isTeacher }: { classId: string; isTeacher: boolean }) => {
+export const ClassLessonButton = ({
+  classId,
+  isTeacher,
+}: {
+  classId: string;
+  isTeacher: boolean;
+}) => {
   const { t } = useTranslation('meetings');
   const navigation = useNavigation();
   const { orgId } = useMembership();
   const liveMeetingId = useLiveLessonQuery(classId).data?.liveMeetingId;
   const openMeeting = (meetingId: string) => navigation.navigate('Meeting', { meetingId });
-  const start = useApiMutation({ ...startLiveLessonMutation(), onSuccess: ({ meetingId }) => openMeeting(meetingId) });
+  const start = useApiMutation({
+    ...startLiveLessonMutation(),
+    onSuccess: ({ meetingId }) => openMeeting(meetingId),
+  });
   if (!liveMeetingId && !isTeacher) return null;
 
   return (
@@ -25,7 +34,9 @@ export const ClassLessonButton = ({ classId, isTeacher }: { classId: string; isT
       icon={Video}
       label={liveMeetingId ? t('lesson.join') : t('lesson.start')}
       isBusy={start.isPending}
-      onPress={() => (liveMeetingId ? openMeeting(liveMeetingId) : start.mutate({ path: { orgId, classId } }))}
+      onPress={() =>
+        liveMeetingId ? openMeeting(liveMeetingId) : start.mutate({ path: { orgId, classId } })
+      }
     />
   );
 };

@@ -17,5 +17,9 @@ export const ElapsedTime = ({ since }: { since: string }) => {
     return () => clearInterval(timer);
   }, []);
 
-  return <Text variant="secondary">{formatElapsed(Math.max(0, Math.floor((now - Date.parse(since)) / 1000)))}</Text>;
+  return (
+    <Text variant="secondary">
+      {formatElapsed(Math.max(0, Math.floor((now - Date.parse(since)) / 1000)))}
+    </Text>
+  );
 };

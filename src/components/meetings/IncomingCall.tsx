@@ -50,7 +50,11 @@ export const IncomingCall = ({ call, onDismiss }: { call: CallRinging; onDismiss
 
   return (
     <PaletteContext value={darkPalette}>
-      <Column role="alertdialog" accessibilityViewIsModal style={[StyleSheet.absoluteFill, styles.screen, { paddingBottom }]}>
+      <Column
+        role="alertdialog"
+        accessibilityViewIsModal
+        style={[StyleSheet.absoluteFill, styles.screen, { paddingBottom }]}
+      >
         <Column fill align="center" justify="center">
           <Avatar person={{ displayName: groupName ?? callerName }} size={120} />
           <Text role="heading" variant="title" align="center">
@@ -61,12 +65,24 @@ export const IncomingCall = ({ call, onDismiss }: { call: CallRinging; onDismiss
           </Text>
         </Column>
         <Row>
-          <RoundControl icon={PhoneOff} label={t('call.decline')} variant="danger" onPress={declineCall} />
-          <RoundControl icon={isVideo ? Video : Phone} label={t('call.accept')} variant="accept" onPress={acceptCall} />
+          <RoundControl
+            icon={PhoneOff}
+            label={t('call.decline')}
+            variant="danger"
+            onPress={declineCall}
+          />
+          <RoundControl
+            icon={isVideo ? Video : Phone}
+            label={t('call.accept')}
+            variant="accept"
+            onPress={acceptCall}
+          />
         </Row>
       </Column>
     </PaletteContext>
   );
 };
 
-const styles = StyleSheet.create({ screen: { padding: spacing.lg, backgroundColor: darkPalette.background } });
+const styles = StyleSheet.create({
+  screen: { padding: spacing.lg, backgroundColor: darkPalette.background },
+});

@@ -11,7 +11,11 @@ import type { MeetingControls } from '@/hooks/meetings/useMeetingSession';
 
 import { RoundControl } from './RoundControl';
 
-export const MediaToggles = ({ controls: { media, localMedia } }: { controls: MeetingControls }) => {
+export const MediaToggles = ({
+  controls: { media, localMedia },
+}: {
+  controls: MeetingControls;
+}) => {
   const { t } = useTranslation('meetings');
 
   return (

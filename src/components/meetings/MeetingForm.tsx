@@ -5,19 +5,33 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { MemberPicker } from '@/components/organisations/MemberPicker';
-import { Button, Card, FormDateTimeField, FormTextField, IconButton, Screen, SectionHeader } from '@/components/ui';
+import {
+  Button,
+  Card,
+  FormDateTimeField,
+  FormTextField,
+  IconButton,
+  Screen,
+  SectionHeader,
+} from '@/components/ui';
 import { useApiMutation } from '@/hooks/api/useApiMutation';
 import { useMembership } from '@/hooks/app/useMembership';
 import { useDiscardGuard } from '@/hooks/forms/useDiscardGuard';
 import { useValidatedForm } from '@/hooks/forms/useValidatedForm';
-import { cancelMeetingMutation, saveMeetingMutation } from '@/services/api/generated/@tanstack/react-query.gen';
+import {
+  cancelMeetingMutation,
+  saveMeetingMutation,
+} from '@/services/api/generated/@tanstack/react-query.gen';
 import type { MeetingDraft } from '@/services/api/generated/types.gen';
 import { zMeetingDraft } from '@/services/api/generated/zod.gen';
 import { askConfirmation } from '@/store/feedback';
 import { toggleItem } from '@/utils/collections';
 import { fromTrimmedText } from '@/utils/validation';
 
-const formSchema = z.object({ ...zMeetingDraft.shape, title: fromTrimmedText(zMeetingDraft.shape.title) });
+const formSchema = z.object({
+  ...zMeetingDraft.shape,
+  title: fromTrimmedText(zMeetingDraft.shape.title),
+});
 
 interface MeetingFormProps {
   meetingId: string;
@@ -55,8 +69,24 @@ export const MeetingForm = ({ meetingId, initialValues, isNew }: MeetingFormProp
     <Screen
       variant="modal"
       title={isNew ? t('create') : t('edit')}
-      actions={!isNew && <IconButton icon={Trash} color="red" label={t('cancel.action')} onPress={confirmCancellation} />}
-      footer={<Button fill label={t('common:save')} isBusy={save.isPending} onPress={form.handleSubmit(body => save.mutate({ path, body }))} />}
+      actions={
+        !isNew && (
+          <IconButton
+            icon={Trash}
+            color="red"
+            label={t('cancel.action')}
+            onPress={confirmCancellation}
+          />
+        )
+      }
+      footer={
+        <Button
+          fill
+          label={t('common:save')}
+          isBusy={save.isPending}
+          onPress={form.handleSubmit(body => save.mutate({ path, body }))}
+        />
+      }
     >
       <MemberPicker
         selectedIds={invitees.value}

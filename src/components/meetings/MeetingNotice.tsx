@@ -18,7 +18,11 @@ export const MeetingNotice = ({ meetingTitle, ...notice }: MeetingNoticeProps) =
   return (
     <Screen variant="modal" title={meetingTitle}>
       <ScrollContent>
-        <EmptyState {...notice} tone="cyan" action={{ label: t('done'), onPress: navigation.goBack }} />
+        <EmptyState
+          {...notice}
+          tone="cyan"
+          action={{ label: t('done'), onPress: navigation.goBack }}
+        />
       </ScrollContent>
     </Screen>
   );

@@ -34,9 +34,19 @@ const Pager = ({ pageIndex, pageCount, onChange }: PagerProps) => {
 
   return (
     <Row justify="center">
-      <IconButton icon={ChevronLeft} label={t('previous')} isDisabled={pageIndex === 0} onPress={() => onChange(pageIndex - 1)} />
+      <IconButton
+        icon={ChevronLeft}
+        label={t('previous')}
+        isDisabled={pageIndex === 0}
+        onPress={() => onChange(pageIndex - 1)}
+      />
       <Text variant="label">{`${pageIndex + 1}/${pageCount}`}</Text>
-      <IconButton icon={ChevronRight} label={t('next')} isDisabled={pageIndex === pageCount - 1} onPress={() => onChange(pageIndex + 1)} />
+      <IconButton
+        icon={ChevronRight}
+        label={t('next')}
+        isDisabled={pageIndex === pageCount - 1}
+        onPress={() => onChange(pageIndex + 1)}
+      />
     </Row>
   );
 };
@@ -53,11 +63,17 @@ export const MeetingRoom = ({ controls }: { controls: MeetingControls }) => {
   const { sharer, tiles, ...pages } = useRoomLayout(controls, pageIndex, isAudioOnly);
   const participants = room?.participants ?? [];
   const partner = participants.find(({ userId }) => userId !== self?.userId);
-  const raisedNames = participants.filter(each => each.isHandRaised).map(each => getGivenName(each.displayName));
+  const raisedNames = participants
+    .filter(each => each.isHandRaised)
+    .map(each => getGivenName(each.displayName));
   const isRinging = isCall(meeting) && !partner;
 
   usePreventRemove(true, async ({ data }) => {
-    const confirmation = { title: t('leave.title'), confirmLabel: t('controls.leave'), isDestructive: true };
+    const confirmation = {
+      title: t('leave.title'),
+      confirmLabel: t('controls.leave'),
+      isDestructive: true,
+    };
     if (await askConfirmation(confirmation)) navigation.dispatch(data.action);
   });
 
@@ -65,7 +81,9 @@ export const MeetingRoom = ({ controls }: { controls: MeetingControls }) => {
     <Screen
       variant="modal"
       title={(meeting.kind === 'directCall' && partner?.displayName) || meeting.title}
-      subtitle={isRinging ? t('call.ringing') : room?.liveSince && <ElapsedTime since={room.liveSince} />}
+      subtitle={
+        isRinging ? t('call.ringing') : room?.liveSince && <ElapsedTime since={room.liveSince} />
+      }
       offlineMessage={null}
       actions={
         <Button
@@ -77,9 +95,17 @@ export const MeetingRoom = ({ controls }: { controls: MeetingControls }) => {
           onPress={() => setIsSheetOpen(true)}
         />
       }
-      footer={<RoomControls controls={controls} isAudioOnly={isAudioOnly} onAudioOnlyChange={setIsAudioOnly} />}
+      footer={
+        <RoomControls
+          controls={controls}
+          isAudioOnly={isAudioOnly}
+          onAudioOnlyChange={setIsAudioOnly}
+        />
+      }
     >
-      {phase.name === 'reconnecting' && <Banner isFullWidth tone="amber" icon={RefreshCw} title={t('reconnecting')} />}
+      {phase.name === 'reconnecting' && (
+        <Banner isFullWidth tone="amber" icon={RefreshCw} title={t('reconnecting')} />
+      )}
       <Column fill gap="sm" style={styles.stage}>
         <MediaPermissionBanner controls={controls} />
         {sharer && (
@@ -91,16 +117,30 @@ export const MeetingRoom = ({ controls }: { controls: MeetingControls }) => {
           />
         )}
         {!(sharer && isScreenExpanded) && (
-          <ParticipantGrid tiles={tiles} columnCount={sharer || tiles.length > 2 ? 2 : 1} controls={controls} />
+          <ParticipantGrid
+            tiles={tiles}
+            columnCount={sharer || tiles.length > 2 ? 2 : 1}
+            controls={controls}
+          />
         )}
         {raisedNames.length > 0 && (
           <Row justify="center">
-            <Badge tone="amber" icon={Hand} label={t('handsRaised', { name: raisedNames[0], count: raisedNames.length })} />
+            <Badge
+              tone="amber"
+              icon={Hand}
+              label={t('handsRaised', { name: raisedNames[0], count: raisedNames.length })}
+            />
           </Row>
         )}
-        {pages.pageCount > 1 && <Pager pageIndex={pages.pageIndex} pageCount={pages.pageCount} onChange={setPageIndex} />}
+        {pages.pageCount > 1 && (
+          <Pager pageIndex={pages.pageIndex} pageCount={pages.pageCount} onChange={setPageIndex} />
+        )}
       </Column>
-      <ParticipantSheet controls={controls} isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)} />
+      <ParticipantSheet
+        controls={controls}
+        isOpen={isSheetOpen}
+        onClose={() => setIsSheetOpen(false)}
+      />
       <ScreenCaptureHost />
     </Screen>
   );

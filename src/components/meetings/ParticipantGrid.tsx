@@ -22,7 +22,10 @@ const ParticipantTile = ({ participant, controls }: ParticipantTileProps) => {
   const { userId, displayName, isMuted, isCameraOn, isHandRaised, cameraFeedId } = participant;
   const { media, remoteTracks, speakerId } = controls;
   const isSelf = userId === controls.self?.userId;
-  const remoteTrack = isCameraOn && cameraFeedId ? remoteTracks[getTrackKey({ feedId: cameraFeedId, mid: CAMERA_MID })] : null;
+  const remoteTrack =
+    isCameraOn && cameraFeedId
+      ? remoteTracks[getTrackKey({ feedId: cameraFeedId, mid: CAMERA_MID })]
+      : null;
   const track = isSelf ? media.camera : remoteTrack;
 
   return (

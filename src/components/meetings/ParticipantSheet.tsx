@@ -7,7 +7,17 @@ import UserX from 'lucide-react-native/icons/user-x';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ActionSheet, Avatar, Button, Column, Icon, IconButton, ListRow, Row, Sheet } from '@/components/ui';
+import {
+  ActionSheet,
+  Avatar,
+  Button,
+  Column,
+  Icon,
+  IconButton,
+  ListRow,
+  Row,
+  Sheet,
+} from '@/components/ui';
 import { useHostActions } from '@/hooks/meetings/useHostActions';
 import type { MeetingControls } from '@/hooks/meetings/useMeetingSession';
 import type { ParticipantState } from '@/services/api/generated/types.gen';
@@ -35,19 +45,39 @@ export const ParticipantSheet = ({ controls, isOpen, onClose }: ParticipantSheet
     );
 
   const listGuestActions = (participant: ParticipantState) => [
-    !participant.isMuted && { label: t('controls.mute'), icon: MicOff, onPress: () => host.muteParticipant(participant) },
+    !participant.isMuted && {
+      label: t('controls.mute'),
+      icon: MicOff,
+      onPress: () => host.muteParticipant(participant),
+    },
     {
       label: participant.isPresenter ? t('host.revokePresenter') : t('host.grantPresenter'),
       icon: ScreenShare,
       onPress: () => host.togglePresenter(participant),
     },
-    { label: t('host.remove'), icon: UserX, isDestructive: true, onPress: () => host.removeParticipant(participant) },
+    {
+      label: t('host.remove'),
+      icon: UserX,
+      isDestructive: true,
+      onPress: () => host.removeParticipant(participant),
+    },
   ];
 
   return (
     <>
-      <Sheet title={t('participants', { total: participants.length })} isOpen={isOpen} onClose={onClose}>
-        {isHost && <Button variant="secondary" icon={MicOff} label={t('host.muteEveryone')} onPress={host.muteEveryone} />}
+      <Sheet
+        title={t('participants', { total: participants.length })}
+        isOpen={isOpen}
+        onClose={onClose}
+      >
+        {isHost && (
+          <Button
+            variant="secondary"
+            icon={MicOff}
+            label={t('host.muteEveryone')}
+            onPress={host.muteEveryone}
+          />
+        )}
         <Column gap="none">
           {[...participants]
             .sort((first, second) => Number(second.isHandRaised) - Number(first.isHandRaised))
@@ -60,11 +90,15 @@ export const ParticipantSheet = ({ controls, isOpen, onClose }: ParticipantSheet
                 trailing={
                   <Row gap="sm">
                     {participant.isHandRaised && <Icon source={Hand} color="amber" />}
-                    <Icon source={participant.isMuted ? MicOff : Mic} color={participant.isMuted ? 'mutedText' : 'green'} />
+                    <Icon
+                      source={participant.isMuted ? MicOff : Mic}
+                      color={participant.isMuted ? 'mutedText' : 'green'}
+                    />
                   </Row>
                 }
                 actions={
-                  isHost && !participant.isHost && (
+                  isHost &&
+                  !participant.isHost && (
                     <IconButton
                       icon={EllipsisVertical}
                       label={t('host.manage', { name: participant.displayName })}

@@ -22,10 +22,19 @@ export const PreJoinView = ({ controls }: { controls: MeetingControls }) => {
       title={meeting.title}
       subtitle={t('hostedBy', { name: meeting.host.displayName })}
       offlineMessage={t('needsConnection')}
-      footer={<Button fill label={hasFailed ? t('common:retry') : t('join')} isBusy={phase.name === 'joining'} onPress={session.join} />}
+      footer={
+        <Button
+          fill
+          label={hasFailed ? t('common:retry') : t('join')}
+          isBusy={phase.name === 'joining'}
+          onPress={session.join}
+        />
+      }
     >
       <ScrollContent>
-        {hasFailed && <Banner tone="red" icon={CloudAlert} title={t('joinFailed')} message={phase.message} />}
+        {hasFailed && (
+          <Banner tone="red" icon={CloudAlert} title={t('joinFailed')} message={phase.message} />
+        )}
         <MediaPermissionBanner controls={controls} />
         <VideoTile
           label={t('you')}
@@ -35,7 +44,9 @@ export const PreJoinView = ({ controls }: { controls: MeetingControls }) => {
           style={styles.preview}
         />
         <Text color="mutedText" align="center">
-          {meeting.presentCount > 0 ? t('presentCount', { count: meeting.presentCount }) : t('nobodyPresent')}
+          {meeting.presentCount > 0
+            ? t('presentCount', { count: meeting.presentCount })
+            : t('nobodyPresent')}
         </Text>
         <Row style={styles.toggles}>
           <MediaToggles controls={controls} />
@@ -45,4 +56,7 @@ export const PreJoinView = ({ controls }: { controls: MeetingControls }) => {
   );
 };
 
-const styles = StyleSheet.create({ preview: { minHeight: 200 }, toggles: { width: 220, alignSelf: 'center' } });
+const styles = StyleSheet.create({
+  preview: { minHeight: 200 },
+  toggles: { width: 220, alignSelf: 'center' },
+});

@@ -35,7 +35,9 @@ export const RoomControls = ({ controls, isAudioOnly, onAudioOnlyChange }: RoomC
   const closeSheet = () => setOpenSheet(null);
 
   const startSharing = () =>
-    session.startSharing().catch(error => showToast({ kind: 'error', message: getErrorMessage(error) }));
+    session
+      .startSharing()
+      .catch(error => showToast({ kind: 'error', message: getErrorMessage(error) }));
 
   const toggleSpeaker = () => {
     rtc.setSpeakerOn(!isSpeakerOn);
@@ -75,8 +77,16 @@ export const RoomControls = ({ controls, isAudioOnly, onAudioOnlyChange }: RoomC
             label: screenTrack ? t('controls.stopSharing') : t('controls.shareScreen'),
             onPress: screenTrack ? session.stopSharing : startSharing,
           },
-          !!media.camera && { icon: SwitchCamera, label: t('controls.flipCamera'), onPress: localMedia.flipCamera },
-          { icon: Volume2, label: isSpeakerOn ? t('controls.useEarpiece') : t('controls.useSpeaker'), onPress: toggleSpeaker },
+          !!media.camera && {
+            icon: SwitchCamera,
+            label: t('controls.flipCamera'),
+            onPress: localMedia.flipCamera,
+          },
+          {
+            icon: Volume2,
+            label: isSpeakerOn ? t('controls.useEarpiece') : t('controls.useSpeaker'),
+            onPress: toggleSpeaker,
+          },
           {
             icon: Headphones,
             label: isAudioOnly ? t('controls.showVideo') : t('controls.audioOnly'),
@@ -91,7 +101,12 @@ export const RoomControls = ({ controls, isAudioOnly, onAudioOnlyChange }: RoomC
         onClose={closeSheet}
         actions={[
           { icon: LogOut, label: t('leave.alone'), onPress: session.leave },
-          { icon: PhoneOff, label: t('leave.endForEveryone'), isDestructive: true, onPress: host.endMeeting },
+          {
+            icon: PhoneOff,
+            label: t('leave.endForEveryone'),
+            isDestructive: true,
+            onPress: host.endMeeting,
+          },
         ]}
       />
     </>

@@ -3,7 +3,12 @@ import { View } from 'react-native';
 import { Icon, Text, Touchable, type IconSource } from '@/components/ui';
 import { createStylesHook, fixedColors, gradients, radii, spacing } from '@/theme';
 
-const ICON_COLORS = { idle: 'text', engaged: 'onPrimary', danger: 'onGradient', accept: 'onGradient' } as const;
+const ICON_COLORS = {
+  idle: 'text',
+  engaged: 'onPrimary',
+  danger: 'onGradient',
+  accept: 'onGradient',
+} as const;
 
 interface RoundControlProps {
   icon: IconSource;

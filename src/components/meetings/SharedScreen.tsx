@@ -19,7 +19,12 @@ interface SharedScreenProps {
   onToggleExpanded: () => void;
 }
 
-export const SharedScreen = ({ sharer, controls, isExpanded, onToggleExpanded }: SharedScreenProps) => {
+export const SharedScreen = ({
+  sharer,
+  controls,
+  isExpanded,
+  onToggleExpanded,
+}: SharedScreenProps) => {
   const { t } = useTranslation('meetings');
 
   if (sharer.userId === controls.self?.userId) {
@@ -28,12 +33,19 @@ export const SharedScreen = ({ sharer, controls, isExpanded, onToggleExpanded }:
         label={t('sharing.own')}
         icon={ScreenShare}
         video={null}
-        placeholder={<Button variant="danger" label={t('controls.stopSharing')} onPress={controls.session.stopSharing} />}
+        placeholder={
+          <Button
+            variant="danger"
+            label={t('controls.stopSharing')}
+            onPress={controls.session.stopSharing}
+          />
+        }
       />
     );
   }
 
-  const track = controls.remoteTracks[getTrackKey({ feedId: sharer.screenFeedId ?? '', mid: SCREEN_MID })];
+  const track =
+    controls.remoteTracks[getTrackKey({ feedId: sharer.screenFeedId ?? '', mid: SCREEN_MID })];
   return (
     <VideoTile
       testID="shared-screen"

@@ -1,11 +1,10 @@
+import type { ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 
 import type { TrackViewProps } from '@/adapters/meetings';
 import { Icon, Row, Text, type IconSource } from '@/components/ui';
 import { useAdapters } from '@/hooks/app/useServices';
 import { createStylesHook, fixedColors, radii, spacing } from '@/theme';
-
-import type { ReactNode } from 'react';
 
 interface VideoTileProps {
   label: string;

@@ -16,7 +16,9 @@ export const useMeetingSession = (meeting: MeetingDetail) => {
   const services = useServices();
   const { userId } = useMembership();
   const [localMedia] = useState(() => createLocalMedia(services.adapters.rtc));
-  const [session] = useState(() => createMeetingSession({ services, localMedia, meetingId: meeting.id, userId }));
+  const [session] = useState(() =>
+    createMeetingSession({ services, localMedia, meetingId: meeting.id, userId })
+  );
   const state = useStore(session.store);
   const media = useStore(localMedia.store);
   const isInRoom = state.phase.name === 'connected' || state.phase.name === 'reconnecting';
@@ -46,7 +48,8 @@ export const useMeetingSession = (meeting: MeetingDetail) => {
   }, [isClosed, localMedia]);
 
   useEffect(() => {
-    if (isInRoom) return services.adapters.rtc.startCallSession({ isVideo: meeting.isVideo, notificationText });
+    if (isInRoom)
+      return services.adapters.rtc.startCallSession({ isVideo: meeting.isVideo, notificationText });
   }, [isInRoom, meeting.isVideo, notificationText, services]);
 
   const self = state.room?.participants.find(participant => participant.userId === userId);

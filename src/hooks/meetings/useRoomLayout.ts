@@ -6,7 +6,11 @@ import { computeRoomLayout } from '@/services/meetings/roomLayout';
 import type { MeetingControls } from './useMeetingSession';
 
 /** Lays out the room, and keeps the subscriptions equal to what that layout shows. */
-export const useRoomLayout = (controls: MeetingControls, pageIndex: number, isAudioOnly: boolean) => {
+export const useRoomLayout = (
+  controls: MeetingControls,
+  pageIndex: number,
+  isAudioOnly: boolean
+) => {
   const { room, speakerId, phase, session } = controls;
   const { userId: ownUserId } = useMembership();
   const participants = room?.participants ?? [];

@@ -11,7 +11,11 @@ export const meetingNavigation: DomainNavigation<MeetingRouteParams> = {
     MeetingList: { getComponent: () => MeetingListScreen, path: 'meetings' },
     NewMeeting: { getComponent: () => NewMeetingScreen, options: MODAL_OPTIONS },
     EditMeeting: { getComponent: () => EditMeetingScreen, options: MODAL_OPTIONS },
-    Meeting: { getComponent: () => MeetingScreen, path: 'meetings/:meetingId', options: MODAL_OPTIONS },
+    Meeting: {
+      getComponent: () => MeetingScreen,
+      path: 'meetings/:meetingId',
+      options: MODAL_OPTIONS,
+    },
   },
   Overlay: MeetingOverlay,
 };

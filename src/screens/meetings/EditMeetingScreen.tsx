@@ -8,7 +8,10 @@ export const EditMeetingScreen = ({ route }: ScreenProps<'EditMeeting'>) => {
 
   return (
     // The form takes its values once, so it waits for fresh ones.
-    <QueryScreen query={{ ...query, data: query.isFetchedAfterMount ? query.data : undefined }} variant="modal">
+    <QueryScreen
+      query={{ ...query, data: query.isFetchedAfterMount ? query.data : undefined }}
+      variant="modal"
+    >
       {({ id, title, startAt, inviteeIds }) => (
         <MeetingForm isNew={false} meetingId={id} initialValues={{ title, startAt, inviteeIds }} />
       )}

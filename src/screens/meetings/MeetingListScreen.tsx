@@ -6,7 +6,16 @@ import Users from 'lucide-react-native/icons/users';
 import Video from 'lucide-react-native/icons/video';
 import { useTranslation } from 'react-i18next';
 
-import { Badge, EmptyState, FloatingButton, IconButton, IconTile, ListRow, PaginatedList, Screen } from '@/components/ui';
+import {
+  Badge,
+  EmptyState,
+  FloatingButton,
+  IconButton,
+  IconTile,
+  ListRow,
+  PaginatedList,
+  Screen,
+} from '@/components/ui';
 import { useDateFormatter } from '@/hooks/app/useDateFormatter';
 import { useMeetingListQuery } from '@/hooks/meetings/useMeetingQueries';
 import type { ScreenProps } from '@/routes';
@@ -17,7 +26,11 @@ export const MeetingListScreen = ({ navigation }: ScreenProps<'MeetingList'>) =>
   const { t } = useTranslation('meetings');
   const { formatDay, formatTime } = useDateFormatter();
   const query = useMeetingListQuery();
-  const createAction = { label: t('create'), icon: Plus, onPress: () => navigation.navigate('NewMeeting') };
+  const createAction = {
+    label: t('create'),
+    icon: Plus,
+    onPress: () => navigation.navigate('NewMeeting'),
+  };
 
   const renderMeeting = (meeting: MeetingSummary) => {
     const { id: meetingId, title, host, presentCount, startAt } = meeting;
@@ -25,12 +38,22 @@ export const MeetingListScreen = ({ navigation }: ScreenProps<'MeetingList'>) =>
     return (
       <ListRow
         title={title}
-        subtitle={joinDetails(isLive ? t('presentCount', { count: presentCount }) : formatTime(startAt), host.displayName)}
-        leading={<IconTile icon={isLive ? Video : CalendarClock} tone={isLive ? 'red' : 'indigo'} />}
+        subtitle={joinDetails(
+          isLive ? t('presentCount', { count: presentCount }) : formatTime(startAt),
+          host.displayName
+        )}
+        leading={
+          <IconTile icon={isLive ? Video : CalendarClock} tone={isLive ? 'red' : 'indigo'} />
+        }
         trailing={isLive ? <Badge tone="red" label={t('join')} /> : undefined}
         actions={
           meeting.allowedActions.includes('edit') && (
-            <IconButton icon={Pencil} color="mutedText" label={t('editNamed', { title })} onPress={() => navigation.navigate('EditMeeting', { meetingId })} />
+            <IconButton
+              icon={Pencil}
+              color="mutedText"
+              label={t('editNamed', { title })}
+              onPress={() => navigation.navigate('EditMeeting', { meetingId })}
+            />
           )
         }
         onPress={() => navigation.navigate('Meeting', { meetingId })}
@@ -39,15 +62,26 @@ export const MeetingListScreen = ({ navigation }: ScreenProps<'MeetingList'>) =>
   };
 
   return (
-    <Screen title={t('title')} floatingAction={query.items.length > 0 && <FloatingButton {...createAction} />}>
+    <Screen
+      title={t('title')}
+      floatingAction={query.items.length > 0 && <FloatingButton {...createAction} />}
+    >
       <PaginatedList
         query={query}
         isGrouped
         getKey={meeting => meeting.id}
-        getSectionTitle={meeting => (meeting.status === 'live' ? t('liveNow') : formatDay(meeting.startAt))}
+        getSectionTitle={meeting =>
+          meeting.status === 'live' ? t('liveNow') : formatDay(meeting.startAt)
+        }
         renderItem={renderMeeting}
         emptyState={
-          <EmptyState icon={Video} accentIcons={[ScreenShare, Users]} title={t('empty.title')} message={t('empty.message')} action={createAction} />
+          <EmptyState
+            icon={Video}
+            accentIcons={[ScreenShare, Users]}
+            title={t('empty.title')}
+            message={t('empty.message')}
+            action={createAction}
+          />
         }
       />
     </Screen>

@@ -29,7 +29,11 @@ const JoinableMeeting = ({ meeting }: { meeting: MeetingDetail }) => {
     const title = reason === 'ended' && isCall(meeting) ? t('call.ended') : t(`closed.${reason}`);
     return <MeetingNotice meetingTitle={meeting.title} icon={PhoneOff} title={title} />;
   }
-  return controls.isInRoom ? <MeetingRoom controls={controls} /> : <PreJoinView controls={controls} />;
+  return controls.isInRoom ? (
+    <MeetingRoom controls={controls} />
+  ) : (
+    <PreJoinView controls={controls} />
+  );
 };
 
 const UnavailableMeeting = ({ meeting }: { meeting: MeetingDetail }) => {
@@ -53,7 +57,8 @@ export const MeetingScreen = ({ route }: ScreenProps<'Meeting'>) => {
   const query = useMeetingQuery(route.params.meetingId);
   // Once the room is open, only the socket changes it: a failed refetch must not close it.
   const [joinableMeeting, setJoinableMeeting] = useState<MeetingDetail>();
-  if (!joinableMeeting && query.data?.allowedActions.includes('join')) setJoinableMeeting(query.data);
+  if (!joinableMeeting && query.data?.allowedActions.includes('join'))
+    setJoinableMeeting(query.data);
 
   return (
     <PaletteContext value={darkPalette}>

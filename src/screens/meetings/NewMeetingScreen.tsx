@@ -5,7 +5,16 @@ import { useClientId } from '@/hooks/forms/useClientId';
 
 export const NewMeetingScreen = () => {
   const meetingId = useClientId();
-  const startAt = roundToNearestMinutes(new Date(), { nearestTo: 5, roundingMethod: 'ceil' }).toISOString();
+  const startAt = roundToNearestMinutes(new Date(), {
+    nearestTo: 5,
+    roundingMethod: 'ceil',
+  }).toISOString();
 
-  return <MeetingForm isNew meetingId={meetingId} initialValues={{ title: '', startAt, inviteeIds: [] }} />;
+  return (
+    <MeetingForm
+      isNew
+      meetingId={meetingId}
+      initialValues={{ title: '', startAt, inviteeIds: [] }}
+    />
+  );
 };

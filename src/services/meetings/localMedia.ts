@@ -52,7 +52,9 @@ export const createLocalMedia = (rtc: RtcAdapter) => {
     setCameraOn: (isOn: boolean) => enqueueChange(() => applyCamera(isOn)),
     flipCamera: () =>
       enqueueChange(() => {
-        store.setState(({ facingMode }) => ({ facingMode: facingMode === 'user' ? 'environment' : 'user' }));
+        store.setState(({ facingMode }) => ({
+          facingMode: facingMode === 'user' ? 'environment' : 'user',
+        }));
         return applyCamera(true);
       }),
     release: () =>

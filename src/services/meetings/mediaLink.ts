@@ -1,5 +1,10 @@
 import type { Encoding, MediaTrack, PeerConnection, RtcAdapter } from '@/adapters/meetings';
-import type { FeedKind, MeetingGrant, MeetingOffer, MeetingTrack } from '@/services/api/generated/types.gen';
+import type {
+  FeedKind,
+  MeetingGrant,
+  MeetingOffer,
+  MeetingTrack,
+} from '@/services/api/generated/types.gen';
 import type { RealtimeConnection } from '@/services/realtime/connection';
 
 const SIMULCAST_ENCODINGS: Encoding[] = [
@@ -45,7 +50,10 @@ export const createMediaLink = (options: MediaLinkOptions) => {
   const subscriber = createPeer();
   const hasSubscriberCandidate = waitForCandidate(subscriber);
   const audioSender = publisher.addTransceiver('audio', { direction: 'sendonly' }).sender;
-  const videoSender = publisher.addTransceiver('video', { direction: 'sendonly', sendEncodings: SIMULCAST_ENCODINGS }).sender;
+  const videoSender = publisher.addTransceiver('video', {
+    direction: 'sendonly',
+    sendEncodings: SIMULCAST_ENCODINGS,
+  }).sender;
   for (const peer of [publisher, subscriber]) {
     peer.addEventListener('connectionstatechange', () => {
       if (peer.connectionState === 'failed') reportFailure();
@@ -68,7 +76,9 @@ export const createMediaLink = (options: MediaLinkOptions) => {
       return source && receiver.track ? [[getTrackKey(source), receiver.track] as const] : [];
     });
     const stopPreviousAudio = stopAudio;
-    stopAudio = entries.filter(([, track]) => track.kind === 'audio').map(([, track]) => rtc.playAudio(track));
+    stopAudio = entries
+      .filter(([, track]) => track.kind === 'audio')
+      .map(([, track]) => rtc.playAudio(track));
     stopPreviousAudio.forEach(stop => stop());
     onRemoteTracks(Object.fromEntries(entries));
   };
@@ -80,7 +90,9 @@ export const createMediaLink = (options: MediaLinkOptions) => {
     await hasSubscriberCandidate;
     if (isClosed) return;
     reportRemoteTracks(tracksByMid);
-    await realtime.sendEvent('meeting:answer', { sdp: (subscriber.localDescription ?? answer).sdp });
+    await realtime.sendEvent('meeting:answer', {
+      sdp: (subscriber.localDescription ?? answer).sdp,
+    });
   };
 
   const unsubscribeFromOffers = realtime.subscribe('meeting:offer', offer => {
@@ -97,7 +109,9 @@ export const createMediaLink = (options: MediaLinkOptions) => {
     mediaSessionId: grant.mediaSessionId,
     publishCamera: () => publishFeed(publisher, 'camera'),
     setLocalTracks: (microphone: MediaTrack | null, camera: MediaTrack | null) =>
-      Promise.all([audioSender.replaceTrack(microphone), videoSender.replaceTrack(camera)]).catch(reportFailure),
+      Promise.all([audioSender.replaceTrack(microphone), videoSender.replaceTrack(camera)]).catch(
+        reportFailure
+      ),
     publishScreen: (track: MediaTrack) => {
       screenPeer = createPeer();
       screenPeer.addTransceiver(track, { direction: 'sendonly', sendEncodings: SCREEN_ENCODINGS });

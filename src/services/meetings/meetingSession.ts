@@ -2,7 +2,11 @@ import { createStore } from 'zustand';
 
 import type { MediaTrack } from '@/adapters/meetings';
 import { getErrorMessage, getRefusal } from '@/services/api/errors';
-import type { MeetingState, ParticipantState, SubscriptionChange } from '@/services/api/generated/types.gen';
+import type {
+  MeetingState,
+  ParticipantState,
+  SubscriptionChange,
+} from '@/services/api/generated/types.gen';
 import { ignoreFailure } from '@/services/session';
 import type { Services } from '@/services/startup';
 
@@ -32,7 +36,12 @@ interface MeetingSessionOptions {
 }
 
 /** One person's stay in a meeting. Whatever breaks, it joins again with a new media link. */
-export const createMeetingSession = ({ services, localMedia, meetingId, userId }: MeetingSessionOptions) => {
+export const createMeetingSession = ({
+  services,
+  localMedia,
+  meetingId,
+  userId,
+}: MeetingSessionOptions) => {
   const { realtime } = services;
   const { rtc } = services.adapters;
   const store = createStore<MeetingSessionState>(() => ({
@@ -47,7 +56,8 @@ export const createMeetingSession = ({ services, localMedia, meetingId, userId }
   let rejoinTimer: ReturnType<typeof setTimeout> | undefined;
 
   const getPhaseName = () => store.getState().phase.name;
-  const findSelf = (room: MeetingState | null) => room?.participants.find(each => each.userId === userId);
+  const findSelf = (room: MeetingState | null) =>
+    room?.participants.find(each => each.userId === userId);
 
   const releaseScreen = () => {
     const { screenTrack } = store.getState();
@@ -84,7 +94,8 @@ export const createMeetingSession = ({ services, localMedia, meetingId, userId }
     if (room.status === 'ended') dropLink({ name: 'closed', reason: 'ended' });
     // Dropped or removed: the next join tells which.
     else if (!self) scheduleRejoin();
-    else if (self.mediaSessionId !== link.mediaSessionId) dropLink({ name: 'closed', reason: 'joinedElsewhere' });
+    else if (self.mediaSessionId !== link.mediaSessionId)
+      dropLink({ name: 'closed', reason: 'joinedElsewhere' });
     else followOwnState(self, findSelf(previousRoom));
   };
 
@@ -101,7 +112,11 @@ export const createMeetingSession = ({ services, localMedia, meetingId, userId }
 
   const joinAndPublish = async () => {
     const { isMuted, camera } = localMedia.store.getState();
-    const grant = await realtime.sendEvent('meeting:join', { meetingId, isMuted, isCameraOn: !!camera });
+    const grant = await realtime.sendEvent('meeting:join', {
+      meetingId,
+      isMuted,
+      isCameraOn: !!camera,
+    });
     if (getPhaseName() === 'closed') return sendLeave();
     applyRoomState(grant.state);
     const newLink = createMediaLink({
@@ -128,7 +143,11 @@ export const createMeetingSession = ({ services, localMedia, meetingId, userId }
     isJoinPending = false;
   };
 
-  const updateOwnState = (change: { isMuted?: boolean; isCameraOn?: boolean; isHandRaised?: boolean }) => {
+  const updateOwnState = (change: {
+    isMuted?: boolean;
+    isCameraOn?: boolean;
+    isHandRaised?: boolean;
+  }) => {
     if (link) realtime.sendEvent('meeting:update', { meetingId, ...change }).catch(scheduleRejoin);
   };
 
@@ -152,7 +171,9 @@ export const createMeetingSession = ({ services, localMedia, meetingId, userId }
         if (mediaSessionId === link?.mediaSessionId) scheduleRejoin();
       }),
       realtime.subscribe('meeting:speaker', ({ feedId }) => {
-        const speaker = store.getState().room?.participants.find(each => each.cameraFeedId === feedId);
+        const speaker = store
+          .getState()
+          .room?.participants.find(each => each.cameraFeedId === feedId);
         if (speaker) store.setState({ speakerId: speaker.userId });
       }),
       localMedia.store.subscribe(({ microphone, camera, isMuted }, previous) => {

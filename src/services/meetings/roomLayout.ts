@@ -17,7 +17,11 @@ interface LayoutInput {
 }
 
 /** Keeps the joining order, except that the speaker takes the first page's last tile when hidden. */
-const orderTiles = (participants: ParticipantState[], speakerId: string | null, pageSize: number) => {
+const orderTiles = (
+  participants: ParticipantState[],
+  speakerId: string | null,
+  pageSize: number
+) => {
   const speaker = participants.slice(pageSize).find(({ userId }) => userId === speakerId);
   if (!speaker) return participants;
   const others = participants.filter(participant => participant !== speaker);
@@ -39,12 +43,19 @@ export const computeRoomLayout = (input: LayoutInput) => {
   const pageSize = sharer ? TILES_PER_PAGE_WITH_SCREEN : TILES_PER_PAGE;
   const pageCount = Math.max(1, Math.ceil(participants.length / pageSize));
   const pageIndex = Math.min(input.pageIndex, pageCount - 1);
-  const tiles = orderTiles(participants, speakerId, pageSize).slice(pageIndex * pageSize, (pageIndex + 1) * pageSize);
+  const tiles = orderTiles(participants, speakerId, pageSize).slice(
+    pageIndex * pageSize,
+    (pageIndex + 1) * pageSize
+  );
   const isRemote = (participant: ParticipantState) => participant.userId !== ownUserId;
 
-  const audioTracks = participants.filter(isRemote).flatMap(each => toTrack(each.cameraFeedId, AUDIO_MID));
+  const audioTracks = participants
+    .filter(isRemote)
+    .flatMap(each => toTrack(each.cameraFeedId, AUDIO_MID));
   const videoTracks = [
-    ...tiles.filter(tile => isRemote(tile) && tile.isCameraOn).flatMap(tile => toTrack(tile.cameraFeedId, CAMERA_MID)),
+    ...tiles
+      .filter(tile => isRemote(tile) && tile.isCameraOn)
+      .flatMap(tile => toTrack(tile.cameraFeedId, CAMERA_MID)),
     ...(sharer && isRemote(sharer) ? toTrack(sharer.screenFeedId, SCREEN_MID) : []),
   ];
 

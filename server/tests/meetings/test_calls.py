@@ -1,0 +1,67 @@
+from datetime import timedelta
+from uuid import uuid4
+
+import pytest
+
+from rabiang.sweeps import run_sweeps
+from tests.support.meetings import join_meeting
+
+
+@pytest.fixture
+async def conversation_url(admin, student):
+    body = {"id": str(uuid4()), "memberIds": [student.user_id]}
+    return f"/conversations/{(await admin.post('/conversations', json=body)).json()['id']}"
+
+
+async def start_call(caller, conversation_url):
+    return (await caller.post(f"{conversation_url}/calls", json={"isVideo": True})).json()[
+        "meetingId"
+    ]
+
+
+async def list_missed_flags(member, conversation_url):
+    messages = (await member.get(f"{conversation_url}/messages")).json()["items"]
+    return [message["isMissed"] for message in messages]
+
+
+async def test_callee_hears_the_ring(admin, student, conversation_url, connect_socket):
+    socket = await connect_socket(student)
+
+    meeting_id = await start_call(admin, conversation_url)
+
+    assert (await socket.wait_for_event("call:ringing"))["meetingId"] == meeting_id
+
+
+async def test_declined_call_is_a_missed_call(admin, student, conversation_url):
+    await student.post(f"/meetings/{await start_call(admin, conversation_url)}/decline")
+
+    assert await list_missed_flags(student, conversation_url) == [True]
+
+
+async def test_unanswered_call_becomes_a_missed_call(
+    runtime, clock, admin, student, conversation_url
+):
+    await start_call(admin, conversation_url)
+    clock.advance(timedelta(seconds=46))
+
+    await run_sweeps(runtime)
+
+    assert await list_missed_flags(student, conversation_url) == [True]
+
+
+async def test_answered_call_is_not_missed(admin, student, conversation_url, connect_socket):
+    meeting_id = await start_call(admin, conversation_url)
+    socket = await connect_socket(student)
+    await join_meeting(socket, meeting_id)
+
+    await socket.call("meeting:leave", {"meetingId": meeting_id})
+
+    assert await list_missed_flags(student, conversation_url) == [False]
+
+
+async def test_callee_in_another_room_is_busy(admin, conversation_url, guest_socket):
+    assert await start_call(admin, conversation_url) is None
+
+
+async def test_calling_each_other_at_once_makes_one_call(admin, student, conversation_url):
+    assert await start_call(admin, conversation_url) == await start_call(student, conversation_url)

@@ -1,0 +1,144 @@
+from datetime import timedelta
+
+from sqlalchemy import func, update
+
+from rabiang.core.unit_of_work import open_unit_of_work
+from rabiang.meetings.models import Participant
+from rabiang.organisations.models import Role
+from rabiang.sweeps import run_sweeps
+from tests.support.meetings import get_status, join_meeting, publish_feed
+
+
+async def age_heartbeats(runtime, seconds):
+    async with open_unit_of_work(runtime) as uow:
+        await uow.session.execute(
+            update(Participant)
+            .where(Participant.last_seen_at.is_not(None))
+            .values(last_seen_at=func.now() - timedelta(seconds=seconds))
+        )
+
+
+async def test_room_has_no_time_limit(runtime, clock, teacher, meeting, host_socket):
+    clock.advance(timedelta(days=2))
+
+    await run_sweeps(runtime)
+
+    assert await get_status(teacher, meeting["id"]) == "live"
+
+
+async def test_last_person_to_leave_ends_the_meeting(teacher, meeting, host_socket):
+    await host_socket.call("meeting:leave", {"meetingId": meeting["id"]})
+
+    assert await get_status(teacher, meeting["id"]) == "ended"
+
+
+async def test_guest_who_leaves_before_the_host_arrives_does_not_end_it(
+    teacher, meeting, guest_socket
+):
+    await guest_socket.call("meeting:leave", {"meetingId": meeting["id"]})
+
+    assert await get_status(teacher, meeting["id"]) == "scheduled"
+
+
+async def test_dropped_participant_has_30_seconds_to_return(runtime, teacher, meeting, host_socket):
+    await host_socket.disconnect()
+    await age_heartbeats(runtime, 25)
+
+    await run_sweeps(runtime)
+
+    assert await get_status(teacher, meeting["id"]) == "live"
+
+
+async def test_room_ends_once_its_heartbeats_stop(runtime, teacher, meeting, host_socket):
+    await host_socket.disconnect()
+    await age_heartbeats(runtime, 40)
+
+    await run_sweeps(runtime)
+
+    assert await get_status(teacher, meeting["id"]) == "ended"
+
+
+async def test_rejoining_keeps_one_participant(teacher, meeting, host_socket, connect_socket):
+    reply = await join_meeting(await connect_socket(teacher), meeting["id"])
+
+    assert len(reply["data"]["state"]["participants"]) == 1
+
+
+async def test_uninvited_member_cannot_join(school, meeting, connect_socket):
+    socket = await connect_socket(await school.add_member(Role.ADMIN))
+
+    assert (await join_meeting(socket, meeting["id"]))["status"] == 404
+
+
+async def test_subscribing_needs_a_join(student, meeting, connect_socket):
+    reply = await (await connect_socket(student)).call(
+        "meeting:subscribe", {"tracks": [], "layer": 0}
+    )
+
+    assert reply["error"]["code"] == "meeting_not_joined"
+
+
+async def test_join_names_an_unavailable_media_server(
+    media_server, teacher, meeting, connect_socket
+):
+    media_server.is_available = False
+
+    reply = await join_meeting(await connect_socket(teacher), meeting["id"])
+
+    assert reply["error"]["code"] == "media_unavailable"
+
+
+async def test_guest_cannot_share_a_screen(meeting, guest_socket):
+    reply = await publish_feed(guest_socket, meeting["id"], "screen")
+
+    assert reply["error"]["code"] == "presenter_required"
+
+
+async def test_presenter_can_share_a_screen(teacher, student, meeting, guest_socket):
+    await teacher.patch(
+        f"/meetings/{meeting['id']}/participants/{student.user_id}", json={"isPresenter": True}
+    )
+
+    assert await publish_feed(guest_socket, meeting["id"], "screen") == {"data": {"sdp": "answer"}}
+
+
+async def test_taking_back_presenter_ends_the_share(
+    media_server, teacher, student, meeting, guest_socket
+):
+    url = f"/meetings/{meeting['id']}/participants/{student.user_id}"
+    await teacher.patch(url, json={"isPresenter": True})
+    await publish_feed(guest_socket, meeting["id"], "screen")
+
+    await teacher.patch(url, json={"isPresenter": False})
+
+    assert media_server.calls == ["remove_feed"]
+
+
+async def test_mute_everyone_spares_the_host(
+    media_server, teacher, meeting, host_socket, guest_socket
+):
+    await teacher.post(f"/meetings/{meeting['id']}/mute", json={})
+
+    assert media_server.calls == ["mute_feed"]
+
+
+async def test_removal_destroys_the_media_session(
+    media_server, teacher, student, meeting, host_socket, guest_socket
+):
+    await teacher.delete(f"/meetings/{meeting['id']}/participants/{student.user_id}")
+
+    assert media_server.calls == ["destroy_session"]
+
+
+async def test_removed_guest_cannot_join_again(
+    teacher, student, meeting, host_socket, guest_socket
+):
+    await teacher.delete(f"/meetings/{meeting['id']}/participants/{student.user_id}")
+
+    assert (await join_meeting(guest_socket, meeting["id"]))["status"] == 404
+
+
+async def test_guest_cannot_end_the_meeting(student, meeting, guest_socket):
+    assert (await student.post(f"/meetings/{meeting['id']}/end")).json()[
+        "code"
+    ] == "meeting_host_only"

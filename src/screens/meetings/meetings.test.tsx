@@ -1,0 +1,88 @@
+import { createFakeAdapters } from '@test/fakeServices';
+import { buildId, buildPage, currentPerson } from '@test/fixtures/organisations';
+import { renderScreen } from '@test/renderScreen';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { View } from 'react-native';
+
+import { RefusalError } from '@/services/api/errors';
+
+import { EditMeetingScreen } from './EditMeetingScreen';
+import { MeetingListScreen } from './MeetingListScreen';
+import { MeetingScreen } from './MeetingScreen';
+import { NewMeetingScreen } from './NewMeetingScreen';
+
+const meeting = {
+  id: buildId(10),
+  kind: 'meeting',
+  title: 'Weekly review',
+  status: 'live',
+  isVideo: true,
+  startAt: '2027-01-11T02:00:00Z',
+  host: currentPerson,
+  classId: null,
+  presentCount: 2,
+  allowedActions: ['join'],
+  inviteeIds: [],
+};
+const params = { meetingId: meeting.id };
+const routes = {
+  'GET /meetings': buildPage([meeting]),
+  'GET /meetings/:id': meeting,
+  'GET /members': buildPage([]),
+};
+
+const renderPreJoin = (rtcOverrides = {}) => {
+  const rtc = {
+    captureMicrophone: async () => ({ kind: 'audio' }),
+    captureCamera: async () => ({ kind: 'video' }),
+    releaseTrack: jest.fn(),
+    TrackView: View,
+    ...rtcOverrides,
+  };
+  return renderScreen(MeetingScreen, { params, routes, adapters: createFakeAdapters({ rtc }) });
+};
+
+test('the list shows how many people are in a live room', async () => {
+  await renderScreen(MeetingListScreen, { routes });
+
+  expect(await screen.findByText(/2 people in the room/)).toBeOnTheScreen();
+});
+
+test('a new meeting needs a title', async () => {
+  await renderScreen(NewMeetingScreen, { routes });
+
+  fireEvent.press(screen.getByRole('button', { name: 'Save' }));
+
+  expect(await screen.findByRole('alert')).toHaveTextContent('Fill this in');
+});
+
+test('the edit form starts with the saved title', async () => {
+  await renderScreen(EditMeetingScreen, { params, routes });
+
+  expect(await screen.findByDisplayValue('Weekly review')).toBeOnTheScreen();
+});
+
+test('a refused camera is explained', async () => {
+  await renderPreJoin({ captureCamera: () => Promise.reject(new Error('denied')) });
+
+  expect(await screen.findByText('The camera isn’t allowed')).toBeOnTheScreen();
+});
+
+test('stopping the video releases the camera', async () => {
+  const { adapters } = await renderPreJoin();
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Stop video' }));
+
+  await screen.findByRole('button', { name: 'Start video' });
+  expect(adapters.rtc.releaseTrack).toHaveBeenCalledWith({ kind: 'video' });
+});
+
+test('with the media server down, joining explains and offers a retry', async () => {
+  const { realtime } = await renderPreJoin();
+  realtime.sendEvent.mockRejectedValue(new RefusalError(409, { code: 'media_unavailable' }));
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Join' }));
+
+  expect(await screen.findByText(/meeting service isn’t answering/)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Retry' })).toBeOnTheScreen();
+});
