@@ -24,6 +24,7 @@ from dev.server.seed.runner import seed_demo
 from rabiang.adapters.janus import JanusMediaServer
 from rabiang.adapters.push import SocketPushSender
 from rabiang.app import create_app
+from rabiang.content.publishers import set_publisher_approval
 from rabiang.core.unit_of_work import RequestUnitOfWork
 from rabiang.organisations.models import Membership, MembershipStatus, Role
 from rabiang.sweeps import run_sweeps
@@ -58,6 +59,11 @@ async def update_membership(
         .where(Membership.org_id == org_id, Membership.user_id == user_id)
         .values(role=role, status=status)
     )
+
+
+@router.put("/publishers", status_code=204)
+async def approve_publisher(uow: RequestUnitOfWork, org_id: UUID):
+    await set_publisher_approval(uow.session, org_id, is_approved=True)
 
 
 async def main(should_seed):

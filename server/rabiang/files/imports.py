@@ -50,7 +50,10 @@ def list_archive_members(content: bytes) -> list[str]:
     return [member.filename for member in members]
 
 
-def format_cell(value: object) -> str:
+def format_cell(value: object, number_format: str | None) -> str:
+    # Excel keeps the ID 04201 as the number 4201 with the format "00000".
+    if isinstance(value, int) and number_format and set(number_format) == {"0"}:
+        return str(value).zfill(len(number_format))
     if isinstance(value, float) and value.is_integer():
         return str(int(value))
     return "" if value is None else str(value).strip()
@@ -64,8 +67,8 @@ def iterate_workbook_rows(content: bytes) -> Iterator[TableRow]:
             continue
         # Some exporters declare a wrong size, which read-only mode would trust.
         sheet.reset_dimensions()
-        for line_number, values in enumerate(sheet.iter_rows(values_only=True), start=1):
-            cells = [format_cell(value) for value in values[:MAX_COLUMN_COUNT]]
+        for line_number, row in enumerate(sheet.iter_rows(), start=1):
+            cells = [format_cell(cell.value, cell.number_format) for cell in row[:MAX_COLUMN_COUNT]]
             yield TableRow(sheet.title, line_number, cells)
 
 

@@ -1,7 +1,7 @@
 from io import BytesIO
 
 import pytest
-from openpyxl import load_workbook
+from openpyxl import Workbook, load_workbook
 
 from rabiang.core.errors import ApiError
 from rabiang.files.exports import build_workbook_response
@@ -40,3 +40,12 @@ def test_exported_text_is_never_a_formula():
     response = build_workbook_response("a.xlsx", {"Sheet": [["=1+1"]]})
 
     assert load_workbook(BytesIO(response.body)).active["A1"].data_type == "s"
+
+
+def test_leading_zeros_of_a_formatted_number_are_kept():
+    workbook = Workbook()
+    workbook.active.cell(1, 2, 4201).number_format = "00000"
+    output = BytesIO()
+    workbook.save(output)
+
+    assert read_cells(output.getvalue()) == [["", "04201"]]
