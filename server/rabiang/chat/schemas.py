@@ -78,6 +78,7 @@ class ConversationSummary(ApiModel):
 
 class ConversationParticipant(Member):
     read_sequence: int
+    is_blockable: bool
 
 
 class ConversationDetail(ConversationSummary):

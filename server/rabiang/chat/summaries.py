@@ -162,7 +162,10 @@ async def list_participants(
     )
     return [
         ConversationParticipant(
-            **dict(build_person(caller, row)), role=row.role, read_sequence=row.read_sequence
+            **dict(build_person(caller, row)),
+            role=row.role,
+            read_sequence=row.read_sequence,
+            is_blockable=row.person_id != caller.user_id and can_block_role(caller, row.role),
         )
         for row in rows
     ]
@@ -176,7 +179,7 @@ async def list_direct_actions(
         return []
     if await has_caller_blocked(uow, caller, partner.id):
         return [ConversationAction.UNBLOCK]
-    return [ConversationAction.BLOCK] if can_block_role(caller, partner.role) else []
+    return [ConversationAction.BLOCK] if partner.is_blockable else []
 
 
 async def get_conversation_detail(

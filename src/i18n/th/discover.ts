@@ -1,3 +1,57 @@
 import type { discover as english } from '@/i18n/en/discover';
 
-export const discover: typeof english = {};
+export const discover: typeof english = {
+  title: 'ค้นพบ',
+  following: 'กำลังติดตาม',
+  thread: 'โพสต์',
+  newThread: 'สร้างโพสต์',
+  like: 'ถูกใจ',
+  comment: 'แสดงความคิดเห็น',
+  likeCount_one: 'ถูกใจ {{count}} คน',
+  likeCount_other: 'ถูกใจ {{count}} คน',
+  commentCount_one: '{{count}} ความคิดเห็น',
+  commentCount_other: '{{count}} ความคิดเห็น',
+  writeComment: 'เขียนความคิดเห็น',
+  noComments: 'ยังไม่มีใครแสดงความคิดเห็น',
+  optionsFor: 'ตัวเลือกสำหรับโพสต์ของ {{name}}',
+  openImage: 'เปิดรูปที่ {{number}}',
+  deleteThread: 'ลบโพสต์นี้ไหม',
+  deleteComment: 'ลบความคิดเห็นนี้ไหม',
+  deleteMessage: 'ลบแล้วจะกู้คืนไม่ได้',
+  empty: {
+    title: 'ยังไม่มีโพสต์',
+    author: 'มาเป็นคนแรกที่แบ่งปันเรื่องราว เคล็ดลับ หรือรูปภาพกัน',
+    reader: 'เรื่องราวที่ทุกคนแบ่งปันจะแสดงที่นี่',
+  },
+  emptyFollowing: {
+    title: 'ติดตามคนที่คุณอยากอ่าน',
+    message: 'แตะชื่อบนโพสต์แล้วกดติดตาม โพสต์ของเขาจะแสดงที่นี่',
+    action: 'ดูโพสต์ทั้งหมด',
+  },
+  form: {
+    editTitle: 'แก้ไขโพสต์',
+    text: 'เรื่องที่อยากเล่า',
+    placeholder: 'วันนี้ได้เรียนรู้หรือได้ลองทำอะไรมาบ้าง',
+    length: '{{length, number}} / {{max, number}}',
+    images: 'รูปภาพ (ไม่เกิน 4 รูป)',
+    audience: 'เฉพาะสมาชิกของ{{name}}เท่านั้นที่เห็นโพสต์นี้',
+    publish: 'โพสต์',
+  },
+  profile: {
+    title: 'โปรไฟล์',
+    own: 'หน้าของฉัน',
+    follow: 'ติดตาม',
+    following: 'ติดตามอยู่',
+    message: 'แชต',
+    threadCount: 'โพสต์',
+    followerCount: 'ผู้ติดตาม',
+    followingCount: 'กำลังติดตาม',
+  },
+  errors: {
+    cannot_follow_self: 'ติดตามตัวเองไม่ได้',
+    post_not_deletable: 'ลบได้เฉพาะผู้เขียนหรือผู้ดูแล',
+    student_posts_disabled: 'โรงเรียนปิดการโพสต์และแสดงความคิดเห็นสำหรับระดับชั้นของคุณไว้',
+    thread_empty: 'เขียนข้อความหรือเพิ่มรูปก่อน',
+    thread_image_invalid: 'เพิ่มได้เฉพาะรูปภาพ',
+  },
+};

@@ -1,0 +1,44 @@
+import Users from 'lucide-react-native/icons/users';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { LEARNING_AREA_STYLES } from '@/components/curriculum/learningAreas';
+import { Avatar, getNameTone, IconTile } from '@/components/ui';
+import type { ConversationSummary } from '@/services/api/generated/types.gen';
+import { useIsPartnerOnline } from '@/store/presence';
+import { createStylesHook, radii } from '@/theme';
+
+interface ConversationAvatarProps {
+  conversation: ConversationSummary;
+  size: number;
+}
+
+export const ConversationAvatar = ({ conversation, size }: ConversationAvatarProps) => {
+  const { t } = useTranslation('chat');
+  const styles = useStyles();
+  const { partner, learningArea, name } = conversation;
+  const isOnline = useIsPartnerOnline(partner?.id);
+
+  if (learningArea) return <IconTile {...LEARNING_AREA_STYLES[learningArea]} size={size} />;
+  if (!partner) return <IconTile icon={Users} tone={getNameTone(name)} size={size} />;
+  return (
+    <View>
+      <Avatar person={partner} size={size} />
+      {isOnline && <View role="img" aria-label={t('online')} style={styles.onlineDot} />}
+    </View>
+  );
+};
+
+const useStyles = createStylesHook(palette => ({
+  onlineDot: {
+    position: 'absolute',
+    right: 0,
+    bottom: 0,
+    width: 15,
+    height: 15,
+    borderRadius: radii.pill,
+    borderWidth: 2.5,
+    borderColor: palette.surface,
+    backgroundColor: palette.tones.green.foreground,
+  },
+}));

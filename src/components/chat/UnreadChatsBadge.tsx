@@ -1,0 +1,4 @@
+import { CountBadge } from '@/components/ui';
+import { useUnreadChatsQuery } from '@/hooks/chat/useChatQueries';
+
+export const UnreadChatsBadge = () => <CountBadge count={useUnreadChatsQuery().data?.count ?? 0} />;

@@ -1,0 +1,63 @@
+import { keepPreviousData, useQueryClient } from '@tanstack/react-query';
+import { useEffect, useMemo } from 'react';
+
+import { PERSISTED, useApiQuery, usePagedQuery } from '@/hooks/api/useApiQuery';
+import { useMembership } from '@/hooks/app/useMembership';
+import { useSettledValue } from '@/hooks/app/useSettledValue';
+import {
+  getConversationOptions,
+  getUnreadChatsOptions,
+  listChatMessagesInfiniteOptions,
+  listConversationsInfiniteOptions,
+} from '@/services/api/generated/@tanstack/react-query.gen';
+import type { ListChatMessagesData } from '@/services/api/generated/types.gen';
+import { createChatCache, getHistoryOptions, HISTORY_PAGE_SIZE } from '@/services/chat/chatCache';
+
+export const useChatCache = () => {
+  const queryClient = useQueryClient();
+  const { orgId } = useMembership();
+  return useMemo(() => createChatCache(queryClient, orgId), [orgId, queryClient]);
+};
+
+export const useConversationListQuery = (typedSearch: string) => {
+  const { orgId } = useMembership();
+  const search = useSettledValue(typedSearch.trim());
+  return usePagedQuery({
+    ...listConversationsInfiniteOptions({ path: { orgId }, query: { search } }),
+    ...(!search && PERSISTED),
+    placeholderData: keepPreviousData,
+  });
+};
+
+export const useUnreadChatsQuery = () => {
+  const { orgId } = useMembership();
+  return useApiQuery({ ...getUnreadChatsOptions({ path: { orgId } }), ...PERSISTED });
+};
+
+export const useConversationQuery = (conversationId: string) => {
+  const { orgId } = useMembership();
+  const options = getConversationOptions({ path: { orgId, conversationId } });
+  return useApiQuery({ ...options, ...PERSISTED, staleTime: 0 });
+};
+
+/** The conversation's messages, newest first, which socket events keep current. */
+export const useHistoryQuery = (conversationId: string) => {
+  const { orgId } = useMembership();
+  const cache = useChatCache();
+  useEffect(() => () => void cache.trimHistory(conversationId), [cache, conversationId]);
+  return usePagedQuery({ ...getHistoryOptions(orgId, conversationId), ...PERSISTED, staleTime: 0 });
+};
+
+export const useFilteredMessagesQuery = (
+  conversationId: string,
+  filter: ListChatMessagesData['query'],
+  { isEnabled = true } = {}
+) => {
+  const { orgId } = useMembership();
+  const query = { ...filter, limit: HISTORY_PAGE_SIZE };
+  return usePagedQuery({
+    ...listChatMessagesInfiniteOptions({ path: { orgId, conversationId }, query }),
+    enabled: isEnabled,
+    staleTime: 0,
+  });
+};
