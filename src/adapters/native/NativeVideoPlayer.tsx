@@ -1,6 +1,6 @@
 import { useEventListener } from 'expo';
 import { useVideoPlayer, VideoView, type VideoPlayer } from 'expo-video';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { VideoPlayerProps } from '@/adapters/core';
@@ -17,12 +17,14 @@ const setPlaybackRate = (player: VideoPlayer, playbackRate: number) => {
 
 export const NativeVideoPlayer = (props: VideoPlayerProps) => {
   const { uri, headers, startSeconds = 0, playbackRate = 1, onProgress, onEnd, onError } = props;
+  const [isLandscape, setIsLandscape] = useState(false);
   const player = useVideoPlayer({ uri, headers }, createdPlayer => {
     createdPlayer.timeUpdateEventInterval = PROGRESS_INTERVAL_SECONDS;
   });
 
   useEffect(() => setPlaybackRate(player, playbackRate), [player, playbackRate]);
-  useEventListener(player, 'sourceLoad', () => {
+  useEventListener(player, 'sourceLoad', ({ availableVideoTracks }) => {
+    setIsLandscape(availableVideoTracks.some(({ size }) => size.width > size.height));
     seekPlayer(player, startSeconds);
     player.play();
   });
@@ -34,7 +36,13 @@ export const NativeVideoPlayer = (props: VideoPlayerProps) => {
     if (status === 'error') onError();
   });
 
-  return <VideoView player={player} fullscreenOptions={{ enable: true }} style={styles.view} />;
+  return (
+    <VideoView
+      player={player}
+      fullscreenOptions={{ enable: true, orientation: isLandscape ? 'landscape' : 'default' }}
+      style={styles.view}
+    />
+  );
 };
 
 const styles = StyleSheet.create({ view: { flex: 1 } });

@@ -1,0 +1,37 @@
+import { useTranslation } from 'react-i18next';
+
+import { Card, DateTimeField, TextField } from '@/components/ui';
+
+const MAX_UNIT_LENGTH = 120;
+
+export interface LessonSchedule {
+  unit: string;
+  dueAt: string | null;
+}
+
+interface LessonScheduleFieldsProps {
+  value: LessonSchedule;
+  onChange: (schedule: LessonSchedule) => void;
+}
+
+export const LessonScheduleFields = ({ value, onChange }: LessonScheduleFieldsProps) => {
+  const { t } = useTranslation('content');
+
+  return (
+    <Card>
+      <DateTimeField
+        label={t('assign.dueAt')}
+        isClearable
+        value={value.dueAt}
+        onChange={dueAt => onChange({ ...value, dueAt })}
+      />
+      <TextField
+        label={t('assign.unit')}
+        hint={t('assign.unitHint')}
+        maxLength={MAX_UNIT_LENGTH}
+        value={value.unit}
+        onChangeText={unit => onChange({ ...value, unit })}
+      />
+    </Card>
+  );
+};
