@@ -1,0 +1,6 @@
+import { useAttemptSync } from '@/hooks/exams/useAttemptSync';
+
+export const AttemptSyncHost = () => {
+  useAttemptSync();
+  return null;
+};

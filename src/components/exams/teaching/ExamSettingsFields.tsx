@@ -1,0 +1,114 @@
+import { Controller, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import {
+  Card,
+  Column,
+  FormDateTimeField,
+  FormSelectField,
+  FormTextField,
+  Row,
+  RowGroup,
+  SectionHeader,
+  SelectField,
+  SwitchRow,
+} from '@/components/ui';
+import type { ExamSettingsForm } from '@/hooks/exams/useExamSettingsForm';
+import { zExamReleaseRule, zGradePart } from '@/services/api/generated/zod.gen';
+
+const SHUFFLE_FIELDS = ['shufflesQuestions', 'shufflesChoices'] as const;
+
+export const ExamSettingsFields = ({ form: { control } }: { form: ExamSettingsForm }) => {
+  const { t } = useTranslation(['exams', 'common']);
+  const closesAt = useWatch({ control, name: 'closesAt' });
+  const releaseOptions = zExamReleaseRule.options
+    .filter(rule => closesAt || rule !== 'afterClose')
+    .map(value => ({ value, label: t(`form.releaseRules.${value}`) }));
+  const gradePartOptions = [
+    { value: null, label: t('form.gradePartByDate') },
+    ...zGradePart.options.map(value => ({ value, label: t(`common:gradeParts.${value}`) })),
+  ];
+
+  return (
+    <>
+      <Card>
+        <FormTextField control={control} name="title" label={t('form.title')} />
+        <FormTextField control={control} name="unit" label={t('form.unit')} />
+        <FormTextField
+          control={control}
+          name="instructions"
+          label={t('form.instructions')}
+          multiline
+        />
+      </Card>
+      <SectionHeader title={t('form.timing')} />
+      <Card>
+        <FormDateTimeField
+          control={control}
+          name="opensAt"
+          label={t('form.opensAt')}
+          hint={t('form.opensAtHint')}
+          defaultTime="08:30"
+          isClearable
+        />
+        <FormDateTimeField
+          control={control}
+          name="closesAt"
+          label={t('form.closesAt')}
+          hint={t('form.closesAtHint')}
+          isClearable
+        />
+        <Row align="flex-start">
+          {(['durationMinutes', 'attemptLimit'] as const).map(name => (
+            <Column key={name} fill>
+              <FormTextField
+                control={control}
+                name={name}
+                label={t(`form.${name}`)}
+                keyboardType="number-pad"
+              />
+            </Column>
+          ))}
+        </Row>
+      </Card>
+      <RowGroup>
+        {SHUFFLE_FIELDS.map(name => (
+          <Controller
+            key={name}
+            control={control}
+            name={name}
+            render={({ field }) => (
+              <SwitchRow
+                title={t(`form.${name}`)}
+                subtitle={t(`form.${name}Hint`)}
+                value={!!field.value}
+                onChange={field.onChange}
+              />
+            )}
+          />
+        ))}
+      </RowGroup>
+      <SectionHeader title={t('form.results')} />
+      <Card>
+        <Controller
+          control={control}
+          name="releaseRule"
+          render={({ field }) => (
+            <SelectField
+              label={t('form.releaseRule')}
+              options={releaseOptions}
+              value={!closesAt && field.value === 'afterClose' ? 'onFinish' : field.value}
+              onChange={field.onChange}
+            />
+          )}
+        />
+        <FormSelectField
+          control={control}
+          name="gradePart"
+          label={t('form.gradePart')}
+          options={gradePartOptions}
+        />
+      </Card>
+    </>
+  );
+};

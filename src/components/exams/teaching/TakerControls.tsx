@@ -1,0 +1,87 @@
+import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import { useTranslation } from 'react-i18next';
+
+import { Button, Chip, Field, IconTile, ListRow, Row, Text } from '@/components/ui';
+import { useApiMutation } from '@/hooks/api/useApiMutation';
+import { useMembership } from '@/hooks/app/useMembership';
+import {
+  allowExamRetakeMutation,
+  setExamExtraTimeMutation,
+} from '@/services/api/generated/@tanstack/react-query.gen';
+import type { ClassExamDetail, ExamTaker } from '@/services/api/generated/types.gen';
+
+import { LateAnswersCard } from './LateAnswersCard';
+
+const EXTRA_MINUTE_STEPS = [5, 10, 15, 30];
+
+interface TakerControlsProps {
+  exam: ClassExamDetail;
+  taker: ExamTaker;
+  onOpenResult: (attemptId: string) => void;
+}
+
+/** What a teacher can do for one student: late answers, extra time and a retake. */
+export const TakerControls = ({ exam, taker, onOpenResult }: TakerControlsProps) => {
+  const { t } = useTranslation(['exams', 'common']);
+  const { orgId } = useMembership();
+  const path = { orgId, classExamId: exam.id, studentId: taker.student.id };
+  const extraTime = useApiMutation(setExamExtraTimeMutation());
+  const retake = useApiMutation(allowExamRetakeMutation());
+  const { countingAttemptId, extraMinutes, status } = taker;
+  const canEdit = exam.allowedActions.includes('edit');
+  const setExtraMinutes = (minutes: number) =>
+    extraTime.mutate({ path, body: { extraMinutes: minutes } });
+
+  return (
+    <>
+      {countingAttemptId ? (
+        <ListRow
+          title={t('result.scoreLabel', { score: taker.score })}
+          subtitle={t('teacher.viewAnswers')}
+          leading={<IconTile icon={ClipboardCheck} tone="green" />}
+          onPress={() => onOpenResult(countingAttemptId)}
+        />
+      ) : (
+        <Text color="mutedText">{t(`teacher.statuses.${status}`)}</Text>
+      )}
+      {canEdit && taker.lateAnswers && (
+        <LateAnswersCard classExamId={exam.id} lateAnswers={taker.lateAnswers} />
+      )}
+      {canEdit && !taker.canAllowRetake && (
+        <Field
+          label={t('teacher.extraTime', { minutes: extraMinutes })}
+          hint={t('teacher.extraTimeHint')}
+        >
+          <Row gap="sm" wrap>
+            {EXTRA_MINUTE_STEPS.map(minutes => (
+              <Chip
+                key={minutes}
+                label={t('teacher.plusMinutes', { minutes })}
+                onPress={() => setExtraMinutes(extraMinutes + minutes)}
+              />
+            ))}
+            {extraMinutes > 0 && status !== 'inProgress' && (
+              <Chip label={t('common:clear')} onPress={() => setExtraMinutes(0)} />
+            )}
+          </Row>
+        </Field>
+      )}
+      {canEdit && taker.canAllowRetake && (
+        <>
+          <Button
+            variant="secondary"
+            icon={RotateCcw}
+            label={t('teacher.allowRetake')}
+            isBusy={retake.isPending}
+            onPress={() => retake.mutate({ path })}
+          />
+          <Text variant="secondary">
+            {exam.isReleased ? t('teacher.retakeAfterRelease') : t('teacher.retakeHint')}
+          </Text>
+        </>
+      )}
+      {taker.hasUnusedRetake && <Text color="green">{t('teacher.retakeAllowed')}</Text>}
+    </>
+  );
+};

@@ -1,0 +1,124 @@
+import { useNavigation } from '@react-navigation/native';
+import ClockAlert from 'lucide-react-native/icons/clock-alert';
+import Users from 'lucide-react-native/icons/users';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { FigureRow } from '@/components/exams/FigureRow';
+import {
+  Badge,
+  Banner,
+  Card,
+  Column,
+  EmptyState,
+  PaginatedList,
+  Row,
+  Sheet,
+  Text,
+} from '@/components/ui';
+import { useExamProgressQuery } from '@/hooks/exams/useExamQueries';
+import { useScheduleText } from '@/hooks/exams/useScheduleText';
+import type { ClassExamDetail } from '@/services/api/generated/types.gen';
+import { joinDetails } from '@/utils/text';
+
+import { TakerControls } from './TakerControls';
+import { TakerRow } from './TakerRow';
+
+const PHASE_TONES = { scheduled: 'blue', open: 'green', closed: 'gray' } as const;
+const STATUS_FIGURES = [
+  { status: 'notStarted', tone: 'gray' },
+  { status: 'inProgress', tone: 'blue' },
+  { status: 'finished', tone: 'green' },
+] as const;
+
+/** Who has started, how far they are and who has finished. It refreshes by itself. */
+export const TakersTab = ({ exam }: { exam: ClassExamDetail }) => {
+  const { t } = useTranslation('exams');
+  const navigation = useNavigation();
+  const { windowText, releaseText } = useScheduleText(exam);
+  const query = useExamProgressQuery(exam.id);
+  const [selectedId, setSelectedId] = useState<string>();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const { takers = [], questionCount = 0 } = query.data ?? {};
+  const selected = takers.find(taker => taker.student.id === selectedId);
+  const lateTakers = takers.filter(taker => taker.lateAnswers?.status === 'pending');
+
+  const openTaker = (studentId: string | undefined) => {
+    setSelectedId(studentId);
+    setIsSheetOpen(true);
+  };
+
+  const openResult = (attemptId: string) => {
+    setIsSheetOpen(false);
+    navigation.navigate('ExamResult', { attemptId });
+  };
+
+  const header = (
+    <Column>
+      <Card>
+        <Row align="flex-start">
+          <Column fill gap="none">
+            <Text variant="strong">{windowText}</Text>
+            <Text variant="secondary">
+              {joinDetails(
+                t('questionCount', { count: exam.questionCount }),
+                t('minutes', { count: exam.durationMinutes })
+              )}
+            </Text>
+            <Text variant="secondary">{releaseText}</Text>
+          </Column>
+          <Badge tone={PHASE_TONES[exam.phase]} label={t(`schedule.phases.${exam.phase}`)} />
+        </Row>
+        {takers.length > 0 && (
+          <FigureRow
+            figures={STATUS_FIGURES.map(({ status, tone }) => ({
+              tone,
+              label: t(`teacher.statuses.${status}`),
+              value: takers.filter(taker => taker.status === status).length,
+            }))}
+          />
+        )}
+      </Card>
+      {lateTakers.length > 0 && (
+        <Banner
+          tone="amber"
+          icon={ClockAlert}
+          title={t('late.pendingCount', { count: lateTakers.length })}
+          action={{ label: t('late.review'), onPress: () => openTaker(lateTakers[0]?.student.id) }}
+        />
+      )}
+    </Column>
+  );
+
+  return (
+    <>
+      <PaginatedList
+        isGrouped
+        query={{ ...query, items: takers }}
+        header={header}
+        getKey={taker => taker.student.id}
+        renderItem={taker => (
+          <TakerRow
+            taker={taker}
+            questionCount={questionCount}
+            onPress={() => openTaker(taker.student.id)}
+          />
+        )}
+        emptyState={
+          <EmptyState
+            icon={Users}
+            title={t('teacher.noStudentsTitle')}
+            message={t('teacher.noStudentsMessage')}
+          />
+        }
+      />
+      <Sheet
+        title={selected?.student.displayName ?? ''}
+        isOpen={isSheetOpen}
+        onClose={() => setIsSheetOpen(false)}
+      >
+        {selected && <TakerControls exam={exam} taker={selected} onOpenResult={openResult} />}
+      </Sheet>
+    </>
+  );
+};

@@ -1,0 +1,58 @@
+import { PERSISTED, useApiQuery, usePagedQuery } from '@/hooks/api/useApiQuery';
+import { useMembership } from '@/hooks/app/useMembership';
+import {
+  getClassExamOptions,
+  getExamAnalysisOptions,
+  getExamProgressOptions,
+  getExamResultOptions,
+  getPastExamOptions,
+  listExamPapersInfiniteOptions,
+} from '@/services/api/generated/@tanstack/react-query.gen';
+
+const LIVE_INTERVAL_MS = 5_000;
+const WAITING_INTERVAL_MS = 30_000;
+
+/** Polls until the exam opens, because only the server's clock decides that. */
+export const useClassExamQuery = (classExamId: string) => {
+  const { orgId } = useMembership();
+  return useApiQuery({
+    ...getClassExamOptions({ path: { orgId, classExamId } }),
+    ...PERSISTED,
+    staleTime: 0,
+    refetchInterval: ({ state }) =>
+      state.data?.phase === 'scheduled' ? LIVE_INTERVAL_MS : WAITING_INTERVAL_MS,
+  });
+};
+
+export const usePastExamQuery = (itemId: string) => {
+  const { orgId } = useMembership();
+  return useApiQuery({ ...getPastExamOptions({ path: { orgId, itemId } }), ...PERSISTED });
+};
+
+export const useExamResultQuery = (attemptId: string) => {
+  const { orgId } = useMembership();
+  return useApiQuery({
+    ...getExamResultOptions({ path: { orgId, attemptId } }),
+    staleTime: ({ state }) => (state.data?.report ? WAITING_INTERVAL_MS : 0),
+    refetchInterval: ({ state }) => !state.data?.report && WAITING_INTERVAL_MS,
+  });
+};
+
+export const useExamProgressQuery = (classExamId: string) => {
+  const { orgId } = useMembership();
+  return useApiQuery({
+    ...getExamProgressOptions({ path: { orgId, classExamId } }),
+    staleTime: 0,
+    refetchInterval: LIVE_INTERVAL_MS,
+  });
+};
+
+export const useExamAnalysisQuery = (classExamId: string) => {
+  const { orgId } = useMembership();
+  return useApiQuery({ ...getExamAnalysisOptions({ path: { orgId, classExamId } }), staleTime: 0 });
+};
+
+export const useExamPaperListQuery = () => {
+  const { orgId } = useMembership();
+  return usePagedQuery(listExamPapersInfiniteOptions({ path: { orgId } }));
+};

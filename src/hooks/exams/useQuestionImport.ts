@@ -1,0 +1,86 @@
+import { useEffect, useState } from 'react';
+
+import type { LocalFile } from '@/adapters/files';
+import { useApiMutation } from '@/hooks/api/useApiMutation';
+import { useMembership } from '@/hooks/app/useMembership';
+import { useAdapters } from '@/hooks/app/useServices';
+import { useFilePicker } from '@/hooks/files/useFilePicker';
+import type { QuestionImportProblem } from '@/services/api/generated/types.gen';
+import { zQuestionImportPreview } from '@/services/api/generated/zod.gen';
+import { postFile } from '@/services/fileTransfers';
+import { createLocalFile, deleteLocalFile } from '@/services/localFiles';
+import {
+  createQuestion,
+  EMPTY_DRAFT,
+  setDraft,
+  usePaperDraftStore,
+  type DraftQuestion,
+} from '@/store/paperDrafts';
+
+export interface QuestionImport {
+  /** The draft that holds the imported questions while they are fixed. */
+  importDraftId: string;
+  /** The questions as they were read, which `problems` refer to by index. */
+  questions: DraftQuestion[];
+  problems: QuestionImportProblem[];
+}
+
+/** Reads pasted text or a file into a draft of its own, beside the paper's `draftId`. */
+export const useQuestionImport = (draftId: string) => {
+  const adapters = useAdapters();
+  const pickFiles = useFilePicker();
+  const { userId, orgId } = useMembership();
+  const [result, setResult] = useState<QuestionImport | null>(null);
+  const importDraftId = `import:${draftId}`;
+
+  useEffect(() => () => setDraft(importDraftId, undefined), [importDraftId]);
+
+  const createTextFile = (content: string) =>
+    createLocalFile(adapters, userId, {
+      name: 'pasted.txt',
+      mime: 'text/plain',
+      content,
+      encoding: 'utf8',
+    });
+
+  const read = useApiMutation({
+    invalidatesQueries: false,
+    mutationFn: async (source: string | LocalFile) => {
+      const file = typeof source === 'string' ? await createTextFile(source) : source;
+      const path = `/orgs/${orgId}/question-imports/preview`;
+      const preview = await postFile(adapters, {
+        path,
+        file,
+        responseSchema: zQuestionImportPreview,
+      });
+      await deleteLocalFile(adapters, file);
+      return preview;
+    },
+    onSuccess: preview => {
+      const questions = preview.questions.map(question =>
+        createQuestion({
+          q: question.q,
+          choices: question.choices,
+          answerIndex: question.answerIndex,
+          passage: question.passage ?? '',
+          explanation: question.explanation ?? '',
+          standardCode: question.standardCode ?? '',
+        })
+      );
+      const { labelStyle } = usePaperDraftStore.getState()[draftId] ?? EMPTY_DRAFT;
+      setDraft(importDraftId, { ...EMPTY_DRAFT, labelStyle, questions });
+      setResult({ importDraftId, questions, problems: preview.errors });
+    },
+  });
+
+  return {
+    result,
+    isReading: read.isPending,
+    readText: (text: string) => read.mutate(text),
+    readFile: async () => {
+      const [file] = await pickFiles('documents');
+      if (file) read.mutate(file);
+    },
+    clearResult: () => setResult(null),
+  };
+};
