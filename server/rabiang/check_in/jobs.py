@@ -1,0 +1,3 @@
+from rabiang.check_in.expiry import close_expired_sessions
+
+SWEEPS = [close_expired_sessions]

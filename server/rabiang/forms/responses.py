@@ -1,0 +1,123 @@
+from uuid import UUID
+
+from sqlalchemy import select
+
+from rabiang.accounts.models import User
+from rabiang.core.errors import ConflictError, NotFoundError
+from rabiang.core.pagination import Page, fetch_page
+from rabiang.core.unit_of_work import UnitOfWork
+from rabiang.files.service import delete_files, load_file_refs
+from rabiang.forms.access import build_visible_response_filter, get_visible_response
+from rabiang.forms.errors import FormErrorCode
+from rabiang.forms.models import FormResponse, FormResponseStatus, FormTemplate
+from rabiang.forms.schemas import (
+    FormResponseAction,
+    FormResponseDecision,
+    FormResponseDetail,
+    FormResponseQuery,
+    FormResponseSummary,
+)
+from rabiang.notifications.delivery import NotificationContent, notify_members
+from rabiang.notifications.models import NotificationCategory
+from rabiang.organisations.caller import Caller
+from rabiang.organisations.people import PERSON_COLUMNS, build_person, load_people
+from rabiang.organisations.schemas import Person
+
+
+def build_response_summary(response: FormResponse, person: Person) -> FormResponseSummary:
+    return FormResponseSummary(
+        id=response.id,
+        title=response.title,
+        person=person,
+        status=response.status,
+        submitted_at=response.submitted_at,
+    )
+
+
+async def list_responses(
+    uow: UnitOfWork, caller: Caller, query: FormResponseQuery
+) -> Page[FormResponseSummary]:
+    is_requested = (
+        FormResponse.template_id == query.template_id
+        if query.template_id
+        else FormResponse.user_id == caller.user_id
+    )
+    statement = (
+        select(FormResponse, *PERSON_COLUMNS)
+        .join(FormTemplate, FormTemplate.id == FormResponse.template_id)
+        .join(User, User.id == FormResponse.user_id)
+        .where(build_visible_response_filter(caller), is_requested)
+    )
+    sort_key = [FormResponse.submitted_at, FormResponse.id]
+    rows, next_cursor = await fetch_page(uow.session, statement, query, sort_key, descending=True)
+    items = [build_response_summary(row.FormResponse, build_person(caller, row)) for row in rows]
+    return Page(items=items, next_cursor=next_cursor)
+
+
+async def load_response_detail(
+    uow: UnitOfWork, caller: Caller, response_id: UUID
+) -> FormResponseDetail:
+    response, is_decider = await get_visible_response(uow, caller, response_id)
+    approver_id = response.decided_by or response.approver_id
+    people = await load_people(uow, caller, [response.user_id, approver_id])
+    file_refs = await load_file_refs(uow, caller, filter(None, [response.signature_file_id]))
+    is_pending = response.status is FormResponseStatus.SUBMITTED
+    allowed_actions = []
+    if is_pending and is_decider:
+        allowed_actions.append(FormResponseAction.DECIDE)
+    if is_pending and response.user_id == caller.user_id:
+        allowed_actions.append(FormResponseAction.WITHDRAW)
+    return FormResponseDetail(
+        **dict(build_response_summary(response, people[response.user_id])),
+        description=response.description,
+        fields=response.fields,
+        values=response.answers,
+        signature=next(iter(file_refs.values()), None),
+        approver=people[approver_id],
+        decided_at=response.decided_at,
+        decision_comment=response.decision_comment,
+        allowed_actions=allowed_actions,
+    )
+
+
+def require_undecided(response: FormResponse) -> None:
+    if response.status is not FormResponseStatus.SUBMITTED:
+        raise ConflictError(
+            FormErrorCode.FORM_ALREADY_DECIDED,
+            f"response_id={response.id} has status={response.status}",
+        )
+
+
+async def decide_response(
+    uow: UnitOfWork, caller: Caller, response_id: UUID, decision: FormResponseDecision
+) -> None:
+    response, is_decider = await get_visible_response(uow, caller, response_id, lock=True)
+    if not is_decider:
+        raise NotFoundError(f"response_id={response_id} is not the caller's to decide")
+    is_approved = decision.is_approved
+    status = FormResponseStatus.APPROVED if is_approved else FormResponseStatus.REJECTED
+    if (response.status, response.decided_by) == (status, caller.user_id):
+        return
+    require_undecided(response)
+    response.status = status
+    response.decided_by = caller.user_id
+    response.decided_at = uow.now
+    response.decision_comment = decision.comment
+    content = NotificationContent(
+        category=NotificationCategory.WORK,
+        title_th="แบบฟอร์มได้รับการอนุมัติแล้ว" if is_approved else "แบบฟอร์มไม่ได้รับการอนุมัติ",
+        title_en="Form approved" if is_approved else "Form rejected",
+        body=response.title,
+        path=f"forms/responses/{response_id}",
+    )
+    await notify_members(uow, caller.org_id, {response.user_id} - {caller.user_id}, content)
+
+
+async def withdraw_response(uow: UnitOfWork, caller: Caller, response_id: UUID) -> None:
+    response, _ = await get_visible_response(uow, caller, response_id, lock=True)
+    if response.user_id != caller.user_id:
+        raise NotFoundError(f"response_id={response_id} is not the caller's to withdraw")
+    require_undecided(response)
+    await uow.session.delete(response)
+    if response.signature_file_id:
+        await delete_files(uow, [response.signature_file_id])

@@ -1,0 +1,100 @@
+from uuid import UUID
+
+from sqlalchemy import func, select
+
+from rabiang.accounts.models import User
+from rabiang.core.errors import NotFoundError
+from rabiang.core.pagination import Page, PageQuery, fetch_page
+from rabiang.core.unit_of_work import UnitOfWork
+from rabiang.forms.access import can_edit_template, get_template
+from rabiang.forms.models import FormTemplate
+from rabiang.forms.schemas import FormTemplateDetail, FormTemplateSave
+from rabiang.organisations.caller import Caller
+from rabiang.organisations.models import Role
+from rabiang.organisations.people import (
+    PERSON_COLUMNS,
+    build_person,
+    load_people,
+    require_active_members,
+)
+from rabiang.organisations.permissions import Permission
+from rabiang.organisations.schemas import Person
+
+APPROVER_ROLES = (Role.MANAGER, Role.TEACHER, Role.ADMIN)
+
+
+def build_template_detail(
+    caller: Caller, template: FormTemplate, approver: Person
+) -> FormTemplateDetail:
+    is_editable = can_edit_template(caller, template)
+    is_approver = approver.id == caller.user_id and caller.role in APPROVER_ROLES
+    return FormTemplateDetail(
+        id=template.id,
+        title=template.title,
+        description=template.description,
+        fields=template.fields,
+        version=template.version,
+        approver=approver,
+        is_editable=is_editable,
+        are_responses_visible=is_editable or is_approver,
+    )
+
+
+async def list_templates(
+    uow: UnitOfWork, caller: Caller, query: PageQuery
+) -> Page[FormTemplateDetail]:
+    statement = (
+        select(FormTemplate, *PERSON_COLUMNS)
+        .join(User, User.id == func.coalesce(FormTemplate.approver_id, FormTemplate.creator_id))
+        .where(FormTemplate.org_id == caller.org_id, FormTemplate.deleted_at.is_(None))
+    )
+    sort_key = [FormTemplate.title, FormTemplate.id]
+    rows, next_cursor = await fetch_page(uow.session, statement, query, sort_key)
+    details = [
+        build_template_detail(caller, row.FormTemplate, build_person(caller, row)) for row in rows
+    ]
+    return Page(items=details, next_cursor=next_cursor)
+
+
+async def load_template_detail(
+    uow: UnitOfWork, caller: Caller, template_id: UUID
+) -> FormTemplateDetail:
+    template = await get_template(uow, caller, template_id)
+    approver_id = template.approver_id or template.creator_id
+    people = await load_people(uow, caller, [approver_id])
+    return build_template_detail(caller, template, people[approver_id])
+
+
+async def get_editable_template(uow: UnitOfWork, caller: Caller, template_id: UUID) -> FormTemplate:
+    template = await get_template(uow, caller, template_id)
+    if not can_edit_template(caller, template):
+        raise NotFoundError(f"template_id={template_id} is not the caller's to edit")
+    return template
+
+
+async def save_template(
+    uow: UnitOfWork, caller: Caller, template_id: UUID, request: FormTemplateSave
+) -> None:
+    """Create or replace the form. A change to what people read or answer raises its version."""
+    caller.require_permission(Permission.CREATE_FORMS)
+    if request.approver_id:
+        await require_active_members(uow, caller.org_id, [request.approver_id], APPROVER_ROLES)
+    if await uow.session.get(FormTemplate, template_id, with_for_update=True):
+        template = await get_editable_template(uow, caller, template_id)
+    else:
+        template = FormTemplate(
+            id=template_id, org_id=caller.org_id, creator_id=caller.user_id, version=0
+        )
+        uow.session.add(template)
+    fields = [field.model_dump(mode="json") for field in request.fields]
+    content = (request.title, request.description, fields)
+    if content != (template.title, template.description, template.fields):
+        template.title, template.description, template.fields = content
+        template.version += 1
+    template.approver_id = request.approver_id
+    await uow.session.flush()
+
+
+async def delete_template(uow: UnitOfWork, caller: Caller, template_id: UUID) -> None:
+    template = await get_editable_template(uow, caller, template_id)
+    template.deleted_at = uow.now

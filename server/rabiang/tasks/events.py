@@ -1,0 +1,55 @@
+from collections.abc import Sequence
+from uuid import UUID, uuid4
+
+from rabiang.core.unit_of_work import UnitOfWork
+from rabiang.notifications.delivery import NotificationContent, notify_members
+from rabiang.notifications.models import NotificationCategory
+from rabiang.organisations.caller import Caller
+from rabiang.tasks.models import Task, TaskEvent, TaskEventKind
+
+# (Thai, English). Starting a task notifies nobody.
+NOTIFICATION_TITLES = {
+    TaskEventKind.CREATE: ("คุณได้รับมอบหมายงานใหม่", "New task for you"),
+    TaskEventKind.EDIT: ("มีการแก้ไขรายละเอียดงาน", "Task updated"),
+    TaskEventKind.SUBMIT: ("มีงานรออนุมัติ", "Task waiting for approval"),
+    TaskEventKind.APPROVE: ("งานได้รับการอนุมัติแล้ว", "Task approved"),
+    TaskEventKind.RETURN: ("งานถูกส่งกลับให้แก้ไข", "Task returned for changes"),
+    TaskEventKind.COMMENT: ("มีความคิดเห็นใหม่ในงาน", "New comment on a task"),
+}
+
+
+async def notify_about_task(
+    uow: UnitOfWork, task: Task, user_ids: set[UUID], titles: tuple[str, str]
+) -> None:
+    content = NotificationContent(
+        NotificationCategory.WORK, *titles, body=task.title, path=f"tasks/{task.id}"
+    )
+    await notify_members(uow, task.org_id, user_ids, content)
+
+
+async def record_task_event(
+    uow: UnitOfWork,
+    caller: Caller,
+    task: Task,
+    kind: TaskEventKind,
+    *,
+    event_id: UUID | None = None,
+    text: str = "",
+    file_ids: Sequence[UUID] = (),
+) -> None:
+    """Append to the task's history, and notify its assignee and creator except `caller`."""
+    uow.session.add(
+        TaskEvent(
+            id=event_id or uuid4(),
+            task_id=task.id,
+            actor_id=caller.user_id,
+            kind=kind,
+            text=text,
+            file_ids=list(file_ids),
+            created_at=uow.now,
+        )
+    )
+    await uow.session.flush()
+    if kind in NOTIFICATION_TITLES:
+        recipient_ids = {task.assignee_id, task.creator_id} - {caller.user_id}
+        await notify_about_task(uow, task, recipient_ids, NOTIFICATION_TITLES[kind])

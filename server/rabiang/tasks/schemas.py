@@ -1,0 +1,82 @@
+from datetime import datetime
+from enum import StrEnum
+from uuid import UUID
+
+from pydantic import Field
+
+from rabiang.core.pagination import PageQuery
+from rabiang.core.schemas import ApiModel, Instant, LongText, ShortText, Title
+from rabiang.files.schemas import FileIds, FileRef
+from rabiang.organisations.schemas import Person
+from rabiang.tasks.models import TaskEventKind, TaskPriority, TaskStatus
+
+
+class TaskAction(StrEnum):
+    START = "start"
+    SUBMIT = "submit"
+    APPROVE = "approve"
+    RETURN = "return"
+    COMMENT = "comment"
+
+
+class TaskScope(StrEnum):
+    MINE = "mine"
+    ASSIGNED_BY_ME = "assignedByMe"
+    ALL = "all"
+
+
+class TaskQuery(PageQuery):
+    scope: TaskScope = TaskScope.MINE
+    status: TaskStatus | None = None
+    priority: TaskPriority | None = None
+
+
+class TaskUpdate(ApiModel):
+    title: Title
+    description: LongText = ""
+    assignee_id: UUID
+    priority: TaskPriority = TaskPriority.MEDIUM
+    due_at: Instant | None = None
+    attachment_ids: FileIds = []
+
+
+class TaskCreate(TaskUpdate):
+    id: UUID
+
+
+class TaskActionRequest(ApiModel):
+    id: UUID = Field(description="The id of the resulting event. A repeat changes nothing")
+    action: TaskAction
+    text: ShortText = ""
+    file_ids: FileIds = []
+
+
+class TaskSummary(ApiModel):
+    id: UUID
+    title: str
+    priority: TaskPriority
+    status: TaskStatus
+    due_at: datetime | None
+    assignee: Person
+    source_name: str | None
+
+
+class TaskEventDetail(ApiModel):
+    id: UUID
+    kind: TaskEventKind
+    actor: Person
+    text: str
+    files: list[FileRef]
+    created_at: datetime
+    is_deletable: bool
+
+
+class TaskDetail(TaskSummary):
+    description: str
+    creator: Person
+    attachments: list[FileRef]
+    source_url: str | None
+    events: list[TaskEventDetail]
+    allowed_actions: list[TaskAction]
+    is_editable: bool
+    is_deletable: bool

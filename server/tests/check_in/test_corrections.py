@@ -1,0 +1,61 @@
+import asyncio
+
+import pytest
+
+from tests.support.work import check_in, decide_correction, forget_check_out, request_correction
+
+
+@pytest.fixture
+async def session_url(member, clock):
+    return await forget_check_out(member, clock)
+
+
+@pytest.mark.parametrize(("is_approved", "expected_seconds"), [(True, 8 * 3_600), (False, 0)])
+async def test_only_approval_changes_the_hours(
+    member, manager, session_url, is_approved, expected_seconds
+):
+    await request_correction(member, session_url)
+
+    await decide_correction(manager, session_url, is_approved)
+
+    assert (await member.get("/check-in/week")).json()["secondsByDay"][0] == expected_seconds
+
+
+@pytest.mark.parametrize("end_at", ["2027-01-11T08:00:00+07:00", "2027-01-12T08:30:00+07:00"])
+async def test_end_before_the_start_or_in_the_future_is_refused(member, session_url, end_at):
+    response = await request_correction(member, session_url, end_at)
+
+    assert response.json()["code"] == "correction_end_out_of_range"
+
+
+async def test_session_that_was_checked_out_cannot_be_corrected(member):
+    session_id = (await check_in(member)).json()["openSession"]["id"]
+    await member.post("/check-in/check-out")
+
+    response = await request_correction(member, f"/check-in/sessions/{session_id}")
+
+    assert response.json()["code"] == "correction_unavailable"
+
+
+async def test_one_of_two_simultaneous_decisions_is_refused(member, manager, owner, session_url):
+    await request_correction(member, session_url)
+
+    responses = await asyncio.gather(
+        decide_correction(manager, session_url, True), decide_correction(owner, session_url, False)
+    )
+
+    assert sorted(response.status_code for response in responses) == [204, 409]
+
+
+async def test_manager_cannot_approve_their_own_correction(manager, clock):
+    session_url = await forget_check_out(manager, clock)
+    await request_correction(manager, session_url)
+
+    assert (await decide_correction(manager, session_url, True)).status_code == 404
+
+
+async def test_session_is_hidden_from_colleagues_and_outsiders(colleague, outsider, session_url):
+    assert [(await client.get(session_url)).status_code for client in (colleague, outsider)] == [
+        404,
+        404,
+    ]

@@ -1,0 +1,112 @@
+from io import BytesIO
+from uuid import uuid4
+
+import pytest
+from openpyxl import load_workbook
+from PIL import Image
+
+from tests.support.work import VERTICAL_STROKE, build_field, create_form, save_form, submit_form
+
+
+@pytest.mark.parametrize(
+    ("field_type", "answer", "expected_code"),
+    [
+        ("text", "  ", "form_answer_required"),
+        ("number", "1,5", "form_number_invalid"),
+        ("number", "NaN", "form_number_invalid"),
+        ("number", "-", "form_number_invalid"),
+        ("choice", "Other", "form_choice_unknown"),
+        ("date", "2027-02-30", "form_date_invalid"),
+        ("date", "2570-01-10", "form_date_invalid"),
+    ],
+)
+async def test_invalid_answer_is_refused_at_its_field(
+    manager, member, field_type, answer, expected_code
+):
+    form = await create_form(manager, field_type)
+
+    error = (await submit_form(member, form, answer)).json()
+
+    assert (error["code"], error["field"]) == (expected_code, form["fields"][0]["id"])
+
+
+async def test_thai_digits_are_read(manager, member):
+    form = await create_form(manager, "number")
+
+    response = (await submit_form(member, form, "๑,๒๕๐.๕")).json()
+
+    assert list(response["values"].values()) == ["1250.5"]
+
+
+@pytest.mark.parametrize(
+    "strokes", [[], [[{"x": 5, "y": 5}]], [[{"x": 5, "y": 5}, {"x": 7, "y": 6}]]]
+)
+async def test_blank_signature_is_refused(manager, member, strokes):
+    form = await create_form(manager, "signature")
+
+    response = await submit_form(member, form, signatureStrokes=strokes)
+
+    assert response.json()["code"] == "form_signature_blank"
+
+
+async def test_approver_downloads_the_vertical_stroke_as_a_png(manager, member):
+    form = await create_form(manager, "signature")
+    response = (await submit_form(member, form, signatureStrokes=[VERTICAL_STROKE])).json()
+
+    signature = (await manager.get(f"/form-responses/{response['id']}")).json()["signature"]
+    image = Image.open(BytesIO((await manager.root.get(signature["url"])).content))
+
+    assert image.format == "PNG"
+    assert [image.convert("L").getpixel((x, 150)) for x in (300, 320)] == [0, 255]
+
+
+async def test_retry_stores_one_response(manager, member):
+    form = await create_form(manager, "text")
+    response_id = str(uuid4())
+
+    first, second = [await submit_form(member, form, "Flu", id=response_id) for _ in range(2)]
+
+    assert first.json() == second.json()
+
+
+async def test_answers_to_an_older_version_are_refused(manager, member):
+    form = await create_form(manager, "text")
+    await save_form(manager, form["fields"], form["id"], description="New terms")
+
+    assert (await submit_form(member, form, "Flu")).json()["code"] == "form_changed"
+
+
+async def test_response_keeps_the_fields_as_they_were(manager, member):
+    form = await create_form(manager, "text")
+    response = (await submit_form(member, form, "Flu")).json()
+
+    await save_form(manager, [build_field("number")], form["id"])
+
+    assert (await member.get(f"/form-responses/{response['id']}")).json()["fields"] == form[
+        "fields"
+    ]
+
+
+@pytest.mark.parametrize(
+    "fields",
+    [
+        [],
+        [build_field("choice", options=[])],
+        [build_field("choice", options=["A", "A"])],
+        [build_field("signature"), build_field("signature")],
+    ],
+)
+async def test_malformed_form_is_refused(manager, fields):
+    assert (await save_form(manager, fields)).status_code == 422
+
+
+async def test_export_keeps_text_as_text_and_removed_fields(manager, member):
+    form = await create_form(manager, "text", "number", "number")
+    await submit_form(member, form, "=SUM(A1)", "0812345678", "12.5")
+    await save_form(manager, form["fields"][:2], form["id"])
+
+    export = await manager.get(f"/forms/{form['id']}/export")
+
+    cells = load_workbook(BytesIO(export.content)).active[2][5:]
+    expected_cells = [("=SUM(A1)", "s"), ("0812345678", "s"), (12.5, "n")]
+    assert [(cell.value, cell.data_type) for cell in cells] == expected_cells

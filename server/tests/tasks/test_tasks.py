@@ -1,0 +1,102 @@
+from datetime import timedelta
+from uuid import uuid4
+
+import pytest
+
+from rabiang.sweeps import run_sweeps
+from tests.support.work import apply_action, create_task
+
+DUE_TODAY = "2027-01-11T17:00:00+07:00"
+
+
+async def list_titles(client, **query):
+    return [task["title"] for task in (await client.get("/tasks", params=query)).json()["items"]]
+
+
+async def reassign_task(manager, task, assignee):
+    body = {"title": task["title"], "assigneeId": assignee.user_id}
+    return await manager.put(f"/tasks/{task['id']}", json=body)
+
+
+async def test_pages_follow_due_time_then_priority(manager, member):
+    await create_task(manager, member, title="undated")
+    await create_task(manager, member, title="tomorrow", dueAt="2027-01-12T09:00:00+07:00")
+    await create_task(manager, member, title="low", dueAt=DUE_TODAY, priority="low")
+    await create_task(manager, member, title="urgent", dueAt=DUE_TODAY, priority="urgent")
+
+    cursor = (await member.get("/tasks", params={"limit": 1})).json()["nextCursor"]
+
+    assert await list_titles(member, limit=1) == ["urgent"]
+    assert await list_titles(member, cursor=cursor) == ["low", "tomorrow", "undated"]
+
+
+@pytest.mark.parametrize(
+    ("query", "expected_titles"),
+    [
+        ({"scope": "mine"}, ["own"]),
+        ({"scope": "assignedByMe"}, ["delegated"]),
+        ({"scope": "all", "priority": "high"}, ["delegated"]),
+        ({"scope": "all", "status": "inProgress"}, ["own"]),
+    ],
+)
+async def test_list_is_filtered(owner, manager, member, query, expected_titles):
+    await apply_action(manager, await create_task(owner, manager, title="own"), "start")
+    await create_task(manager, member, title="delegated", priority="high")
+
+    assert await list_titles(manager, **query) == expected_titles
+
+
+async def test_list_takes_one_statement_after_the_caller(manager, member, record_statements):
+    for _ in range(3):
+        await create_task(manager, member)
+
+    with record_statements() as statements:
+        await member.get("/tasks")
+
+    assert len(statements) == 2
+
+
+async def test_member_cannot_assign_to_a_colleague(member, colleague):
+    body = {"id": str(uuid4()), "title": "Mine", "assigneeId": colleague.user_id}
+
+    assert (await member.post("/tasks", json=body)).status_code == 403
+
+
+async def test_reassigned_task_starts_again(manager, member, colleague):
+    task = await create_task(manager, member)
+    await apply_action(member, task, "start")
+
+    assert (await reassign_task(manager, task, colleague)).json()["status"] == "todo"
+
+
+async def test_submitted_task_cannot_be_reassigned(manager, member, colleague):
+    task = await create_task(manager, member)
+    await apply_action(member, task, "submit")
+
+    assert (await reassign_task(manager, task, colleague)).json()["code"] == "task_assignee_locked"
+
+
+async def test_deleted_task_leaves_the_list(manager, member):
+    task = await create_task(manager, member)
+
+    await manager.delete(f"/tasks/{task['id']}")
+
+    assert await list_titles(member) == []
+
+
+async def test_reminder_is_sent_once_an_hour_before(manager, member, clock, runtime, pushes):
+    task = await create_task(manager, member, dueAt=DUE_TODAY)
+    pushes.clear()
+    clock.advance(timedelta(hours=7))
+
+    await run_sweeps(runtime)
+    await run_sweeps(runtime)
+
+    assert [payload.path for _, payload in pushes] == [f"tasks/{task['id']}"]
+
+
+async def test_home_lists_a_task_due_today(manager, member):
+    await create_task(manager, member, title="today", dueAt=DUE_TODAY)
+    await create_task(manager, member, title="tomorrow", dueAt="2027-01-12T00:00:00+07:00")
+
+    assert [item["title"] for item in (await member.get("/home")).json()["agenda"]] == ["today"]

@@ -1,0 +1,106 @@
+import asyncio
+from uuid import uuid4
+
+import pytest
+
+from tests.support.work import apply_action, create_task
+
+
+@pytest.fixture
+async def task(manager, member):
+    return await create_task(manager, member, priority="high")
+
+
+async def test_history_records_each_step(task, manager, member):
+    await apply_action(member, task, "submit")
+    await apply_action(manager, task, "return", text="Add the prices")
+    await apply_action(member, task, "start")
+    await apply_action(member, task, "submit")
+
+    detail = (await apply_action(manager, task, "approve")).json()
+
+    expected_kinds = ["create", "start", "submit", "return", "start", "submit", "approve"]
+    assert [event["kind"] for event in detail["events"]] == expected_kinds
+    assert detail["status"] == "approved"
+
+
+async def test_manager_can_download_a_submitted_file(task, manager, member):
+    file = await member.upload_file(content=b"prices")
+    await apply_action(member, task, "submit", fileIds=[file["id"]])
+
+    events = (await manager.get(f"/tasks/{task['id']}")).json()["events"]
+
+    assert (await manager.root.get(events[-1]["files"][0]["url"])).content == b"prices"
+
+
+async def test_unsubmitted_task_cannot_be_approved(task, manager):
+    assert (await apply_action(manager, task, "approve")).json()[
+        "code"
+    ] == "task_transition_invalid"
+
+
+async def test_only_the_assignee_submits(task, manager):
+    assert (await apply_action(manager, task, "submit")).json()["code"] == "task_action_not_allowed"
+
+
+async def test_return_needs_a_reason(task, manager, member):
+    await apply_action(member, task, "submit")
+
+    assert (await apply_action(manager, task, "return", text=" ")).json()[
+        "code"
+    ] == "task_text_required"
+
+
+async def test_manager_cannot_approve_their_own_submission(owner, manager):
+    task = await create_task(owner, manager)
+    await apply_action(manager, task, "submit")
+
+    assert (await apply_action(manager, task, "approve")).json()[
+        "code"
+    ] == "task_action_not_allowed"
+
+
+async def test_member_approves_a_task_that_they_set_themselves(member):
+    task = await create_task(member, member)
+    await apply_action(member, task, "submit")
+
+    assert (await apply_action(member, task, "approve")).json()["status"] == "approved"
+
+
+async def test_one_of_two_simultaneous_decisions_is_refused(task, owner, manager, member):
+    await apply_action(member, task, "submit")
+
+    responses = await asyncio.gather(
+        apply_action(manager, task, "approve"), apply_action(owner, task, "return", text="No")
+    )
+
+    assert {response.json().get("code") for response in responses} == {
+        None,
+        "task_transition_invalid",
+    }
+
+
+async def test_retry_of_an_action_changes_nothing(task, member):
+    event_id = str(uuid4())
+
+    first, second = [await apply_action(member, task, "submit", id=event_id) for _ in range(2)]
+
+    assert first.json() == second.json()
+
+
+async def test_only_the_author_deletes_a_comment(task, manager, member):
+    comment = (await apply_action(member, task, "comment", text="Hi")).json()["events"][-1]
+    url = f"/tasks/{task['id']}"
+
+    event_counts = []
+    for client in (manager, member):
+        await client.delete(f"{url}/comments/{comment['id']}")
+        event_counts.append(len((await client.get(url)).json()["events"]))
+
+    assert event_counts == [2, 1]
+
+
+async def test_task_is_hidden_from_colleagues_and_outsiders(task, colleague, outsider):
+    responses = [await client.get(f"/tasks/{task['id']}") for client in (colleague, outsider)]
+
+    assert [response.status_code for response in responses] == [404, 404]
