@@ -1,1 +1,5 @@
-export type ApprovalRouteParams = Record<never, never>;
+import type { ApprovalKind } from '@/services/api/generated/types.gen';
+
+export type ApprovalRouteParams = {
+  Approvals: { kind: ApprovalKind } | undefined;
+};

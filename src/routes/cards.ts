@@ -1,1 +1,4 @@
-export type CardRouteParams = Record<never, never>;
+export type CardRouteParams = {
+  CardList: undefined;
+  Card: { cardId: string };
+};

@@ -1,1 +1,3 @@
-export type IntegrationRouteParams = Record<never, never>;
+export type IntegrationRouteParams = {
+  Integrations: undefined;
+};

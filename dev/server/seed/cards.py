@@ -8,7 +8,9 @@ CHECKLIST = ["ชาร์จแท็บเล็ต", "ซื้อกระ�
 FOLLOW_UPS = [("ขอใบเสนอราคาจากโรงพิมพ์", -1), ("โทรยืนยันวันส่งของ", 0), ("ตามเอกสารจากฝ่ายบัญชี", 4)]
 
 
-async def create_card(owner: DemoPerson, kind: str, title: str, items: list[dict[str, object]]) -> None:
+async def create_card(
+    owner: DemoPerson, kind: str, title: str, items: list[dict[str, object]]
+) -> None:
     url = f"/cards/{uuid4()}"
     await owner.call_api("PUT", url, {"kind": kind, "title": title})
     for item in items:

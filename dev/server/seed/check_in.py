@@ -12,7 +12,11 @@ FORGOTTEN_DAY_OFFSET = -2
 
 
 def build_session(
-    person: DemoPerson, kind: CheckInKind, start_at: datetime, duration: timedelta, is_forgotten: bool
+    person: DemoPerson,
+    kind: CheckInKind,
+    start_at: datetime,
+    duration: timedelta,
+    is_forgotten: bool,
 ) -> CheckInSession:
     end_at = start_at + (duration / 2 if is_forgotten else duration)
     return CheckInSession(
@@ -27,7 +31,9 @@ def build_session(
     )
 
 
-def build_history(demo: Demo, person: DemoPerson, kind: CheckInKind, random: Random) -> list[CheckInSession]:
+def build_history(
+    demo: Demo, person: DemoPerson, kind: CheckInKind, random: Random
+) -> list[CheckInSession]:
     is_forgetful = person in (demo.people["member"], demo.people["member2"])
     sessions = []
     for day_offset in range(-HISTORY_DAY_COUNT, 0):
@@ -43,23 +49,32 @@ async def seed_domain(demo: Demo) -> None:
     people = demo.people
     random = Random(0)
     kinds = {
-        **{people[login]: CheckInKind.WORK for login in ("owner", "manager", "member", "member2", "member3")},
+        **{
+            people[login]: CheckInKind.WORK
+            for login in ("owner", "manager", "member", "member2", "member3")
+        },
         **{people[login]: CheckInKind.TEACH for login in ("teacher", "teacher2")},
         **dict.fromkeys(demo.students, CheckInKind.LEARN),
     }
-    histories = {person: build_history(demo, person, kind, random) for person, kind in kinds.items()}
+    histories = {
+        person: build_history(demo, person, kind, random) for person, kind in kinds.items()
+    }
     async with open_unit_of_work(demo.app.state.runtime) as uow:
         uow.session.add_all(session for history in histories.values() for session in history)
 
     await people["owner"].call_api("PUT", "/check-in/zone", {**OFFICE, "radiusM": 200})
     forgotten = next(
-        session for session in histories[people["member2"]] if session.status is CheckInStatus.AUTO_CLOSED
+        session
+        for session in histories[people["member2"]]
+        if session.status is CheckInStatus.AUTO_CLOSED
     )
     correction = {
         "endAt": demo.get_local_time(FORGOTTEN_DAY_OFFSET, 17, 30).isoformat(),
         "reason": "แบตโทรศัพท์หมดระหว่างประชุมกับลูกค้า",
     }
-    await people["member2"].call_api("PUT", f"/check-in/sessions/{forgotten.id}/correction", correction)
+    await people["member2"].call_api(
+        "PUT", f"/check-in/sessions/{forgotten.id}/correction", correction
+    )
     with demo.shift_clock(demo.clock.get_time() - timedelta(hours=2)):
         for login in ("member2", "member3", "student2", "student3"):
             fix = {**OFFICE, "id": str(uuid4()), "accuracyM": 12}

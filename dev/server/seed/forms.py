@@ -28,7 +28,13 @@ async def create_form(
     creator: DemoPerson, title: str, description: str, fields: list[tuple[str, str, list[str]]]
 ) -> Any:
     field_bodies = [
-        {"id": str(uuid4()), "label": label, "type": field_type, "required": True, "options": options}
+        {
+            "id": str(uuid4()),
+            "label": label,
+            "type": field_type,
+            "required": True,
+            "options": options,
+        }
         for label, field_type, options in fields
     ]
     body = {"title": title, "description": description, "fields": field_bodies}
@@ -38,7 +44,12 @@ async def create_form(
 async def submit_form(person: DemoPerson, form: Any, answers: list[str]) -> str:
     values = {field["id"]: answer for field, answer in zip(form["fields"], answers, strict=False)}
     response_id = str(uuid4())
-    body = {"id": response_id, "version": 1, "values": values, "signatureStrokes": SIGNATURE_STROKES}
+    body = {
+        "id": response_id,
+        "version": 1,
+        "values": values,
+        "signatureStrokes": SIGNATURE_STROKES,
+    }
     await person.call_api("POST", f"/forms/{form['id']}/responses", body)
     return response_id
 

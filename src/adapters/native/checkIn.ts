@@ -1,3 +1,9 @@
 import type { CheckInAdapters } from '@/adapters/checkIn';
 
-export const nativeCheckInAdapters: CheckInAdapters = {};
+import { nativeLocationProvider } from './locationProvider';
+import { NativeZoneMap } from './NativeZoneMap';
+
+export const nativeCheckInAdapters: CheckInAdapters = {
+  locationProvider: nativeLocationProvider,
+  ZoneMap: NativeZoneMap,
+};

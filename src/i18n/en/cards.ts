@@ -1,1 +1,41 @@
-export const cards = {};
+export const cards = {
+  title: 'Cards',
+  create: 'New card',
+  confirmCreate: 'Create card',
+  cardTitle: 'Card name',
+  rename: 'Rename card',
+  addItem: 'Add item',
+  editItem: 'Edit item',
+  itemDeleted: 'Item deleted',
+  weekday: 'Day',
+  progress: '{{done}} of {{total}} done',
+  entryCount_one: '{{count}} entry a week',
+  entryCount_other: '{{count}} entries a week',
+  nextItem: 'Next: {{at}} · {{text}}',
+  nextToday: 'Next today, at {{at}}',
+  nothingNext: 'Nothing more today',
+  overdue: 'Overdue · {{day}}',
+  swapHint: 'Drag an entry to move it to another time. Ticks clear each Monday.',
+  emptyDay: 'Nothing on this day. Choose another day or add an item.',
+  emptyCard: 'Nothing on this card yet',
+  kinds: { timetable: 'Timetable', checklist: 'Checklist', followup: 'Follow-up' },
+  descriptions: {
+    timetable: 'Lessons or routines that repeat each week',
+    checklist: 'Things to tick off, in your own order',
+    followup: 'Things to chase, each with its date',
+  },
+  itemLabels: {
+    timetable: 'Subject or activity',
+    checklist: 'Item',
+    followup: 'What to follow up',
+  },
+  empty: {
+    title: 'No cards yet',
+    message: 'Keep a timetable, a checklist or follow-ups. Only you can see them.',
+  },
+  delete: { title: 'Delete this card?', message: 'All of its items are deleted too.' },
+  errors: {
+    card_limit_reached: 'You’ve reached the limit of {{limit}}. Delete one first.',
+    card_schedule_invalid: 'Check the day and time',
+  },
+};

@@ -1,3 +1,36 @@
 import type { cards as english } from '@/i18n/en/cards';
 
-export const cards: typeof english = {};
+export const cards: typeof english = {
+  title: 'การ์ด',
+  create: 'การ์ดใหม่',
+  confirmCreate: 'สร้างการ์ด',
+  cardTitle: 'ชื่อการ์ด',
+  rename: 'เปลี่ยนชื่อการ์ด',
+  addItem: 'เพิ่มรายการ',
+  editItem: 'แก้ไขรายการ',
+  itemDeleted: 'ลบรายการแล้ว',
+  weekday: 'วัน',
+  progress: 'เสร็จ {{done}} จาก {{total}}',
+  entryCount_one: 'สัปดาห์ละ {{count}} รายการ',
+  entryCount_other: 'สัปดาห์ละ {{count}} รายการ',
+  nextItem: 'ถัดไป: {{at}} · {{text}}',
+  nextToday: 'ถัดไปวันนี้ เวลา {{at}}',
+  nothingNext: 'วันนี้ไม่มีรายการแล้ว',
+  overdue: 'เลยกำหนด · {{day}}',
+  swapHint: 'ลากเพื่อย้ายไปเวลาอื่น เครื่องหมายถูกจะล้างทุกวันจันทร์',
+  emptyDay: 'ไม่มีรายการในวันที่เลือก เลือกวันอื่นหรือเพิ่มรายการได้เลย',
+  emptyCard: 'การ์ดนี้ยังว่างอยู่',
+  kinds: { timetable: 'ตารางเวลา', checklist: 'เช็กลิสต์', followup: 'ติดตามงาน' },
+  descriptions: {
+    timetable: 'วิชาเรียนหรือกิจวัตรที่ทำซ้ำทุกสัปดาห์',
+    checklist: 'สิ่งที่ต้องทำ เรียงลำดับได้เอง',
+    followup: 'เรื่องที่ต้องตาม พร้อมวันที่',
+  },
+  itemLabels: { timetable: 'วิชาหรือกิจกรรม', checklist: 'รายการ', followup: 'เรื่องที่ต้องติดตาม' },
+  empty: { title: 'ยังไม่มีการ์ด', message: 'จดตารางเวลา เช็กลิสต์ หรือเรื่องที่ต้องติดตาม มีเพียงคุณที่เห็น' },
+  delete: { title: 'ลบการ์ดนี้ใช่ไหม', message: 'รายการทั้งหมดในการ์ดจะถูกลบด้วย' },
+  errors: {
+    card_limit_reached: 'ครบ {{limit}} รายการแล้ว กรุณาลบของเดิมก่อน',
+    card_schedule_invalid: 'กรุณาตรวจสอบวันและเวลา',
+  },
+};

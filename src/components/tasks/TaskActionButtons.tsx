@@ -1,0 +1,68 @@
+import { useNavigation } from '@react-navigation/native';
+import Send from 'lucide-react-native/icons/send';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { DecisionButtons } from '@/components/approvals/DecisionButtons';
+import { TextPromptSheet } from '@/components/approvals/TextPromptSheet';
+import { Button } from '@/components/ui';
+import { useTaskAction } from '@/hooks/tasks/useTaskAction';
+import type { TaskDetail } from '@/services/api/generated/types.gen';
+import { zTaskActionRequest } from '@/services/api/generated/zod.gen';
+
+const reasonSchema = zTaskActionRequest.shape.text.unwrap().unwrap().min(1);
+
+export const TaskDecisionButtons = ({ task }: { task: TaskDetail }) => {
+  const { t } = useTranslation('tasks');
+  const [isReturning, setIsReturning] = useState(false);
+  const { applyAction, isPending } = useTaskAction(task.id, () => setIsReturning(false));
+
+  return (
+    <>
+      <DecisionButtons
+        declineLabel={t('return.action')}
+        isBusy={isPending}
+        onApprove={() => applyAction({ action: 'approve' })}
+        onDecline={() => setIsReturning(true)}
+      />
+      <TextPromptSheet
+        title={t('return.title')}
+        label={t('return.reason')}
+        confirmLabel={t('return.confirm')}
+        schema={reasonSchema}
+        isMultiline
+        isOpen={isReturning}
+        isBusy={isPending}
+        onClose={() => setIsReturning(false)}
+        onSubmit={text => applyAction({ action: 'return', text })}
+      />
+    </>
+  );
+};
+
+export const TaskAssigneeButtons = ({ task }: { task: TaskDetail }) => {
+  const { t } = useTranslation('tasks');
+  const navigation = useNavigation();
+  const { applyAction, isPending } = useTaskAction(task.id);
+
+  return (
+    <>
+      {task.allowedActions.includes('start') && (
+        <Button
+          variant="secondary"
+          label={t('start')}
+          isBusy={isPending}
+          onPress={() => applyAction({ action: 'start' })}
+        />
+      )}
+      <Button
+        fill
+        icon={Send}
+        label={t('submit.action')}
+        onPress={() =>
+          navigation.navigate('TaskSubmission', { taskId: task.id, title: task.title })
+        }
+      />
+    </>
+  );
+};

@@ -1,0 +1,65 @@
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import ExternalLink from 'lucide-react-native/icons/external-link';
+import Flag from 'lucide-react-native/icons/flag';
+import Plug from 'lucide-react-native/icons/plug';
+import { useTranslation } from 'react-i18next';
+import { Linking } from 'react-native';
+
+import { FileList } from '@/components/files/FileList';
+import { Avatar, Badge, Card, Icon, IconTile, ListRow, Row, RowGroup, Text } from '@/components/ui';
+import { useDateFormatter } from '@/hooks/app/useDateFormatter';
+import type { TaskDetail } from '@/services/api/generated/types.gen';
+
+import { TaskStatusBadge } from './TaskStatusBadge';
+import { PRIORITY_TONES } from './taskStyles';
+
+export const TaskSummaryCard = ({ task }: { task: TaskDetail }) => {
+  const { t } = useTranslation('tasks');
+  const { formatDayAndTime, getDayOffset } = useDateFormatter();
+  const { dueAt, sourceName, sourceUrl } = task;
+  const isOverdue =
+    !!dueAt && getDayOffset(dueAt) < 0 && !['submitted', 'approved'].includes(task.status);
+
+  return (
+    <>
+      <Card>
+        <Row gap="sm" wrap>
+          <TaskStatusBadge status={task.status} />
+          <Badge
+            tone={PRIORITY_TONES[task.priority]}
+            icon={Flag}
+            label={t(`priorities.${task.priority}`)}
+          />
+        </Row>
+        <Text variant="header" selectable>
+          {task.title}
+        </Text>
+        {!!task.description && <Text selectable>{task.description}</Text>}
+        <FileList files={task.attachments} />
+      </Card>
+      <RowGroup>
+        <ListRow
+          title={task.assignee.displayName}
+          subtitle={t('assignee')}
+          leading={<Avatar person={task.assignee} />}
+        />
+        {!!dueAt && (
+          <ListRow
+            title={formatDayAndTime(dueAt)}
+            subtitle={t(isOverdue ? 'sections.overdue' : 'dueAt')}
+            leading={<IconTile icon={CalendarClock} tone={isOverdue ? 'red' : 'cyan'} />}
+          />
+        )}
+        {!!sourceName && (
+          <ListRow
+            title={sourceName}
+            subtitle={t(sourceUrl ? 'openSource' : 'source')}
+            leading={<IconTile icon={Plug} tone="indigo" />}
+            trailing={!!sourceUrl && <Icon source={ExternalLink} color="mutedText" />}
+            onPress={sourceUrl ? () => Linking.openURL(sourceUrl) : undefined}
+          />
+        )}
+      </RowGroup>
+    </>
+  );
+};

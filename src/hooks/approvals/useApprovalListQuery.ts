@@ -1,0 +1,13 @@
+import { PERSISTED, usePagedQuery } from '@/hooks/api/useApiQuery';
+import { useMembership } from '@/hooks/app/useMembership';
+import { listApprovalsInfiniteOptions } from '@/services/api/generated/@tanstack/react-query.gen';
+import type { ApprovalKind } from '@/services/api/generated/types.gen';
+
+import { useRefreshOnNotification } from './useRefreshOnNotification';
+
+export const useApprovalListQuery = (kind: ApprovalKind | undefined) => {
+  const { orgId } = useMembership();
+  const options = listApprovalsInfiniteOptions({ path: { orgId }, query: { kind } });
+  useRefreshOnNotification(options.queryKey);
+  return usePagedQuery({ ...options, ...PERSISTED, staleTime: 0 });
+};

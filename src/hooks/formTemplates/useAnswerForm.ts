@@ -1,0 +1,45 @@
+import { t } from 'i18next';
+import { z } from 'zod';
+
+import { useValidatedForm } from '@/hooks/forms/useValidatedForm';
+import type { FormTemplateField } from '@/services/api/generated/types.gen';
+import { isSignatureBlank, type Stroke } from '@/utils/signatures';
+import { parseTypedNumber } from '@/utils/text';
+
+/** By field id. An untouched field is undefined. */
+export type Answers = Record<string, string | Stroke[] | undefined>;
+
+const findAnswerError = ({ type, required }: FormTemplateField, answer: Answers[string]) => {
+  if (type === 'signature') {
+    const strokes = Array.isArray(answer) ? answer : [];
+    const isExpected = required || strokes.length > 0;
+    return isExpected && isSignatureBlank(strokes) && t('forms:errors.form_signature_blank');
+  }
+  const text = typeof answer === 'string' ? answer.trim() : '';
+  if (!text)
+    return (
+      required &&
+      t(type === 'text' || type === 'number' ? 'validation.required' : 'validation.choice')
+    );
+  return type === 'number' && Number.isNaN(parseTypedNumber(text)) && t('validation.number');
+};
+
+/** Shows every missing or malformed answer at once. The server checks them again. */
+export const useAnswerForm = (fields: FormTemplateField[]) => {
+  const schema = z.custom<Answers>().superRefine((answers, context) => {
+    for (const field of fields) {
+      const message = findAnswerError(field, answers[field.id]);
+      if (message) context.addIssue({ code: 'custom', path: [field.id], message });
+    }
+  });
+  return useValidatedForm<Answers, Answers>(schema, {});
+};
+
+export const toResponseContent = (answers: Answers) => ({
+  values: Object.fromEntries(
+    Object.entries(answers).filter(
+      (entry): entry is [string, string] => typeof entry[1] === 'string'
+    )
+  ),
+  signatureStrokes: Object.values(answers).find(answer => Array.isArray(answer)) ?? [],
+});

@@ -1,0 +1,27 @@
+import { PERSISTED, useApiQuery, usePagedQuery } from '@/hooks/api/useApiQuery';
+import { useMembership } from '@/hooks/app/useMembership';
+import { useRefreshOnNotification } from '@/hooks/approvals/useRefreshOnNotification';
+import {
+  getTaskOptions,
+  listTasksInfiniteOptions,
+} from '@/services/api/generated/@tanstack/react-query.gen';
+import type { TaskPriority, TaskScope, TaskStatus } from '@/services/api/generated/types.gen';
+
+export interface TaskFilter {
+  scope: TaskScope;
+  status?: TaskStatus;
+  priority?: TaskPriority;
+}
+
+export const useTaskListQuery = (filter: TaskFilter) => {
+  const { orgId } = useMembership();
+  const options = listTasksInfiniteOptions({ path: { orgId }, query: filter });
+  useRefreshOnNotification(options.queryKey);
+  return usePagedQuery({ ...options, ...PERSISTED });
+};
+
+export const useTaskQuery = (taskId: string) => {
+  const options = getTaskOptions({ path: { orgId: useMembership().orgId, taskId } });
+  useRefreshOnNotification(options.queryKey);
+  return useApiQuery({ ...options, ...PERSISTED, staleTime: 0 });
+};

@@ -1,0 +1,101 @@
+import ClockAlert from 'lucide-react-native/icons/clock-alert';
+import { useTranslation } from 'react-i18next';
+
+import { DecisionButtons } from '@/components/approvals/DecisionButtons';
+import { CorrectionForm } from '@/components/checkIn/CorrectionForm';
+import { SessionRow } from '@/components/checkIn/SessionRow';
+import {
+  Avatar,
+  Banner,
+  Card,
+  Column,
+  ListRow,
+  QueryView,
+  RowGroup,
+  Screen,
+  ScrollContent,
+  Text,
+} from '@/components/ui';
+import { useApiMutation } from '@/hooks/api/useApiMutation';
+import { useDateFormatter } from '@/hooks/app/useDateFormatter';
+import { useMembership } from '@/hooks/app/useMembership';
+import { useCheckInSessionQuery } from '@/hooks/checkIn/useCheckInQueries';
+import type { ScreenProps } from '@/routes';
+import { decideCheckInCorrectionMutation } from '@/services/api/generated/@tanstack/react-query.gen';
+import type { CorrectionDetail } from '@/services/api/generated/types.gen';
+
+const CorrectionCard = ({ correction }: { correction: CorrectionDetail }) => {
+  const { t } = useTranslation('checkIn');
+  const { formatDayAndTime } = useDateFormatter();
+
+  return (
+    <Card>
+      <Column gap="none">
+        <Text variant="secondary">{t('correction.requestedEnd')}</Text>
+        <Text variant="title">{formatDayAndTime(correction.endAt)}</Text>
+      </Column>
+      <Text>{correction.reason}</Text>
+      <Text variant="secondary">
+        {t(`correction.${correction.status}`, { name: correction.decidedBy?.displayName })}
+      </Text>
+    </Card>
+  );
+};
+
+export const CheckInSessionScreen = ({ route }: ScreenProps<'CheckInSession'>) => {
+  const { t } = useTranslation('checkIn');
+  const { formatDayAndTime } = useDateFormatter();
+  const path = { orgId: useMembership().orgId, sessionId: route.params.sessionId };
+  const query = useCheckInSessionQuery(path.sessionId);
+  const decision = useApiMutation({
+    ...decideCheckInCorrectionMutation(),
+    onError: () => query.refetch(),
+  });
+  const pendingCorrection =
+    query.data?.allowedActions.includes('decideCorrection') && query.data.correction;
+
+  const renderDecisionButtons = ({ endAt }: CorrectionDetail) => (
+    <DecisionButtons
+      isBusy={decision.isPending}
+      onApprove={() => decision.mutate({ path, body: { isApproved: true, endAt } })}
+      onDecline={() => decision.mutate({ path, body: { isApproved: false, endAt } })}
+    />
+  );
+
+  return (
+    <Screen
+      title={t('correction.title')}
+      footer={pendingCorrection && renderDecisionButtons(pendingCorrection)}
+    >
+      <ScrollContent onRefresh={query.refetch}>
+        <QueryView query={query}>
+          {session => (
+            <>
+              <RowGroup>
+                <ListRow
+                  title={session.person.displayName}
+                  leading={<Avatar person={session.person} />}
+                />
+                <SessionRow session={session} />
+              </RowGroup>
+              {session.status === 'autoClosed' && session.correctionStatus !== 'approved' && (
+                <Banner
+                  tone="amber"
+                  icon={ClockAlert}
+                  title={t('correction.autoClosedTitle')}
+                  message={t('correction.autoClosedMessage', {
+                    time: formatDayAndTime(session.lastSeenAt),
+                  })}
+                />
+              )}
+              {session.correction && <CorrectionCard correction={session.correction} />}
+              {session.allowedActions.includes('requestCorrection') && (
+                <CorrectionForm session={session} />
+              )}
+            </>
+          )}
+        </QueryView>
+      </ScrollContent>
+    </Screen>
+  );
+};
