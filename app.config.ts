@@ -47,7 +47,8 @@ const createAppConfig = (apiUrl: string): ExpoConfig => ({
       'expo-splash-screen',
       { image: './assets/mark.png', imageWidth: 200, backgroundColor: BRAND_COLOR },
     ],
-    ['expo-build-properties', { ios: { useFrameworks: 'static' } }],
+    // Firebase resolves through Swift Package Manager, which needs dynamic frameworks.
+    ['expo-build-properties', { ios: { useFrameworks: 'dynamic' } }],
     ['expo-localization', { supportedLocales: ['th', 'en'] }],
     ['expo-secure-store', { faceIDPermission: false }],
     [
