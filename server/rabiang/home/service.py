@@ -1,10 +1,14 @@
 from sqlalchemy import func, select
 
-from rabiang.core.agenda import AgendaItem
+from rabiang.administration.checklist import get_setup_checklist
+from rabiang.chat.summaries import get_unread_summary
+from rabiang.check_in.service import load_check_in_state
+from rabiang.core.agenda import AgendaItem, AgendaKind
 from rabiang.core.unit_of_work import UnitOfWork
 from rabiang.domains import import_domain_modules
 from rabiang.home.schemas import Home
 from rabiang.home.tiles import list_tiles
+from rabiang.notifications.inbox import count_unread
 from rabiang.organisations.caller import Caller
 from rabiang.organisations.models import Membership, MembershipStatus
 from rabiang.organisations.people import load_people
@@ -17,7 +21,7 @@ async def list_agenda(uow: UnitOfWork, caller: Caller) -> list[AgendaItem]:
     items: list[AgendaItem] = []
     for module in AGENDA_MODULES:
         items += await module.list_agenda_items(uow, caller)
-    return sorted(items, key=lambda item: item.at)
+    return sorted(items, key=lambda item: (item.kind is not AgendaKind.LIVE_MEETING, item.at))
 
 
 async def count_waiting_joiners(uow: UnitOfWork, caller: Caller) -> int:
@@ -38,4 +42,8 @@ async def load_home(uow: UnitOfWork, caller: Caller) -> Home:
         tiles=list_tiles(caller),
         agenda=await list_agenda(uow, caller),
         waiting_joiner_count=await count_waiting_joiners(uow, caller),
+        unread_notification_count=await count_unread(uow, caller),
+        unread_chats=await get_unread_summary(uow, caller),
+        check_in=await load_check_in_state(uow, caller),
+        setup_checklist=await get_setup_checklist(uow, caller),
     )

@@ -66,11 +66,14 @@ interface AttachmentFieldProps {
   /** From `useAttachments`. */
   controls: AttachmentControls;
   sources?: FileSource[];
+  mimes?: string[];
+  isMultiple?: boolean;
   error?: string;
 }
 
 export const AttachmentField = (props: AttachmentFieldProps) => {
   const { label, controls, sources = ['camera', 'photos', 'documents'], error } = props;
+  const { mimes, isMultiple = true } = props;
   const { t } = useTranslation('files');
   const pickFiles = useFilePicker();
 
@@ -85,7 +88,7 @@ export const AttachmentField = (props: AttachmentFieldProps) => {
             key={source}
             icon={SOURCE_ICONS[source]}
             label={t(`sources.${source}`)}
-            onPress={async () => controls.addFiles(await pickFiles(source, { isMultiple: true }))}
+            onPress={async () => controls.addFiles(await pickFiles(source, { isMultiple, mimes }))}
           />
         ))}
       </Row>
