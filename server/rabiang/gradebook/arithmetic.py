@@ -1,0 +1,129 @@
+"""Totals, grades and averages. Every intermediate value is an exact fraction."""
+
+from collections.abc import Iterable, Mapping
+from dataclasses import dataclass
+from decimal import Decimal
+from enum import StrEnum
+from fractions import Fraction
+from math import floor
+
+from rabiang.core.curriculum import GradePart
+
+FULL_SCORE = 100
+PASS_SCORE = 50
+MIN_ATTENDANCE = Fraction(80, 100)
+MAX_RESIT_GRADE = Decimal(1)
+GRADES_BY_MIN_SCORE = {
+    80: Decimal(4),
+    75: Decimal("3.5"),
+    70: Decimal(3),
+    65: Decimal("2.5"),
+    60: Decimal(2),
+    55: Decimal("1.5"),
+    PASS_SCORE: Decimal(1),
+    0: Decimal(0),
+}
+
+
+class ResultFlag(StrEnum):
+    """A result that stands in for a grade: ร and มส."""
+
+    INCOMPLETE = "incomplete"
+    LOW_ATTENDANCE = "lowAttendance"
+
+
+@dataclass(frozen=True, slots=True)
+class CountedScore:
+    part: GradePart
+    score: Decimal
+    max_score: int
+
+
+@dataclass(frozen=True, slots=True)
+class TermMark:
+    """What a teacher records for one student in one class."""
+
+    score: int | None
+    flag: ResultFlag | None = None
+    resit_score: int | None = None
+
+
+@dataclass(frozen=True, slots=True)
+class Outcome:
+    """`grade` includes a resit. `original_grade` and `flag` are the result before it."""
+
+    score: int | None
+    flag: ResultFlag | None = None
+    original_grade: Decimal | None = None
+    grade: Decimal | None = None
+    can_resit: bool = False
+    has_resit: bool = False
+
+    @property
+    def open_flag(self) -> ResultFlag | None:
+        return None if self.has_resit else self.flag
+
+
+def round_half_up(value: Fraction | Decimal) -> int:
+    return floor(Fraction(value) + Fraction(1, 2))
+
+
+def truncate_decimals(value: Fraction, digit_count: int) -> Decimal:
+    return Decimal(floor(value * 10**digit_count)).scaleb(-digit_count)
+
+
+def get_grade(score: int) -> Decimal:
+    return next(grade for min_score, grade in GRADES_BY_MIN_SCORE.items() if score >= min_score)
+
+
+def compute_part_points(
+    weights: Mapping[GradePart, int], scores: Iterable[CountedScore]
+) -> dict[GradePart, Fraction]:
+    """Return the points earned out of each part's weight. A part with no score is absent."""
+    sums: dict[GradePart, tuple[Decimal, int]] = {}
+    for counted in scores:
+        earned, possible = sums.get(counted.part, (Decimal(0), 0))
+        sums[counted.part] = (earned + counted.score, possible + counted.max_score)
+    return {
+        part: Fraction(earned) * weights[part] / possible
+        for part, (earned, possible) in sums.items()
+        if possible and weights[part]
+    }
+
+
+def compute_total(
+    weights: Mapping[GradePart, int], part_points: Mapping[GradePart, Fraction]
+) -> int | None:
+    """Scale the parts in `part_points` to `FULL_SCORE`, so that an absent part is not a zero."""
+    counted_weight = sum(weights[part] for part in part_points)
+    if not counted_weight:
+        return None
+    return round_half_up(sum(part_points.values(), Fraction()) * FULL_SCORE / counted_weight)
+
+
+def suggest_flag(attended_count: int, period_count: int, missing_count: int) -> ResultFlag | None:
+    if period_count and Fraction(attended_count, period_count) < MIN_ATTENDANCE:
+        return ResultFlag.LOW_ATTENDANCE
+    return ResultFlag.INCOMPLETE if missing_count else None
+
+
+def evaluate_term(mark: TermMark) -> Outcome:
+    """Grade `mark`. Its `resit_score` counts only after grade 0 or `LOW_ATTENDANCE`."""
+    original_grade = None if mark.flag or mark.score is None else get_grade(mark.score)
+    can_resit = original_grade == 0 or mark.flag is ResultFlag.LOW_ATTENDANCE
+    if not can_resit or mark.resit_score is None:
+        return Outcome(mark.score, mark.flag, original_grade, original_grade, can_resit)
+    resit_grade = min(get_grade(mark.resit_score), MAX_RESIT_GRADE)
+    return Outcome(mark.score, mark.flag, original_grade, resit_grade, can_resit, has_resit=True)
+
+
+def evaluate_year(first_term: TermMark | None, second_term: TermMark | None) -> Outcome:
+    """Grade a primary year, 50 + 50. Term 1 alone has no grade. Term 2 alone is the whole year."""
+    marks = [mark for mark in (first_term, second_term) if mark]
+    flags = {mark.flag for mark in marks if mark.flag}
+    flag = ResultFlag.LOW_ATTENDANCE if ResultFlag.LOW_ATTENDANCE in flags else min(flags, default=None)
+    scores = [mark.score for mark in marks if mark.score is not None]
+    score = round_half_up(Fraction(sum(scores), len(marks))) if len(scores) == len(marks) else None
+    if second_term is None:
+        return Outcome(score, flag)
+    return evaluate_term(TermMark(score, flag, second_term.resit_score))

@@ -1,0 +1,44 @@
+"""Grade point averages and subject averages, with exact arithmetic."""
+
+from collections.abc import Iterable, Sequence
+from decimal import Decimal
+from enum import StrEnum
+from fractions import Fraction
+
+from rabiang.gradebook.arithmetic import PASS_SCORE, truncate_decimals
+
+HOURS_PER_CREDIT = 40
+STRENGTH_MIN_AVERAGE = 75
+
+
+class SubjectStanding(StrEnum):
+    STRENGTH = "strength"
+    NEUTRAL = "neutral"
+    WEAKNESS = "weakness"
+
+
+def get_credit_weight(credits: Decimal | None, hours: int | None) -> Fraction:
+    """A class that states neither `credits` nor `hours` weighs one credit."""
+    if credits is not None:
+        return Fraction(credits)
+    return Fraction(1) if hours is None else Fraction(hours, HOURS_PER_CREDIT)
+
+
+def compute_gpa(weighted_grades: Iterable[tuple[Decimal, Fraction]]) -> Decimal | None:
+    """Return the mean of (grade, credit weight) pairs, truncated to two decimals."""
+    pairs = list(weighted_grades)
+    total_weight = sum(weight for _, weight in pairs)
+    if not total_weight:
+        return None
+    grade_points = sum((Fraction(grade) * weight for grade, weight in pairs), Fraction())
+    return truncate_decimals(grade_points / total_weight, 2)
+
+
+def compute_mean(values: Sequence[int | Decimal]) -> Fraction:
+    return Fraction(sum(values)) / len(values)
+
+
+def classify_average(average: Fraction) -> SubjectStanding:
+    if average >= STRENGTH_MIN_AVERAGE:
+        return SubjectStanding.STRENGTH
+    return SubjectStanding.WEAKNESS if average < PASS_SCORE else SubjectStanding.NEUTRAL
