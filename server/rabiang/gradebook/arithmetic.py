@@ -1,17 +1,17 @@
 """Totals, grades and averages. Every intermediate value is an exact fraction."""
 
-from collections.abc import Iterable, Mapping
+from collections.abc import Iterable, Mapping, Sequence
 from dataclasses import dataclass
 from decimal import Decimal
 from enum import StrEnum
 from fractions import Fraction
 from math import floor
 
+from rabiang.classes.attendance import AttendanceStanding, PeriodCounts
 from rabiang.core.curriculum import GradePart
 
 FULL_SCORE = 100
 PASS_SCORE = 50
-MIN_ATTENDANCE = Fraction(80, 100)
 MAX_RESIT_GRADE = Decimal(1)
 GRADES_BY_MIN_SCORE = {
     80: Decimal(4),
@@ -26,7 +26,7 @@ GRADES_BY_MIN_SCORE = {
 
 
 class ResultFlag(StrEnum):
-    """A result that stands in for a grade: ร and มส."""
+    """A result that stands in for a grade: ร, and มส, which outranks it."""
 
     INCOMPLETE = "incomplete"
     LOW_ATTENDANCE = "lowAttendance"
@@ -72,6 +72,10 @@ def truncate_decimals(value: Fraction, digit_count: int) -> Decimal:
     return Decimal(floor(value * 10**digit_count)).scaleb(-digit_count)
 
 
+def compute_mean(values: Sequence[int | Decimal]) -> Fraction:
+    return Fraction(sum(values)) / len(values)
+
+
 def get_grade(score: int) -> Decimal:
     return next(grade for min_score, grade in GRADES_BY_MIN_SCORE.items() if score >= min_score)
 
@@ -101,8 +105,8 @@ def compute_total(
     return round_half_up(sum(part_points.values(), Fraction()) * FULL_SCORE / counted_weight)
 
 
-def suggest_flag(attended_count: int, period_count: int, missing_count: int) -> ResultFlag | None:
-    if period_count and Fraction(attended_count, period_count) < MIN_ATTENDANCE:
+def suggest_flag(attendance: PeriodCounts, missing_count: int) -> ResultFlag | None:
+    if attendance.standing is AttendanceStanding.BELOW_MINIMUM:
         return ResultFlag.LOW_ATTENDANCE
     return ResultFlag.INCOMPLETE if missing_count else None
 
@@ -120,10 +124,9 @@ def evaluate_term(mark: TermMark) -> Outcome:
 def evaluate_year(first_term: TermMark | None, second_term: TermMark | None) -> Outcome:
     """Grade a primary year, 50 + 50. Term 1 alone has no grade. Term 2 alone is the whole year."""
     marks = [mark for mark in (first_term, second_term) if mark]
-    flags = {mark.flag for mark in marks if mark.flag}
-    flag = ResultFlag.LOW_ATTENDANCE if ResultFlag.LOW_ATTENDANCE in flags else min(flags, default=None)
+    flag = max((mark.flag for mark in marks if mark.flag), key=list(ResultFlag).index, default=None)
     scores = [mark.score for mark in marks if mark.score is not None]
-    score = round_half_up(Fraction(sum(scores), len(marks))) if len(scores) == len(marks) else None
+    score = round_half_up(compute_mean(scores)) if len(scores) == len(marks) else None
     if second_term is None:
         return Outcome(score, flag)
     return evaluate_term(TermMark(score, flag, second_term.resit_score))

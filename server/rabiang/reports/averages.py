@@ -1,6 +1,6 @@
 """Grade point averages and subject averages, with exact arithmetic."""
 
-from collections.abc import Iterable, Sequence
+from collections.abc import Iterable
 from decimal import Decimal
 from enum import StrEnum
 from fractions import Fraction
@@ -17,10 +17,10 @@ class SubjectStanding(StrEnum):
     WEAKNESS = "weakness"
 
 
-def get_credit_weight(credits: Decimal | None, hours: int | None) -> Fraction:
-    """A class that states neither `credits` nor `hours` weighs one credit."""
-    if credits is not None:
-        return Fraction(credits)
+def get_credit_weight(credit_count: Decimal | None, hours: int | None) -> Fraction:
+    """A class that states neither `credit_count` nor `hours` weighs one credit."""
+    if credit_count is not None:
+        return Fraction(credit_count)
     return Fraction(1) if hours is None else Fraction(hours, HOURS_PER_CREDIT)
 
 
@@ -32,10 +32,6 @@ def compute_gpa(weighted_grades: Iterable[tuple[Decimal, Fraction]]) -> Decimal 
         return None
     grade_points = sum((Fraction(grade) * weight for grade, weight in pairs), Fraction())
     return truncate_decimals(grade_points / total_weight, 2)
-
-
-def compute_mean(values: Sequence[int | Decimal]) -> Fraction:
-    return Fraction(sum(values)) / len(values)
 
 
 def classify_average(average: Fraction) -> SubjectStanding:

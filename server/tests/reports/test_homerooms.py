@@ -1,0 +1,127 @@
+import pytest
+
+from rabiang.organisations.models import Role
+from tests.support.assignments import create_assignment
+from tests.support.classes import create_class
+from tests.support.gradebook import (
+    GradebookClient,
+    get_current_term_id,
+    insert_homeroom,
+    load_card,
+    publish_scores,
+)
+
+ASSESSMENT = {"ratings": {"honesty": 1}, "activities": {"club": False}, "comment": "ตั้งใจดี"}
+ROOM_ASSESSMENT = {"ratings": {"honesty": 3, "literacy": 2}, "activities": {}, "comment": ""}
+
+
+@pytest.fixture
+async def classmate(school):
+    return await school.add_member(Role.STUDENT)
+
+
+@pytest.fixture
+async def term_url(teacher):
+    return f"/reports/terms/{await get_current_term_id(teacher)}"
+
+
+@pytest.fixture
+async def room_url(runtime, teacher, student, classmate, term_url):
+    return f"{term_url}/homerooms/{await insert_homeroom(runtime, teacher, [student, classmate])}"
+
+
+async def list_assessments(teacher, room_url):
+    students = (await teacher.get(f"{room_url}/assessments")).json()["students"]
+    return [row["assessment"] for row in students]
+
+
+async def test_assessment_is_on_the_card(teacher, student, room_url):
+    await publish_scores(teacher, {student: 80})
+
+    await teacher.put(f"{room_url}/assessments/{student.user_id}", json=ASSESSMENT)
+
+    assert (await load_card(student, student))["terms"][0]["assessment"] == ASSESSMENT
+
+
+@pytest.mark.parametrize(("keeps_existing", "expected_honesty"), [(True, 1), (False, 3)])
+async def test_set_all_merges_with_each_assessment(
+    teacher, student, room_url, keeps_existing, expected_honesty
+):
+    await teacher.put(f"{room_url}/assessments/{student.user_id}", json=ASSESSMENT)
+
+    body = {**ROOM_ASSESSMENT, "keepsExisting": keeps_existing}
+    await teacher.patch(f"{room_url}/assessments", json=body)
+
+    merged = {**ASSESSMENT, "ratings": {"honesty": expected_honesty, "literacy": 2}}
+    assert await list_assessments(teacher, room_url) == [merged, ROOM_ASSESSMENT]
+
+
+async def test_student_outside_the_room_cannot_be_assessed(school, teacher, room_url):
+    other_student = await school.add_member(Role.STUDENT)
+
+    response = await teacher.put(f"{room_url}/assessments/{other_student.user_id}", json=ASSESSMENT)
+
+    assert response.status_code == 404
+
+
+async def test_overview_shows_published_subjects_and_gpas(teacher, student, classmate, room_url):
+    await publish_scores(teacher, {student: 80, classmate: 65}, name="A")
+    await create_class(teacher, [student], name="B")
+
+    overview = (await teacher.get(room_url)).json()
+
+    assert [row["isPublished"] for row in overview["classes"]] == [True, False]
+    assert [row["gpa"]["value"] for row in overview["students"]] == [4, 2.5]
+    assert overview["averageGpa"] == 3.25
+
+
+async def test_overview_names_published_and_running_risks(teacher, student, classmate, room_url):
+    await publish_scores(teacher, {student: 40, classmate: 50}, name="A")
+    school_class = await create_class(teacher, [student], name="B")
+    await create_assignment(teacher, school_class, dueAt="2027-01-08T23:59:00+07:00")
+    await GradebookClient(teacher, school_class).save_result(student, flag="incomplete")
+
+    students = (await teacher.get(room_url)).json()["students"]
+
+    assert [row["risks"] for row in students] == [
+        [
+            {"kind": "failing", "classNames": ["A"]},
+            {"kind": "incomplete", "classNames": ["B"]},
+            {"kind": "missingWork", "classNames": ["B"]},
+        ],
+        [],
+    ]
+
+
+async def test_level_overview_covers_its_rooms_in_a_fixed_number_of_statements(
+    runtime, school, admin, teacher, student, term_url, room_url, record_statements
+):
+    other_student = await school.add_member(Role.STUDENT)
+    await insert_homeroom(runtime, teacher, [other_student], room_number=2)
+    await publish_scores(teacher, {student: 80})
+    await create_class(teacher, [other_student])
+
+    with record_statements() as statements:
+        overview = (await admin.get(f"{term_url}/levels/M2")).json()
+
+    rooms = [row["student"]["homeroom"]["roomNumber"] for row in overview["students"]]
+    assert (rooms, len(statements)) == ([1, 1, 2], 17)
+
+
+async def test_directory_lists_only_a_teachers_own_rooms(school, teacher, room_url):
+    other_teacher = await school.add_member(Role.TEACHER)
+
+    directories = [
+        (await member.get("/reports/directory")).json() for member in (teacher, other_teacher)
+    ]
+
+    assert [len(directory["homerooms"]) for directory in directories] == [1, 0]
+
+
+@pytest.mark.parametrize("path", ["", "/cards", "/assessments"])
+async def test_room_is_hidden_from_others(school, student, outsider, room_url, path):
+    members = [student, outsider, await school.add_member(Role.TEACHER)]
+
+    responses = [await member.get(room_url + path) for member in members]
+
+    assert [response.status_code for response in responses] == [404, 404, 404]
