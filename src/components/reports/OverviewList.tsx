@@ -1,0 +1,114 @@
+import { useNavigation } from '@react-navigation/native';
+import BookOpen from 'lucide-react-native/icons/book-open';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import UsersRound from 'lucide-react-native/icons/users-round';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ScoreHero } from '@/components/gradebook/ScoreHero';
+import { Badge, EmptyState, PaginatedList, Tabs, type QueryState } from '@/components/ui';
+import { useMembership } from '@/hooks/app/useMembership';
+import type {
+  OverviewStudent,
+  ReportClass,
+  ReportOverview,
+} from '@/services/api/generated/types.gen';
+import { formatGpa } from '@/utils/grades';
+
+import { OverviewStudentRow } from './OverviewStudentRow';
+import { ReportClassRow } from './ReportClassRow';
+
+const TAB_NAMES = ['students', 'atRisk', 'subjects'] as const;
+const EMPTY_STATES = {
+  students: { name: 'noStudents', icon: UsersRound, tone: 'blue' },
+  atRisk: { name: 'noRisks', icon: ShieldCheck, tone: 'green' },
+  subjects: { name: 'noClasses', icon: BookOpen, tone: 'blue' },
+} as const;
+
+interface OverviewListProps {
+  query: QueryState;
+  overview: ReportOverview;
+}
+
+/** The overview of a room or of a level. */
+export const OverviewList = ({ query, overview }: OverviewListProps) => {
+  const { t } = useTranslation(['reports', 'gradebook']);
+  const navigation = useNavigation();
+  const canOpenGradebooks = useMembership().hasPermission('manageAllClasses');
+  const [tab, setTab] = useState<(typeof TAB_NAMES)[number]>('students');
+  const { students, classes } = overview;
+  const atRisk = students.filter(({ risks }) => risks.length > 0);
+  const items: (OverviewStudent | ReportClass)[] = { students, atRisk, subjects: classes }[tab];
+  const { name: emptyName, ...emptyStyle } = EMPTY_STATES[tab];
+
+  const header = (
+    <>
+      <ScoreHero
+        label={t('overview.averageGpa')}
+        value={formatGpa(overview.averageGpa)}
+        badge={
+          atRisk.length > 0 && (
+            <Badge
+              tone="onGradient"
+              icon={TriangleAlert}
+              label={t('overview.atRisk', { count: atRisk.length })}
+            />
+          )
+        }
+        details={[
+          t('overview.publishedCount', {
+            publishedCount: classes.filter(({ isPublished }) => isPublished).length,
+            classCount: classes.length,
+          }),
+        ]}
+      />
+      <Tabs
+        variant="segmented"
+        options={TAB_NAMES.map(value => ({ value, label: t(`overview.tabs.${value}`) }))}
+        value={tab}
+        onChange={setTab}
+      />
+    </>
+  );
+
+  const renderItem = (item: OverviewStudent | ReportClass) =>
+    'student' in item ? (
+      <OverviewStudentRow
+        row={item}
+        isDetailed={tab === 'atRisk'}
+        onPress={() =>
+          navigation.navigate('StudentReportCard', {
+            studentId: item.student.id,
+            termId: overview.term.id,
+          })
+        }
+      />
+    ) : (
+      <ReportClassRow
+        schoolClass={item}
+        onPress={
+          canOpenGradebooks
+            ? () => navigation.navigate('Gradebook', { classId: item.id })
+            : undefined
+        }
+      />
+    );
+
+  return (
+    <PaginatedList
+      query={{ ...query, items }}
+      isGrouped
+      header={header}
+      getKey={item => ('student' in item ? item.student.id : item.id)}
+      renderItem={renderItem}
+      emptyState={
+        <EmptyState
+          {...emptyStyle}
+          title={t(`overview.${emptyName}`)}
+          message={t(`overview.${emptyName}Message`)}
+        />
+      }
+    />
+  );
+};

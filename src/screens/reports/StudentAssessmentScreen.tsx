@@ -1,0 +1,96 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AssessmentFields } from '@/components/reports/AssessmentFields';
+import { describeStudent } from '@/components/reports/describeStudent';
+import { Button, QueryScreen, Screen, ScrollContent, Text } from '@/components/ui';
+import { useApiMutation } from '@/hooks/api/useApiMutation';
+import { useMembership } from '@/hooks/app/useMembership';
+import { useDiscardGuard } from '@/hooks/forms/useDiscardGuard';
+import { useRefreshAssessments } from '@/hooks/reports/useRefreshAssessments';
+import { useAssessmentListQuery } from '@/hooks/reports/useReportQueries';
+import type { ScreenProps } from '@/routes';
+import { saveStudentAssessment } from '@/services/api/generated/sdk.gen';
+import type { AssessedStudent, AssessmentValues } from '@/services/api/generated/types.gen';
+
+type StudentAssessmentFormProps = ScreenProps<'StudentAssessment'> & {
+  row: AssessedStudent;
+  nextStudentId: string | undefined;
+};
+
+const StudentAssessmentForm = (props: StudentAssessmentFormProps) => {
+  const { navigation, route, row, nextStudentId } = props;
+  const { t } = useTranslation(['reports', 'common']);
+  const { orgId } = useMembership();
+  const [editedValues, setEditedValues] = useState<AssessmentValues>();
+  const values = editedValues ?? row.assessment;
+  const allowLeave = useDiscardGuard(!!editedValues);
+  const refreshAssessments = useRefreshAssessments(route.params);
+  const save = useApiMutation({
+    mutationFn: (_: { opensNext: boolean }) =>
+      saveStudentAssessment({ path: { orgId, ...route.params }, body: values, throwOnError: true }),
+    onSuccess: async (_, { opensNext }) => {
+      await refreshAssessments();
+      allowLeave();
+      if (!opensNext || !nextStudentId) return navigation.goBack();
+      navigation.replace('StudentAssessment', { ...route.params, studentId: nextStudentId });
+    },
+  });
+
+  return (
+    <Screen
+      title={row.student.displayName}
+      subtitle={describeStudent(row.student)}
+      footer={
+        <>
+          <Button
+            fill={!nextStudentId}
+            variant={nextStudentId ? 'secondary' : 'gradient'}
+            label={t('common:save')}
+            isBusy={save.isPending && !save.variables.opensNext}
+            onPress={() => save.mutate({ opensNext: false })}
+          />
+          {!!nextStudentId && (
+            <Button
+              fill
+              label={t('assessment.saveAndNext')}
+              isBusy={save.isPending && save.variables.opensNext}
+              onPress={() => save.mutate({ opensNext: true })}
+            />
+          )}
+        </>
+      }
+    >
+      <ScrollContent>
+        <AssessmentFields values={values} onChange={setEditedValues} />
+      </ScrollContent>
+    </Screen>
+  );
+};
+
+export const StudentAssessmentScreen = (props: ScreenProps<'StudentAssessment'>) => {
+  const { t } = useTranslation();
+  const { params } = props.route;
+
+  return (
+    <QueryScreen query={useAssessmentListQuery(params)}>
+      {({ students }) => {
+        const index = students.findIndex(({ student }) => student.id === params.studentId);
+        const row = students[index];
+        return row ? (
+          <StudentAssessmentForm
+            {...props}
+            row={row}
+            nextStudentId={students[index + 1]?.student.id}
+          />
+        ) : (
+          <Screen title={t('notFound.title')}>
+            <ScrollContent>
+              <Text color="mutedText">{t('notFound.message')}</Text>
+            </ScrollContent>
+          </Screen>
+        );
+      }}
+    </QueryScreen>
+  );
+};
