@@ -1,5 +1,12 @@
 export type ClassRouteParams = {
-  ClassForm: undefined;
+  ClassForm: { classId: string } | undefined;
   ClassDetail: { classId: string };
-  AddStudents: { classId: string };
+  ArchivedClasses: undefined;
+  AddClassMembers: { classId: string; role: 'student' | 'teacher' };
+  ClassResources: { classId: string };
+  AnnouncementForm: { classId: string; announcementId?: string };
+  Announcement: { announcementId: string };
+  RollCallList: { classId: string };
+  NewRollCall: { classId: string };
+  RollCall: { classId: string; rollCallId: string };
 };

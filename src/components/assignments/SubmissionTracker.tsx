@@ -1,33 +1,65 @@
 import { useNavigation } from '@react-navigation/native';
+import MessageCircleQuestionMark from 'lucide-react-native/icons/message-circle-question-mark';
+import Users from 'lucide-react-native/icons/users';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
-import { Avatar, ListRow, QueryView, RowGroup, RowSkeleton } from '@/components/ui';
-import { useSubmissionListQuery } from '@/hooks/assignments/useAssignmentQueries';
-import type { AssignmentDetail } from '@/services/api/generated/types.gen';
+import { Avatar, EmptyState, IconButton, ListRow, PaginatedList } from '@/components/ui';
+import { useTrackingQuery } from '@/hooks/assignments/useAssignmentQueries';
+import type { AssignmentDetail, AssignmentProgress, TrackedSubmission, TrackingFilter } from '@/services/api/generated/types.gen';
 
-import { SubmissionBadge } from './SubmissionBadge';
+import { TrackingSummary } from './TrackingSummary';
+import { useSubmissionDescription } from './useSubmissionDescription';
+import { WorkStatusBadge } from './WorkStatusBadge';
 
-export const SubmissionTracker = ({ assignment }: { assignment: AssignmentDetail }) => {
+interface SubmissionTrackerProps {
+  assignment: AssignmentDetail;
+  progress: AssignmentProgress;
+  refetchAssignment: () => Promise<unknown>;
+}
+
+export const SubmissionTracker = ({ assignment, progress, refetchAssignment }: SubmissionTrackerProps) => {
+  const { t } = useTranslation(['assignments', 'classes']);
   const navigation = useNavigation();
-  const query = useSubmissionListQuery(assignment.id);
+  const describeSubmission = useSubmissionDescription();
+  const assignmentId = assignment.id;
+  const [filter, setFilter] = useState<TrackingFilter>('all');
+  const query = useTrackingQuery(assignmentId, filter);
 
-  const openGrading = (studentId: string) =>
-    navigation.navigate('Grading', { assignmentId: assignment.id, studentId });
+  const openGrading = ({ student, status }: TrackedSubmission) =>
+    navigation.navigate('Grading', {
+      assignmentId,
+      studentId: student.id,
+      filter: filter === 'all' && status === 'submitted' ? 'waiting' : filter,
+    });
 
   return (
-    <QueryView query={query} skeleton={<RowSkeleton />}>
-      {rows => (
-        <RowGroup>
-          {rows.map(({ student, submission }) => (
-            <ListRow
-              key={student.id}
-              title={student.displayName}
-              leading={<Avatar person={student} />}
-              trailing={<SubmissionBadge submission={submission} maxScore={assignment.maxScore} />}
-              onPress={submission ? () => openGrading(student.id) : undefined}
-            />
-          ))}
-        </RowGroup>
+    <PaginatedList
+      query={{ ...query, refetch: () => Promise.all([query.refetch(), refetchAssignment()]) }}
+      isGrouped
+      getKey={submission => submission.student.id}
+      header={<TrackingSummary assignment={assignment} progress={progress} filter={filter} onFilterChange={setFilter} />}
+      emptyState={<EmptyState icon={Users} tone="gray" title={filter === 'all' ? t('classes:people.noStudents') : t('filters.empty')} />}
+      renderItem={submission => (
+        <ListRow
+          title={submission.student.displayName}
+          subtitle={describeSubmission(submission)}
+          leading={<Avatar person={submission.student} />}
+          trailing={<WorkStatusBadge {...submission} maxScore={assignment.maxScore} />}
+          actions={
+            submission.hasOpenQuestion && (
+              <IconButton
+                icon={MessageCircleQuestionMark}
+                label={t('questions.from', { name: submission.student.displayName })}
+                variant="tinted"
+                color="purple"
+                onPress={() => navigation.navigate('PrivateComments', { assignmentId, studentId: submission.student.id })}
+              />
+            )
+          }
+          onPress={() => openGrading(submission)}
+        />
       )}
-    </QueryView>
+    />
   );
 };

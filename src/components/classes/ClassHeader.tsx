@@ -6,32 +6,41 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { LEARNING_AREA_STYLES } from '@/components/curriculum/learningAreas';
 import { BackButton, Column, Gradient, Icon, Row, Text } from '@/components/ui';
 import type { ClassDetail } from '@/services/api/generated/types.gen';
-import { spacing } from '@/theme';
+import { sizes, spacing } from '@/theme';
 import { joinDetails } from '@/utils/text';
+
+import { ClassMenu } from './ClassMenu';
+import { useClassLevelFormatter } from './useClassLevelFormatter';
 
 export const ClassHeader = ({ schoolClass }: { schoolClass: ClassDetail }) => {
   const { t } = useTranslation(['classes', 'common']);
-  const { name, level, subjectCode, termLabel, studentCount } = schoolClass;
+  const formatClassLevel = useClassLevelFormatter();
+  const { name, subjectCode, termLabel, studentCount, isArchived } = schoolClass;
   const { icon, tone } = LEARNING_AREA_STYLES[schoolClass.learningArea];
 
   return (
-    <Gradient tone={tone} style={{ paddingTop: useSafeAreaInsets().top, paddingLeft: spacing.xs }}>
+    <Gradient tone={isArchived ? 'gray' : tone} style={{ paddingTop: useSafeAreaInsets().top }}>
       <View style={styles.watermark}>
         <Icon source={icon} color="onGradient" size={140} />
       </View>
-      <BackButton color="onGradient" />
-      <Column gap="xs" style={styles.titles}>
+      <Row justify="space-between" style={styles.toolbar}>
+        <BackButton color="onGradient" />
+        <ClassMenu schoolClass={schoolClass} />
+      </Row>
+      <Column gap="none" style={styles.titles}>
         <Text variant="secondary" color="onGradient">
           {joinDetails(subjectCode, t('common:term', { label: termLabel }))}
         </Text>
         <Text role="heading" variant="title" color="onGradient" numberOfLines={2}>
           {name}
         </Text>
-        <Row gap="sm">
+        <Row gap="sm" style={styles.details}>
           <Icon source={Users} color="onGradient" size={16} />
-          <Text color="onGradient">
-            {joinDetails(t(`common:levels.${level}`), t('studentCount', { count: studentCount }))}
-          </Text>
+          <Column fill>
+            <Text color="onGradient">
+              {joinDetails(formatClassLevel(schoolClass), t('studentCount', { count: studentCount }))}
+            </Text>
+          </Column>
         </Row>
       </Column>
     </Gradient>
@@ -40,5 +49,7 @@ export const ClassHeader = ({ schoolClass }: { schoolClass: ClassDetail }) => {
 
 const styles = StyleSheet.create({
   watermark: { position: 'absolute', right: 0, bottom: 0, opacity: 0.12 },
-  titles: { paddingHorizontal: spacing.gap, paddingBottom: spacing.gutter },
+  toolbar: { paddingHorizontal: spacing.xs },
+  titles: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.gap },
+  details: { minHeight: sizes.touchTarget },
 });

@@ -1,23 +1,70 @@
+import { useQuery } from '@tanstack/react-query';
+
 import { PERSISTED, useApiQuery, usePagedQuery } from '@/hooks/api/useApiQuery';
 import { useMembership } from '@/hooks/app/useMembership';
+import { COMMENT_PAGE_SIZE } from '@/hooks/classes/useClassQueries';
 import {
   getAssignmentOptions,
-  listAssignmentsInfiniteOptions,
-  listSubmissionsOptions,
+  getGradingQueueOptions,
+  getStudentSubmissionOptions,
+  listPrivateCommentsInfiniteOptions,
+  listReusableAssignmentsInfiniteOptions,
+  listSavedCommentsOptions,
+  listSubmissionsInfiniteOptions,
+  listToDoItemsInfiniteOptions,
 } from '@/services/api/generated/@tanstack/react-query.gen';
+import type { ToDoSection, TrackingFilter } from '@/services/api/generated/types.gen';
 
-export const useAssignmentListQuery = (classId: string) => {
-  const { orgId } = useMembership();
-  const options = listAssignmentsInfiniteOptions({ path: { orgId, classId } });
-  return usePagedQuery({ ...options, ...PERSISTED });
-};
+const TRACKING_PAGE_SIZE = 50;
 
 export const useAssignmentQuery = (assignmentId: string) => {
   const { orgId } = useMembership();
   return useApiQuery({ ...getAssignmentOptions({ path: { orgId, assignmentId } }), ...PERSISTED });
 };
 
-export const useSubmissionListQuery = (assignmentId: string) => {
+export const useReusableAssignmentsQuery = () => {
   const { orgId } = useMembership();
-  return useApiQuery(listSubmissionsOptions({ path: { orgId, assignmentId } }));
+  return usePagedQuery(listReusableAssignmentsInfiniteOptions({ path: { orgId } }));
+};
+
+export const useTrackingQuery = (assignmentId: string, filter: TrackingFilter) => {
+  const { orgId } = useMembership();
+  const options = listSubmissionsInfiniteOptions({
+    path: { orgId, assignmentId },
+    query: { filter, limit: TRACKING_PAGE_SIZE },
+  });
+  return usePagedQuery({ ...options, ...(filter === 'all' && PERSISTED) });
+};
+
+/** Fetched once for each visit, so that the queue keeps its order while it is being graded. */
+export const useGradingQueueQuery = (assignmentId: string, filter: TrackingFilter) => {
+  const { orgId } = useMembership();
+  const options = getGradingQueueOptions({ path: { orgId, assignmentId }, query: { filter } });
+  return useQuery({ ...options, staleTime: 'static', gcTime: 0 });
+};
+
+export const useStudentSubmissionQuery = (assignmentId: string, studentId: string) => {
+  const { orgId } = useMembership();
+  return useApiQuery(getStudentSubmissionOptions({ path: { orgId, assignmentId, studentId } }));
+};
+
+export const usePrivateCommentsQuery = (assignmentId: string, studentId: string) => {
+  const { orgId } = useMembership();
+  const options = listPrivateCommentsInfiniteOptions({
+    path: { orgId, assignmentId, studentId },
+    query: { limit: COMMENT_PAGE_SIZE },
+  });
+  return usePagedQuery({ ...options, staleTime: 0 });
+};
+
+export const useSavedCommentsQuery = () => {
+  const { orgId } = useMembership();
+  return useApiQuery(listSavedCommentsOptions({ path: { orgId } }));
+};
+
+/** Without `section`, lists all outstanding work. */
+export const useToDoQuery = (section?: ToDoSection) => {
+  const { orgId } = useMembership();
+  const query = { sections: section ? [section] : [] };
+  return usePagedQuery({ ...listToDoItemsInfiniteOptions({ path: { orgId }, query }), ...PERSISTED });
 };

@@ -1,68 +1,103 @@
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
 
-import { SubmissionCard } from '@/components/assignments/SubmissionCard';
-import { Button, Card, FormTextField, Screen, ScrollContent } from '@/components/ui';
-import { useApiMutation } from '@/hooks/api/useApiMutation';
-import { useMembership } from '@/hooks/app/useMembership';
-import {
-  useAssignmentQuery,
-  useSubmissionListQuery,
-} from '@/hooks/assignments/useAssignmentQueries';
-import { useValidatedForm } from '@/hooks/forms/useValidatedForm';
+import { GradingPanel } from '@/components/assignments/GradingPanel';
+import { StudentWorkMenu } from '@/components/assignments/StudentWorkMenu';
+import { PagePrefetch } from '@/components/assignments/SubmissionPages';
+import { getCurrentVersion } from '@/components/assignments/SubmissionVersions';
+import { Button, EmptyState, IconButton, QueryScreen, QueryView, Row, Screen, ScrollContent } from '@/components/ui';
+import { useAssignmentQuery, useGradingQueueQuery, useStudentSubmissionQuery } from '@/hooks/assignments/useAssignmentQueries';
+import { useGradeEditor } from '@/hooks/assignments/useGradeEditor';
+import { useGradingQueue } from '@/hooks/assignments/useGradingQueue';
 import type { ScreenProps } from '@/routes';
-import { gradeSubmissionMutation } from '@/services/api/generated/@tanstack/react-query.gen';
-import { zSubmissionGrade } from '@/services/api/generated/zod.gen';
-import { fromNumberText } from '@/utils/validation';
+import type { AssignmentDetail, StudentSubmission, TrackingFilter } from '@/services/api/generated/types.gen';
 
-const { shape } = zSubmissionGrade;
-const formSchema = z.object({ score: fromNumberText(shape.score), comment: shape.comment });
+interface GradingSessionProps {
+  assignment: AssignmentDetail;
+  filter: TrackingFilter;
+  queuedIds: string[];
+  firstStudentId: string;
+}
 
-export const GradingScreen = ({ navigation, route }: ScreenProps<'Grading'>) => {
+const listFiles = (submission: StudentSubmission | undefined) =>
+  (submission && getCurrentVersion(submission)?.files) ?? [];
+
+const GradingSession = ({ assignment, filter, queuedIds, firstStudentId }: GradingSessionProps) => {
   const { t } = useTranslation(['assignments', 'common']);
-  const { orgId } = useMembership();
-  const { assignmentId, studentId } = route.params;
-  const assignment = useAssignmentQuery(assignmentId).data;
-  const row = useSubmissionListQuery(assignmentId).data?.find(
-    ({ student }) => student.id === studentId
-  );
-  const { form, showRefusal } = useValidatedForm(formSchema, {
-    score: String(row?.submission?.score ?? ''),
-    comment: row?.submission?.comment ?? '',
+  const queue = useGradingQueue(queuedIds, firstStudentId, filter === 'waiting');
+  const { studentIds, studentId, index, nextStudentId } = queue;
+  const query = useStudentSubmissionQuery(assignment.id, studentId);
+  const nextQuery = useStudentSubmissionQuery(assignment.id, nextStudentId ?? studentId);
+  const submission = query.data;
+  const editor = useGradeEditor(assignment, queue, submission);
+  const canGrade = assignment.allowedActions.includes('grade');
+
+  const getStepProps = (targetId: string | undefined) => ({
+    isDisabled: !targetId,
+    onPress: () => targetId && queue.showStudent(targetId),
   });
-  const grade = useApiMutation({
-    ...gradeSubmissionMutation(),
-    showRefusal,
-    onSuccess: () => navigation.goBack(),
-  });
-  const submit = form.handleSubmit(body =>
-    grade.mutate({ path: { orgId, assignmentId, studentId }, body })
-  );
 
   return (
     <Screen
       variant="modal"
-      title={assignment?.title}
-      footer={<Button fill label={t('common:save')} isBusy={grade.isPending} onPress={submit} />}
+      title={assignment.title}
+      subtitle={t('grading.position', { filter: t(`filters.${filter}`), position: index + 1, total: studentIds.length })}
+      actions={
+        <Row gap="none">
+          <IconButton icon={ChevronLeft} label={t('grading.previousStudent')} {...getStepProps(studentIds[index - 1])} />
+          <IconButton icon={ChevronRight} label={t('grading.nextStudent')} {...getStepProps(studentIds[index + 1])} />
+          {canGrade && submission && <StudentWorkMenu key={studentId} assignmentId={assignment.id} submission={submission} />}
+        </Row>
+      }
+      footer={
+        canGrade && (
+          <>
+            <Button variant="secondary" label={t('grading.return')} isDisabled={!submission} isBusy={editor.isReturning} onPress={editor.returnWork} />
+            <Button
+              fill
+              icon={nextStudentId ? ArrowRight : undefined}
+              label={nextStudentId ? t('grading.saveAndNext') : t('common:save')}
+              isDisabled={!submission}
+              isBusy={editor.isGrading}
+              onPress={editor.saveGrade}
+            />
+          </>
+        )
+      }
     >
-      <ScrollContent>
-        {assignment && row?.submission && (
-          <SubmissionCard
-            title={row.student.displayName}
-            submission={row.submission}
-            maxScore={assignment.maxScore}
-          />
-        )}
-        <Card>
-          <FormTextField
-            control={form.control}
-            name="score"
-            label={t('score')}
-            keyboardType="number-pad"
-          />
-          <FormTextField control={form.control} name="comment" label={t('comment')} multiline />
-        </Card>
+      <ScrollContent key={studentId}>
+        <QueryView query={query}>{loaded => <GradingPanel assignment={assignment} submission={loaded} editor={editor} />}</QueryView>
       </ScrollContent>
+      <PagePrefetch files={[...listFiles(submission), ...(nextStudentId ? listFiles(nextQuery.data) : [])]} />
     </Screen>
+  );
+};
+
+export const GradingScreen = ({ route }: ScreenProps<'Grading'>) => {
+  const { t } = useTranslation('assignments');
+  const { assignmentId, studentId, filter = 'all' } = route.params;
+  const assignmentQuery = useAssignmentQuery(assignmentId);
+  const queueQuery = useGradingQueueQuery(assignmentId, filter);
+  const firstStudentId = studentId ?? queueQuery.data?.[0];
+
+  return (
+    <QueryScreen variant="modal" query={assignmentQuery}>
+      {assignment => (
+        <QueryScreen variant="modal" title={assignment.title} query={queueQuery}>
+          {queuedIds =>
+            firstStudentId ? (
+              <GradingSession assignment={assignment} filter={filter} queuedIds={queuedIds} firstStudentId={firstStudentId} />
+            ) : (
+              <Screen variant="modal" title={assignment.title}>
+                <EmptyState icon={ClipboardCheck} tone="green" title={t('grading.empty')} />
+              </Screen>
+            )
+          }
+        </QueryScreen>
+      )}
+    </QueryScreen>
   );
 };

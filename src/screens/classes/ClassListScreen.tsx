@@ -1,29 +1,24 @@
 import { useNavigation } from '@react-navigation/native';
+import Archive from 'lucide-react-native/icons/archive';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 
-import { LEARNING_AREA_STYLES } from '@/components/curriculum/learningAreas';
-import {
-  EmptyState,
-  FloatingButton,
-  IconTile,
-  ListRow,
-  PaginatedList,
-  RowGroup,
-  Screen,
-} from '@/components/ui';
+import { ToDoSummaryRow } from '@/components/assignments/ToDoSummaryRow';
+import { ClassCard } from '@/components/classes/ClassCard';
+import { EmptyState, FloatingButton, IconButton, PaginatedList, Screen } from '@/components/ui';
 import { useMembership } from '@/hooks/app/useMembership';
 import { useClassListQuery } from '@/hooks/classes/useClassQueries';
-import { joinDetails } from '@/utils/text';
 
 export const ClassListScreen = () => {
   const { t } = useTranslation(['classes', 'common']);
   const navigation = useNavigation();
-  const canCreate = useMembership().hasPermission('teach');
+  const { hasPermission, organisation } = useMembership();
+  const canCreate = hasPermission('teach');
   const query = useClassListQuery();
+  const hasClasses = query.items.length > 0;
   const createAction = {
     label: t('create'),
     icon: Plus,
@@ -34,11 +29,13 @@ export const ClassListScreen = () => {
     <Screen
       variant="tab"
       title={t('common:tabs.ClassList')}
-      floatingAction={canCreate && query.items.length > 0 && <FloatingButton {...createAction} />}
+      actions={<IconButton icon={Archive} label={t('archive.title')} onPress={() => navigation.navigate('ArchivedClasses')} />}
+      floatingAction={canCreate && hasClasses && <FloatingButton {...createAction} />}
     >
       <PaginatedList
         query={query}
         getKey={schoolClass => schoolClass.id}
+        header={organisation.role === 'student' && hasClasses && <ToDoSummaryRow />}
         emptyState={
           <EmptyState
             icon={GraduationCap}
@@ -48,19 +45,7 @@ export const ClassListScreen = () => {
             action={canCreate && createAction}
           />
         }
-        renderItem={({ id, name, level, learningArea, studentCount }) => (
-          <RowGroup>
-            <ListRow
-              title={name}
-              subtitle={joinDetails(
-                t(`common:levels.${level}`),
-                t('studentCount', { count: studentCount })
-              )}
-              leading={<IconTile {...LEARNING_AREA_STYLES[learningArea]} size={52} />}
-              onPress={() => navigation.navigate('ClassDetail', { classId: id })}
-            />
-          </RowGroup>
-        )}
+        renderItem={schoolClass => <ClassCard schoolClass={schoolClass} />}
       />
     </Screen>
   );

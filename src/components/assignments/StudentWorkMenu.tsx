@@ -1,0 +1,85 @@
+import { useNavigation } from '@react-navigation/native';
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
+import Eraser from 'lucide-react-native/icons/eraser';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { MoreMenu } from '@/components/classes/MoreMenu';
+import { Button, FormDateTimeField, Sheet } from '@/components/ui';
+import { useApiMutation } from '@/hooks/api/useApiMutation';
+import { useMembership } from '@/hooks/app/useMembership';
+import { useValidatedForm } from '@/hooks/forms/useValidatedForm';
+import {
+  clearSubmissionGradeMutation,
+  extendDueTimeMutation,
+} from '@/services/api/generated/@tanstack/react-query.gen';
+import type { StudentSubmission } from '@/services/api/generated/types.gen';
+import { zDueExtension } from '@/services/api/generated/zod.gen';
+import { askConfirmation } from '@/store/feedback';
+
+interface StudentWorkMenuProps {
+  assignmentId: string;
+  submission: StudentSubmission;
+}
+
+const ExtensionForm = ({ assignmentId, submission, onDone }: StudentWorkMenuProps & { onDone: () => void }) => {
+  const { t } = useTranslation(['assignments', 'common']);
+  const path = { orgId: useMembership().orgId, assignmentId, studentId: submission.student.id };
+  const { form, showRefusal } = useValidatedForm(zDueExtension, { dueAt: submission.dueAt });
+  const extension = useApiMutation({ ...extendDueTimeMutation(), showRefusal, onSuccess: onDone });
+
+  return (
+    <>
+      <FormDateTimeField
+        control={form.control}
+        name="dueAt"
+        label={t('extension.dueAt')}
+        hint={t('extension.hint', { name: submission.student.displayName })}
+      />
+      <Button label={t('common:save')} isBusy={extension.isPending} onPress={form.handleSubmit(body => extension.mutate({ path, body }))} />
+      {submission.isExtended && (
+        <Button variant="danger" label={t('extension.remove')} onPress={() => extension.mutate({ path, body: { dueAt: null } })} />
+      )}
+    </>
+  );
+};
+
+export const StudentWorkMenu = ({ assignmentId, submission }: StudentWorkMenuProps) => {
+  const { t } = useTranslation('assignments');
+  const navigation = useNavigation();
+  const { orgId } = useMembership();
+  const { student, revision, status } = submission;
+  const [isExtending, setIsExtending] = useState(false);
+  const clearing = useApiMutation(clearSubmissionGradeMutation());
+  const closeSheet = () => setIsExtending(false);
+
+  const confirmClearing = async () => {
+    const isConfirmed = await askConfirmation({
+      title: t('grading.clearQuestion'),
+      confirmLabel: t('grading.clear'),
+      isDestructive: true,
+    });
+    if (isConfirmed) clearing.mutate({ path: { orgId, assignmentId, studentId: student.id }, query: { revision } });
+  };
+
+  return (
+    <>
+      <MoreMenu
+        title={student.displayName}
+        actions={[
+          { label: t('extension.title'), icon: CalendarPlus, onPress: () => setIsExtending(true) },
+          {
+            label: t('questions.title'),
+            icon: MessageCircle,
+            onPress: () => navigation.navigate('PrivateComments', { assignmentId, studentId: student.id }),
+          },
+          status === 'graded' && { label: t('grading.clear'), icon: Eraser, isDestructive: true, onPress: confirmClearing },
+        ]}
+      />
+      <Sheet title={t('extension.title')} isOpen={isExtending} onClose={closeSheet}>
+        <ExtensionForm assignmentId={assignmentId} submission={submission} onDone={closeSheet} />
+      </Sheet>
+    </>
+  );
+};
