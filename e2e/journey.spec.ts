@@ -52,11 +52,13 @@ test('acceptance 9: in a new school, late work is flagged and graded 8/10', asyn
     await fillField(teacher, 'Subject', 'Maths');
     await pressButton(teacher, 'Create class');
     await pressTab(teacher, 'People');
+    await pressButton(teacher, 'Add people');
     await pressButton(teacher, 'Add students');
     await teacher.getByRole('checkbox', { name: 'Nicha' }).click();
     await pressButton(teacher, 'Add 1 student');
     await pressTab(teacher, 'Classwork');
     await pressButton(teacher, 'Create work');
+    await pressButton(teacher, /^Assignment/);
     await fillField(teacher, 'Title', 'Exercise 3.2');
     await pickWallClock(teacher, 'Due (Date)', getBangkokDate(-1));
     await pressButton(teacher, 'Assign');
@@ -73,7 +75,7 @@ test('acceptance 9: in a new school, late work is flagged and graded 8/10', asyn
   });
 
   await test.step('the teacher grades it', async () => {
-    await pressButton(teacher, /Exercise 3.2/);
+    await pressButton(teacher, /^Exercise 3.2/);
     await pressButton(teacher, /Nicha/);
     await expect(findText(teacher, 'x = 13')).toBeVisible();
     await fillField(teacher, 'Score', '8');

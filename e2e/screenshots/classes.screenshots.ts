@@ -1,24 +1,84 @@
 import { test } from './fixtures';
-import { openLink, pressButton, pressTab } from '../support/actions';
+import { fillField, openLink, pressButton, pressTab } from '../support/actions';
+import { createClass } from '../support/classes';
 
-test('teacher', async ({ openApp, signInDemo, capture, text }) => {
+test('teacher', async ({ openApp, signInDemo, capture, text: { classes, common } }) => {
   const page = await openApp(await signInDemo('teacher'));
   await openLink(page, 'classes');
   await capture(page, 'list');
-  await pressButton(page, /คณิตศาสตร์ 4/);
+  await pressButton(page, /^คณิตศาสตร์ 4/);
   await capture(page, 'classwork');
-  await pressButton(page, /แบบฝึกหัด 3.2/);
-  await capture(page, 'tracking');
-  await pressButton(page, text.common.back);
-  await pressTab(page, text.classes.tabs.members);
+  await pressButton(page, classes.createWork);
+  await capture(page, 'create-work');
+  await pressButton(page, common.close);
+  await pressButton(page, common.more);
+  await capture(page, 'menu');
+  await pressButton(page, common.close);
+
+  await pressTab(page, classes.tabs.stream);
+  await capture(page, 'stream');
+  await pressButton(page, classes.comments.count_other.replace('{{count}}', '2'));
+  await capture(page, 'announcement');
+  await pressButton(page, common.back);
+  await pressButton(page, classes.announcement.create);
+  await capture(page, 'announcement-form');
+  await pressButton(page, common.close);
+  await pressButton(page, new RegExp(`^${classes.resources.title}`));
+  await capture(page, 'resources');
+  await pressButton(page, classes.links.add);
+  await fillField(page, classes.resources.name, 'Graphs');
+  await fillField(page, classes.resources.address, 'ftp://example.com');
+  await pressButton(page, common.save);
+  await capture(page, 'resource-error');
+  await pressButton(page, common.close);
+  await pressButton(page, common.back);
+
+  await pressTab(page, classes.tabs.members);
   await capture(page, 'members');
+  await pressButton(page, classes.people.add);
+  await pressButton(page, classes.people.addRole.teacher);
+  await capture(page, 'add-members');
+  await pressButton(page, common.close);
+  await pressButton(page, new RegExp(`^${classes.rollCall.title}`));
+  await capture(page, 'roll-calls');
+  await pressButton(page, classes.rollCall.take);
+  await page.getByRole('radio', { name: classes.rollCall.statuses.late }).nth(1).click();
+  await page.getByRole('radio', { name: classes.rollCall.statuses.absent }).nth(3).click();
+  await capture(page, 'roll-call');
+});
+
+test('new class', async ({ openApp, signInDemo, capture, text: { common } }) => {
+  const page = await openApp(await signInDemo('teacher'));
   await openLink(page, 'classes/new');
-  await page.getByRole('button', { name: text.common.learningArea }).click();
+  await page.getByRole('button', { name: `${common.level}:` }).click();
+  await page.getByRole('radio', { name: common.levels.M2 }).click();
+  await pressButton(page, `${common.levels.M2}/1`);
   await capture(page, 'form');
 });
 
-test('empty', async ({ api, openApp, capture }) => {
-  const page = await openApp((await api.createOrganisation('school')).admin);
+test('student', async ({ openApp, signInDemo, capture }) => {
+  const page = await openApp(await signInDemo('student'));
+  await openLink(page, 'classes');
+  await capture(page, 'student-list');
+  await pressButton(page, /^คณิตศาสตร์ 4/);
+  await capture(page, 'student-classwork');
+  await page.context().setOffline(true);
+  await capture(page, 'offline');
+});
+
+test('empty and archived', async ({ api, openApp, capture, text: { classes, common } }) => {
+  const { admin } = await api.createOrganisation('school');
+  const page = await openApp(admin);
   await openLink(page, 'classes');
   await capture(page, 'empty');
+  await openLink(page, `classes/${await createClass(admin, [], 'คณิตศาสตร์ 3')}`);
+  await capture(page, 'empty-classwork');
+  await pressTab(page, classes.tabs.stream);
+  await capture(page, 'empty-stream');
+  await pressButton(page, common.more);
+  await pressButton(page, classes.archive.action);
+  await page.getByRole('alertdialog').getByRole('button', { name: classes.archive.action }).click();
+  await capture(page, 'archived');
+  await openLink(page, 'classes/archived');
+  await capture(page, 'archived-list');
 });

@@ -10,7 +10,12 @@ from rabiang.classes.access import get_class_access, get_editable_class
 from rabiang.classes.attendance import PeriodCounts, count_attended_periods
 from rabiang.classes.errors import ClassErrorCode
 from rabiang.classes.models import ClassMember, ClassRole, SchoolClass
-from rabiang.classes.schemas import ClassAttendanceSummary, ClassRoster, ClassStudent, RosterStudent
+from rabiang.classes.schemas import (
+    ClassAttendanceSummary,
+    ClassRoster,
+    ClassRosterStudent,
+    ClassStudent,
+)
 from rabiang.core.errors import ConflictError, NotFoundError
 from rabiang.core.unit_of_work import UnitOfWork
 from rabiang.organisations.caller import Caller
@@ -106,7 +111,7 @@ async def get_roster(uow: UnitOfWork, caller: Caller, class_id: UUID) -> ClassRo
     return ClassRoster(
         teachers=[build_person(caller, row) for row in teacher_rows],
         students=[
-            RosterStudent(
+            ClassRosterStudent(
                 **dict(build_class_student(caller, row)), attendance=build_attendance(row.person_id)
             )
             for row in student_rows

@@ -79,7 +79,7 @@ class ClassAttendanceSummary(ApiModel):
     standing: AttendanceStanding
 
 
-class RosterStudent(ClassStudent):
+class ClassRosterStudent(ClassStudent):
     attendance: ClassAttendanceSummary | None = Field(
         description="For a teacher, and for the student themself"
     )
@@ -87,7 +87,7 @@ class RosterStudent(ClassStudent):
 
 class ClassRoster(ApiModel):
     teachers: list[Person]
-    students: list[RosterStudent]
+    students: list[ClassRosterStudent]
 
 
 class ClassMemberAddition(ApiModel):

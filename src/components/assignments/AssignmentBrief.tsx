@@ -33,7 +33,11 @@ export const AssignmentBrief = ({ assignment }: { assignment: AssignmentDetail }
           <Badge
             tone={ownSubmission?.status === 'missing' ? 'red' : 'blue'}
             icon={CalendarClock}
-            label={ownSubmission?.isExtended ? t('extension.until', { time }) : t('classes:work.due', { time })}
+            label={
+              ownSubmission?.isExtended
+                ? t('extension.until', { time })
+                : t('classes:work.due', { time })
+            }
           />
           <Badge icon={Award} label={t('points', { count: maxScore })} />
         </Row>

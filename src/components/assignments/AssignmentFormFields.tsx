@@ -25,7 +25,12 @@ export const UnitField = ({ form: { control }, classId }: AssignmentFieldProps) 
 
   return (
     <>
-      <FormTextField control={control} name="unit" label={t('form.unit')} placeholder={t('form.unitPlaceholder')} />
+      <FormTextField
+        control={control}
+        name="unit"
+        label={t('form.unit')}
+        placeholder={t('form.unitPlaceholder')}
+      />
       {suggestions.length > 0 && (
         <Row gap="sm" wrap>
           {suggestions.map(unit => (
@@ -59,7 +64,12 @@ export const OtherClassesField = ({ form: { control }, classId }: AssignmentFiel
         ))}
       </Column>
       {query.hasNextPage && (
-        <Button variant="link" label={t('common:more')} isBusy={query.isFetchingNextPage} onPress={query.fetchNextPage} />
+        <Button
+          variant="link"
+          label={t('common:more')}
+          isBusy={query.isFetchingNextPage}
+          onPress={query.fetchNextPage}
+        />
       )}
     </Field>
   );

@@ -15,7 +15,10 @@ export const AssignmentMenu = ({ assignment }: { assignment: AssignmentDetail })
   const navigation = useNavigation();
   const { orgId } = useMembership();
   const { id: assignmentId, classId, title, progress } = assignment;
-  const deletion = useApiMutation({ ...deleteAssignmentMutation(), onSuccess: () => navigation.goBack() });
+  const deletion = useApiMutation({
+    ...deleteAssignmentMutation(),
+    onSuccess: () => navigation.goBack(),
+  });
   const workCount = progress ? progress.studentCount - progress.unsubmittedCount : 0;
 
   const confirmDeletion = async () => {

@@ -3,7 +3,16 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { LessonRow } from '@/components/content/LessonRow';
-import { Avatar, Badge, Button, Column, ListRow, QueryView, RowGroup, Sheet } from '@/components/ui';
+import {
+  Avatar,
+  Badge,
+  Button,
+  Column,
+  ListRow,
+  QueryView,
+  RowGroup,
+  Sheet,
+} from '@/components/ui';
 import { useClassRosterQuery } from '@/hooks/classes/useClassQueries';
 import type { AssignmentDetail } from '@/services/api/generated/types.gen';
 import { openPath } from '@/store/pendingLink';
@@ -15,7 +24,12 @@ interface FinishedStudentsButtonProps {
   studentCount: number;
 }
 
-const FinishedStudentsButton = ({ classId, title, finishedIds, studentCount }: FinishedStudentsButtonProps) => {
+const FinishedStudentsButton = ({
+  classId,
+  title,
+  finishedIds,
+  studentCount,
+}: FinishedStudentsButtonProps) => {
   const { t } = useTranslation('assignments');
   const rosterQuery = useClassRosterQuery(classId);
   const [isOpen, setIsOpen] = useState(false);
@@ -54,7 +68,11 @@ const FinishedStudentsButton = ({ classId, title, finishedIds, studentCount }: F
   );
 };
 
-export const AttachedLessons = ({ assignment: { classId, lessons, progress } }: { assignment: AssignmentDetail }) => (
+export const AttachedLessons = ({
+  assignment: { classId, lessons, progress },
+}: {
+  assignment: AssignmentDetail;
+}) => (
   <RowGroup>
     {lessons.map(({ lesson, finishedStudentIds }) => (
       <LessonRow

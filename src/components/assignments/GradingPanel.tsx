@@ -47,7 +47,12 @@ const GradeCard = ({ assignment, editor }: GradingPanelProps) => {
 
   return (
     <Card style={styles.gradeCard}>
-      <ScoreInput value={input.scoreText} maxScore={assignment.maxScore} error={getError('score')} onChange={scoreText => changeInput({ scoreText })} />
+      <ScoreInput
+        value={input.scoreText}
+        maxScore={assignment.maxScore}
+        error={getError('score')}
+        onChange={scoreText => changeInput({ scoreText })}
+      />
       <TextField
         label={t('grading.comment')}
         isLabelHidden
@@ -87,7 +92,12 @@ export const GradingPanel = (props: GradingPanelProps) => {
       {version ? (
         <SubmissionPages key={version.id} text={version.text} files={version.files} />
       ) : (
-        <Banner tone="gray" icon={NotebookPen} title={t('work.nothingSent')} message={canGrade ? t('grading.paperHint') : undefined} />
+        <Banner
+          tone="gray"
+          icon={NotebookPen}
+          title={t('work.nothingSent')}
+          message={canGrade ? t('grading.paperHint') : undefined}
+        />
       )}
       {canGrade && <GradeCard {...props} />}
       {!canGrade && !!submission.comment && (
@@ -96,7 +106,11 @@ export const GradingPanel = (props: GradingPanelProps) => {
         </Card>
       )}
       {submission.hasOpenQuestion && (
-        <PrivateCommentsRow assignmentId={assignment.id} studentId={student.id} subtitle={t('questions.from', { name: student.displayName })} />
+        <PrivateCommentsRow
+          assignmentId={assignment.id}
+          studentId={student.id}
+          subtitle={t('questions.from', { name: student.displayName })}
+        />
       )}
       <EarlierVersions versions={versions.filter(other => other !== version)} />
     </>

@@ -8,7 +8,11 @@ interface GradingProgressBarProps {
   waitingCount: number;
 }
 
-export const GradingProgressBar = ({ studentCount, gradedCount, waitingCount }: GradingProgressBarProps) => {
+export const GradingProgressBar = ({
+  studentCount,
+  gradedCount,
+  waitingCount,
+}: GradingProgressBarProps) => {
   const { t } = useTranslation('assignments');
 
   return (

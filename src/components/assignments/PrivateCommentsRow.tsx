@@ -10,7 +10,11 @@ interface PrivateCommentsRowProps {
   subtitle: string;
 }
 
-export const PrivateCommentsRow = ({ assignmentId, studentId, subtitle }: PrivateCommentsRowProps) => {
+export const PrivateCommentsRow = ({
+  assignmentId,
+  studentId,
+  subtitle,
+}: PrivateCommentsRowProps) => {
   const { t } = useTranslation('assignments');
   const navigation = useNavigation();
 

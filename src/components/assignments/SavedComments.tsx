@@ -42,14 +42,24 @@ export const SavedComments = ({ comment, onChange }: SavedCommentsProps) => {
         {[...phrases].map(phrase => (
           <Chip key={phrase} label={phrase} onPress={() => onChange(`${text} ${phrase}`.trim())} />
         ))}
-        {savedComments.length > 0 && <Chip icon={Pencil} label={t('common:edit')} onPress={() => setIsEditing(true)} />}
+        {savedComments.length > 0 && (
+          <Chip icon={Pencil} label={t('common:edit')} onPress={() => setIsEditing(true)} />
+        )}
       </ChipRow>
       {canSave && (
         <Column align="flex-start">
-          <Chip icon={BookmarkPlus} label={t('savedComments.save')} onPress={() => creation.mutate({ path: { orgId }, body: { text } })} />
+          <Chip
+            icon={BookmarkPlus}
+            label={t('savedComments.save')}
+            onPress={() => creation.mutate({ path: { orgId }, body: { text } })}
+          />
         </Column>
       )}
-      <Sheet title={t('savedComments.title')} isOpen={isEditing} onClose={() => setIsEditing(false)}>
+      <Sheet
+        title={t('savedComments.title')}
+        isOpen={isEditing}
+        onClose={() => setIsEditing(false)}
+      >
         <Column gap="none">
           {savedComments.map(saved => (
             <ListRow

@@ -6,7 +6,13 @@ import { Badge, Gradient, Row, Text } from '@/components/ui';
 import type { StudentSubmission } from '@/services/api/generated/types.gen';
 import { radii, spacing } from '@/theme';
 
-export const ScoreCard = ({ submission, maxScore }: { submission: StudentSubmission; maxScore: number }) => {
+export const ScoreCard = ({
+  submission,
+  maxScore,
+}: {
+  submission: StudentSubmission;
+  maxScore: number;
+}) => {
   const { t } = useTranslation('assignments');
 
   return (

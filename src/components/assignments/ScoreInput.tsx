@@ -34,7 +34,12 @@ export const ScoreInput = ({ value, maxScore, error, onChange }: ScoreInputProps
           <Column fill>
             <Text variant="strong">{t('grading.score')}</Text>
           </Column>
-          <IconButton icon={Minus} label={t('grading.decrease')} variant="tinted" onPress={() => stepScore(-1)} />
+          <IconButton
+            icon={Minus}
+            label={t('grading.decrease')}
+            variant="tinted"
+            onPress={() => stepScore(-1)}
+          />
           <Row gap="xs">
             <TextInput
               aria-label={t('grading.score')}
@@ -50,12 +55,22 @@ export const ScoreInput = ({ value, maxScore, error, onChange }: ScoreInputProps
             />
             <Text variant="strong" color="mutedText">{`/${maxScore}`}</Text>
           </Row>
-          <IconButton icon={Plus} label={t('grading.increase')} variant="tinted" onPress={() => stepScore(1)} />
+          <IconButton
+            icon={Plus}
+            label={t('grading.increase')}
+            variant="tinted"
+            onPress={() => stepScore(1)}
+          />
         </Row>
       </Field>
       <ChipRow>
         {listQuickScores(maxScore).map(quickScore => (
-          <Chip key={quickScore} label={String(quickScore)} isSelected={quickScore === score} onPress={() => onChange(String(quickScore))} />
+          <Chip
+            key={quickScore}
+            label={String(quickScore)}
+            isSelected={quickScore === score}
+            onPress={() => onChange(String(quickScore))}
+          />
         ))}
       </ChipRow>
     </>

@@ -8,11 +8,25 @@ import { useTranslation } from 'react-i18next';
 
 import { AttachedMaterials } from '@/components/classes/AttachedMaterials';
 import { AttachmentField } from '@/components/files/AttachmentField';
-import { Banner, Button, Card, RefreshFailedBanner, Row, Screen, ScrollContent, Text, TextField, type QueryState } from '@/components/ui';
+import {
+  Banner,
+  Button,
+  Card,
+  RefreshFailedBanner,
+  Row,
+  Screen,
+  ScrollContent,
+  Text,
+  TextField,
+  type QueryState,
+} from '@/components/ui';
 import { useApiMutation } from '@/hooks/api/useApiMutation';
 import { useDateFormatter } from '@/hooks/app/useDateFormatter';
 import { useMembership } from '@/hooks/app/useMembership';
-import { useSubmissionDraft, type SubmissionDraftControls } from '@/hooks/assignments/useSubmissionDraft';
+import {
+  useSubmissionDraft,
+  type SubmissionDraftControls,
+} from '@/hooks/assignments/useSubmissionDraft';
 import { useSubmissionEditor } from '@/hooks/assignments/useSubmissionEditor';
 import { getRefusal } from '@/services/api/errors';
 import { withdrawWorkMutation } from '@/services/api/generated/@tanstack/react-query.gen';
@@ -44,7 +58,15 @@ interface WorkLayoutProps extends StudentAssignmentViewProps {
   children: ReactNode;
 }
 
-const WorkLayout = ({ assignment, submission, query, notice, footer, isEditing, children }: WorkLayoutProps) => {
+const WorkLayout = ({
+  assignment,
+  submission,
+  query,
+  notice,
+  footer,
+  isEditing,
+  children,
+}: WorkLayoutProps) => {
   const { t } = useTranslation('assignments');
   const shownVersion = isEditing ? undefined : getCurrentVersion(submission);
 
@@ -57,9 +79,16 @@ const WorkLayout = ({ assignment, submission, query, notice, footer, isEditing, 
     >
       <ScrollContent onRefresh={query.refetch}>
         {!!query.error && <RefreshFailedBanner query={query} />}
-        {submission.status === 'graded' && <ScoreCard submission={submission} maxScore={assignment.maxScore} />}
+        {submission.status === 'graded' && (
+          <ScoreCard submission={submission} maxScore={assignment.maxScore} />
+        )}
         {submission.status === 'returned' && (
-          <Banner tone="amber" icon={Undo2} title={t('work.returned')} message={submission.comment} />
+          <Banner
+            tone="amber"
+            icon={Undo2}
+            title={t('work.returned')}
+            message={submission.comment}
+          />
         )}
         {notice}
         <AssignmentBrief assignment={assignment} />
@@ -68,7 +97,9 @@ const WorkLayout = ({ assignment, submission, query, notice, footer, isEditing, 
             <Text role="heading" variant="header">
               {t('work.title')}
             </Text>
-            {submission.status !== 'graded' && <WorkStatusBadge {...submission} maxScore={assignment.maxScore} />}
+            {submission.status !== 'graded' && (
+              <WorkStatusBadge {...submission} maxScore={assignment.maxScore} />
+            )}
           </Row>
           {children}
         </Card>
@@ -77,7 +108,9 @@ const WorkLayout = ({ assignment, submission, query, notice, footer, isEditing, 
           studentId={submission.student.id}
           subtitle={submission.hasOpenQuestion ? t('questions.awaitingReply') : t('questions.ask')}
         />
-        <EarlierVersions versions={submission.versions.filter(version => version !== shownVersion)} />
+        <EarlierVersions
+          versions={submission.versions.filter(version => version !== shownVersion)}
+        />
       </ScrollContent>
     </Screen>
   );
@@ -88,7 +121,8 @@ const WorkEditor = ({ draftControls, ...props }: WorkViewProps) => {
   const editor = useSubmissionEditor(props.assignment.id, props.submission, draftControls);
   const { files, submission: sending } = editor;
   const hasFailedFile = files.attachments.some(attachment => attachment.status === 'failed');
-  const submitLabel = props.submission.status === 'returned' ? t('work.resubmit') : t('work.submit');
+  const submitLabel =
+    props.submission.status === 'returned' ? t('work.resubmit') : t('work.submit');
 
   return (
     <WorkLayout
@@ -97,7 +131,12 @@ const WorkEditor = ({ draftControls, ...props }: WorkViewProps) => {
       notice={
         sending.isError &&
         !getRefusal(sending.error) && (
-          <Banner tone="red" icon={CloudAlert} title={t('work.notSent')} message={t('work.notSentMessage')} />
+          <Banner
+            tone="red"
+            icon={CloudAlert}
+            title={t('work.notSent')}
+            message={t('work.notSentMessage')}
+          />
         )
       }
       footer={
@@ -119,7 +158,11 @@ const WorkEditor = ({ draftControls, ...props }: WorkViewProps) => {
         onChangeText={editor.setText}
         error={editor.textError}
       />
-      <AttachmentField label={t('work.files')} controls={files} error={hasFailedFile ? t('work.fileFailed') : editor.filesError} />
+      <AttachmentField
+        label={t('work.files')}
+        controls={files}
+        error={hasFailedFile ? t('work.fileFailed') : editor.filesError}
+      />
       {editor.hasChanges && <Text variant="secondary">{t('work.draftKept')}</Text>}
     </WorkLayout>
   );

@@ -23,7 +23,11 @@ interface StudentWorkMenuProps {
   submission: StudentSubmission;
 }
 
-const ExtensionForm = ({ assignmentId, submission, onDone }: StudentWorkMenuProps & { onDone: () => void }) => {
+const ExtensionForm = ({
+  assignmentId,
+  submission,
+  onDone,
+}: StudentWorkMenuProps & { onDone: () => void }) => {
   const { t } = useTranslation(['assignments', 'common']);
   const path = { orgId: useMembership().orgId, assignmentId, studentId: submission.student.id };
   const { form, showRefusal } = useValidatedForm(zDueExtension, { dueAt: submission.dueAt });
@@ -37,9 +41,17 @@ const ExtensionForm = ({ assignmentId, submission, onDone }: StudentWorkMenuProp
         label={t('extension.dueAt')}
         hint={t('extension.hint', { name: submission.student.displayName })}
       />
-      <Button label={t('common:save')} isBusy={extension.isPending} onPress={form.handleSubmit(body => extension.mutate({ path, body }))} />
+      <Button
+        label={t('common:save')}
+        isBusy={extension.isPending}
+        onPress={form.handleSubmit(body => extension.mutate({ path, body }))}
+      />
       {submission.isExtended && (
-        <Button variant="danger" label={t('extension.remove')} onPress={() => extension.mutate({ path, body: { dueAt: null } })} />
+        <Button
+          variant="danger"
+          label={t('extension.remove')}
+          onPress={() => extension.mutate({ path, body: { dueAt: null } })}
+        />
       )}
     </>
   );
@@ -60,7 +72,11 @@ export const StudentWorkMenu = ({ assignmentId, submission }: StudentWorkMenuPro
       confirmLabel: t('grading.clear'),
       isDestructive: true,
     });
-    if (isConfirmed) clearing.mutate({ path: { orgId, assignmentId, studentId: student.id }, query: { revision } });
+    if (isConfirmed)
+      clearing.mutate({
+        path: { orgId, assignmentId, studentId: student.id },
+        query: { revision },
+      });
   };
 
   return (
@@ -72,9 +88,15 @@ export const StudentWorkMenu = ({ assignmentId, submission }: StudentWorkMenuPro
           {
             label: t('questions.title'),
             icon: MessageCircle,
-            onPress: () => navigation.navigate('PrivateComments', { assignmentId, studentId: student.id }),
+            onPress: () =>
+              navigation.navigate('PrivateComments', { assignmentId, studentId: student.id }),
           },
-          status === 'graded' && { label: t('grading.clear'), icon: Eraser, isDestructive: true, onPress: confirmClearing },
+          status === 'graded' && {
+            label: t('grading.clear'),
+            icon: Eraser,
+            isDestructive: true,
+            onPress: confirmClearing,
+          },
         ]}
       />
       <Sheet title={t('extension.title')} isOpen={isExtending} onClose={closeSheet}>

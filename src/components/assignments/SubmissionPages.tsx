@@ -6,14 +6,13 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
+import { FileList } from '@/components/files/FileList';
 import { FilePreview } from '@/components/files/FilePreview';
 import { Card, IconButton, Row, Text } from '@/components/ui';
 import { useDownloadedFile } from '@/hooks/files/useDownloadedFile';
 import type { FileRef } from '@/services/api/generated/types.gen';
 import { createStylesHook, fixedColors, radii, spacing } from '@/theme';
 import { MEGABYTE } from '@/utils/files';
-
-import { FileList } from '@/components/files/FileList';
 
 const FRAME_HEIGHT_FRACTION = 0.38;
 const MIN_FRAME_HEIGHT = 240;
@@ -47,9 +46,21 @@ const PageFrame = ({ pages }: { pages: FileRef[] }) => {
       <Row gap="none" style={styles.controls}>
         {pages.length > 1 && (
           <>
-            <IconButton icon={ChevronLeft} label={t('grading.previousPage')} color="onGradient" isDisabled={index === 0} onPress={() => setIndex(index - 1)} />
+            <IconButton
+              icon={ChevronLeft}
+              label={t('grading.previousPage')}
+              color="onGradient"
+              isDisabled={index === 0}
+              onPress={() => setIndex(index - 1)}
+            />
             <Text variant="label" color="onGradient">{`${index + 1}/${pages.length}`}</Text>
-            <IconButton icon={ChevronRight} label={t('grading.nextPage')} color="onGradient" isDisabled={index === pages.length - 1} onPress={() => setIndex(index + 1)} />
+            <IconButton
+              icon={ChevronRight}
+              label={t('grading.nextPage')}
+              color="onGradient"
+              isDisabled={index === pages.length - 1}
+              onPress={() => setIndex(index + 1)}
+            />
           </>
         )}
         <IconButton

@@ -6,7 +6,12 @@ import { useTranslation } from 'react-i18next';
 
 import { Avatar, EmptyState, IconButton, ListRow, PaginatedList } from '@/components/ui';
 import { useTrackingQuery } from '@/hooks/assignments/useAssignmentQueries';
-import type { AssignmentDetail, AssignmentProgress, TrackedSubmission, TrackingFilter } from '@/services/api/generated/types.gen';
+import type {
+  AssignmentDetail,
+  AssignmentProgress,
+  TrackedSubmission,
+  TrackingFilter,
+} from '@/services/api/generated/types.gen';
 
 import { TrackingSummary } from './TrackingSummary';
 import { useSubmissionDescription } from './useSubmissionDescription';
@@ -18,7 +23,11 @@ interface SubmissionTrackerProps {
   refetchAssignment: () => Promise<unknown>;
 }
 
-export const SubmissionTracker = ({ assignment, progress, refetchAssignment }: SubmissionTrackerProps) => {
+export const SubmissionTracker = ({
+  assignment,
+  progress,
+  refetchAssignment,
+}: SubmissionTrackerProps) => {
   const { t } = useTranslation(['assignments', 'classes']);
   const navigation = useNavigation();
   const describeSubmission = useSubmissionDescription();
@@ -38,8 +47,21 @@ export const SubmissionTracker = ({ assignment, progress, refetchAssignment }: S
       query={{ ...query, refetch: () => Promise.all([query.refetch(), refetchAssignment()]) }}
       isGrouped
       getKey={submission => submission.student.id}
-      header={<TrackingSummary assignment={assignment} progress={progress} filter={filter} onFilterChange={setFilter} />}
-      emptyState={<EmptyState icon={Users} tone="gray" title={filter === 'all' ? t('classes:people.noStudents') : t('filters.empty')} />}
+      header={
+        <TrackingSummary
+          assignment={assignment}
+          progress={progress}
+          filter={filter}
+          onFilterChange={setFilter}
+        />
+      }
+      emptyState={
+        <EmptyState
+          icon={Users}
+          tone="gray"
+          title={filter === 'all' ? t('classes:people.noStudents') : t('filters.empty')}
+        />
+      }
       renderItem={submission => (
         <ListRow
           title={submission.student.displayName}
@@ -53,7 +75,12 @@ export const SubmissionTracker = ({ assignment, progress, refetchAssignment }: S
                 label={t('questions.from', { name: submission.student.displayName })}
                 variant="tinted"
                 color="purple"
-                onPress={() => navigation.navigate('PrivateComments', { assignmentId, studentId: submission.student.id })}
+                onPress={() =>
+                  navigation.navigate('PrivateComments', {
+                    assignmentId,
+                    studentId: submission.student.id,
+                  })
+                }
               />
             )
           }

@@ -4,7 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { AttachedMaterials } from '@/components/classes/AttachedMaterials';
 import { Badge, Banner, Card, Row, SectionHeader, Text } from '@/components/ui';
 import { useDateFormatter } from '@/hooks/app/useDateFormatter';
-import type { StudentSubmission, SubmissionVersionDetail } from '@/services/api/generated/types.gen';
+import type {
+  StudentSubmission,
+  SubmissionVersionDetail,
+} from '@/services/api/generated/types.gen';
 
 /** The version that is graded: the newest one that the student has not withdrawn. */
 export const getCurrentVersion = ({ versions }: StudentSubmission) =>
@@ -26,7 +29,14 @@ export const EarlierVersions = ({ versions }: { versions: SubmissionVersionDetai
           </Row>
           {!!text && <Text selectable>{text}</Text>}
           <AttachedMaterials files={files} links={[]} />
-          {!!returnComment && <Banner tone="amber" icon={Undo2} title={t('status.returned')} message={returnComment} />}
+          {!!returnComment && (
+            <Banner
+              tone="amber"
+              icon={Undo2}
+              title={t('status.returned')}
+              message={returnComment}
+            />
+          )}
         </Card>
       ))}
     </>

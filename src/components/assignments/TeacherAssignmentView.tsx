@@ -35,7 +35,12 @@ const MainAction = ({ assignment }: { assignment: AssignmentDetail }) => {
       onPress={() => navigation.navigate('Grading', { assignmentId, filter: 'waiting' })}
     />
   ) : (
-    <Button fill icon={Pencil} label={t('editAndPost')} onPress={() => navigation.navigate('AssignmentForm', { classId, assignmentId })} />
+    <Button
+      fill
+      icon={Pencil}
+      label={t('editAndPost')}
+      onPress={() => navigation.navigate('AssignmentForm', { classId, assignmentId })}
+    />
   );
 };
 
@@ -51,20 +56,35 @@ export const TeacherAssignmentView = ({ assignment, query }: TeacherAssignmentVi
       title={title}
       subtitle={joinDetails(className, t('classes:work.due', { time: formatDayAndTime(dueAt) }))}
       actions={canEdit && <AssignmentMenu assignment={assignment} />}
-      footer={canEdit && (!postedAt || !!progress?.waitingCount) && <MainAction assignment={assignment} />}
+      footer={
+        canEdit && (!postedAt || !!progress?.waitingCount) && <MainAction assignment={assignment} />
+      }
     >
       {!!postedAt && (
-        <Tabs variant="underlined" options={TAB_NAMES.map(value => ({ value, label: t(`tabs.${value}`) }))} value={tab} onChange={setTab} />
+        <Tabs
+          variant="underlined"
+          options={TAB_NAMES.map(value => ({ value, label: t(`tabs.${value}`) }))}
+          value={tab}
+          onChange={setTab}
+        />
       )}
       {postedAt && progress && tab === 'submissions' ? (
-        <SubmissionTracker assignment={assignment} progress={progress} refetchAssignment={query.refetch} />
+        <SubmissionTracker
+          assignment={assignment}
+          progress={progress}
+          refetchAssignment={query.refetch}
+        />
       ) : (
         <ScrollContent onRefresh={query.refetch}>
           {!postedAt && (
             <Banner
               tone="blue"
               icon={scheduledAt ? CalendarClock : EyeOff}
-              title={scheduledAt ? t('classes:work.posts', { time: formatDayAndTime(scheduledAt) }) : t('status.draft')}
+              title={
+                scheduledAt
+                  ? t('classes:work.posts', { time: formatDayAndTime(scheduledAt) })
+                  : t('status.draft')
+              }
               message={t('hiddenFromStudents')}
             />
           )}

@@ -2,7 +2,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Card, Chip, ChipRow, Row, Text, Touchable } from '@/components/ui';
-import type { AssignmentDetail, AssignmentProgress, TrackingFilter } from '@/services/api/generated/types.gen';
+import type {
+  AssignmentDetail,
+  AssignmentProgress,
+  TrackingFilter,
+} from '@/services/api/generated/types.gen';
 import { radii, spacing, usePalette } from '@/theme';
 
 import { GradingProgressBar } from './GradingProgressBar';
@@ -23,7 +27,12 @@ interface TrackingSummaryProps {
 }
 
 /** The counts of an assignment. Each one filters the list of students below it. */
-export const TrackingSummary = ({ assignment, progress, filter, onFilterChange }: TrackingSummaryProps) => {
+export const TrackingSummary = ({
+  assignment,
+  progress,
+  filter,
+  onFilterChange,
+}: TrackingSummaryProps) => {
   const { t } = useTranslation('assignments');
   const { tones } = usePalette();
   const chips = [
@@ -75,7 +84,12 @@ export const TrackingSummary = ({ assignment, progress, filter, onFilterChange }
         {chips
           .filter(({ value, total }) => total > 0 || value === filter)
           .map(({ value, total }) => (
-            <Chip key={value} label={`${t(`filters.${value}`)} ${total}`} isSelected={value === filter} onPress={() => onFilterChange(value)} />
+            <Chip
+              key={value}
+              label={`${t(`filters.${value}`)} ${total}`}
+              isSelected={value === filter}
+              onPress={() => onFilterChange(value)}
+            />
           ))}
       </ChipRow>
     </>
@@ -83,6 +97,12 @@ export const TrackingSummary = ({ assignment, progress, filter, onFilterChange }
 };
 
 const styles = StyleSheet.create({
-  tile: { flex: 1, alignItems: 'center', paddingVertical: spacing.xs, borderWidth: 2, borderRadius: radii.input },
+  tile: {
+    flex: 1,
+    alignItems: 'center',
+    paddingVertical: spacing.xs,
+    borderWidth: 2,
+    borderRadius: radii.input,
+  },
   footer: { minHeight: 38, marginVertical: -spacing.sm },
 });

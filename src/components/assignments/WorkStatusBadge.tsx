@@ -11,7 +11,13 @@ interface WorkStatusBadgeProps extends ClassworkStanding {
   kind?: ClassworkKind;
 }
 
-export const WorkStatusBadge = ({ status, late, score, maxScore, kind = 'assignment' }: WorkStatusBadgeProps) => {
+export const WorkStatusBadge = ({
+  status,
+  late,
+  score,
+  maxScore,
+  kind = 'assignment',
+}: WorkStatusBadgeProps) => {
   const { t } = useTranslation('assignments');
 
   switch (status) {
@@ -22,9 +28,16 @@ export const WorkStatusBadge = ({ status, late, score, maxScore, kind = 'assignm
     case 'missing':
       return <Badge tone="red" label={t(kind === 'exam' ? 'status.missed' : 'status.missing')} />;
     case 'assigned':
-      return <Badge label={t(kind === 'assignment' ? 'status.notSubmitted' : 'status.notFinished')} />;
+      return (
+        <Badge label={t(kind === 'assignment' ? 'status.notSubmitted' : 'status.notFinished')} />
+      );
     case 'submitted':
-      if (kind !== 'assignment') return <Badge tone="green" icon={Check} label={t('status.finished')} />;
-      return late ? <Badge tone="amber" icon={Clock} label={t('status.late')} /> : <Badge tone="purple" label={t('status.submitted')} />;
+      if (kind !== 'assignment')
+        return <Badge tone="green" icon={Check} label={t('status.finished')} />;
+      return late ? (
+        <Badge tone="amber" icon={Clock} label={t('status.late')} />
+      ) : (
+        <Badge tone="purple" label={t('status.submitted')} />
+      );
   }
 };

@@ -9,7 +9,14 @@ export const useSubmissionDescription = () => {
   const { t } = useTranslation(['assignments', 'common']);
   const { formatDayAndTime } = useDateFormatter();
 
-  return function describeSubmission({ student, status, firstSubmittedAt, late, isExtended, dueAt }: TrackedSubmission) {
+  return function describeSubmission({
+    student,
+    status,
+    firstSubmittedAt,
+    late,
+    isExtended,
+    dueAt,
+  }: TrackedSubmission) {
     return joinDetails(
       student.rollNumber !== null && t('common:rollNumber', { number: student.rollNumber }),
       firstSubmittedAt && t('sentAt', { time: formatDayAndTime(firstSubmittedAt) }),

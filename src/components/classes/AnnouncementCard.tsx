@@ -88,7 +88,10 @@ export const AnnouncementCard = (props: AnnouncementCardProps) => {
             {author.displayName}
           </Text>
           <Text variant="secondary">
-            {joinDetails(formatDayAndTime(announcement.createdAt), announcement.isEdited && t('announcement.edited'))}
+            {joinDetails(
+              formatDayAndTime(announcement.createdAt),
+              announcement.isEdited && t('announcement.edited')
+            )}
           </Text>
         </Column>
         {announcement.allowedActions.includes('manage') && <AnnouncementMenu {...props} />}
@@ -107,10 +110,14 @@ export const AnnouncementCard = (props: AnnouncementCardProps) => {
               variant="link"
               isCompact
               icon={MessageCircle}
-              label={commentCount > 0 ? t('comments.count', { count: commentCount }) : t('comments.add')}
+              label={
+                commentCount > 0 ? t('comments.count', { count: commentCount }) : t('comments.add')
+              }
               onPress={() => navigation.navigate('Announcement', { announcementId: id })}
             />
-            {announcement.isPinned && <Badge tone="cyan" icon={Pin} label={t('announcement.pinned')} />}
+            {announcement.isPinned && (
+              <Badge tone="cyan" icon={Pin} label={t('announcement.pinned')} />
+            )}
           </Row>
         </>
       )}

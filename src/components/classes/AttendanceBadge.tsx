@@ -1,7 +1,10 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 
 import { Badge } from '@/components/ui';
-import type { AttendanceStanding, ClassAttendanceSummary } from '@/services/api/generated/types.gen';
+import type {
+  AttendanceStanding,
+  ClassAttendanceSummary,
+} from '@/services/api/generated/types.gen';
 import type { Tone } from '@/theme';
 
 export const ATTENDANCE_TONES: Record<AttendanceStanding, Tone> = {

@@ -32,7 +32,11 @@ export const ClassCard = ({ schoolClass }: { schoolClass: ClassSummary }) => {
         </Text>
         <Row gap="sm" wrap style={styles.badges}>
           <Badge tone="onGradient" label={formatClassLevel(schoolClass)} />
-          <Badge tone="onGradient" icon={Users} label={t('studentCount', { count: studentCount })} />
+          <Badge
+            tone="onGradient"
+            icon={Users}
+            label={t('studentCount', { count: studentCount })}
+          />
         </Row>
       </Gradient>
     </Touchable>

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { LEARNING_AREA_STYLES } from '@/components/curriculum/learningAreas';
+import { ClassLessonButton } from '@/components/meetings/ClassLessonButton';
 import { BackButton, Column, Gradient, Icon, Row, Text } from '@/components/ui';
 import type { ClassDetail } from '@/services/api/generated/types.gen';
 import { sizes, spacing } from '@/theme';
@@ -38,9 +39,15 @@ export const ClassHeader = ({ schoolClass }: { schoolClass: ClassDetail }) => {
           <Icon source={Users} color="onGradient" size={16} />
           <Column fill>
             <Text color="onGradient">
-              {joinDetails(formatClassLevel(schoolClass), t('studentCount', { count: studentCount }))}
+              {joinDetails(
+                formatClassLevel(schoolClass),
+                t('studentCount', { count: studentCount })
+              )}
             </Text>
           </Column>
+          {!isArchived && (
+            <ClassLessonButton classId={schoolClass.id} isTeacher={schoolClass.isTeacher} />
+          )}
         </Row>
       </Column>
     </Gradient>

@@ -2,12 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import Archive from 'lucide-react-native/icons/archive';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import Link from 'lucide-react-native/icons/link';
+import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import Pencil from 'lucide-react-native/icons/pencil';
 import UserCheck from 'lucide-react-native/icons/user-check';
 import { useTranslation } from 'react-i18next';
 
 import { useApiMutation } from '@/hooks/api/useApiMutation';
 import { useMembership } from '@/hooks/app/useMembership';
+import { useOpenClassChat } from '@/hooks/chat/useOpenClassChat';
 import {
   archiveClassMutation,
   restoreClassMutation,
@@ -24,6 +26,7 @@ export const ClassMenu = ({ schoolClass }: { schoolClass: ClassDetail }) => {
   const { id: classId, name, isTeacher, allowedActions } = schoolClass;
   const archive = useApiMutation(archiveClassMutation());
   const restore = useApiMutation(restoreClassMutation());
+  const { openClassChat } = useOpenClassChat(classId);
   const canManage = allowedActions.includes('manage');
 
   const confirmArchive = async () => {
@@ -40,6 +43,7 @@ export const ClassMenu = ({ schoolClass }: { schoolClass: ClassDetail }) => {
       title={name}
       color="onGradient"
       actions={[
+        { label: t('chat'), icon: MessagesSquare, onPress: openClassChat },
         isTeacher && {
           label: t('rollCall.title'),
           icon: UserCheck,

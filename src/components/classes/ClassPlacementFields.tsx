@@ -21,7 +21,11 @@ export const ClassPlacementFields = ({ form: { control } }: { form: ClassForm })
   return (
     <>
       {homerooms.length > 0 && (
-        <Field label={t('form.homerooms')} hint={t('form.homeroomsHint')} error={fieldState.error?.message}>
+        <Field
+          label={t('form.homerooms')}
+          hint={t('form.homeroomsHint')}
+          error={fieldState.error?.message}
+        >
           <Row gap="sm" wrap>
             {homerooms.map(homeroom => (
               <Chip
@@ -38,7 +42,10 @@ export const ClassPlacementFields = ({ form: { control } }: { form: ClassForm })
       {terms.length > 1 && (
         <SelectField
           label={t('form.term')}
-          options={terms.map(({ id, label }) => ({ value: id, label: t('common:term', { label }) }))}
+          options={terms.map(({ id, label }) => ({
+            value: id,
+            label: t('common:term', { label }),
+          }))}
           value={termField.value ?? terms.find(term => term.isCurrent)?.id}
           onChange={termField.onChange}
         />

@@ -57,7 +57,9 @@ export const ClassResourceForm = ({ classId, resource, onDone }: ClassResourceFo
         isBusy={saving.isPending}
         onPress={form.handleSubmit(body => saving.mutate({ path, body }))}
       />
-      {!!resource.url && <Button variant="danger" label={t('common:delete')} onPress={confirmDeletion} />}
+      {!!resource.url && (
+        <Button variant="danger" label={t('common:delete')} onPress={confirmDeletion} />
+      )}
     </>
   );
 };

@@ -8,9 +8,22 @@ import { StyleSheet } from 'react-native';
 import { GradingProgressBar } from '@/components/assignments/GradingProgressBar';
 import { RemindButton } from '@/components/assignments/RemindButton';
 import { WorkStatusBadge } from '@/components/assignments/WorkStatusBadge';
-import { Badge, Column, EmptyState, IconTile, ListRow, PaginatedList, Row, Text } from '@/components/ui';
+import {
+  Badge,
+  Column,
+  EmptyState,
+  IconTile,
+  ListRow,
+  PaginatedList,
+  Row,
+  Text,
+} from '@/components/ui';
 import { useClassworkQuery } from '@/hooks/classes/useClassQueries';
-import type { ClassDetail, ClassworkItem, ClassworkProgress } from '@/services/api/generated/types.gen';
+import type {
+  ClassDetail,
+  ClassworkItem,
+  ClassworkProgress,
+} from '@/services/api/generated/types.gen';
 import { openPath } from '@/store/pendingLink';
 import { spacing } from '@/theme';
 import { getClassworkPath } from '@/utils/classwork';
@@ -38,7 +51,8 @@ const TeacherBadge = ({ item, progress }: { item: ClassworkItem; progress: Class
       />
     );
   }
-  if (waitingCount > 0) return <Badge tone="amber" label={t('waitingCount', { total: waitingCount })} />;
+  if (waitingCount > 0)
+    return <Badge tone="amber" label={t('waitingCount', { total: waitingCount })} />;
   return isComplete(progress) && <Badge tone="green" icon={Check} label={t('status.allGraded')} />;
 };
 
@@ -56,8 +70,11 @@ const ClassworkRow = ({ item, canRemind }: { item: ClassworkItem; canRemind: boo
         title={item.title}
         subtitle={joinDetails(
           formatClassworkTime(item),
-          averageScore !== null && t('average', { score: averageScore, maxScore: kind === 'exam' ? 100 : maxScore }),
-          averageScore === null && !!item.durationMinutes && t('classes:work.minutes', { count: item.durationMinutes })
+          averageScore !== null &&
+            t('average', { score: averageScore, maxScore: kind === 'exam' ? 100 : maxScore }),
+          averageScore === null &&
+            !!item.durationMinutes &&
+            t('classes:work.minutes', { count: item.durationMinutes })
         )}
         leading={<IconTile {...CLASSWORK_STYLES[kind]} />}
         trailing={

@@ -27,7 +27,12 @@ export const CommentRow = ({ comment, onDelete }: CommentRowProps) => {
         </Text>
       </Column>
       {comment.canDelete && onDelete && (
-        <IconButton icon={Trash} label={t('comments.delete')} color="mutedText" onPress={onDelete} />
+        <IconButton
+          icon={Trash}
+          label={t('comments.delete')}
+          color="mutedText"
+          onPress={onDelete}
+        />
       )}
     </Row>
   );

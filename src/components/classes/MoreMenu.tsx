@@ -19,8 +19,18 @@ export const MoreMenu = ({ title, label, color, actions }: MoreMenuProps) => {
 
   return (
     <>
-      <IconButton icon={Ellipsis} label={label ?? t('more')} color={color} onPress={() => setIsOpen(true)} />
-      <ActionSheet title={title} isOpen={isOpen} onClose={() => setIsOpen(false)} actions={actions} />
+      <IconButton
+        icon={Ellipsis}
+        label={label ?? t('more')}
+        color={color}
+        onPress={() => setIsOpen(true)}
+      />
+      <ActionSheet
+        title={title}
+        isOpen={isOpen}
+        onClose={() => setIsOpen(false)}
+        actions={actions}
+      />
     </>
   );
 };

@@ -1,19 +1,37 @@
 import { useNavigation } from '@react-navigation/native';
 import Trash from 'lucide-react-native/icons/trash';
 import Users from 'lucide-react-native/icons/users';
-import { useState, type ReactNode } from 'react';
+import Video from 'lucide-react-native/icons/video';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Badge, Button, Card, EmptyState, Field, IconButton, PaginatedList, Row, Screen, WallClockInput, type QueryState } from '@/components/ui';
+import {
+  Badge,
+  Button,
+  Card,
+  EmptyState,
+  Field,
+  IconButton,
+  PaginatedList,
+  Row,
+  Screen,
+  WallClockInput,
+  type QueryState,
+} from '@/components/ui';
 import { useApiMutation } from '@/hooks/api/useApiMutation';
 import { useMembership } from '@/hooks/app/useMembership';
 import { useClassRosterQuery } from '@/hooks/classes/useClassQueries';
 import { useDiscardGuard } from '@/hooks/forms/useDiscardGuard';
+import { useLessonAttendanceQuery } from '@/hooks/meetings/useMeetingQueries';
 import {
   deleteRollCallMutation,
   saveRollCallMutation,
 } from '@/services/api/generated/@tanstack/react-query.gen';
-import type { RollCallDetail, RollCallEntry, RollCallStatus } from '@/services/api/generated/types.gen';
+import type {
+  RollCallDetail,
+  RollCallEntry,
+  RollCallStatus,
+} from '@/services/api/generated/types.gen';
 import { zRollCallStatus } from '@/services/api/generated/zod.gen';
 import { askConfirmation, showToast } from '@/store/feedback';
 import { playLightHaptic } from '@/utils/haptics';
@@ -26,10 +44,9 @@ interface RollCallEditorProps {
   /** The query that `rollCall` was read or built from. */
   query: QueryState;
   isNew: boolean;
-  header?: ReactNode;
 }
 
-export const RollCallEditor = ({ classId, rollCall, query, isNew, header }: RollCallEditorProps) => {
+export const RollCallEditor = ({ classId, rollCall, query, isNew }: RollCallEditorProps) => {
   const { t } = useTranslation(['classes', 'common']);
   const navigation = useNavigation();
   const path = { orgId: useMembership().orgId, classId, rollCallId: rollCall.id };
@@ -39,6 +56,7 @@ export const RollCallEditor = ({ classId, rollCall, query, isNew, header }: Roll
   const [dateError, setDateError] = useState<string>();
   const [changes, setChanges] = useState<Record<string, RollCallStatus>>({});
   const heldOn = pickedDate ?? rollCall.heldOn;
+  const lessonStudentIds = useLessonAttendanceQuery(classId, heldOn).data?.studentIds;
   const allowLeave = useDiscardGuard(!!pickedDate || Object.keys(changes).length > 0);
   const getStatus = ({ student, status }: RollCallEntry) => changes[student.id] ?? status;
 
@@ -58,6 +76,14 @@ export const RollCallEditor = ({ classId, rollCall, query, isNew, header }: Roll
       leaveScreen();
     },
   });
+
+  // Late and excused marks are the teacher's own knowledge, and stay.
+  const fillFromLesson = (studentIds: string[]) => {
+    const marks = rollCall.entries
+      .filter(entry => getStatus(entry) !== 'late' && getStatus(entry) !== 'excused')
+      .map(({ student: { id } }) => [id, studentIds.includes(id) ? 'present' : 'absent']);
+    setChanges({ ...changes, ...Object.fromEntries(marks) });
+  };
 
   // An edit sends only its changes, so that it keeps those of a co-teacher.
   const saveRollCall = () => {
@@ -81,7 +107,13 @@ export const RollCallEditor = ({ classId, rollCall, query, isNew, header }: Roll
   const summary = (
     <Card>
       <Field label={t('common:date')} error={dateError}>
-        <WallClockInput mode="date" label={t('common:date')} value={heldOn} isInvalid={!!dateError} onChange={setPickedDate} />
+        <WallClockInput
+          mode="date"
+          label={t('common:date')}
+          value={heldOn}
+          isInvalid={!!dateError}
+          onChange={setPickedDate}
+        />
       </Field>
       <Row gap="sm" wrap>
         {zRollCallStatus.options.map(status => {
@@ -90,7 +122,14 @@ export const RollCallEditor = ({ classId, rollCall, query, isNew, header }: Roll
           return <Badge key={status} tone={ROLL_CALL_TONES[status]} label={label} />;
         })}
       </Row>
-      {header}
+      {lessonStudentIds && (
+        <Button
+          variant="outline"
+          icon={Video}
+          label={t('rollCall.fillFromLesson', { count: lessonStudentIds.length })}
+          onPress={() => fillFromLesson(lessonStudentIds)}
+        />
+      )}
     </Card>
   );
 
@@ -98,7 +137,9 @@ export const RollCallEditor = ({ classId, rollCall, query, isNew, header }: Roll
     <Screen
       variant="modal"
       title={t('rollCall.title')}
-      actions={!isNew && <IconButton icon={Trash} label={t('common:delete')} onPress={confirmDeletion} />}
+      actions={
+        !isNew && <IconButton icon={Trash} label={t('common:delete')} onPress={confirmDeletion} />
+      }
       footer={
         <Button
           fill

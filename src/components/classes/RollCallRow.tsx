@@ -2,7 +2,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Column, Row, Text, Touchable } from '@/components/ui';
-import type { ClassAttendanceSummary, ClassStudent, RollCallStatus } from '@/services/api/generated/types.gen';
+import type {
+  ClassAttendanceSummary,
+  ClassStudent,
+  RollCallStatus,
+} from '@/services/api/generated/types.gen';
 import { zRollCallStatus } from '@/services/api/generated/zod.gen';
 import { radii, sizes, spacing, usePalette, type Tone } from '@/theme';
 import { joinDetails } from '@/utils/text';

@@ -7,9 +7,19 @@ import { useController, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
 
-import { Chip, Field, Icon, IconButton, IconTile, ListRow, Row, TextField, type FormFieldProps } from '@/components/ui';
-import { getRefusal } from '@/services/api/errors';
+import {
+  Chip,
+  Field,
+  Icon,
+  IconButton,
+  IconTile,
+  ListRow,
+  Row,
+  TextField,
+  type FormFieldProps,
+} from '@/components/ui';
 import { removeBlankLinks } from '@/hooks/classes/linkListSchema';
+import { getRefusal } from '@/services/api/errors';
 
 const getHostName = (url: string) => url.replace(/^https?:\/\/(www\.)?/, '').split('/')[0] ?? url;
 

@@ -5,6 +5,7 @@ import { z } from 'zod';
 
 import { useApiMutation } from '@/hooks/api/useApiMutation';
 import { useMembership } from '@/hooks/app/useMembership';
+import { linkListSchema } from '@/hooks/classes/linkListSchema';
 import { useAttachments } from '@/hooks/files/useAttachments';
 import { useClientId } from '@/hooks/forms/useClientId';
 import { useDiscardGuard } from '@/hooks/forms/useDiscardGuard';
@@ -15,8 +16,6 @@ import { zAssignmentUpdate } from '@/services/api/generated/zod.gen';
 import { toAttachment } from '@/services/attachmentUploads';
 import { showToast } from '@/store/feedback';
 import { fromNumberText, fromTrimmedText } from '@/utils/validation';
-
-import { linkListSchema } from '@/hooks/classes/linkListSchema';
 
 const DEFAULT_MAX_SCORE = 10;
 
@@ -78,12 +77,15 @@ export const useAssignmentForm = ({ classId, source, isReuse }: AssignmentFormOp
           }),
     // The form is longer than the screen, so a refused field may be out of view: show the toast too.
     showRefusal: (refusal, message) => {
- showRefusal(refusal, message);
- return false;
-},
+      showRefusal(refusal, message);
+      return false;
+    },
     onSuccess: ({ data: { postedAt, scheduledAt } }) => {
       if (!postedAt) {
-        showToast({ kind: 'success', message: t(scheduledAt ? 'form.scheduled' : 'form.draftSaved') });
+        showToast({
+          kind: 'success',
+          message: t(scheduledAt ? 'form.scheduled' : 'form.draftSaved'),
+        });
       }
       allowLeave();
       navigation.goBack();
@@ -92,7 +94,12 @@ export const useAssignmentForm = ({ classId, source, isReuse }: AssignmentFormOp
 
   const saveAssignment = (isDraft: boolean) =>
     form.handleSubmit(values =>
-      saving.mutate({ ...values, isDraft, fileIds: files.fileIds, lessonIds: lessons.map(lesson => lesson.id) })
+      saving.mutate({
+        ...values,
+        isDraft,
+        fileIds: files.fileIds,
+        lessonIds: lessons.map(lesson => lesson.id),
+      })
     )();
 
   return { form, files, lessons, setLessons, edited, saving, saveAssignment };

@@ -66,5 +66,8 @@ export const useSavedCommentsQuery = () => {
 export const useToDoQuery = (section?: ToDoSection) => {
   const { orgId } = useMembership();
   const query = { sections: section ? [section] : [] };
-  return usePagedQuery({ ...listToDoItemsInfiniteOptions({ path: { orgId }, query }), ...PERSISTED });
+  return usePagedQuery({
+    ...listToDoItemsInfiniteOptions({ path: { orgId }, query }),
+    ...PERSISTED,
+  });
 };

@@ -65,7 +65,8 @@ export const useGradeEditor = (
 
   const saveGrade = () => {
     const score = parseTypedNumber(input.scoreText);
-    if (Number.isSafeInteger(score)) return grading.mutate({ path, body: { score, comment, revision } });
+    if (Number.isSafeInteger(score))
+      return grading.mutate({ path, body: { score, comment, revision } });
     const message = Number.isNaN(score)
       ? t('errors.score_out_of_range', { maxScore: assignment.maxScore })
       : t('common:validation.integer');
@@ -76,7 +77,9 @@ export const useGradeEditor = (
     input,
     changeInput,
     getError: (field: 'score' | 'comment') =>
-      fieldError?.studentId === studentId && fieldError.field === field ? fieldError.message : undefined,
+      fieldError?.studentId === studentId && fieldError.field === field
+        ? fieldError.message
+        : undefined,
     /** The work or its score changed after the teacher began. The server refuses a save until they accept. */
     isOutdated: !!submission && revision !== submission.revision,
     acceptChange: () => changeInput({ revision: submission?.revision }),

@@ -13,10 +13,16 @@ export interface GradeInput {
 }
 
 /** Moves through `queuedIds`, and keeps each student's unsaved input while another is shown. */
-export const useGradingQueue = (queuedIds: string[], firstStudentId: string, isCircular: boolean) => {
+export const useGradingQueue = (
+  queuedIds: string[],
+  firstStudentId: string,
+  isCircular: boolean
+) => {
   const { t } = useTranslation('assignments');
   const navigation = useNavigation();
-  const studentIds = queuedIds.includes(firstStudentId) ? queuedIds : [firstStudentId, ...queuedIds];
+  const studentIds = queuedIds.includes(firstStudentId)
+    ? queuedIds
+    : [firstStudentId, ...queuedIds];
   const [studentId, setStudentId] = useState(firstStudentId);
   const [savedIds, setSavedIds] = useState<string[]>([]);
   const [inputs, setInputs] = useState<Record<string, GradeInput | undefined>>({});
@@ -24,7 +30,10 @@ export const useGradingQueue = (queuedIds: string[], firstStudentId: string, isC
   const allowLeave = useDiscardGuard(unsavedIds.length > 0);
 
   const index = studentIds.indexOf(studentId);
-  const laterIds = [...studentIds.slice(index + 1), ...(isCircular ? studentIds.slice(0, index) : [])];
+  const laterIds = [
+    ...studentIds.slice(index + 1),
+    ...(isCircular ? studentIds.slice(0, index) : []),
+  ];
   const nextStudentId =
     laterIds.find(id => !savedIds.includes(id)) ?? unsavedIds.find(id => id !== studentId);
 

@@ -6,7 +6,10 @@ import { useApiMutation } from '@/hooks/api/useApiMutation';
 import { useIsOnline } from '@/hooks/app/useIsOnline';
 import { useMembership } from '@/hooks/app/useMembership';
 import { useAttachments } from '@/hooks/files/useAttachments';
-import { getAssignmentQueryKey, submitWorkMutation } from '@/services/api/generated/@tanstack/react-query.gen';
+import {
+  getAssignmentQueryKey,
+  submitWorkMutation,
+} from '@/services/api/generated/@tanstack/react-query.gen';
 import type { AssignmentDetail, StudentSubmission } from '@/services/api/generated/types.gen';
 import { toAttachment } from '@/services/attachmentUploads';
 import { playLightHaptic } from '@/utils/haptics';
@@ -48,7 +51,8 @@ export const useSubmissionEditor = (
   const submission = useApiMutation({
     ...submitWorkMutation(),
     showRefusal: ({ code, field }, message) => {
-      if (code === 'already_submitted') void queryClient.invalidateQueries({ queryKey: assignmentKey });
+      if (code === 'already_submitted')
+        void queryClient.invalidateQueries({ queryKey: assignmentKey });
       if (field !== 'text' && field !== 'fileIds') return false;
       setErrors({ [field]: message });
       return true;

@@ -12,7 +12,9 @@ import { zClassCreate } from '@/services/api/generated/zod.gen';
 import { parseTypedNumber } from '@/utils/text';
 import { fromTrimmedText } from '@/utils/validation';
 
-const optionalNumberText = z.string().transform(text => (text.trim() ? parseTypedNumber(text) : null));
+const optionalNumberText = z
+  .string()
+  .transform(text => (text.trim() ? parseTypedNumber(text) : null));
 
 const { shape } = zClassCreate;
 const formSchema = z.object({
@@ -47,7 +49,11 @@ export const useClassForm = (schoolClass: ClassDetail | undefined) => {
   const saving = useApiMutation({
     mutationFn: (values: z.output<typeof formSchema>) =>
       schoolClass
-        ? updateClass({ path: { orgId, classId: schoolClass.id }, body: values, throwOnError: true })
+        ? updateClass({
+            path: { orgId, classId: schoolClass.id },
+            body: values,
+            throwOnError: true,
+          })
         : createClass({ path: { orgId }, body: { id, ...values }, throwOnError: true }),
     showRefusal,
     onSuccess: (_, { homeroomIds }) => {

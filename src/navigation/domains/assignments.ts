@@ -9,11 +9,22 @@ import { ToDoScreen } from '@/screens/assignments/ToDoScreen';
 
 export const assignmentNavigation: DomainNavigation<AssignmentRouteParams> = {
   screens: {
-    AssignmentForm: { getComponent: () => AssignmentFormScreen, path: 'classes/:classId/assignments/new', options: MODAL_OPTIONS },
+    AssignmentForm: {
+      getComponent: () => AssignmentFormScreen,
+      path: 'classes/:classId/assignments/new',
+      options: MODAL_OPTIONS,
+    },
     ReuseAssignment: { getComponent: () => ReuseAssignmentScreen, options: MODAL_OPTIONS },
     Assignment: { getComponent: () => AssignmentScreen, path: 'assignments/:assignmentId' },
-    Grading: { getComponent: () => GradingScreen, path: 'assignments/:assignmentId/grades/:studentId', options: MODAL_OPTIONS },
-    PrivateComments: { getComponent: () => PrivateCommentsScreen, path: 'assignments/:assignmentId/comments/:studentId' },
+    Grading: {
+      getComponent: () => GradingScreen,
+      path: 'assignments/:assignmentId/grades/:studentId',
+      options: MODAL_OPTIONS,
+    },
+    PrivateComments: {
+      getComponent: () => PrivateCommentsScreen,
+      path: 'assignments/:assignmentId/comments/:studentId',
+    },
     ToDo: { getComponent: () => ToDoScreen, path: 'to-do' },
   },
 };

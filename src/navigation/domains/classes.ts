@@ -20,11 +20,18 @@ export const classNavigation: DomainNavigation<ClassRouteParams> = {
     ClassDetail: { getComponent: () => ClassDetailScreen, path: 'classes/:classId' },
     ArchivedClasses: { getComponent: () => ArchivedClassesScreen, path: 'classes/archived' },
     AddClassMembers: { getComponent: () => AddClassMembersScreen, options: MODAL_OPTIONS },
-    ClassResources: { getComponent: () => ClassResourcesScreen, path: 'classes/:classId/resources' },
+    ClassResources: {
+      getComponent: () => ClassResourcesScreen,
+      path: 'classes/:classId/resources',
+    },
     AnnouncementForm: { getComponent: () => AnnouncementFormScreen, options: MODAL_OPTIONS },
     Announcement: { getComponent: () => AnnouncementScreen, path: 'announcements/:announcementId' },
     RollCallList: { getComponent: () => RollCallListScreen, path: 'classes/:classId/roll-calls' },
-    NewRollCall: { getComponent: () => NewRollCallScreen, path: 'classes/:classId/roll-calls/new', options: MODAL_OPTIONS },
+    NewRollCall: {
+      getComponent: () => NewRollCallScreen,
+      path: 'classes/:classId/roll-calls/new',
+      options: MODAL_OPTIONS,
+    },
     RollCall: { getComponent: () => RollCallScreen, options: MODAL_OPTIONS },
   },
   tabs: {

@@ -5,8 +5,21 @@ import { OtherClassesField, UnitField } from '@/components/assignments/Assignmen
 import { FormLinkListField } from '@/components/classes/WebLinks';
 import { LessonPicker } from '@/components/content/LessonPicker';
 import { AttachmentField } from '@/components/files/AttachmentField';
-import { Button, Card, FormDateTimeField, FormSelectField, FormTextField, QueryScreen, Screen, ScrollContent, SectionHeader } from '@/components/ui';
-import { useAssignmentForm, type AssignmentFormOptions } from '@/hooks/assignments/useAssignmentForm';
+import {
+  Button,
+  Card,
+  FormDateTimeField,
+  FormSelectField,
+  FormTextField,
+  QueryScreen,
+  Screen,
+  ScrollContent,
+  SectionHeader,
+} from '@/components/ui';
+import {
+  useAssignmentForm,
+  type AssignmentFormOptions,
+} from '@/hooks/assignments/useAssignmentForm';
 import { useAssignmentQuery } from '@/hooks/assignments/useAssignmentQueries';
 import { useClassQuery } from '@/hooks/classes/useClassQueries';
 import type { ScreenProps } from '@/routes';
@@ -16,10 +29,13 @@ const AssignmentEditor = (props: AssignmentFormOptions) => {
   const { classId } = props;
   const { t } = useTranslation(['assignments', 'classes', 'common']);
   const schoolClass = useClassQuery(classId).data;
-  const { form, files, lessons, setLessons, edited, saving, saveAssignment } = useAssignmentForm(props);
+  const { form, files, lessons, setLessons, edited, saving, saveAssignment } =
+    useAssignmentForm(props);
   const { control } = form;
   const isPosted = !!edited?.postedAt;
-  const postLabel = useWatch({ control, name: 'scheduledAt' }) ? t('form.schedule') : t('form.assign');
+  const postLabel = useWatch({ control, name: 'scheduledAt' })
+    ? t('form.schedule')
+    : t('form.assign');
   const gradePartOptions = [
     { value: null, label: t('form.gradePartByDate') },
     ...zGradePart.options.map(value => ({ value, label: t(`common:gradeParts.${value}`) })),
@@ -37,7 +53,9 @@ const AssignmentEditor = (props: AssignmentFormOptions) => {
       subtitle={schoolClass?.name}
       footer={
         <>
-          {!isPosted && <Button variant="secondary" label={t('form.saveDraft')} {...getSaveProps(true)} />}
+          {!isPosted && (
+            <Button variant="secondary" label={t('form.saveDraft')} {...getSaveProps(true)} />
+          )}
           <Button fill label={isPosted ? t('common:save') : postLabel} {...getSaveProps(false)} />
         </>
       }
@@ -47,7 +65,12 @@ const AssignmentEditor = (props: AssignmentFormOptions) => {
           <FormTextField control={control} name="title" label={t('form.title')} />
           <FormTextField control={control} name="brief" label={t('form.brief')} multiline />
           <FormDateTimeField control={control} name="dueAt" label={t('form.dueAt')} />
-          <FormTextField control={control} name="maxScore" label={t('form.maxScore')} keyboardType="number-pad" />
+          <FormTextField
+            control={control}
+            name="maxScore"
+            label={t('form.maxScore')}
+            keyboardType="number-pad"
+          />
           <UnitField form={form} classId={classId} />
         </Card>
         <SectionHeader title={t('form.materials')} />
@@ -64,7 +87,12 @@ const AssignmentEditor = (props: AssignmentFormOptions) => {
         </Card>
         <SectionHeader title={t('form.options')} />
         <Card>
-          <FormSelectField control={control} name="gradePart" label={t('form.gradePart')} options={gradePartOptions} />
+          <FormSelectField
+            control={control}
+            name="gradePart"
+            label={t('form.gradePart')}
+            options={gradePartOptions}
+          />
           {!isPosted && (
             <>
               <FormDateTimeField
@@ -84,7 +112,10 @@ const AssignmentEditor = (props: AssignmentFormOptions) => {
   );
 };
 
-const PrefilledAssignmentEditor = ({ sourceId, ...props }: AssignmentFormOptions & { sourceId: string }) => (
+const PrefilledAssignmentEditor = ({
+  sourceId,
+  ...props
+}: AssignmentFormOptions & { sourceId: string }) => (
   <QueryScreen variant="modal" query={useAssignmentQuery(sourceId)}>
     {source => <AssignmentEditor {...props} source={source} />}
   </QueryScreen>

@@ -8,12 +8,29 @@ import { GradingPanel } from '@/components/assignments/GradingPanel';
 import { StudentWorkMenu } from '@/components/assignments/StudentWorkMenu';
 import { PagePrefetch } from '@/components/assignments/SubmissionPages';
 import { getCurrentVersion } from '@/components/assignments/SubmissionVersions';
-import { Button, EmptyState, IconButton, QueryScreen, QueryView, Row, Screen, ScrollContent } from '@/components/ui';
-import { useAssignmentQuery, useGradingQueueQuery, useStudentSubmissionQuery } from '@/hooks/assignments/useAssignmentQueries';
+import {
+  Button,
+  EmptyState,
+  IconButton,
+  QueryScreen,
+  QueryView,
+  Row,
+  Screen,
+  ScrollContent,
+} from '@/components/ui';
+import {
+  useAssignmentQuery,
+  useGradingQueueQuery,
+  useStudentSubmissionQuery,
+} from '@/hooks/assignments/useAssignmentQueries';
 import { useGradeEditor } from '@/hooks/assignments/useGradeEditor';
 import { useGradingQueue } from '@/hooks/assignments/useGradingQueue';
 import type { ScreenProps } from '@/routes';
-import type { AssignmentDetail, StudentSubmission, TrackingFilter } from '@/services/api/generated/types.gen';
+import type {
+  AssignmentDetail,
+  StudentSubmission,
+  TrackingFilter,
+} from '@/services/api/generated/types.gen';
 
 interface GradingSessionProps {
   assignment: AssignmentDetail;
@@ -44,18 +61,38 @@ const GradingSession = ({ assignment, filter, queuedIds, firstStudentId }: Gradi
     <Screen
       variant="modal"
       title={assignment.title}
-      subtitle={t('grading.position', { filter: t(`filters.${filter}`), position: index + 1, total: studentIds.length })}
+      subtitle={t('grading.position', {
+        filter: t(`filters.${filter}`),
+        position: index + 1,
+        total: studentIds.length,
+      })}
       actions={
         <Row gap="none">
-          <IconButton icon={ChevronLeft} label={t('grading.previousStudent')} {...getStepProps(studentIds[index - 1])} />
-          <IconButton icon={ChevronRight} label={t('grading.nextStudent')} {...getStepProps(studentIds[index + 1])} />
-          {canGrade && submission && <StudentWorkMenu key={studentId} assignmentId={assignment.id} submission={submission} />}
+          <IconButton
+            icon={ChevronLeft}
+            label={t('grading.previousStudent')}
+            {...getStepProps(studentIds[index - 1])}
+          />
+          <IconButton
+            icon={ChevronRight}
+            label={t('grading.nextStudent')}
+            {...getStepProps(studentIds[index + 1])}
+          />
+          {canGrade && submission && (
+            <StudentWorkMenu key={studentId} assignmentId={assignment.id} submission={submission} />
+          )}
         </Row>
       }
       footer={
         canGrade && (
           <>
-            <Button variant="secondary" label={t('grading.return')} isDisabled={!submission} isBusy={editor.isReturning} onPress={editor.returnWork} />
+            <Button
+              variant="secondary"
+              label={t('grading.return')}
+              isDisabled={!submission}
+              isBusy={editor.isReturning}
+              onPress={editor.returnWork}
+            />
             <Button
               fill
               icon={nextStudentId ? ArrowRight : undefined}
@@ -69,9 +106,13 @@ const GradingSession = ({ assignment, filter, queuedIds, firstStudentId }: Gradi
       }
     >
       <ScrollContent key={studentId}>
-        <QueryView query={query}>{loaded => <GradingPanel assignment={assignment} submission={loaded} editor={editor} />}</QueryView>
+        <QueryView query={query}>
+          {loaded => <GradingPanel assignment={assignment} submission={loaded} editor={editor} />}
+        </QueryView>
       </ScrollContent>
-      <PagePrefetch files={[...listFiles(submission), ...(nextStudentId ? listFiles(nextQuery.data) : [])]} />
+      <PagePrefetch
+        files={[...listFiles(submission), ...(nextStudentId ? listFiles(nextQuery.data) : [])]}
+      />
     </Screen>
   );
 };
@@ -89,7 +130,12 @@ export const GradingScreen = ({ route }: ScreenProps<'Grading'>) => {
         <QueryScreen variant="modal" title={assignment.title} query={queueQuery}>
           {queuedIds =>
             firstStudentId ? (
-              <GradingSession assignment={assignment} filter={filter} queuedIds={queuedIds} firstStudentId={firstStudentId} />
+              <GradingSession
+                assignment={assignment}
+                filter={filter}
+                queuedIds={queuedIds}
+                firstStudentId={firstStudentId}
+              />
             ) : (
               <Screen variant="modal" title={assignment.title}>
                 <EmptyState icon={ClipboardCheck} tone="green" title={t('grading.empty')} />

@@ -7,7 +7,10 @@ import { CommentComposer } from '@/components/classes/CommentComposer';
 import { CommentRow } from '@/components/classes/CommentRow';
 import { Banner, EmptyState, PaginatedList, Screen } from '@/components/ui';
 import { useMembership } from '@/hooks/app/useMembership';
-import { useAssignmentQuery, usePrivateCommentsQuery } from '@/hooks/assignments/useAssignmentQueries';
+import {
+  useAssignmentQuery,
+  usePrivateCommentsQuery,
+} from '@/hooks/assignments/useAssignmentQueries';
 import type { ScreenProps } from '@/routes';
 import { createPrivateComment } from '@/services/api/generated/sdk.gen';
 
@@ -27,7 +30,13 @@ export const PrivateCommentsScreen = ({ route }: ScreenProps<'PrivateComments'>)
         assignment?.allowedActions.includes('ask') && (
           <CommentComposer
             placeholder={t(`questions.placeholder.${role}`)}
-            sendComment={body => createPrivateComment({ path: { orgId, assignmentId, studentId }, body, throwOnError: true })}
+            sendComment={body =>
+              createPrivateComment({
+                path: { orgId, assignmentId, studentId },
+                body,
+                throwOnError: true,
+              })
+            }
           />
         )
       }
@@ -37,7 +46,14 @@ export const PrivateCommentsScreen = ({ route }: ScreenProps<'PrivateComments'>)
         isGrouped
         getKey={comment => comment.id}
         header={<Banner tone="purple" icon={Lock} title={t(`questions.audience.${role}`)} />}
-        emptyState={<EmptyState icon={MessageCircleQuestionMark} accentIcons={[PencilLine, Lock]} tone="purple" title={t('questions.empty')} />}
+        emptyState={
+          <EmptyState
+            icon={MessageCircleQuestionMark}
+            accentIcons={[PencilLine, Lock]}
+            tone="purple"
+            title={t('questions.empty')}
+          />
+        }
         renderItem={comment => <CommentRow comment={comment} />}
       />
     </Screen>

@@ -20,13 +20,17 @@ export const ReuseAssignmentScreen = ({ navigation, route }: ScreenProps<'ReuseA
         query={query}
         isGrouped
         getKey={assignment => assignment.id}
-        emptyState={<EmptyState icon={Copy} title={t('reuse.empty')} message={t('reuse.emptyMessage')} />}
+        emptyState={
+          <EmptyState icon={Copy} title={t('reuse.empty')} message={t('reuse.emptyMessage')} />
+        }
         renderItem={({ id, title, className, learningArea, dueAt }) => (
           <ListRow
             title={title}
             subtitle={joinDetails(className, formatDate(dueAt))}
             leading={<IconTile {...LEARNING_AREA_STYLES[learningArea]} />}
-            onPress={() => navigation.replace('AssignmentForm', { classId, sourceAssignmentId: id })}
+            onPress={() =>
+              navigation.replace('AssignmentForm', { classId, sourceAssignmentId: id })
+            }
           />
         )}
       />

@@ -24,8 +24,17 @@ const ToDoRow = ({ item }: { item: ToDoItem }) => {
     <ListRow
       title={item.title}
       subtitle={`${item.className}\n${formatClassworkTime(item)}`}
-      leading={<IconTile icon={CLASSWORK_STYLES[kind].icon} tone={LEARNING_AREA_STYLES[item.learningArea].tone} />}
-      trailing={standing.status === 'assigned' ? undefined : <WorkStatusBadge {...standing} kind={kind} maxScore={maxScore} />}
+      leading={
+        <IconTile
+          icon={CLASSWORK_STYLES[kind].icon}
+          tone={LEARNING_AREA_STYLES[item.learningArea].tone}
+        />
+      }
+      trailing={
+        standing.status === 'assigned' ? undefined : (
+          <WorkStatusBadge {...standing} kind={kind} maxScore={maxScore} />
+        )
+      }
       onPress={() => openPath(getClassworkPath(item))}
     />
   );

@@ -5,11 +5,21 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { FormLinkListField } from '@/components/classes/WebLinks';
-import { linkListSchema } from '@/hooks/classes/linkListSchema';
 import { AttachmentField } from '@/components/files/AttachmentField';
-import { Button, Card, FormTextField, IconTile, QueryScreen, RowGroup, Screen, ScrollContent, SwitchRow } from '@/components/ui';
+import {
+  Button,
+  Card,
+  FormTextField,
+  IconTile,
+  QueryScreen,
+  RowGroup,
+  Screen,
+  ScrollContent,
+  SwitchRow,
+} from '@/components/ui';
 import { useApiMutation } from '@/hooks/api/useApiMutation';
 import { useMembership } from '@/hooks/app/useMembership';
+import { linkListSchema } from '@/hooks/classes/linkListSchema';
 import { useAnnouncementQuery } from '@/hooks/classes/useClassQueries';
 import { useAttachments } from '@/hooks/files/useAttachments';
 import { useClientId } from '@/hooks/forms/useClientId';
@@ -42,8 +52,16 @@ const AnnouncementEditor = ({ classId, announcement }: AnnouncementEditorProps) 
   const saving = useApiMutation({
     mutationFn: (body: AnnouncementUpdate): Promise<unknown> =>
       announcement
-        ? updateAnnouncement({ path: { orgId, announcementId: announcement.id }, body, throwOnError: true })
-        : createAnnouncement({ path: { orgId, classId }, body: { ...body, id, isPinned }, throwOnError: true }),
+        ? updateAnnouncement({
+            path: { orgId, announcementId: announcement.id },
+            body,
+            throwOnError: true,
+          })
+        : createAnnouncement({
+            path: { orgId, classId },
+            body: { ...body, id, isPinned },
+            throwOnError: true,
+          }),
     showRefusal,
     onSuccess: () => {
       allowLeave();
@@ -61,13 +79,21 @@ const AnnouncementEditor = ({ classId, announcement }: AnnouncementEditorProps) 
           label={announcement ? t('common:save') : t('announcement.post')}
           isDisabled={!files.areAllUploaded}
           isBusy={saving.isPending}
-          onPress={form.handleSubmit(values => saving.mutate({ ...values, fileIds: files.fileIds }))}
+          onPress={form.handleSubmit(values =>
+            saving.mutate({ ...values, fileIds: files.fileIds })
+          )}
         />
       }
     >
       <ScrollContent>
         <Card>
-          <FormTextField control={form.control} name="text" label={t('announcement.text')} placeholder={t('announcement.placeholder')} multiline />
+          <FormTextField
+            control={form.control}
+            name="text"
+            label={t('announcement.text')}
+            placeholder={t('announcement.placeholder')}
+            multiline
+          />
           <AttachmentField label={t('files')} controls={files} />
           <FormLinkListField control={form.control} name="links" saveError={saving.error} />
         </Card>
@@ -88,12 +114,18 @@ const AnnouncementEditor = ({ classId, announcement }: AnnouncementEditorProps) 
 
 const SavedAnnouncementEditor = ({ announcementId }: { announcementId: string }) => (
   <QueryScreen variant="modal" query={useAnnouncementQuery(announcementId)}>
-    {announcement => <AnnouncementEditor classId={announcement.classId} announcement={announcement} />}
+    {announcement => (
+      <AnnouncementEditor classId={announcement.classId} announcement={announcement} />
+    )}
   </QueryScreen>
 );
 
 export const AnnouncementFormScreen = ({ route }: ScreenProps<'AnnouncementForm'>) => {
   const { classId, announcementId } = route.params;
 
-  return announcementId ? <SavedAnnouncementEditor announcementId={announcementId} /> : <AnnouncementEditor classId={classId} />;
+  return announcementId ? (
+    <SavedAnnouncementEditor announcementId={announcementId} />
+  ) : (
+    <AnnouncementEditor classId={classId} />
+  );
 };

@@ -6,7 +6,10 @@ import { CommentRow } from '@/components/classes/CommentRow';
 import { PaginatedList, QueryScreen, Screen, SectionHeader, Text } from '@/components/ui';
 import { useApiMutation } from '@/hooks/api/useApiMutation';
 import { useMembership } from '@/hooks/app/useMembership';
-import { useAnnouncementCommentsQuery, useAnnouncementQuery } from '@/hooks/classes/useClassQueries';
+import {
+  useAnnouncementCommentsQuery,
+  useAnnouncementQuery,
+} from '@/hooks/classes/useClassQueries';
 import type { ScreenProps } from '@/routes';
 import { deleteAnnouncementCommentMutation } from '@/services/api/generated/@tanstack/react-query.gen';
 import { createAnnouncementComment } from '@/services/api/generated/sdk.gen';
@@ -49,12 +52,17 @@ export const AnnouncementScreen = ({ navigation, route }: ScreenProps<'Announcem
             getKey={comment => comment.id}
             header={
               <>
-                <AnnouncementCard announcement={announcement} onDeleted={() => navigation.goBack()} />
+                <AnnouncementCard
+                  announcement={announcement}
+                  onDeleted={() => navigation.goBack()}
+                />
                 <SectionHeader title={t('comments.title')} />
               </>
             }
             emptyState={<Text color="mutedText">{t('comments.empty')}</Text>}
-            renderItem={comment => <CommentRow comment={comment} onDelete={() => confirmDeletion(comment.id)} />}
+            renderItem={comment => (
+              <CommentRow comment={comment} onDelete={() => confirmDeletion(comment.id)} />
+            )}
           />
         </Screen>
       )}

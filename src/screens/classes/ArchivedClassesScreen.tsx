@@ -14,7 +14,14 @@ export const ArchivedClassesScreen = () => {
       <PaginatedList
         query={query}
         getKey={schoolClass => schoolClass.id}
-        emptyState={<EmptyState icon={Archive} tone="gray" title={t('archive.empty')} message={t('archive.emptyMessage')} />}
+        emptyState={
+          <EmptyState
+            icon={Archive}
+            tone="gray"
+            title={t('archive.empty')}
+            message={t('archive.emptyMessage')}
+          />
+        }
         renderItem={schoolClass => <ClassCard schoolClass={schoolClass} />}
       />
     </Screen>

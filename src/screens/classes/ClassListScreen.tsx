@@ -29,7 +29,13 @@ export const ClassListScreen = () => {
     <Screen
       variant="tab"
       title={t('common:tabs.ClassList')}
-      actions={<IconButton icon={Archive} label={t('archive.title')} onPress={() => navigation.navigate('ArchivedClasses')} />}
+      actions={
+        <IconButton
+          icon={Archive}
+          label={t('archive.title')}
+          onPress={() => navigation.navigate('ArchivedClasses')}
+        />
+      }
       floatingAction={canCreate && hasClasses && <FloatingButton {...createAction} />}
     >
       <PaginatedList

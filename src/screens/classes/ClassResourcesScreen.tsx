@@ -9,7 +9,14 @@ import { useTranslation } from 'react-i18next';
 
 import { ClassResourceForm } from '@/components/classes/ClassResourceForm';
 import { WebLinkRow } from '@/components/classes/WebLinks';
-import { EmptyState, FloatingButton, IconButton, PaginatedList, Screen, Sheet } from '@/components/ui';
+import {
+  EmptyState,
+  FloatingButton,
+  IconButton,
+  PaginatedList,
+  Screen,
+  Sheet,
+} from '@/components/ui';
 import { useClassQuery, useClassResourcesQuery } from '@/hooks/classes/useClassQueries';
 import type { ScreenProps } from '@/routes';
 import type { ClassResourceLink } from '@/services/api/generated/types.gen';
@@ -35,7 +42,11 @@ export const ClassResourcesScreen = ({ route }: ScreenProps<'ClassResources'>) =
       subtitle={schoolClass?.name}
       floatingAction={
         canManage && (
-          <FloatingButton icon={Plus} label={t('links.add')} onPress={() => openSheet({ id: randomUUID(), title: '', url: '' })} />
+          <FloatingButton
+            icon={Plus}
+            label={t('links.add')}
+            onPress={() => openSheet({ id: randomUUID(), title: '', url: '' })}
+          />
         )
       }
     >
@@ -69,9 +80,18 @@ export const ClassResourcesScreen = ({ route }: ScreenProps<'ClassResources'>) =
           />
         )}
       />
-      <Sheet title={editedResource?.url ? t('resources.edit') : t('links.add')} isOpen={isSheetOpen} onClose={closeSheet}>
+      <Sheet
+        title={editedResource?.url ? t('resources.edit') : t('links.add')}
+        isOpen={isSheetOpen}
+        onClose={closeSheet}
+      >
         {editedResource && (
-          <ClassResourceForm key={editedResource.id} classId={classId} resource={editedResource} onDone={closeSheet} />
+          <ClassResourceForm
+            key={editedResource.id}
+            classId={classId}
+            resource={editedResource}
+            onDone={closeSheet}
+          />
         )}
       </Sheet>
     </Screen>

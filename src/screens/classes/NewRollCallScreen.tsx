@@ -21,7 +21,11 @@ export const NewRollCallScreen = ({ route }: ScreenProps<'NewRollCall'>) => {
       {({ students }) => (
         <RollCallEditor
           classId={classId}
-          rollCall={{ id, heldOn, entries: students.map(student => ({ student, status: 'present' })) }}
+          rollCall={{
+            id,
+            heldOn,
+            entries: students.map(student => ({ student, status: 'present' })),
+          }}
           query={query}
           isNew
         />

@@ -12,7 +12,9 @@ export const RollCallScreen = ({ route }: ScreenProps<'RollCall'>) => {
 
   return (
     <QueryScreen variant="modal" title={t('rollCall.title')} query={query}>
-      {rollCall => <RollCallEditor classId={classId} rollCall={rollCall} query={query} isNew={false} />}
+      {rollCall => (
+        <RollCallEditor classId={classId} rollCall={rollCall} query={query} isNew={false} />
+      )}
     </QueryScreen>
   );
 };

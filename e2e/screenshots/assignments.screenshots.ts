@@ -1,0 +1,110 @@
+import type { Page } from '@playwright/test';
+
+import { test } from './fixtures';
+import { attachFile, fillField, openLink, pressButton, pressTab } from '../support/actions';
+import { createAssignment, createSchoolWithClass, submitWork } from '../support/classes';
+
+const HOMEWORK_PHOTO = 'dev/server/seed/homework/page-1.webp';
+
+const openMathsClass = async (page: Page) => {
+  await openLink(page, 'classes');
+  await pressButton(page, /^คณิตศาสตร์ 4/);
+};
+
+test('tracking and grading', async ({
+  openApp,
+  signInDemo,
+  capture,
+  text: { assignments, common },
+}) => {
+  const page = await openApp(await signInDemo('teacher'));
+  await openMathsClass(page);
+  await pressButton(page, /^แบบฝึกหัด 3.2/);
+  await capture(page, 'tracking');
+  await pressButton(page, `${assignments.filters.questions} 1`);
+  await pressButton(page, new RegExp(`^${assignments.questions.from.replace('{{name}}', '')}`));
+  await capture(page, 'private-comments');
+  await pressButton(page, common.back);
+  await pressButton(page, assignments.grading.start_other.replace('{{count}}', '3'));
+  await pressButton(page, '8');
+  await capture(page, 'grading');
+  await fillField(page, assignments.grading.score, '12');
+  await pressButton(page, assignments.grading.saveAndNext);
+  await capture(page, 'grading-error');
+  await pressButton(page, common.more);
+  await pressButton(page, assignments.extension.title);
+  await capture(page, 'extension');
+});
+
+test('setting work', async ({
+  openApp,
+  signInDemo,
+  capture,
+  text: { assignments, classes, common },
+}) => {
+  const page = await openApp(await signInDemo('teacher'));
+  await openMathsClass(page);
+  await pressButton(page, /^ชิ้นงาน/);
+  await capture(page, 'draft');
+  await pressButton(page, common.back);
+  await pressButton(page, /^แบบฝึกหัด 3.3/);
+  await pressTab(page, assignments.tabs.brief);
+  await capture(page, 'instructions');
+  await pressButton(page, common.back);
+  await pressButton(page, classes.createWork);
+  await pressButton(page, new RegExp(`^${classes.reuse}`));
+  await capture(page, 'reuse');
+  await pressButton(page, /^แบบฝึกหัด 3.3/);
+  await capture(page, 'form');
+  await page.getByRole('checkbox').last().click();
+  await capture(page, 'form-options');
+});
+
+test('student', async ({ openApp, signInDemo, capture, text: { assignments, common, files } }) => {
+  const page = await openApp(await signInDemo('student'));
+  await openLink(page, 'to-do');
+  await capture(page, 'to-do');
+  await pressButton(page, /^แบบฝึกหัด 3.3/);
+  await capture(page, 'submit');
+  await attachFile(page, files.sources.camera, HOMEWORK_PHOTO);
+  await page.waitForResponse('**/files');
+  await page.context().setOffline(true);
+  await attachFile(page, files.sources.camera, HOMEWORK_PHOTO);
+  await page.getByText(assignments.work.fileFailed).scrollIntoViewIfNeeded();
+  await capture(page, 'submit-offline');
+  await page.context().setOffline(false);
+  await pressButton(page, common.back);
+  await pressButton(page, assignments.toDo.sections.done);
+  await capture(page, 'to-do-done');
+  await pressButton(page, /^แบบฝึกหัด 3.2/);
+  await capture(page, 'graded');
+});
+
+test('submitted, returned and changed', async ({
+  api,
+  openApp,
+  capture,
+  text: { assignments },
+}) => {
+  const { school, teacher, anan, nicha, classId } = await createSchoolWithClass(api);
+  const assignmentId = await createAssignment(teacher, classId, { title: 'แบบฝึกหัด 3.2' });
+  const url = `/assignments/${assignmentId}`;
+  await submitWork(nicha, assignmentId);
+  await submitWork(anan, assignmentId);
+  await teacher.callApi('PUT', `${url}/returns/${anan.userId}`, { comment: 'แสดงวิธีทำด้วย' });
+  for (const [student, name] of [
+    [nicha, 'submitted'],
+    [anan, 'returned'],
+  ] as const) {
+    const page = await openApp(student);
+    await openLink(page, `assignments/${assignmentId}`);
+    await capture(page, name);
+  }
+  const page = await openApp(teacher);
+  await openLink(page, `assignments/${assignmentId}/grades/${nicha.userId}`);
+  await pressButton(page, '8');
+  await school.admin.callApi('PUT', `${url}/grades/${nicha.userId}`, { score: 6 });
+  await page.getByRole('button').last().click();
+  await page.getByRole('button', { name: assignments.grading.continue }).waitFor();
+  await capture(page, 'grading-conflict');
+});
