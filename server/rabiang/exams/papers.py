@@ -20,7 +20,7 @@ from rabiang.exams.rendering import (
     find_source_image_ids,
     render_questions,
     sign_images,
-    walk_rich_texts,
+    sign_paper_images,
 )
 from rabiang.exams.schemas.papers import (
     ExamPaperDetail,
@@ -69,7 +69,7 @@ def build_version(
     standards = [find_standard(question.standard_code) for question in questions]
     return ExamVersion(
         id=uuid4(),
-        rendered_paper=rendering.paper.model_dump(mode="json"),
+        rendered_paper_json=rendering.paper.model_dump_json(),
         rendered_explanations=[text.model_dump(mode="json") for text in rendering.explanations],
         answer_key=[question.answer_index for question in questions],
         choice_counts=[len(question.choices) for question in questions],
@@ -160,9 +160,10 @@ async def preview_paper(
         if caller.build_file_url(image_id) in request.image_urls
     ]
     rendering = await render_questions(uow, caller, request, granted_ids)
-    sign_images(caller, [*walk_rich_texts(rendering.paper), *rendering.explanations])
     return ExamPaperPreview(
-        paper=rendering.paper, explanations=rendering.explanations, problems=rendering.problems
+        paper=sign_paper_images(caller, rendering.paper),
+        explanations=[sign_images(caller, text) for text in rendering.explanations],
+        problems=rendering.problems,
     )
 
 

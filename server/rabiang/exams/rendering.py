@@ -1,7 +1,8 @@
 """Turning authors' source text into the blocks that the app draws."""
 
-from collections.abc import Collection, Iterable, Iterator, Sequence
+from collections.abc import Collection, Sequence
 from dataclasses import dataclass
+from functools import lru_cache
 from uuid import UUID
 
 from rabiang.content.standards import find_standard
@@ -20,8 +21,8 @@ from rabiang.exams.schemas.papers import (
 )
 from rabiang.organisations.caller import Caller
 from rabiang.rich_text.markup import find_image_ids
-from rabiang.rich_text.schemas import RichText, RichTextImage
-from rabiang.rich_text.service import parse_rich_texts
+from rabiang.rich_text.schemas import RichText
+from rabiang.rich_text.service import build_rich_text, parse_rich_texts
 
 MAX_PAPER_LENGTH = 300_000
 MAX_PAPER_FORMULA_COUNT = 2_000
@@ -106,21 +107,31 @@ async def render_questions(
     )
 
 
-def walk_rich_texts(paper: RenderedPaper) -> Iterator[RichText]:
-    yield from paper.passages
-    for question in paper.questions:
-        yield question.stem
-        yield from question.choices
+def sign_images(caller: Caller, text: RichText) -> RichText:
+    """Return `text` with image URLs for `caller`. `text` itself is never changed."""
+    if not any(block.type == "image" for block in text.blocks):
+        return text
+    return build_rich_text(caller, text.model_dump())
 
 
-def sign_images(caller: Caller, rich_texts: Iterable[RichText]) -> None:
-    for rich_text in rich_texts:
-        for block in rich_text.blocks:
-            if isinstance(block, RichTextImage):
-                block.url = caller.build_file_url(block.file_id)
+def sign_paper_images(caller: Caller, paper: RenderedPaper) -> RenderedPaper:
+    questions = [
+        RenderedQuestion(
+            stem=sign_images(caller, question.stem),
+            choices=[sign_images(caller, choice) for choice in question.choices],
+            passage_index=question.passage_index,
+        )
+        for question in paper.questions
+    ]
+    passages = [sign_images(caller, passage) for passage in paper.passages]
+    return RenderedPaper(label_style=paper.label_style, passages=passages, questions=questions)
+
+
+@lru_cache(maxsize=32)
+def parse_rendered_paper(paper_json: str) -> RenderedPaper:
+    """Cached, because a whole class starts the same paper at once. Do not mutate the result."""
+    return RenderedPaper.model_validate_json(paper_json)
 
 
 def load_rendered_paper(caller: Caller, version: ExamVersion) -> RenderedPaper:
-    paper = RenderedPaper.model_validate(version.rendered_paper)
-    sign_images(caller, walk_rich_texts(paper))
-    return paper
+    return sign_paper_images(caller, parse_rendered_paper(version.rendered_paper_json))

@@ -1,8 +1,11 @@
+from io import BytesIO
 from uuid import uuid4
 
 import pytest
+from PIL import Image
 
 from rabiang.organisations.models import Role
+from tests.support.classes import create_class
 from tests.support.exams import (
     build_exam_body,
     build_questions,
@@ -61,6 +64,20 @@ async def test_shared_passage_is_sent_once(student, teacher, school_class):
 
     assert len(paper["passages"]) == 1
     assert [question["passageIndex"] for question in paper["questions"]] == [0, 0, 0]
+
+
+async def test_each_student_gets_an_image_url_of_their_own(school, teacher):
+    students = [await school.add_member(Role.STUDENT) for _ in range(2)]
+    content = BytesIO()
+    Image.new("RGB", (8, 8)).save(content, "PNG")
+    image = await teacher.upload_file("figure.png", content.getvalue())
+    questions = build_questions(1, q=f"![](image:{image['id']})")
+    exam_id = await create_class_exam(teacher, await create_class(teacher, students), questions)
+
+    for student in students:
+        paper = (await request_start(student, exam_id)).json()["paper"]
+        response = await student.root.get(paper["questions"][0]["stem"]["blocks"][0]["url"])
+        assert response.status_code == 200
 
 
 async def test_editing_a_paper_leaves_a_set_exam_unchanged(student, teacher, school_class):

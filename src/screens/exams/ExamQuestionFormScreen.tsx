@@ -5,6 +5,7 @@ import { ChoiceFields } from '@/components/exams/authoring/ChoiceFields';
 import { PassageField } from '@/components/exams/authoring/PassageField';
 import { RichTextEditor } from '@/components/richText/RichTextEditor';
 import { Button, Card, Screen, ScrollContent, TextField } from '@/components/ui';
+import { useSavedQuestionContent } from '@/hooks/exams/useSavedQuestionContent';
 import type { ScreenProps } from '@/routes';
 import { zExamQuestionSourceOutput } from '@/services/api/generated/zod.gen';
 import { updateQuestion, usePaperDraft, type DraftQuestion } from '@/store/paperDrafts';
@@ -15,6 +16,7 @@ export const ExamQuestionFormScreen = ({ navigation, route }: ScreenProps<'ExamQ
   const { t } = useTranslation(['exams', 'common']);
   const draft = usePaperDraft(draftId);
   const question = draft?.questions.find(({ id }) => id === questionId);
+  const savedContent = useSavedQuestionContent(draft, question);
   if (!draft || !question) return <Screen title={t('editor.heading')} />;
   const { questions } = draft;
   const update = (changes: Partial<DraftQuestion>) => updateQuestion(draftId, questionId, changes);
@@ -29,20 +31,20 @@ export const ExamQuestionFormScreen = ({ navigation, route }: ScreenProps<'ExamQ
       footer={<Button fill label={t('common:done')} onPress={navigation.goBack} />}
     >
       <ScrollContent>
-        <PassageField draftId={draftId} questions={questions} question={question} />
+        <PassageField draftId={draftId} questions={questions} question={question} savedContent={savedContent} />
         <Card>
           <RichTextEditor
             label={t('question.stem')}
-            size="paragraph"
+            size="paragraph" savedContent={savedContent}
             value={question.q}
             onChange={q => update({ q })}
           />
         </Card>
-        <ChoiceFields question={question} labelStyle={draft.labelStyle} onChange={update} />
+        <ChoiceFields question={question} savedContent={savedContent} labelStyle={draft.labelStyle} onChange={update} />
         <Card>
           <RichTextEditor
             label={t('explanation')}
-            size="paragraph"
+            size="paragraph" savedContent={savedContent}
             placeholder={t('question.explanationHint')}
             value={question.explanation}
             onChange={explanation => update({ explanation })}

@@ -17,7 +17,7 @@ import {
   TextField,
   Touchable,
 } from '@/components/ui';
-import type { ChoiceLabelStyle } from '@/services/api/generated/types.gen';
+import type { ChoiceLabelStyle, RichText } from '@/services/api/generated/types.gen';
 import { buildChoiceRemoval, type DraftQuestion } from '@/store/paperDrafts';
 import { spacing } from '@/theme';
 import {
@@ -30,10 +30,11 @@ import {
 interface ChoiceFieldsProps {
   question: DraftQuestion;
   labelStyle: ChoiceLabelStyle;
+  savedContent: RichText;
   onChange: (changes: Partial<DraftQuestion>) => void;
 }
 
-export const ChoiceFields = ({ question, labelStyle, onChange }: ChoiceFieldsProps) => {
+export const ChoiceFields = ({ question, labelStyle, savedContent, onChange }: ChoiceFieldsProps) => {
   const { t } = useTranslation('exams');
   const [hasRichTools, setHasRichTools] = useState(false);
   const { choices, answerIndex } = question;
@@ -56,7 +57,7 @@ export const ChoiceFields = ({ question, labelStyle, onChange }: ChoiceFieldsPro
         </Touchable>
         <Column fill>
           {hasRichTools ? (
-            <RichTextEditor {...fieldProps} size="inline" onChange={setChoice} />
+            <RichTextEditor {...fieldProps} size="inline" savedContent={savedContent} onChange={setChoice} />
           ) : (
             <TextField
               {...fieldProps}

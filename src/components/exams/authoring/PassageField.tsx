@@ -5,16 +5,18 @@ import { useTranslation } from 'react-i18next';
 
 import { RichTextEditor } from '@/components/richText/RichTextEditor';
 import { Button, Card, Chip, Row, Text } from '@/components/ui';
+import type { RichText } from '@/services/api/generated/types.gen';
 import { updateQuestion, updateQuestions, type DraftQuestion } from '@/store/paperDrafts';
 
 interface PassageFieldProps {
   draftId: string;
   questions: DraftQuestion[];
   question: DraftQuestion;
+  savedContent: RichText;
 }
 
 /** Editing a passage edits it for every question that shares it. */
-export const PassageField = ({ draftId, questions, question }: PassageFieldProps) => {
+export const PassageField = ({ draftId, questions, question, savedContent }: PassageFieldProps) => {
   const { t } = useTranslation('exams');
   const listSharingIds = (passage: string) =>
     questions
@@ -62,7 +64,7 @@ export const PassageField = ({ draftId, questions, question }: PassageFieldProps
     <Card>
       <RichTextEditor
         label={t('passage')}
-        size="paragraph"
+        size="paragraph" savedContent={savedContent}
         value={question.passage}
         onChange={editPassage}
       />

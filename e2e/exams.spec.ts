@@ -1,0 +1,259 @@
+import { randomUUID } from 'node:crypto';
+
+import type { Page } from '@playwright/test';
+
+import {
+  confirmDialog,
+  fillField,
+  findText,
+  openLink,
+  pressButton,
+  pressTab,
+  receiveSharedFile,
+} from './support/actions';
+import type { Api, Member } from './support/api';
+import { expect, test } from './support/fixtures';
+
+const MINUTE_MS = 60_000;
+
+// The second question has no key, and the third has a wrong one.
+const PASTED_PAPER = `1. เมืองหลวงของไทยคือเมืองใด
+ก. เชียงใหม่  ข. กรุงเทพ  ค. ขอนแก่น  ง. ภูเก็ต
+เฉลย: ข
+2. สัตว์ชนิดใดบินได้
+ก. ค้างคาว
+ข. เต่า
+ค. ช้าง
+3. หนึ่งสัปดาห์มีกี่วัน
+ก. หกวัน
+ข. เจ็ดวัน
+ตอบ ก`;
+
+const createClassroom = async (api: Api) => {
+  const school = await api.createOrganisation('school');
+  const teacher = await school.addMember('teacher', 'Tida Teacher');
+  const student = await school.addMember('student', 'Sam Student');
+  const classId = randomUUID();
+  const details = { name: 'Maths 4', level: 'M2', learningArea: 'mathematics', subject: 'Maths' };
+  await teacher.callApi('POST', '/classes', { id: classId, ...details });
+  await teacher.callApi('POST', `/classes/${classId}/students`, { userIds: [student.userId] });
+  return { school, teacher, student, classId };
+};
+
+/** Each question's choices are "right" and "wrong". Returns the exam's path. */
+const setExam = async (teacher: Member, classId: string, questionCount: number, settings = {}) => {
+  const sourceId = randomUUID();
+  const questions = Array.from({ length: questionCount }, (_, index) => ({
+    q: `Sum ${index + 1}`,
+    choices: ['right', 'wrong'],
+    answerIndex: 0,
+  }));
+  await teacher.callApi('PUT', `/exam-papers/${sourceId}`, { title: 'Sums', questions });
+  const [exam] = await teacher.callApi('POST', '/class-exams', {
+    id: randomUUID(),
+    classIds: [classId],
+    sourceKind: 'paper',
+    sourceId,
+    title: 'Sums',
+    durationMinutes: 30,
+    ...settings,
+  });
+  return `class-exams/${exam.id}`;
+};
+
+const startExam = async (page: Page, examPath: string) => {
+  await openLink(page, examPath);
+  await pressButton(page, 'Start exam');
+  await expect(page.getByRole('timer')).toBeVisible();
+};
+
+const pickChoice = (page: Page, name: string | RegExp) => page.getByRole('radio', { name }).click();
+
+const answerQuestions = async (page: Page, count: number, choice = 'right') => {
+  for (let index = 0; index < count; index += 1) {
+    await pickChoice(page, choice);
+    await pressButton(page, 'Next');
+  }
+};
+
+const submitExam = async (page: Page) => {
+  await pressButton(page, 'Submit');
+  await confirmDialog(page, 'Submit');
+};
+
+const expectScore = (page: Page, score: number) =>
+  expect(page.getByRole('img', { name: `Score ${score} out of 100` })).toBeVisible();
+
+test('acceptance 10: 7 correct answers of 10 score 70', async ({ api, openApp }) => {
+  const { teacher, student, classId } = await createClassroom(api);
+  const page = await openApp(student);
+  const shuffles = { shufflesQuestions: true, shufflesChoices: true };
+  await startExam(page, await setExam(teacher, classId, 10, shuffles));
+
+  await answerQuestions(page, 7);
+  await answerQuestions(page, 2, 'wrong');
+  await pressButton(page, 'Submit');
+  await expect(page.getByRole('alertdialog')).toContainText('1 question is unanswered: 10');
+  await confirmDialog(page, 'Submit');
+
+  await expectScore(page, 70);
+  await pressButton(page, 'Review wrong answers');
+  await expect(findText(page, 'Question 8 of 10')).toBeVisible();
+  await expect(findText(page, 'Your answer')).toBeVisible();
+});
+
+test('a pasted paper is fixed, set, sat through a dropped connection and a restart, and analysed', async ({
+  api,
+  openApp,
+}) => {
+  const { school, teacher, student, classId } = await createClassroom(api);
+  const teacherPage = await openApp(teacher);
+  await openLink(teacherPage, `classes/${classId}/exams/new`);
+  await pressButton(teacherPage, 'New paper');
+  await fillField(teacherPage, 'Paper name', 'General knowledge');
+  await pressButton(teacherPage, 'Paste or import');
+  await fillField(teacherPage, 'Or paste the paper', PASTED_PAPER);
+  await pressButton(teacherPage, 'Read questions');
+  await expect(findText(teacherPage, 'Line 4: No key')).toBeVisible();
+  await pickChoice(teacherPage, 'ค้างคาว');
+  await expect(findText(teacherPage, /No key/)).toBeHidden();
+  await pressButton(teacherPage, 'Add 3 questions');
+  await pressButton(teacherPage, 'Save');
+  await expect(teacherPage.getByRole('textbox', { name: 'Title' })).toHaveValue(
+    'General knowledge'
+  );
+  await teacherPage.getByRole('switch', { name: 'Shuffle questions' }).click();
+  const created = teacherPage.waitForResponse(response => response.status() === 201);
+  await pressButton(teacherPage, 'Set exam');
+  const examPath = `class-exams/${(await (await created).json())[0].id}`;
+
+  const page = await openApp(student);
+  await startExam(page, examPath);
+  await answerQuestions(page, 1, 'กรุงเทพ');
+  await expect(teacherPage.getByRole('progressbar', { name: 'Answered 1 of 3' })).toBeVisible();
+  await page.context().setOffline(true);
+  await answerQuestions(page, 1, 'ค้างคาว');
+  await expect(findText(page, '1 answer not sent')).toBeVisible();
+  // The preview's bundle comes from the server, so only the API stays unreachable for the restart.
+  await page.route('**/orgs/**', route => route.abort());
+  await page.context().setOffline(false);
+  await page.goto(new URL(page.url()).origin);
+  await expect(findText(page, 'Question 3 of 3')).toBeVisible();
+  await pickChoice(page, 'เจ็ดวัน');
+  await expect(findText(page, '2 answers not sent')).toBeVisible();
+  await page.unrouteAll();
+  await expect(findText(page, 'Answers saved')).toBeVisible();
+  await submitExam(page);
+  await expectScore(page, 67);
+
+  const guesser = await school.addMember('student', 'Gus Guesser');
+  await teacher.callApi('POST', `/classes/${classId}/students`, { userIds: [guesser.userId] });
+  const { attemptId } = await guesser.callApi('POST', `/${examPath}/attempts`, {
+    id: randomUUID(),
+  });
+  const changes = [{ questionIndex: 2, choiceIndex: 0, sequence: 1 }];
+  await guesser.callApi('POST', `/exam-attempts/${attemptId}/finish`, { changes });
+  await pressTab(teacherPage, 'Questions');
+  await pressButton(teacherPage, /Check the key/);
+  await pressButton(teacherPage, 'Correct the key or void');
+  await pickChoice(teacherPage, 'เจ็ดวัน');
+  await pressButton(teacherPage, 'Save and rescore');
+  await expect(
+    findText(teacherPage, /changed the key from ก to ข · 2 scores changed/)
+  ).toBeVisible();
+  await teacherPage.getByRole('dialog').getByRole('button', { name: 'Close' }).click();
+  await pressTab(teacherPage, 'Results');
+  await expect(findText(teacherPage, /Lowest 0 · Highest 100/)).toBeVisible();
+  expect((await receiveSharedFile(teacherPage, 'Export to Excel')).name).toMatch(/\.xlsx$/);
+});
+
+test('an exam opens and counts down by the server, whatever the phone’s clock', async ({
+  api,
+  openApp,
+}) => {
+  const { teacher, student, classId } = await createClassroom(api);
+  const opensAt = new Date(Date.now() - MINUTE_MS).toISOString();
+  const examPath = await setExam(teacher, classId, 2, { opensAt });
+  const page = await openApp(student);
+  await page.clock.setFixedTime(Date.now() - 5 * MINUTE_MS);
+  await startExam(page, examPath);
+
+  await page.clock.setFixedTime(Date.now() - 65 * MINUTE_MS);
+  await teacher.callApi('PUT', `/${examPath}/students/${student.userId}/extra-time`, {
+    extraMinutes: 10,
+  });
+
+  await expect(page.getByRole('timer')).toHaveText(/^39:/);
+});
+
+test.describe('with a server clock that moves', () => {
+  test.use({ hasOwnServer: true });
+
+  test('answers given offline until the timer ends wait for the teacher', async ({
+    api,
+    openApp,
+  }) => {
+    const { teacher, student, classId } = await createClassroom(api);
+    const examPath = await setExam(teacher, classId, 10);
+    const page = await openApp(student);
+    await page.clock.install();
+    await page.reload();
+    await startExam(page, examPath);
+    await answerQuestions(page, 7);
+    await expect(findText(page, 'Answers saved')).toBeVisible();
+    await page.context().setOffline(true);
+    await answerQuestions(page, 1);
+
+    await page.clock.fastForward(31 * MINUTE_MS);
+    await expect(findText(page, 'Waiting for a connection')).toBeVisible();
+    await api.advanceClock(32 * 60);
+    await page.context().setOffline(false);
+
+    await expectScore(page, 70);
+    const teacherPage = await openApp(teacher);
+    await openLink(teacherPage, examPath);
+    await pressButton(teacherPage, 'Review');
+    await pressButton(teacherPage, 'Accept');
+    await expect(findText(teacherPage, 'Score 80 out of 100')).toBeVisible();
+  });
+});
+
+test('an editor writes a past exam, and a student practises it', async ({ api, openApp }) => {
+  const school = await api.createOrganisation('school');
+  const editor = await school.addMember('editor', 'Eve Editor');
+  const itemId = randomUUID();
+  const item = {
+    kind: 'pastExam',
+    title: 'Mock',
+    level: 'M3',
+    learningArea: 'science',
+    subject: 'Science',
+  };
+  await editor.callApi('PUT', `/content-items/${itemId}`, item);
+  const editorPage = await openApp(editor);
+  await openLink(editorPage, `past-exams/${itemId}/questions`);
+  await pressButton(editorPage, 'Write a question');
+  await fillField(editorPage, 'Question', 'Which is a gas?');
+  await pressButton(editorPage, 'Remove choice ง');
+  await pressButton(editorPage, 'Remove choice ค');
+  await fillField(editorPage, 'Choice ก', 'Iron');
+  await fillField(editorPage, 'Choice ข', 'Oxygen');
+  await pickChoice(editorPage, 'ข is the right answer');
+  await pressButton(editorPage, 'Done');
+  await pressButton(editorPage, 'Options for question 1');
+  await pressButton(editorPage, 'Duplicate');
+  await expect(findText(editorPage, '2 questions')).toBeVisible();
+
+  await editorPage.reload();
+  await pressButton(editorPage, 'Save');
+  await expect(findText(editorPage, 'Saved')).toBeVisible();
+  await editor.callApi('POST', `/content-items/${itemId}/publish`);
+
+  const page = await openApp(await school.addMember('student', 'Sam Student'));
+  await startExam(page, `past-exams/${itemId}`);
+  await answerQuestions(page, 1, 'Oxygen');
+  await submitExam(page);
+  await expectScore(page, 50);
+  await pressButton(page, 'Close');
+  await expect(page.getByRole('button', { name: /Attempt 1/ })).toContainText('50');
+});

@@ -1,0 +1,131 @@
+import type { Page } from '@playwright/test';
+
+import { test } from './fixtures';
+import { confirmDialog, fillField, openLink, pressButton, pressTab } from '../support/actions';
+import type { Member } from '../support/api';
+
+const FINISHED_EXAM = 'สอบย่อย: พีทาโกรัส';
+const OPEN_EXAM = 'สอบท้ายหน่วย: พีทาโกรัส';
+const PASTED_PAPER = `1. คำในข้อใดเป็นคำสมาส
+ก. ผลไม้  ข. ราชการ  ค. แม่น้ำ  ง. รถไฟ
+3. คำว่า “สามัคคี” มาจากภาษาใด
+ก. บาลี  ข. เขมร  ค. จีน  ง. อังกฤษ
+เฉลย: ก`;
+
+const findItem = async (member: Member, path: string, text: string) =>
+  (await member.callApi('GET', path)).items.find((item: object) =>
+    JSON.stringify(item).includes(text)
+  );
+
+const findMathsClassId = async (member: Member) =>
+  (await findItem(member, '/classes', 'คณิตศาสตร์ 4')).id;
+
+const findExamPath = async (member: Member, title: string) => {
+  const path = `/classes/${await findMathsClassId(member)}/classwork?limit=100`;
+  return `class-exams/${(await findItem(member, path, title)).id}`;
+};
+
+const closeSheet = async (page: Page, closeLabel: string) => {
+  await page.getByRole('dialog').getByRole('button', { name: closeLabel, exact: true }).click();
+  await page.getByRole('dialog').waitFor({ state: 'hidden' });
+};
+
+test('teacher', async ({ openApp, signInDemo, capture, text: { exams, common } }) => {
+  const teacher = await signInDemo('teacher');
+  const page = await openApp(teacher);
+  await openLink(page, await findExamPath(teacher, OPEN_EXAM));
+  await capture(page, 'live');
+  await page.getByRole('button').filter({ hasText: '6/20' }).click();
+  await capture(page, 'extra-time');
+  await closeSheet(page, common.close);
+  await openLink(page, await findExamPath(teacher, FINISHED_EXAM));
+  await pressButton(page, exams.late.review);
+  await capture(page, 'late-answers');
+  await closeSheet(page, common.close);
+  await pressTab(page, exams.teacher.tabs.results);
+  await capture(page, 'statistics');
+  await pressTab(page, exams.teacher.tabs.questions);
+  await pressButton(page, new RegExp(exams.analysis.needsReview));
+  await capture(page, 'item-analysis');
+  await page.getByRole('button').filter({ hasText: 'p 0.' }).first().click();
+  await capture(page, 'item-detail');
+  await pressButton(page, exams.key.open);
+  await capture(page, 'key-correction');
+  await closeSheet(page, common.close);
+  await pressButton(page, common.more);
+  await capture(page, 'menu');
+  await pressButton(page, exams.form.editHeading);
+  await page.getByRole('button', { name: exams.form.gradePart }).scrollIntoViewIfNeeded();
+  await capture(page, 'settings');
+});
+
+test('authoring', async ({ openApp, signInDemo, capture, text: { exams, common } }) => {
+  const teacher = await signInDemo('teacher');
+  const page = await openApp(teacher);
+  await openLink(page, `classes/${await findMathsClassId(teacher)}/exams/new`);
+  await capture(page, 'form');
+  await page.getByRole('button', { name: `${exams.source.label}:` }).click();
+  await capture(page, 'sources');
+  await pressButton(page, exams.source.edit.replace('{{title}}', 'พีทาโกรัสและรากที่สอง'));
+  await page.waitForResponse('**/exam-papers/preview');
+  await capture(page, 'editor');
+  await page.getByRole('button').filter({ hasText: 'ยาว 3 และ 4' }).click();
+  await capture(page, 'question-form');
+  await pressButton(page, common.done);
+  await pressButton(page, exams.editor.preview);
+  await capture(page, 'preview');
+  await pressButton(page, common.close);
+  await pressButton(page, common.back);
+  await pressButton(page, exams.source.newPaper);
+  await capture(page, 'editor-empty');
+  await pressButton(page, exams.editor.import);
+  await capture(page, 'import');
+  await fillField(page, exams.import.paste, PASTED_PAPER);
+  await pressButton(page, exams.import.read);
+  await page.getByRole('radio').first().waitFor();
+  await capture(page, 'import-review');
+});
+
+test('results', async ({ openApp, signInDemo, capture, text: { exams } }) => {
+  const student = await signInDemo('student');
+  const page = await openApp(student);
+  await openLink(page, await findExamPath(student, FINISHED_EXAM));
+  await pressButton(page, new RegExp(exams.intro.attemptNumber.replace('{{number}}', '1')));
+  await capture(page, 'result');
+  await pressButton(page, exams.result.reviewWrong);
+  await capture(page, 'review');
+  const pastExam = await findItem(student, '/lessons?kind=pastExam', 'คณิตศาสตร์');
+  await openLink(page, `past-exams/${pastExam.id}`);
+  await capture(page, 'past-exam');
+});
+
+test('sitting', async ({ openApp, signInDemo, capture, text: { exams, common } }) => {
+  const [student, teacher] = [await signInDemo('student'), await signInDemo('teacher')];
+  const examPath = await findExamPath(student, OPEN_EXAM);
+  // An earlier project may have used the attempt on this server.
+  const { ownAttempts } = await student.callApi('GET', `/${examPath}`);
+  if (ownAttempts.length > 0)
+    await teacher.callApi('PUT', `/${examPath}/students/${student.userId}/retake`);
+  const page = await openApp(student);
+  await openLink(page, examPath);
+  await capture(page, 'intro');
+  await pressButton(page, ownAttempts.length > 0 ? exams.intro.startAgain : exams.intro.start);
+  await page.getByRole('radio').nth(1).click();
+  await capture(page, 'sitting');
+  await pressButton(page, exams.nextQuestion);
+  await pressButton(page, exams.sitting.flag);
+  await pressButton(page, exams.nextQuestion);
+  await page.context().setOffline(true);
+  await page.getByRole('radio').first().click();
+  await capture(page, 'sitting-offline');
+  await pressButton(page, exams.sitting.allQuestions);
+  await capture(page, 'question-grid');
+  await pressButton(page, exams.submit.action);
+  await capture(page, 'submit');
+  await confirmDialog(page, exams.submit.action);
+  await page.getByRole('button', { name: common.retry }).waitFor();
+  await capture(page, 'waiting');
+  await page.context().setOffline(false);
+  await page.getByText(exams.result.submitted).waitFor();
+  await capture(page, 'unreleased');
+});
