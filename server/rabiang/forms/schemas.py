@@ -14,6 +14,7 @@ from rabiang.organisations.schemas import Person
 MAX_FIELD_COUNT = 50
 SIGNATURE_WIDTH = 600
 SIGNATURE_HEIGHT = 300
+MAX_SIGNATURE_POINT_COUNT = 10_000
 
 
 class FormFieldType(StrEnum):
@@ -72,7 +73,7 @@ class SignaturePoint(ApiModel):
     y: float = Field(ge=0, le=SIGNATURE_HEIGHT)
 
 
-SignatureStroke = Annotated[list[SignaturePoint], Field(min_length=1, max_length=5_000)]
+SignatureStroke = Annotated[list[SignaturePoint], Field(min_length=1)]
 
 
 class FormResponseCreate(ApiModel):
@@ -80,6 +81,13 @@ class FormResponseCreate(ApiModel):
     version: int = Field(description="The version of the form that the user saw")
     values: dict[str, ShortText] = Field(max_length=MAX_FIELD_COUNT, description="By field id")
     signature_strokes: list[SignatureStroke] = Field(default=[], max_length=500)
+
+    @field_validator("signature_strokes")
+    @classmethod
+    def check_point_count(cls, strokes: list[SignatureStroke]) -> list[SignatureStroke]:
+        if (point_count := sum(map(len, strokes))) > MAX_SIGNATURE_POINT_COUNT:
+            raise ValueError(f"point_count={point_count} exceeds {MAX_SIGNATURE_POINT_COUNT}")
+        return strokes
 
 
 class FormResponseQuery(PageQuery):

@@ -60,6 +60,14 @@ async def test_approver_downloads_the_vertical_stroke_as_a_png(manager, member):
     assert [image.convert("L").getpixel((x, 150)) for x in (300, 320)] == [0, 255]
 
 
+async def test_signature_with_too_many_points_is_refused(manager, member):
+    form = await create_form(manager, "signature")
+
+    response = await submit_form(member, form, signatureStrokes=[VERTICAL_STROKE * 5_001])
+
+    assert response.json()["field"] == "signatureStrokes"
+
+
 async def test_retry_stores_one_response(manager, member):
     form = await create_form(manager, "text")
     response_id = str(uuid4())

@@ -10,7 +10,8 @@ import { createStylesHook, spacing } from '@/theme';
 import type { DateFormatter } from '@/utils/dates';
 import { formatHours, formatWeekday, sumSeconds } from '@/utils/workHours';
 
-const COLUMN_PERCENT = 100 / 7;
+// Rounded down, so that seven columns never exceed the row.
+const COLUMN_PERCENT = 14.28;
 
 /** The labels and calendar offset of a period's days, computed once for all of its people. */
 export const buildDayGrid = (formatter: DateFormatter, days: string[]) => ({
@@ -81,8 +82,7 @@ export const PersonHoursCard = ({ hours, grid, onPress }: PersonHoursCardProps) 
 const useStyles = createStylesHook(palette => ({
   card: { gap: spacing.sm },
   grid: { margin: -2 },
-  // Rounded down, so that seven columns never exceed the row.
-  slot: { width: '14.28%', padding: 2 },
+  slot: { width: `${COLUMN_PERCENT}%`, padding: 2 },
   cell: { alignItems: 'center', borderRadius: 8, backgroundColor: palette.background },
   workedCell: { backgroundColor: palette.tones.cyan.tint },
 }));

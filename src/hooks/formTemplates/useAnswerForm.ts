@@ -35,11 +35,14 @@ export const useAnswerForm = (fields: FormTemplateField[]) => {
   return useValidatedForm<Answers, Answers>(schema, {});
 };
 
-export const toResponseContent = (answers: Answers) => ({
-  values: Object.fromEntries(
-    Object.entries(answers).filter(
-      (entry): entry is [string, string] => typeof entry[1] === 'string'
-    )
-  ),
-  signatureStrokes: Object.values(answers).find(answer => Array.isArray(answer)) ?? [],
-});
+/** Leaves out the answers to questions that were removed while the user was filling in the form. */
+export const toResponseContent = (fields: FormTemplateField[], answers: Answers) => {
+  const values: Record<string, string> = {};
+  let signatureStrokes: Stroke[] = [];
+  for (const { id } of fields) {
+    const answer = answers[id];
+    if (Array.isArray(answer)) signatureStrokes = answer;
+    else if (answer) values[id] = answer;
+  }
+  return { values, signatureStrokes };
+};

@@ -12,6 +12,7 @@ export const tasks = {
   sendComment: 'Send comment',
   deleteComment: 'Delete comment',
   start: 'Start',
+  dueReminder: 'Task due at {{time}}',
   noMatches: 'No tasks match these filters',
   clearFilters: 'Clear filters',
   scopes: { mine: 'Mine', assignedByMe: 'Assigned by me', all: 'Everyone' },

@@ -14,6 +14,7 @@ export const tasks: typeof english = {
   sendComment: 'ส่งความคิดเห็น',
   deleteComment: 'ลบความคิดเห็น',
   start: 'เริ่มทำ',
+  dueReminder: 'งานครบกำหนดส่งเวลา {{time}}',
   noMatches: 'ไม่มีงานที่ตรงกับตัวกรอง',
   clearFilters: 'ล้างตัวกรอง',
   scopes: { mine: 'งานของฉัน', assignedByMe: 'ฉันมอบหมาย', all: 'ทุกคน' },

@@ -43,7 +43,7 @@ const FormFiller = ({ template, onTemplateChanged, onSubmitted }: FormFillerProp
     answers =>
       submission.mutate({
         path: { orgId, templateId: template.id },
-        body: { id, version: template.version, ...toResponseContent(answers) },
+        body: { id, version: template.version, ...toResponseContent(template.fields, answers) },
       }),
     // The marked question may be off screen.
     errors =>

@@ -1,0 +1,47 @@
+import type { Route } from '@playwright/test';
+
+import { test } from './fixtures';
+import { openLink, pressButton, pressTab } from '../support/actions';
+
+test('member', async ({ openApp, signInDemo, capture, text }) => {
+  const page = await openApp(await signInDemo('member'));
+  await openLink(page, 'tasks');
+  await capture(page, 'list');
+  await pressButton(page, /ตรวจสัญญา/);
+  await capture(page, 'returned');
+  await pressButton(page, text.tasks.submit.action);
+  await capture(page, 'submission');
+  await openLink(page, 'tasks');
+  await pressButton(page, /INV-1042/);
+  await capture(page, 'synced');
+  await page.context().setOffline(true);
+  await pressButton(page, text.common.back);
+  await capture(page, 'offline');
+});
+
+test('manager', async ({ openApp, signInDemo, capture, text }) => {
+  const page = await openApp(await signInDemo('manager'));
+  await openLink(page, 'tasks');
+  await pressTab(page, text.tasks.scopes.assignedByMe);
+  await capture(page, 'assigned');
+  await pressButton(page, /ใบราคา/);
+  await capture(page, 'review');
+  await pressButton(page, text.tasks.return.action);
+  await capture(page, 'return');
+  await pressButton(page, text.common.close);
+  await openLink(page, 'tasks/new');
+  await capture(page, 'form');
+  await page.getByRole('button', { name: `${text.tasks.assignee}:` }).click();
+  await capture(page, 'assignee');
+});
+
+test('loading, failed and empty', async ({ api, openApp, capture, text }) => {
+  const page = await openApp((await api.createOrganisation('work')).admin);
+  const heldRoute = new Promise<Route>(resolve => page.route('**/tasks?*', resolve, { times: 1 }));
+  await openLink(page, 'tasks');
+  await capture(page, 'loading', { isLoading: true });
+  await (await heldRoute).abort();
+  await capture(page, 'failed');
+  await pressButton(page, text.common.retry);
+  await capture(page, 'empty');
+});

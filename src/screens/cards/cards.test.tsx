@@ -1,0 +1,64 @@
+import { buildId } from '@test/fixtures/organisations';
+import { renderScreen } from '@test/renderScreen';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import type { CardDetail } from '@/services/api/generated/types.gen';
+
+import { CardListScreen } from './CardListScreen';
+import { CardScreen } from './CardScreen';
+
+const card: CardDetail = {
+  id: buildId(60),
+  kind: 'checklist',
+  title: 'Monday',
+  nextItemId: null,
+  items: ['Invoices', 'Payroll'].map((text, position) => ({
+    id: buildId(61 + position),
+    text,
+    position,
+    done: false,
+    at: null,
+    weekday: null,
+  })),
+};
+
+const renderCard = (routes = {}) =>
+  renderScreen(CardScreen, {
+    params: { cardId: card.id },
+    routes: { 'GET /cards': [card], ...routes },
+  });
+
+test('the list shows each card’s progress', async () => {
+  await renderScreen(CardListScreen, { routes: { 'GET /cards': [card] } });
+
+  expect(await screen.findByText('Checklist · 0 of 2 done')).toBeOnTheScreen();
+});
+
+test('a tick shows at once, and is undone when it cannot be saved', async () => {
+  let failRequest;
+  await renderCard({
+    'PUT /cards/:cardId/items/:itemId': () => new Promise((_, reject) => (failRequest = reject)),
+  });
+
+  fireEvent.press(await screen.findByRole('checkbox', { name: 'Invoices' }));
+  await screen.findByRole('checkbox', { name: 'Invoices', checked: true });
+  await waitFor(() => failRequest(new Error('timeout')));
+
+  expect(
+    await screen.findByRole('checkbox', { name: 'Invoices', checked: false })
+  ).toBeOnTheScreen();
+});
+
+test('an accessibility action reorders an item', async () => {
+  const { calls } = await renderCard({ 'PUT /cards/:cardId/order': card });
+
+  fireEvent(await screen.findByLabelText('Reorder Invoices'), 'accessibilityAction', {
+    nativeEvent: { actionName: 'moveDown' },
+  });
+
+  const expectedCall = {
+    route: 'PUT /cards/:cardId/order',
+    body: { itemIds: [buildId(62), buildId(61)] },
+  };
+  await waitFor(() => expect(calls).toContainEqual(expectedCall));
+});

@@ -1,0 +1,105 @@
+import { createRefusal } from '@test/fakeApi';
+import { buildId, buildPage, currentPerson } from '@test/fixtures/organisations';
+import { renderScreen } from '@test/renderScreen';
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import type { FormResponseDetail, FormTemplateDetail } from '@/services/api/generated/types.gen';
+
+import { FormBuilderScreen } from './FormBuilderScreen';
+import { FormFillScreen } from './FormFillScreen';
+import { FormListScreen } from './FormListScreen';
+import { FormResponseScreen } from './FormResponseScreen';
+import { FormResponsesScreen } from './FormResponsesScreen';
+
+const DAYS_FIELD_ID = buildId(51);
+
+const template: FormTemplateDetail = {
+  id: buildId(50),
+  title: 'Leave',
+  description: '',
+  version: 1,
+  approver: currentPerson,
+  isEditable: true,
+  areResponsesVisible: true,
+  fields: [
+    { id: DAYS_FIELD_ID, type: 'number', label: 'Days', required: true, options: [] },
+    { id: buildId(52), type: 'signature', label: 'Employee', required: true, options: [] },
+  ],
+};
+
+const response: FormResponseDetail = {
+  ...template,
+  person: currentPerson,
+  status: 'rejected',
+  submittedAt: '2027-01-11T02:00:00Z',
+  decidedAt: '2027-01-11T03:00:00Z',
+  decisionComment: 'Busy week',
+  values: { [DAYS_FIELD_ID]: '2' },
+  signature: null,
+  allowedActions: [],
+};
+
+const params = { templateId: template.id, responseId: response.id };
+const routes = {
+  'GET /forms': buildPage([template]),
+  'GET /forms/:templateId': template,
+  'GET /form-responses': buildPage([response]),
+  'GET /form-responses/:responseId': response,
+  'GET /members': buildPage([]),
+};
+
+const submitDays = async (text: string) => {
+  fireEvent.changeText(await screen.findByLabelText('Days'), text);
+  fireEvent.press(screen.getByRole('button', { name: 'Submit' }));
+};
+
+test('the list says where a form goes', async () => {
+  await renderScreen(FormListScreen, { routes });
+
+  expect(await screen.findByText('2 questions · Goes to Somsri')).toBeOnTheScreen();
+});
+
+test('a malformed number and a missing signature are both marked', async () => {
+  await renderScreen(FormFillScreen, { params, routes });
+
+  await submitDays('two');
+
+  expect(await screen.findByText('Enter a number')).toBeOnTheScreen();
+  expect(screen.getByText('Sign in the box before you submit')).toBeOnTheScreen();
+});
+
+test('the server’s refusal of an answer is shown, and the answer stays', async () => {
+  await renderScreen(FormFillScreen, {
+    params,
+    routes: {
+      'GET /forms/:templateId': { ...template, fields: template.fields.slice(0, 1) },
+      'POST /forms/:templateId/responses': () =>
+        Promise.reject(createRefusal(422, 'form_number_invalid', DAYS_FIELD_ID)),
+    },
+  });
+
+  await submitDays('๒');
+
+  expect(await screen.findByText('Enter a number')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Days')).toHaveDisplayValue('๒');
+});
+
+test('a form without questions is not published', async () => {
+  await renderScreen(FormBuilderScreen, { routes });
+
+  fireEvent.press(screen.getByRole('button', { name: 'Publish form' }));
+
+  expect(await screen.findByText('Add at least one question')).toBeOnTheScreen();
+});
+
+test('a form’s responses are listed by person', async () => {
+  await renderScreen(FormResponsesScreen, { params, routes });
+
+  expect(await screen.findByText(currentPerson.displayName)).toBeOnTheScreen();
+});
+
+test('a rejected response shows the reason', async () => {
+  await renderScreen(FormResponseScreen, { params, routes });
+
+  expect(await screen.findByText(/Busy week/)).toBeOnTheScreen();
+});

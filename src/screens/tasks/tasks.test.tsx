@@ -1,0 +1,87 @@
+import { createRefusal } from '@test/fakeApi';
+import { buildId, buildPage, currentPerson } from '@test/fixtures/organisations';
+import { renderScreen } from '@test/renderScreen';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { ApprovalsScreen } from '@/screens/approvals/ApprovalsScreen';
+import type { TaskDetail } from '@/services/api/generated/types.gen';
+
+import { TaskFormScreen } from './TaskFormScreen';
+import { TaskListScreen } from './TaskListScreen';
+import { TaskScreen } from './TaskScreen';
+import { TaskSubmissionScreen } from './TaskSubmissionScreen';
+
+const task: TaskDetail = {
+  id: buildId(40),
+  title: 'Price list',
+  description: '',
+  priority: 'urgent',
+  status: 'submitted',
+  dueAt: '2020-01-10T10:00:00Z',
+  assignee: currentPerson,
+  creator: currentPerson,
+  sourceName: null,
+  sourceUrl: null,
+  attachments: [],
+  events: [],
+  allowedActions: ['approve', 'return', 'comment'],
+  isEditable: true,
+  isDeletable: true,
+};
+
+test('the list groups a task by its due date', async () => {
+  await renderScreen(TaskListScreen, { routes: { 'GET /tasks': buildPage([task]) } });
+
+  expect(await screen.findByRole('heading', { name: 'Past due' })).toBeOnTheScreen();
+  expect(screen.getByText('Urgent · 10 Jan')).toBeOnTheScreen();
+});
+
+test('the second of two approvers is told that the task has moved on', async () => {
+  await renderScreen(TaskScreen, {
+    params: { taskId: task.id },
+    routes: {
+      'GET /tasks/:taskId': task,
+      'POST /tasks/:taskId/actions': () =>
+        Promise.reject(createRefusal(409, 'task_transition_invalid')),
+    },
+  });
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Approve' }));
+
+  expect(await screen.findByText(/status has changed/)).toBeOnTheScreen();
+});
+
+test('a task needs a title', async () => {
+  await renderScreen(TaskFormScreen);
+
+  fireEvent.press(screen.getByRole('button', { name: 'Create task' }));
+
+  expect(await screen.findByText('Fill this in')).toBeOnTheScreen();
+});
+
+test('a submission that is sent again keeps its id', async () => {
+  const { calls } = await renderScreen(TaskSubmissionScreen, {
+    params: { taskId: task.id, title: task.title },
+    routes: { 'POST /tasks/:taskId/actions': () => Promise.reject(new Error('timeout')) },
+  });
+
+  fireEvent.press(screen.getByRole('button', { name: 'Send for approval' }));
+  await screen.findByRole('button', { name: 'Retry' });
+  fireEvent.press(screen.getByRole('button', { name: 'Send for approval' }));
+
+  await waitFor(() => expect(calls).toHaveLength(2));
+  expect(calls[1].body).toEqual(calls[0].body);
+});
+
+test('approvals names the person who is waiting', async () => {
+  const approval = {
+    id: task.id,
+    kind: 'task',
+    title: task.title,
+    person: currentPerson,
+    requestedAt: '2027-01-11T02:00:00Z',
+  };
+  await renderScreen(ApprovalsScreen, { routes: { 'GET /approvals': buildPage([approval]) } });
+
+  expect(await screen.findByText('Somsri Jaingam · 09:00')).toBeOnTheScreen();
+});
