@@ -1,4 +1,5 @@
 import {
+  attachFile,
   confirmDialog,
   fillField,
   findText,
@@ -6,6 +7,7 @@ import {
   pressButton,
   pressTab,
 } from './support/actions';
+import { PASSWORD } from './support/api';
 import { expect, test } from './support/fixtures';
 
 test('a wrong password is shown on the form', async ({ api, openApp }) => {
@@ -66,4 +68,33 @@ test('a revoked session returns to Sign in', async ({ api, openApp }) => {
   await api.request('POST', '/auth/logout', undefined, admin.token);
 
   await expect(page.getByRole('button', { name: 'Sign in' })).toBeVisible();
+});
+
+test('a new name and photo show on the profile', async ({ api, openApp }) => {
+  const { admin } = await api.createOrganisation('work');
+  const page = await openApp(admin);
+  await pressTab(page, 'Profile');
+
+  await pressButton(page, 'Change photo');
+  await attachFile(page, 'Photos', 'assets/icon.png');
+  await pressButton(page, 'Edit name');
+  await fillField(page, 'Full name', 'Ada Lovelace');
+  await pressButton(page, 'Save');
+
+  await expect(findText(page, 'Ada Lovelace')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Change photo' }).locator('img')).toBeVisible();
+});
+
+test('a deleted account cannot sign in', async ({ api, openApp }) => {
+  const { admin } = await api.createOrganisation('work');
+  const page = await openApp(admin);
+  await pressTab(page, 'Profile');
+
+  await pressButton(page, 'Delete account');
+  await fillField(page, 'Current password', PASSWORD);
+  await pressButton(page, 'Delete my account');
+  await confirmDialog(page, 'Delete account');
+
+  await expect(page.getByRole('button', { name: 'Sign in' })).toBeVisible();
+  await expect(api.signIn(admin.email, PASSWORD)).rejects.toThrow('401');
 });

@@ -5,6 +5,12 @@ import { generateEmail, PASSWORD } from '../support/api';
 test('signing in and up', async ({ openApp, capture, text }) => {
   const page = await openApp();
   await capture(page, 'sign-in');
+  await pressTab(page, text.accounts.studentCode);
+  await capture(page, 'sign-in-student');
+  await pressButton(page, text.accounts.activation.open);
+  await capture(page, 'activation');
+  await pressButton(page, text.common.back);
+  await pressTab(page, text.accounts.email);
   await pressButton(page, text.accounts.signIn.forgotPassword);
   await fillField(page, text.accounts.email, generateEmail());
   await pressButton(page, text.accounts.forgot.action);
@@ -27,6 +33,15 @@ test('profile', async ({ openApp, signInDemo, capture, text }) => {
   const page = await openApp(await signInDemo('teacher'));
   await openLink(page, 'profile');
   await capture(page, 'profile');
+  for (const [label, name] of [
+    [text.accounts.profile.editName, 'edit-name'],
+    [text.accounts.passwordChange.title, 'change-password'],
+    [text.accounts.deletion.title, 'delete-account'],
+  ]) {
+    await pressButton(page, label);
+    await capture(page, name);
+    await pressButton(page, text.common.close);
+  }
   await pressButton(page, text.accounts.signOut.action);
   await capture(page, 'sign-out');
 });

@@ -1,1 +1,4 @@
-export type NotificationRouteParams = Record<never, never>;
+export type NotificationRouteParams = {
+  NotificationInbox: undefined;
+  NotificationSettings: undefined;
+};

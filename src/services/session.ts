@@ -5,8 +5,13 @@ import { Image } from 'expo-image';
 import type { Adapters } from '@/adapters';
 import { setOrganisations, SIGNED_OUT, useSessionStore } from '@/store/session';
 
-import { listOrganisations, renewSession, signOut } from './api/generated/sdk.gen';
-import type { SessionGrant } from './api/generated/types.gen';
+import {
+  listOrganisations,
+  renewSession,
+  signOut,
+  unregisterPushToken,
+} from './api/generated/sdk.gen';
+import type { JoinedOrganisation, SessionGrant } from './api/generated/types.gen';
 import { eraseUserKeys, getUserDirectory } from './userStorage';
 
 const TOKEN_KEY = 'accessToken';
@@ -26,6 +31,12 @@ export const refreshOrganisations = async () => {
   const { token } = useSessionStore.getState();
   const response = await listOrganisations().catch(ignoreFailure);
   if (response && useSessionStore.getState().token === token) setOrganisations(response.data);
+};
+
+/** Applies the server's reply to a change of one organisation. */
+export const replaceOrganisation = (changed: JoinedOrganisation) => {
+  const { organisations } = useSessionStore.getState();
+  setOrganisations(organisations.map(other => (other.id === changed.id ? changed : other)));
 };
 
 export const restoreSession = async (adapters: Adapters) => {
@@ -51,6 +62,7 @@ export const startSession = async (adapters: Adapters, { accessToken, userId }: 
 export const expireSession = async (adapters: Adapters) => {
   useSessionStore.setState(SIGNED_OUT);
   await adapters.secureStore.deleteItem(TOKEN_KEY);
+  await adapters.notifier.clearAll().catch(adapters.crashReporter.recordError);
 };
 
 /** Returns to Sign in and erases all that the device holds for the user. */
@@ -65,6 +77,7 @@ export const eraseSession = async (adapters: Adapters, userId: string) => {
 };
 
 export const endSession = async (adapters: Adapters, userId: string) => {
+  await unregisterPushToken().catch(ignoreFailure);
   await signOut().catch(ignoreFailure);
   await eraseSession(adapters, userId);
 };

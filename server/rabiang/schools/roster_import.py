@@ -20,7 +20,7 @@ from rabiang.schools.homerooms import load_or_create_homeroom_ids
 from rabiang.schools.models import Enrolment, Homeroom, StudentRecord
 from rabiang.schools.roster_cells import RoomLabel, build_display_name
 from rabiang.schools.roster_parser import parse_roster
-from rabiang.schools.schemas import RosterImportResult, RosterPreview, RosterStudent
+from rabiang.schools.schemas import ImportedStudent, RosterImportResult, RosterPreview
 from rabiang.schools.student_codes import get_student_key
 from rabiang.schools.students import NewSchoolLogin, create_school_logins
 from rabiang.schools.terms import get_current_term, select_current_academic_year
@@ -30,7 +30,7 @@ from rabiang.schools.terms import get_current_term, select_current_academic_year
 class StudentChange:
     """How a roster row differs from the student who already has its ID."""
 
-    student: RosterStudent
+    student: ImportedStudent
     user_id: UUID
     is_renamed: bool
     is_restored: bool
@@ -44,11 +44,11 @@ class StudentChange:
 
 @dataclass(frozen=True, slots=True)
 class RosterDifference:
-    new_students: list[RosterStudent] = field(default_factory=list)
+    new_students: list[ImportedStudent] = field(default_factory=list)
     changes: list[StudentChange] = field(default_factory=list)
 
 
-def get_display_name(student: RosterStudent) -> str:
+def get_display_name(student: ImportedStudent) -> str:
     return build_display_name(student.name_prefix, student.first_name, student.last_name)
 
 
@@ -80,7 +80,7 @@ async def load_records_by_key(uow: UnitOfWork, org_id: UUID) -> dict[str, Any]:
 
 
 async def compare_roster(
-    uow: UnitOfWork, org_id: UUID, students: list[RosterStudent]
+    uow: UnitOfWork, org_id: UUID, students: list[ImportedStudent]
 ) -> RosterDifference:
     records = await load_records_by_key(uow, org_id)
     difference = RosterDifference()
@@ -137,7 +137,7 @@ async def update_school_logins(uow: UnitOfWork, org_id: UUID, changes: list[Stud
         )
 
 
-def require_distinct_students(students: list[RosterStudent]) -> None:
+def require_distinct_students(students: list[ImportedStudent]) -> None:
     if len({get_student_key(student.student_code) for student in students}) < len(students):
         raise InvalidInputError(
             CoreErrorCode.INVALID_INPUT, "students repeats a student_code", field="students"
@@ -145,7 +145,7 @@ def require_distinct_students(students: list[RosterStudent]) -> None:
 
 
 async def import_roster(
-    uow: UnitOfWork, caller: Caller, students: list[RosterStudent]
+    uow: UnitOfWork, caller: Caller, students: list[ImportedStudent]
 ) -> tuple[RosterImportResult, list[Placement]]:
     """Return the counts, and the placements of the students who are new to their homeroom."""
     caller.require_permission(Permission.MANAGE_ALL_CLASSES)
@@ -156,7 +156,7 @@ async def import_roster(
     rooms = {(student.level, student.room_number) for student in students}
     homeroom_ids = await load_or_create_homeroom_ids(uow, caller.org_id, academic_year, rooms)
 
-    def build_placement(user_id: UUID, student: RosterStudent) -> Placement:
+    def build_placement(user_id: UUID, student: ImportedStudent) -> Placement:
         homeroom_id = homeroom_ids[student.level, student.room_number]
         return Placement(user_id, homeroom_id, student.roll_number)
 

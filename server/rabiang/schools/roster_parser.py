@@ -21,9 +21,9 @@ from rabiang.schools.roster_rows import (
 )
 from rabiang.schools.schemas import (
     MAX_ROSTER_ROW_COUNT,
+    ImportedStudent,
     RosterRowError,
     RosterRowErrorCode,
-    RosterStudent,
 )
 from rabiang.schools.student_codes import get_student_key
 
@@ -38,7 +38,7 @@ OTHER_LEVEL = re.compile(r"ชั้น ?(อนุบาล|อ\.|เตรี�
 
 @dataclass(frozen=True, slots=True)
 class ParsedRoster:
-    students: list[RosterStudent]
+    students: list[ImportedStudent]
     errors: list[RosterRowError]
 
 
@@ -75,7 +75,7 @@ def apply_title(title: RoomLabel, text: str) -> RoomLabel:
 
 def read_sheet(
     rows: Iterable[TableRow], title: RoomLabel
-) -> Iterator[tuple[TableRow, RosterStudent | RosterRowErrorCode]]:
+) -> Iterator[tuple[TableRow, ImportedStudent | RosterRowErrorCode]]:
     header: Header | None = None
     for row in rows:
         has_student_code = header and list_student_codes(header, row.cells)
@@ -102,7 +102,7 @@ def parse_roster(content: bytes, default_room: RoomLabel) -> ParsedRoster:
             field="file",
         )
     has_several_sheets = rows[0].sheet_name != rows[-1].sheet_name
-    students: dict[str, RosterStudent] = {}
+    students: dict[str, ImportedStudent] = {}
     errors: list[RosterRowError] = []
     for sheet_name, sheet_rows in groupby(rows, key=lambda row: row.sheet_name):
         for row, result in read_sheet(sheet_rows, apply_title(default_room, sheet_name or "")):

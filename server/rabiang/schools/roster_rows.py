@@ -18,13 +18,13 @@ from rabiang.schools.schemas import (
     MAX_ROLL_NUMBER,
     MAX_ROOM_NUMBER,
     STUDENT_CODE_PATTERN,
+    ImportedStudent,
     RosterRowErrorCode,
-    RosterStudent,
 )
 
 STUDENT_CODE = re.compile(STUDENT_CODE_PATTERN)
-# As spreadsheets write it: "12", "'012", "12." or "12.0".
-WHOLE_NUMBER = re.compile(r"'?([0-9]{1,20})(\.0*)?")
+# As spreadsheets write it: "12", "'012", "12.", "12.0" or "4,201".
+WHOLE_NUMBER = re.compile(r"'?([0-9]{1,20}|[0-9]{1,3}(?:,[0-9]{3}){1,2})(?:\.0{0,2})?")
 # A heading merged over the prefix, first name and surname leaves two blank headings after it.
 MAX_MERGED_CELL_COUNT = 2
 
@@ -72,7 +72,7 @@ def read_header(cells: list[str]) -> Header | None:
 
 def read_digits(cell: str) -> str:
     match = WHOLE_NUMBER.fullmatch(fold_for_search(cell))
-    return match[1] if match else ""
+    return match[1].replace(",", "") if match else ""
 
 
 def list_student_codes(header: Header, cells: list[str]) -> list[str]:
@@ -152,7 +152,7 @@ def read_roll_number(header: Header, cells: list[str]) -> int | None:
     return roll_number
 
 
-def read_student(header: Header, cells: list[str], title: RoomLabel) -> RosterStudent:
+def read_student(header: Header, cells: list[str], title: RoomLabel) -> ImportedStudent:
     student_code = read_student_code(header, cells)
     prefix, first_name, last_name = read_name(header, cells)
     room = read_room(header, cells, title)
@@ -160,7 +160,7 @@ def read_student(header: Header, cells: list[str], title: RoomLabel) -> RosterSt
         raise RowError(RosterRowErrorCode.LEVEL_INVALID)
     if room.room_number is None or not 1 <= room.room_number <= MAX_ROOM_NUMBER:
         raise RowError(RosterRowErrorCode.ROOM_INVALID)
-    return RosterStudent(
+    return ImportedStudent(
         student_code=student_code,
         name_prefix=prefix,
         first_name=first_name,

@@ -89,7 +89,7 @@ class SchoolStudentInput(ApiModel):
     joins_classes: bool = Field(description="On a move, also join the new homeroom's classes")
 
 
-class RosterStudent(ApiModel):
+class ImportedStudent(ApiModel):
     student_code: StudentCode
     name_prefix: str = Field(max_length=MAX_PREFIX_LENGTH)
     first_name: str = Field(min_length=1, max_length=MAX_NAME_LENGTH)
@@ -122,14 +122,14 @@ class RosterRowError(ApiModel):
 
 
 class RosterPreview(ApiModel):
-    students: list[RosterStudent]
+    students: list[ImportedStudent]
     errors: list[RosterRowError]
     new_student_codes: list[str]
     changed_student_codes: list[str]
 
 
 class RosterImport(ApiModel):
-    students: list[RosterStudent] = Field(min_length=1, max_length=MAX_ROSTER_ROW_COUNT)
+    students: list[ImportedStudent] = Field(min_length=1, max_length=MAX_ROSTER_ROW_COUNT)
 
 
 class RosterImportResult(ApiModel):

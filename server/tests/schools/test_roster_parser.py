@@ -67,6 +67,7 @@ def test_clean_roster_gives_each_field():
         pytest.param(CLEAN.replace(",", ";"), "utf-8", id="semicolons"),
         pytest.param(CLEAN.replace("\n", "\r\n,,,\r\n"), "utf-8", id="blank rows"),
         pytest.param(CLEAN.translate(str.maketrans("0124", "๐๑๒๔")), "utf-8", id="thai digits"),
+        pytest.param(CLEAN.replace("04201", '"04,201"'), "utf-8", id="thousands separator"),
         pytest.param(CLASS_LISTS, "utf-8", id="titles and several rooms"),
         pytest.param(MERGED_HEADING, "utf-8", id="merged name heading"),
     ],

@@ -1,3 +1,4 @@
+import IdCard from 'lucide-react-native/icons/id-card';
 import Lock from 'lucide-react-native/icons/lock';
 import Mail from 'lucide-react-native/icons/mail';
 
@@ -21,3 +22,11 @@ export const NEW_PASSWORD_INPUT_PROPS = {
   ...PASSWORD_INPUT_PROPS,
   autoComplete: 'new-password',
 } as const;
+
+export const CODE_INPUT_PROPS = {
+  autoCapitalize: 'characters',
+  autoComplete: 'off',
+  autoCorrect: false,
+} as const;
+
+export const STUDENT_CODE_INPUT_PROPS = { icon: IdCard, keyboardType: 'number-pad' } as const;

@@ -1,17 +1,36 @@
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Share from 'lucide-react-native/icons/share';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Column, Gradient, IconButton, Row, Text } from '@/components/ui';
+import { useApiMutation } from '@/hooks/api/useApiMutation';
 import { useMembership } from '@/hooks/app/useMembership';
 import { useAdapters } from '@/hooks/app/useServices';
+import { rotateInviteCodeMutation } from '@/services/api/generated/@tanstack/react-query.gen';
+import { replaceOrganisation } from '@/services/session';
+import { askConfirmation } from '@/store/feedback';
 import { radii, spacing } from '@/theme';
 
 export const InviteCodeCard = () => {
   const { t } = useTranslation('organisations');
   const { system } = useAdapters();
-  const { name, inviteCode } = useMembership().organisation;
+  const { orgId, organisation, hasPermission } = useMembership();
+  const { name, inviteCode } = organisation;
+  const rotation = useApiMutation({
+    ...rotateInviteCodeMutation(),
+    onSuccess: replaceOrganisation,
+  });
   if (!inviteCode) return null;
+
+  const rotateCode = async () => {
+    const isConfirmed = await askConfirmation({
+      title: t('rotate.title'),
+      message: t('rotate.message'),
+      confirmLabel: t('rotate.action'),
+    });
+    if (isConfirmed) rotation.mutate({ path: { orgId } });
+  };
 
   return (
     <Gradient hasRings style={styles.card}>
@@ -30,6 +49,15 @@ export const InviteCodeCard = () => {
             {inviteCode}
           </Text>
         </Column>
+        {hasPermission('manageOrganisation') && (
+          <IconButton
+            icon={RefreshCw}
+            label={t('rotate.action')}
+            variant="onGradient"
+            isDisabled={rotation.isPending}
+            onPress={rotateCode}
+          />
+        )}
         <IconButton
           icon={Share}
           label={t('shareInvite')}

@@ -2,10 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 
-import { Button, ChoiceRow, Column, IconTile, Sheet } from '@/components/ui';
+import { Button, ChoiceRow, Column, Sheet } from '@/components/ui';
 import { useSessionStore } from '@/store/session';
 
-import { ORGANISATION_TYPE_STYLES } from './organisationTypes';
+import { OrganisationLogo } from './OrganisationLogo';
 
 export const OrganisationSheet = ({
   isOpen,
@@ -21,13 +21,13 @@ export const OrganisationSheet = ({
   return (
     <Sheet title={t('switcher.title')} isOpen={isOpen} onClose={onClose}>
       <Column gap="none">
-        {organisations.map(({ id, name, type, role, status }) => (
+        {organisations.map(({ id, name, type, logoUrl, role, status }) => (
           <ChoiceRow
             key={id}
             role="radio"
             title={name}
             subtitle={status === 'active' ? t(`common:roles.${role}`) : t('waiting.title')}
-            leading={<IconTile {...ORGANISATION_TYPE_STYLES[type]} />}
+            leading={<OrganisationLogo type={type} logoUrl={logoUrl} />}
             isChecked={id === orgId}
             onPress={() => {
               onClose();

@@ -1,94 +1,133 @@
-import Building from 'lucide-react-native/icons/building';
-import Languages from 'lucide-react-native/icons/languages';
+import { useNavigation } from '@react-navigation/native';
+import Ban from 'lucide-react-native/icons/ban';
+import Bell from 'lucide-react-native/icons/bell';
+import DoorOpen from 'lucide-react-native/icons/door-open';
+import KeyRound from 'lucide-react-native/icons/key-round';
 import LogOut from 'lucide-react-native/icons/log-out';
-import SunMoon from 'lucide-react-native/icons/sun-moon';
+import Trash from 'lucide-react-native/icons/trash-2';
+import UserPen from 'lucide-react-native/icons/user-pen';
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { DevicePreferenceRows } from '@/components/accounts/DevicePreferenceRows';
+import { ProfileCard } from '@/components/accounts/ProfileCard';
+import { OrganisationLogo } from '@/components/organisations/OrganisationLogo';
 import { OrganisationSheet } from '@/components/organisations/OrganisationSheet';
 import {
-  Avatar,
   Button,
   IconTile,
   ListRow,
-  OptionSheet,
   QueryView,
   RowGroup,
   RowSkeleton,
   Screen,
   ScrollContent,
 } from '@/components/ui';
+import { useAccountQuery } from '@/hooks/accounts/useAccountQueries';
 import { useSignOut } from '@/hooks/accounts/useSignOut';
-import { PERSISTED, useApiQuery } from '@/hooks/api/useApiQuery';
 import { useMembership } from '@/hooks/app/useMembership';
-import { getAccountOptions } from '@/services/api/generated/@tanstack/react-query.gen';
-import { usePreferences } from '@/store/preferences';
-
-const LANGUAGES = ['th', 'en'] as const;
-const THEMES = ['system', 'light', 'dark'] as const;
+import { useLeaveOrganisation } from '@/hooks/organisations/useLeaveOrganisation';
+import { openPath } from '@/store/pendingLink';
 
 export const ProfileScreen = () => {
-  const { t } = useTranslation(['accounts', 'common']);
-  const { organisation } = useMembership();
-  const { language, theme } = usePreferences();
-  const accountQuery = useApiQuery({ ...getAccountOptions(), ...PERSISTED });
+  const { t } = useTranslation(['accounts', 'common', 'organisations', 'schools', 'notifications']);
+  const navigation = useNavigation();
+  const { organisation, hasPermission } = useMembership();
+  const accountQuery = useAccountQuery();
   const signOut = useSignOut();
-  const [openSheet, setOpenSheet] = useState<'organisation' | 'language' | 'theme' | null>(null);
-  const closeSheet = () => setOpenSheet(null);
+  const leaveOrganisation = useLeaveOrganisation();
+  const [isSwitcherOpen, setIsSwitcherOpen] = useState(false);
+  const account = accountQuery.data;
+  const isActive = organisation.status === 'active';
+  const hasEmail = !!account?.email;
 
   return (
     <Screen variant="tab" title={t('common:tabs.Profile')}>
       <ScrollContent>
         <QueryView query={accountQuery} skeleton={<RowSkeleton rowCount={1} />}>
-          {account => (
-            <RowGroup>
-              <ListRow
-                title={account.displayName}
-                subtitle={account.email ?? undefined}
-                leading={<Avatar person={account} size={56} />}
-              />
-            </RowGroup>
-          )}
+          {loadedAccount => <ProfileCard account={loadedAccount} />}
         </QueryView>
+        {hasEmail && (
+          <RowGroup>
+            <ListRow
+              title={t('profile.switchOrganisation')}
+              subtitle={organisation.name}
+              leading={
+                <OrganisationLogo
+                  type={organisation.type}
+                  logoUrl={organisation.logoUrl}
+                  size={36}
+                />
+              }
+              onPress={() => setIsSwitcherOpen(true)}
+            />
+            {hasPermission('teach') && (
+              <ListRow
+                title={t('schools:homerooms.title')}
+                leading={<IconTile icon={Users} tone="green" size={36} />}
+                onPress={() => navigation.navigate('HomeroomList')}
+              />
+            )}
+            {hasPermission('approveJoiners') && (
+              <ListRow
+                title={t('profile.inviteCodeAndRequests')}
+                leading={<IconTile icon={UserPlus} tone="pink" size={36} />}
+                onPress={() => navigation.navigate('Joiners')}
+              />
+            )}
+          </RowGroup>
+        )}
         <RowGroup>
-          <ListRow
-            title={t('profile.switchOrganisation')}
-            subtitle={organisation.name}
-            leading={<IconTile icon={Building} tone="blue" />}
-            onPress={() => setOpenSheet('organisation')}
-          />
-          <ListRow
-            title={t('profile.language')}
-            subtitle={t(`common:languages.${language}`)}
-            leading={<IconTile icon={Languages} tone="purple" />}
-            onPress={() => setOpenSheet('language')}
-          />
-          <ListRow
-            title={t('profile.theme')}
-            subtitle={t(`profile.themes.${theme}`)}
-            leading={<IconTile icon={SunMoon} tone="amber" />}
-            onPress={() => setOpenSheet('theme')}
-          />
+          <DevicePreferenceRows />
+          {isActive && (
+            <ListRow
+              title={t('notifications:settings.title')}
+              leading={<IconTile icon={Bell} tone="cyan" size={36} />}
+              onPress={() => navigation.navigate('NotificationSettings')}
+            />
+          )}
+          {isActive && (
+            <ListRow
+              title={t('profile.blockedPeople')}
+              leading={<IconTile icon={Ban} tone="gray" size={36} />}
+              onPress={() => openPath('blocked')}
+            />
+          )}
         </RowGroup>
-        <Button variant="danger" icon={LogOut} label={t('signOut.action')} onPress={signOut} />
+        <RowGroup>
+          {hasEmail && (
+            <ListRow
+              title={t('profile.editName')}
+              leading={<IconTile icon={UserPen} tone="blue" size={36} />}
+              onPress={() => navigation.navigate('EditName', { displayName: account.displayName })}
+            />
+          )}
+          <ListRow
+            title={t('passwordChange.title')}
+            leading={<IconTile icon={KeyRound} tone="indigo" size={36} />}
+            onPress={() => navigation.navigate('ChangePassword')}
+          />
+          {hasEmail && isActive && (
+            <ListRow
+              title={t('organisations:leave.action')}
+              leading={<IconTile icon={DoorOpen} tone="gray" size={36} />}
+              onPress={leaveOrganisation}
+            />
+          )}
+          {hasEmail && (
+            <ListRow
+              title={t('deletion.title')}
+              titleColor="red"
+              leading={<IconTile icon={Trash} tone="red" size={36} />}
+              onPress={() => navigation.navigate('DeleteAccount')}
+            />
+          )}
+        </RowGroup>
+        <Button variant="outline" icon={LogOut} label={t('signOut.action')} onPress={signOut} />
       </ScrollContent>
-      <OrganisationSheet isOpen={openSheet === 'organisation'} onClose={closeSheet} />
-      <OptionSheet
-        title={t('profile.language')}
-        isOpen={openSheet === 'language'}
-        onClose={closeSheet}
-        options={LANGUAGES.map(value => ({ value, label: t(`common:languages.${value}`) }))}
-        value={language}
-        onChange={value => usePreferences.setState({ language: value })}
-      />
-      <OptionSheet
-        title={t('profile.theme')}
-        isOpen={openSheet === 'theme'}
-        onClose={closeSheet}
-        options={THEMES.map(value => ({ value, label: t(`profile.themes.${value}`) }))}
-        value={theme}
-        onChange={value => usePreferences.setState({ theme: value })}
-      />
+      <OrganisationSheet isOpen={isSwitcherOpen} onClose={() => setIsSwitcherOpen(false)} />
     </Screen>
   );
 };

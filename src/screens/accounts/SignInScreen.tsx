@@ -1,27 +1,23 @@
+import MailOpen from 'lucide-react-native/icons/mail-open';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
 
-import { EMAIL_INPUT_PROPS, PASSWORD_INPUT_PROPS } from '@/components/accounts/inputProps';
+import { EmailSignInForm } from '@/components/accounts/EmailSignInForm';
+import { StudentSignInForm } from '@/components/accounts/StudentSignInForm';
 import { WelcomeLayout } from '@/components/accounts/WelcomeLayout';
-import { Button, FormTextField, Row, Text } from '@/components/ui';
-import { useStartSession } from '@/hooks/accounts/useStartSession';
-import { useValidatedForm } from '@/hooks/forms/useValidatedForm';
+import { Banner, Button, Row, Tabs, Text } from '@/components/ui';
 import type { ScreenProps } from '@/routes';
-import { signIn } from '@/services/api/generated/sdk.gen';
-import { zLoginRequest } from '@/services/api/generated/zod.gen';
-import { fromTrimmedText } from '@/utils/validation';
+import { usePendingLink } from '@/store/pendingLink';
+import { useLastSchoolCode } from '@/store/schoolCode';
 
-const { email, password } = zLoginRequest.shape;
-const formSchema = z.object({ email: fromTrimmedText(email), password });
+const METHODS = ['email', 'studentCode'] as const;
 
 export const SignInScreen = ({ navigation }: ScreenProps<'SignIn'>) => {
   const { t } = useTranslation('accounts');
-  const { form, showRefusal } = useValidatedForm(formSchema, { email: '', password: '' });
-  const session = useStartSession<z.output<typeof formSchema>>(
-    body => signIn({ body }),
-    showRefusal
-  );
-  const submit = form.handleSubmit(values => session.mutate(values));
+  const hasInvitation = usePendingLink(({ path }) => !!path?.startsWith('invitation?'));
+  const hasSchoolCode = useLastSchoolCode(({ schoolCode }) => !!schoolCode);
+  const [chosenMethod, setChosenMethod] = useState<(typeof METHODS)[number]>();
+  const method = chosenMethod ?? (hasSchoolCode && !hasInvitation ? 'studentCode' : 'email');
 
   const signUpLink = (
     <Row justify="center" gap="none" wrap>
@@ -36,28 +32,16 @@ export const SignInScreen = ({ navigation }: ScreenProps<'SignIn'>) => {
 
   return (
     <WelcomeLayout title={t('appName')} subtitle={t('tagline')} link={signUpLink}>
-      <FormTextField
-        control={form.control}
-        name="email"
-        label={t('email')}
-        {...EMAIL_INPUT_PROPS}
-        returnKeyType="next"
-        onSubmitEditing={() => form.setFocus('password')}
+      {hasInvitation && (
+        <Banner tone="cyan" icon={MailOpen} title={t('signIn.toAcceptInvitation')} />
+      )}
+      <Tabs
+        variant="segmented"
+        options={METHODS.map(value => ({ value, label: t(value) }))}
+        value={method}
+        onChange={setChosenMethod}
       />
-      <FormTextField
-        control={form.control}
-        name="password"
-        label={t('password')}
-        {...PASSWORD_INPUT_PROPS}
-        onSubmitEditing={() => submit()}
-      />
-      <Button label={t('signIn.action')} isBusy={session.isPending} onPress={submit} />
-      <Button
-        variant="link"
-        isCompact
-        label={t('signIn.forgotPassword')}
-        onPress={() => navigation.navigate('ForgotPassword', { email: form.getValues('email') })}
-      />
+      {method === 'email' ? <EmailSignInForm /> : <StudentSignInForm />}
     </WelcomeLayout>
   );
 };

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { WelcomeLayout } from '@/components/accounts/WelcomeLayout';
 import { CreateOrganisationForm } from '@/components/organisations/CreateOrganisationForm';
 import { JoinOrganisationForm } from '@/components/organisations/JoinOrganisationForm';
-import { Button, Tabs } from '@/components/ui';
+import { Button, Row, Tabs } from '@/components/ui';
 import { useSignOut } from '@/hooks/accounts/useSignOut';
 import type { JoinedOrganisation } from '@/services/api/generated/types.gen';
 import { openOrganisation } from '@/store/session';
@@ -32,7 +32,14 @@ export const JoinOrCreateScreen = () => {
       hasBackButton={canGoBack}
       link={
         !canGoBack && (
-          <Button variant="link" label={t('accounts:signOut.action')} onPress={signOut} />
+          <Row justify="center" gap="lg" wrap>
+            <Button variant="link" label={t('accounts:signOut.action')} onPress={signOut} />
+            <Button
+              variant="link"
+              label={t('accounts:deletion.title')}
+              onPress={() => navigation.navigate('DeleteAccount')}
+            />
+          </Row>
         )
       }
     >

@@ -16,6 +16,7 @@ import { useApiMutation } from '@/hooks/api/useApiMutation';
 import { useMembership } from '@/hooks/app/useMembership';
 import { useJoinerListQuery } from '@/hooks/organisations/useMemberQueries';
 import { decideJoinersMutation } from '@/services/api/generated/@tanstack/react-query.gen';
+import { askConfirmation } from '@/store/feedback';
 
 export const JoinersScreen = () => {
   const { t } = useTranslation('organisations');
@@ -23,11 +24,36 @@ export const JoinersScreen = () => {
   const query = useJoinerListQuery();
   const decision = useApiMutation(decideJoinersMutation());
 
-  const decideJoiner = (userId: string, isApproved: boolean) =>
-    decision.mutate({ path: { orgId }, body: { userIds: [userId], isApproved } });
+  const count = query.items.length;
+
+  const decideJoiners = (userIds: string[], isApproved: boolean) =>
+    decision.mutate({ path: { orgId }, body: { userIds, isApproved } });
+
+  const approveAll = async () => {
+    const userIds = query.items.map(joiner => joiner.id);
+    const isConfirmed = await askConfirmation({
+      title: t('joiners.approveAll', { count }),
+      message: t('joiners.approveAllMessage'),
+      confirmLabel: t('joiners.approve'),
+    });
+    if (isConfirmed) decideJoiners(userIds, true);
+  };
 
   return (
-    <Screen title={t('joiners.title')}>
+    <Screen
+      title={t('joiners.title')}
+      footer={
+        count > 1 && (
+          <Button
+            fill
+            icon={UserCheck}
+            label={t('joiners.approveAll', { count })}
+            isBusy={decision.isPending}
+            onPress={approveAll}
+          />
+        )
+      }
+    >
       <PaginatedList
         query={query}
         isGrouped
@@ -51,13 +77,13 @@ export const JoinersScreen = () => {
                   icon={X}
                   label={t('joiners.decline')}
                   color="mutedText"
-                  onPress={() => decideJoiner(joiner.id, false)}
+                  onPress={() => decideJoiners([joiner.id], false)}
                 />
                 <Button
                   variant="solid"
                   isCompact
                   label={t('joiners.approve')}
-                  onPress={() => decideJoiner(joiner.id, true)}
+                  onPress={() => decideJoiners([joiner.id], true)}
                 />
               </>
             }

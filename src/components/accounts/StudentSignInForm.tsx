@@ -1,0 +1,70 @@
+import { useNavigation } from '@react-navigation/native';
+import School from 'lucide-react-native/icons/school';
+import Ticket from 'lucide-react-native/icons/ticket';
+import { useTranslation } from 'react-i18next';
+import type { z } from 'zod';
+
+import { Button, FormTextField } from '@/components/ui';
+import { useStartSession } from '@/hooks/accounts/useStartSession';
+import { useValidatedForm } from '@/hooks/forms/useValidatedForm';
+import { signInStudent } from '@/services/api/generated/sdk.gen';
+import { zSchoolLoginRequest } from '@/services/api/generated/zod.gen';
+import { useLastSchoolCode } from '@/store/schoolCode';
+
+import { CODE_INPUT_PROPS, PASSWORD_INPUT_PROPS, STUDENT_CODE_INPUT_PROPS } from './inputProps';
+
+const formSchema = zSchoolLoginRequest.omit({ deviceId: true });
+
+export const StudentSignInForm = () => {
+  const { t } = useTranslation('accounts');
+  const navigation = useNavigation();
+  const { form, showRefusal } = useValidatedForm(formSchema, {
+    schoolCode: useLastSchoolCode(state => state.schoolCode),
+    studentCode: '',
+    password: '',
+  });
+  const session = useStartSession<z.output<typeof formSchema>>(async body => {
+    const response = await signInStudent({ body });
+    useLastSchoolCode.setState({ schoolCode: body.schoolCode });
+    return response;
+  }, showRefusal);
+  const submit = form.handleSubmit(values => session.mutate(values));
+
+  const openActivation = () => {
+    const { schoolCode, studentCode } = form.getValues();
+    navigation.navigate('ActivateSchoolLogin', { schoolCode, studentCode });
+  };
+
+  return (
+    <>
+      <Button
+        variant="secondary"
+        icon={Ticket}
+        label={t('activation.open')}
+        onPress={openActivation}
+      />
+      <FormTextField
+        control={form.control}
+        name="schoolCode"
+        label={t('schoolCode')}
+        icon={School}
+        {...CODE_INPUT_PROPS}
+      />
+      <FormTextField
+        control={form.control}
+        name="studentCode"
+        label={t('studentCode')}
+        {...STUDENT_CODE_INPUT_PROPS}
+      />
+      <FormTextField
+        control={form.control}
+        name="password"
+        label={t('password')}
+        hint={t('signIn.askTeacher')}
+        {...PASSWORD_INPUT_PROPS}
+        onSubmitEditing={() => submit()}
+      />
+      <Button label={t('signIn.action')} isBusy={session.isPending} onPress={submit} />
+    </>
+  );
+};

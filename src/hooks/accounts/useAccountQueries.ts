@@ -1,0 +1,18 @@
+import { PERSISTED, useApiQuery } from '@/hooks/api/useApiQuery';
+import { useMembership } from '@/hooks/app/useMembership';
+import {
+  getAccountOptions,
+  getOwnProfileOptions,
+} from '@/services/api/generated/@tanstack/react-query.gen';
+
+export const useAccountQuery = () => useApiQuery({ ...getAccountOptions(), ...PERSISTED });
+
+/** Has no data while the membership waits for approval. */
+export const useOwnProfileQuery = () => {
+  const { orgId, organisation } = useMembership();
+  return useApiQuery({
+    ...getOwnProfileOptions({ path: { orgId } }),
+    ...PERSISTED,
+    enabled: organisation.status === 'active',
+  });
+};

@@ -1,0 +1,44 @@
+import { useTranslation } from 'react-i18next';
+
+import { IdentityCard } from '@/components/organisations/IdentityCard';
+import { PersonActions } from '@/components/organisations/PersonActions';
+import { SchoolLoginCard } from '@/components/schools/SchoolLoginCard';
+import { useHomeroomFormatter } from '@/components/schools/useHomeroomFormatter';
+import { Avatar, QueryView, Screen, ScrollContent } from '@/components/ui';
+import { useDirectoryEntryQuery } from '@/hooks/organisations/useAdministrationQueries';
+import type { ScreenProps } from '@/routes';
+import { joinDetails } from '@/utils/text';
+
+export const PersonDetailScreen = ({ route }: ScreenProps<'PersonDetail'>) => {
+  const { t } = useTranslation(['organisations', 'common', 'accounts']);
+  const formatHomeroom = useHomeroomFormatter();
+  const query = useDirectoryEntryQuery(route.params.userId);
+
+  return (
+    <Screen title={t('person.title')}>
+      <ScrollContent onRefresh={query.refetch}>
+        <QueryView query={query}>
+          {person => (
+            <>
+              <IdentityCard
+                picture={<Avatar person={person} size={72} isOnGradient />}
+                name={person.displayName}
+                detail={joinDetails(
+                  person.studentCode && `${t('accounts:studentCode')} ${person.studentCode}`,
+                  person.email
+                )}
+                badges={[
+                  t(`common:roles.${person.role}`),
+                  person.homeroom && formatHomeroom(person.homeroom),
+                  !!person.rollNumber && t('common:rollNumber', { number: person.rollNumber }),
+                ]}
+              />
+              {person.allowedActions.includes('resetLogin') && <SchoolLoginCard student={person} />}
+              <PersonActions person={person} />
+            </>
+          )}
+        </QueryView>
+      </ScrollContent>
+    </Screen>
+  );
+};
