@@ -1,7 +1,14 @@
 import { createRefusal } from '@test/fakeApi';
+import { currentPerson } from '@test/fixtures/organisations';
 import { renderScreen } from '@test/renderScreen';
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { ActivateSchoolLoginScreen } from './ActivateSchoolLoginScreen';
+import { ChangePasswordScreen } from './ChangePasswordScreen';
+import { DeleteAccountScreen } from './DeleteAccountScreen';
+import { EditNameScreen } from './EditNameScreen';
+import { ProfileScreen } from './ProfileScreen';
+import { SignInScreen } from './SignInScreen';
 import { SignUpScreen } from './SignUpScreen';
 
 const submitSignUp = (password: string) => {
@@ -34,4 +41,82 @@ test('a lost connection offers a retry', async () => {
   submitSignUp('long enough');
 
   expect(await screen.findByRole('button', { name: 'Retry' })).toBeOnTheScreen();
+});
+
+test('the Student ID tab asks for the school code', async () => {
+  await renderScreen(SignInScreen);
+
+  fireEvent.press(screen.getByRole('tab', { name: 'Student ID' }));
+
+  expect(screen.getByLabelText('School code')).toBeOnTheScreen();
+});
+
+test('a wrong activation code is refused beside its field', async () => {
+  const refuse = () =>
+    Promise.reject(createRefusal(409, 'activation_code_invalid', 'activationCode'));
+  await renderScreen(ActivateSchoolLoginScreen, {
+    params: { schoolCode: 'K7M2QX', studentCode: '04202' },
+    routes: { 'POST /auth/school-activation': refuse },
+  });
+
+  fireEvent.changeText(screen.getByLabelText('Activation code'), 'AAAA-AAAA');
+  fireEvent.changeText(screen.getByLabelText('New password'), 'long enough');
+  fireEvent.press(screen.getByRole('button', { name: 'Save and sign in' }));
+
+  expect(await screen.findByRole('alert')).toHaveTextContent(/ask your teacher/);
+});
+
+test('a school login sees its codes and cannot delete itself', async () => {
+  await renderScreen(ProfileScreen, {
+    routes: {
+      'GET /me': {
+        ...currentPerson,
+        email: null,
+        language: 'en',
+        createdAt: '2027-01-01T00:00:00Z',
+      },
+      'GET /profile': {
+        photoUrl: null,
+        schoolCode: 'K7M2QX',
+        studentCode: '04202',
+        homeroom: null,
+        rollNumber: null,
+      },
+    },
+  });
+
+  expect(await screen.findByText(/School code K7M2QX/)).toBeOnTheScreen();
+  expect(screen.queryByText('Delete account')).toBeNull();
+});
+
+test('a blank name is refused', async () => {
+  await renderScreen(EditNameScreen, { params: { displayName: ' ' } });
+
+  fireEvent.press(screen.getByRole('button', { name: 'Save' }));
+
+  expect(await screen.findByRole('alert')).toHaveTextContent('Fill this in');
+});
+
+test('a wrong current password is refused beside its field', async () => {
+  const refuse = () =>
+    Promise.reject(createRefusal(409, 'current_password_wrong', 'currentPassword'));
+  await renderScreen(ChangePasswordScreen, { routes: { 'PUT /me/password': refuse } });
+
+  fireEvent.changeText(screen.getByLabelText('Current password'), 'wrong');
+  fireEvent.changeText(screen.getByLabelText('New password'), 'long enough');
+  fireEvent.press(screen.getByRole('button', { name: 'Save' }));
+
+  expect(await screen.findByRole('alert')).toHaveTextContent('That isn’t your current password');
+});
+
+test('account deletion waits for a confirmation', async () => {
+  const { calls } = await renderScreen(DeleteAccountScreen, {
+    routes: { 'POST /me/deletion': undefined },
+  });
+
+  fireEvent.changeText(screen.getByLabelText('Current password'), 'correct horse');
+  fireEvent.press(screen.getByRole('button', { name: 'Delete my account' }));
+
+  expect(await screen.findByText('Delete your account?')).toBeOnTheScreen();
+  expect(calls).toEqual([]);
 });

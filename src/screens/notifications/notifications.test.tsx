@@ -1,0 +1,126 @@
+import { createFakeAdapters } from '@test/fakeServices';
+import { buildId, buildPage, school } from '@test/fixtures/organisations';
+import { renderScreen } from '@test/renderScreen';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { NotificationListener } from '@/components/notifications/NotificationListener';
+import { endSession } from '@/services/session';
+import { usePendingLink } from '@/store/pendingLink';
+
+import { NotificationInboxScreen } from './NotificationInboxScreen';
+import { NotificationSettingsScreen } from './NotificationSettingsScreen';
+
+const HOUR_MS = 3_600_000;
+
+const unreadItem = {
+  id: buildId(10),
+  category: 'classes',
+  titleTh: 'งานใหม่',
+  titleEn: 'New work',
+  body: 'Exercise 3.2',
+  path: 'assignments/1',
+  createdAt: '2027-01-11T02:00:00Z',
+  readAt: null,
+};
+
+const buildToDoItem = (id, dueAt) => ({
+  id,
+  kind: 'assignment',
+  title: 'Exercise 3.2',
+  dueAt: new Date(dueAt).toISOString(),
+  unit: '',
+  postedAt: null,
+  opensAt: null,
+  maxScore: 10,
+  durationMinutes: null,
+  className: 'Maths 4',
+  learningArea: 'mathematics',
+  section: 'today',
+  standing: { status: 'assigned', late: false, score: null },
+});
+
+const listScheduledReminders = async (isEnabled, items) => {
+  const { adapters } = await renderScreen(NotificationListener, {
+    routes: {
+      'GET /push-settings': [{ category: 'classes', isEnabled }],
+      'GET /to-do': buildPage(items),
+    },
+  });
+  await waitFor(() => expect(adapters.notifier.replaceReminders).toHaveBeenCalled());
+  return adapters.notifier.replaceReminders.mock.lastCall[0];
+};
+
+test('opening a notification marks it read and follows its link', async () => {
+  const { calls } = await renderScreen(NotificationInboxScreen, {
+    routes: {
+      'GET /notifications': buildPage([unreadItem]),
+      'POST /notifications/read': undefined,
+    },
+  });
+
+  fireEvent.press(await screen.findByText('New work'));
+
+  expect(usePendingLink.getState().path).toBe('assignments/1');
+  await waitFor(() =>
+    expect(calls.map(call => call.body)).toContainEqual({ notificationId: unreadItem.id })
+  );
+});
+
+test('a denied permission offers the phone’s settings', async () => {
+  const adapters = createFakeAdapters();
+  adapters.notifier.getPermission.mockResolvedValue('denied');
+  await renderScreen(NotificationSettingsScreen, { adapters });
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Open settings' }));
+
+  expect(adapters.system.openSettings).toHaveBeenCalled();
+});
+
+test('a setting that fails to save switches back', async () => {
+  await renderScreen(NotificationSettingsScreen, {
+    routes: { 'GET /push-settings': [{ category: 'chat', isEnabled: true }] },
+  });
+
+  fireEvent(await screen.findByRole('switch', { name: 'Chats' }), 'valueChange', false);
+
+  await screen.findByRole('button', { name: 'Retry' });
+  await waitFor(() => expect(screen.getByRole('switch', { name: 'Chats' })).toBeChecked());
+});
+
+test('a push from the socket is presented', async () => {
+  const { adapters, realtime } = await renderScreen(NotificationListener);
+  const push = { orgId: school.id, title: 'New work', body: '3.2', path: 'assignments/1' };
+
+  realtime.receiveEvent('push', push);
+
+  expect(adapters.notifier.present).toHaveBeenCalledWith(push);
+});
+
+test('work is reminded two hours before it is due, unless that has passed', async () => {
+  const now = Date.now();
+  const items = [
+    buildToDoItem(buildId(11), now + HOUR_MS),
+    buildToDoItem(buildId(12), now + 5 * HOUR_MS),
+  ];
+
+  expect(await listScheduledReminders(true, items)).toMatchObject([
+    { path: `assignments/${buildId(12)}`, showAt: now + 3 * HOUR_MS },
+  ]);
+});
+
+test('muting classes cancels the reminders', async () => {
+  const items = [buildToDoItem(buildId(12), Date.now() + 5 * HOUR_MS)];
+
+  expect(await listScheduledReminders(false, items)).toEqual([]);
+});
+
+test('sign-out unregisters the push token first, and clears the notifications', async () => {
+  const { adapters, calls } = await renderScreen(() => null, {
+    routes: { 'DELETE /me/push-token': undefined, 'POST /auth/logout': undefined },
+  });
+
+  await endSession(adapters, buildId(1));
+
+  expect(calls.map(call => call.route)).toEqual(['DELETE /me/push-token', 'POST /auth/logout']);
+  expect(adapters.notifier.clearAll).toHaveBeenCalled();
+});

@@ -1,0 +1,103 @@
+import { createRefusal } from '@test/fakeApi';
+import { buildPage, school } from '@test/fixtures/organisations';
+import {
+  adminMembership,
+  homeroom,
+  organisationSettings,
+  schoolLogin,
+  slipBatch,
+} from '@test/fixtures/schools';
+import { renderScreen } from '@test/renderScreen';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { useSessionStore } from '@/store/session';
+
+import { AcceptInvitationScreen } from './AcceptInvitationScreen';
+import { JoinersScreen } from './JoinersScreen';
+import { OrganisationFormScreen } from './OrganisationFormScreen';
+import { OrganisationSettingsScreen } from './OrganisationSettingsScreen';
+import { PeopleScreen } from './PeopleScreen';
+import { PersonDetailScreen } from './PersonDetailScreen';
+import { StaffInvitationsScreen } from './StaffInvitationsScreen';
+
+const pressButton = async name => fireEvent.press(await screen.findByRole('button', { name }));
+
+const renderAsAdmin = (Screen, routes = {}) =>
+  renderScreen(Screen, {
+    organisation: adminMembership,
+    routes: {
+      'GET /organisation-settings': organisationSettings,
+      'GET /homerooms': [homeroom],
+      'GET /joiners': buildPage([]),
+      'GET /invitations': buildPage([]),
+      ...routes,
+    },
+  });
+
+test('a student’s row shows their roll number and ID', async () => {
+  await renderAsAdmin(PeopleScreen, { 'GET /directory': buildPage([schoolLogin]) });
+
+  expect(await screen.findByText('No. 7 · 04202')).toBeOnTheScreen();
+});
+
+test('a homeroom teacher sees a new code and no admin actions', async () => {
+  await renderScreen(PersonDetailScreen, {
+    params: { userId: schoolLogin.id },
+    routes: { 'GET /directory/:id': schoolLogin, 'POST /school-logins/:id/reset': slipBatch },
+  });
+
+  await pressButton('Issue a new code');
+  await screen.findByText('New code for Nicha Saengthong?');
+  fireEvent.press(screen.getAllByRole('button', { name: 'Issue a new code' }).at(-1));
+
+  expect(await screen.findByText('WXYZ-2345')).toBeOnTheScreen();
+  expect(screen.queryByText('Remove from organisation')).toBeNull();
+});
+
+test('a mistyped address among several is named', async () => {
+  await renderAsAdmin(StaffInvitationsScreen);
+
+  fireEvent.changeText(
+    screen.getByLabelText('E-mail addresses'),
+    'a@example.com\nwipa@\nb@example.com'
+  );
+  await pressButton('Send invitations');
+
+  expect(await screen.findByRole('alert')).toHaveTextContent('“wipa@” isn’t an e-mail address');
+});
+
+test('a used invitation says what to do', async () => {
+  const refuse = () => Promise.reject(createRefusal(409, 'invitation_invalid'));
+  await renderAsAdmin(AcceptInvitationScreen, { 'POST /invitations/preview': refuse });
+
+  expect(await screen.findByText(/Ask your admin for a new one/)).toBeOnTheScreen();
+});
+
+test('settings show the school code', async () => {
+  await renderAsAdmin(OrganisationSettingsScreen);
+
+  expect(await screen.findByText('K7M2QX')).toBeOnTheScreen();
+});
+
+test('a blank organisation name is refused', async () => {
+  await renderAsAdmin(OrganisationFormScreen);
+
+  fireEvent.changeText(await screen.findByLabelText('School name'), ' ');
+  await pressButton('Save');
+
+  expect(await screen.findByRole('alert')).toHaveTextContent('Fill this in');
+});
+
+test('a changed invite code replaces the stored one', async () => {
+  await renderAsAdmin(JoinersScreen, {
+    'POST /invite-code': { ...school, inviteCode: 'NEWC2345' },
+  });
+
+  await pressButton('Change code');
+  await screen.findByText('Change the invite code?');
+  fireEvent.press(screen.getAllByRole('button', { name: 'Change code' }).at(-1));
+
+  await waitFor(() =>
+    expect(useSessionStore.getState().organisations[0].inviteCode).toBe('NEWC2345')
+  );
+});
