@@ -11,11 +11,12 @@ import { ClassHeader } from '@/components/classes/ClassHeader';
 import { ClassRosterList } from '@/components/classes/ClassRosterList';
 import { ClassStreamList } from '@/components/classes/ClassStreamList';
 import { ClassworkList } from '@/components/classes/ClassworkList';
+import { ClassScoresTab } from '@/components/gradebook/ClassScoresTab';
 import { Banner, QueryScreen, Screen, Tabs } from '@/components/ui';
 import { useClassQuery } from '@/hooks/classes/useClassQueries';
 import type { ScreenProps } from '@/routes';
 
-const TAB_NAMES = ['stream', 'work', 'members'] as const;
+const TAB_NAMES = ['stream', 'work', 'scores', 'members'] as const;
 const ACTION_BUTTONS = {
   stream: AnnounceButton,
   work: CreateWorkButton,
@@ -52,6 +53,7 @@ export const ClassDetailScreen = ({ route }: ScreenProps<'ClassDetail'>) => {
           )}
           {tab === 'stream' && <ClassStreamList schoolClass={schoolClass} />}
           {tab === 'work' && <ClassworkList schoolClass={schoolClass} />}
+          {tab === 'scores' && <ClassScoresTab classId={classId} />}
           {tab === 'members' && <ClassRosterList schoolClass={schoolClass} />}
         </Screen>
       )}

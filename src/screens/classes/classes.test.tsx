@@ -1,14 +1,131 @@
-import { buildPage } from '@test/fixtures/organisations';
+import {
+  classRoster,
+  classStudent,
+  exerciseSummary,
+  mathsClass,
+  TEACHER_ROLE,
+} from '@test/fixtures/classes';
+import { buildId, buildPage, currentPerson } from '@test/fixtures/organisations';
 import { renderScreen } from '@test/renderScreen';
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
+import { AddClassMembersScreen } from './AddClassMembersScreen';
+import { AnnouncementFormScreen } from './AnnouncementFormScreen';
+import { AnnouncementScreen } from './AnnouncementScreen';
+import { ArchivedClassesScreen } from './ArchivedClassesScreen';
+import { ClassDetailScreen } from './ClassDetailScreen';
+import { ClassFormScreen } from './ClassFormScreen';
 import { ClassListScreen } from './ClassListScreen';
+import { ClassResourcesScreen } from './ClassResourcesScreen';
+import { NewRollCallScreen } from './NewRollCallScreen';
+import { RollCallListScreen } from './RollCallListScreen';
+import { RollCallScreen } from './RollCallScreen';
 
-test('a teacher without classes is offered to create one', async () => {
-  await renderScreen(ClassListScreen, {
-    organisation: { role: 'teacher', permissions: ['teach'] },
-    routes: { 'GET /classes': buildPage([]) },
+const announcement = {
+  id: buildId(110),
+  classId: mathsClass.id,
+  author: currentPerson,
+  text: 'Bring a ruler',
+  links: [],
+  files: [],
+  isPinned: false,
+  isEdited: false,
+  createdAt: '2027-01-11T02:00:00Z',
+  commentCount: 0,
+  allowedActions: [],
+};
+
+const renderAsTeacher = (Screen, routes = {}, params = {}) =>
+  renderScreen(Screen, {
+    organisation: TEACHER_ROLE,
+    params: { classId: mathsClass.id, ...params },
+    routes: {
+      'GET /classes/:classId': mathsClass,
+      'GET /classes/:classId/members': classRoster,
+      'GET /announcements/:announcementId': announcement,
+      ...routes,
+    },
   });
 
+test('a teacher without classes is offered to create one', async () => {
+  await renderAsTeacher(ClassListScreen, { 'GET /classes': buildPage([]) });
+
   expect(await screen.findByRole('button', { name: 'Create class' })).toBeOnTheScreen();
+});
+
+test('an archived class is listed with its homeroom', async () => {
+  await renderAsTeacher(ArchivedClassesScreen, { 'GET /classes': buildPage([mathsClass]) });
+
+  expect(await screen.findByText('M2/1')).toBeOnTheScreen();
+});
+
+test('classwork shows how much is waiting to be marked', async () => {
+  const progress = { ...exerciseSummary.progress, doneCount: 0, waitingCount: 1 };
+  await renderAsTeacher(ClassDetailScreen, {
+    'GET /classes/:classId/classwork': buildPage([
+      { ...exerciseSummary, progress, standing: null },
+    ]),
+  });
+
+  expect(await screen.findByText('1 to mark')).toBeOnTheScreen();
+});
+
+test('the class form refuses credits that are not a number', async () => {
+  await renderAsTeacher(ClassFormScreen);
+
+  fireEvent.changeText(await screen.findByLabelText('Credits (optional)'), 'two');
+  fireEvent.press(screen.getByRole('button', { name: 'Save' }));
+
+  expect(await screen.findByText('Enter a number')).toBeOnTheScreen();
+});
+
+test('nobody can be added until someone is chosen', async () => {
+  await renderAsTeacher(AddClassMembersScreen, {}, { role: 'teacher' });
+
+  expect(await screen.findByRole('button', { name: 'Add 0 teachers' })).toBeDisabled();
+});
+
+test('a resource shows its site', async () => {
+  const resource = { id: buildId(111), title: 'Graphs', url: 'https://www.example.com/graphs' };
+  await renderAsTeacher(ClassResourcesScreen, { 'GET /classes/:classId/resources': [resource] });
+
+  expect(await screen.findByText('example.com')).toBeOnTheScreen();
+});
+
+test('editing an announcement starts from its text', async () => {
+  await renderAsTeacher(AnnouncementFormScreen, {}, { announcementId: announcement.id });
+
+  expect(await screen.findByDisplayValue('Bring a ruler')).toBeOnTheScreen();
+});
+
+test('a read-only announcement has no comment field', async () => {
+  await renderAsTeacher(AnnouncementScreen, {}, { announcementId: announcement.id });
+
+  await screen.findByText('Bring a ruler');
+
+  expect(screen.queryByLabelText('Comment to the class')).toBeNull();
+});
+
+test('the list of periods names the students near 80%', async () => {
+  await renderAsTeacher(RollCallListScreen, { 'GET /classes/:classId/roll-calls': buildPage([]) });
+
+  expect(await screen.findByText('Nicha 75%')).toBeOnTheScreen();
+});
+
+test('a new roll call starts with everyone present', async () => {
+  await renderAsTeacher(NewRollCallScreen);
+
+  expect(await screen.findByRole('radio', { name: 'Present' })).toBeChecked();
+});
+
+test('a saved roll call shows its marks', async () => {
+  const entries = [{ student: classStudent, status: 'late' }];
+  const rollCall = { id: buildId(112), heldOn: '2027-01-11', entries };
+  await renderAsTeacher(
+    RollCallScreen,
+    { 'GET /classes/:classId/roll-calls/:rollCallId': rollCall },
+    { rollCallId: rollCall.id }
+  );
+
+  expect(await screen.findByRole('radio', { name: 'Late' })).toBeChecked();
 });

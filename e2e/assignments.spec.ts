@@ -1,0 +1,113 @@
+import {
+  attachFile,
+  confirmDialog,
+  fillField,
+  findText,
+  getBangkokDate,
+  openLink,
+  pickWallClock,
+  pressButton,
+} from './support/actions';
+import {
+  createAssignment,
+  createClass,
+  createSchoolWithClass,
+  submitWork,
+} from './support/classes';
+import { expect, test } from './support/fixtures';
+
+test('a draft is posted to two classes and reaches the to-do list', async ({ api, openApp }) => {
+  const { teacher, nicha, classId } = await createSchoolWithClass(api);
+  await createClass(teacher, [nicha], 'Extra Maths');
+  const page = await openApp(teacher);
+  await openLink(page, `classes/${classId}`);
+  await pressButton(page, 'Create work');
+  await pressButton(page, /^Assignment/);
+  await fillField(page, 'Title', 'Essay');
+  await pickWallClock(page, 'Due (Date)', getBangkokDate(2));
+  await pressButton(page, 'Save draft');
+
+  await pressButton(page, /^Essay.*Draft/);
+  await pressButton(page, 'Edit and assign');
+  await page.getByRole('checkbox', { name: 'Extra Maths' }).click();
+  await pressButton(page, 'Assign');
+  await expect(findText(page, 'Student work')).toBeVisible();
+
+  const studentPage = await openApp(nicha);
+  await openLink(studentPage, 'to-do');
+  await expect(studentPage.getByRole('button', { name: /^Essay/ })).toHaveCount(2);
+});
+
+test('work survives a failed submit and a restart, and is sent once', async ({ api, openApp }) => {
+  const { teacher, nicha, classId } = await createSchoolWithClass(api);
+  const assignmentId = await createAssignment(teacher, classId);
+  const page = await openApp(nicha);
+  await openLink(page, `assignments/${assignmentId}`);
+  await pressButton(page, 'Submit');
+  await expect(findText(page, 'Type an answer or attach a file')).toBeVisible();
+
+  await fillField(page, 'Your answer', 'x = 13');
+  await page.route('**/files', route => route.abort(), { times: 1 });
+  const file = { name: 'การบ้าน ครั้งที่ ๑.txt', mimeType: 'text/plain', buffer: Buffer.from('13') };
+  await attachFile(page, 'Files', file);
+  await pressButton(page, `Retry ${file.name}`);
+  await page.route('**/submissions', route => route.abort(), { times: 1 });
+  await pressButton(page, 'Submit');
+  await expect(findText(page, 'Your work hasn’t been sent')).toBeVisible();
+  await expect(findText(page, 'Not submitted')).toBeVisible();
+
+  await page.reload();
+  await page.getByRole('heading').first().waitFor();
+  await openLink(page, `assignments/${assignmentId}`);
+  await pressButton(page, 'Submit');
+  await expect(findText(page, 'Your teacher has your work')).toBeVisible();
+
+  const { ownSubmission } = await nicha.callApi('GET', `/assignments/${assignmentId}`);
+  expect(ownSubmission.versions).toMatchObject([{ text: 'x = 13', files: [{ name: file.name }] }]);
+});
+
+test('the queue grades one student and returns the next, who revises', async ({ api, openApp }) => {
+  const { teacher, anan, nicha, classId } = await createSchoolWithClass(api);
+  const assignmentId = await createAssignment(teacher, classId);
+  await submitWork(anan, assignmentId);
+  await submitWork(nicha, assignmentId, { text: 'x = 12' });
+  const page = await openApp(teacher);
+  await openLink(page, `assignments/${assignmentId}`);
+
+  await pressButton(page, 'Mark 2 submissions');
+  await pressButton(page, '9');
+  await pressButton(page, 'Save and next');
+  await expect(findText(page, 'x = 12')).toBeVisible();
+  await pressButton(page, 'Show your working.');
+  await pressButton(page, 'Return');
+  await expect(page.getByRole('button', { name: /Anan.*9\/10/ })).toBeVisible();
+
+  const studentPage = await openApp(nicha);
+  await openLink(studentPage, `assignments/${assignmentId}`);
+  await expect(findText(studentPage, 'Your teacher asked you to revise this')).toBeVisible();
+  await fillField(studentPage, 'Your answer', '25 + 144 = 169, so x = 13');
+  await pressButton(studentPage, 'Submit again');
+  await pressButton(studentPage, 'Withdraw');
+  await confirmDialog(studentPage, 'Withdraw');
+  await expect(studentPage.getByRole('textbox', { name: 'Your answer' })).toHaveValue(/169/);
+  await expect(findText(studentPage, 'x = 12')).toBeVisible();
+});
+
+test('a colleague’s score is shown before it can be replaced', async ({ api, openApp }) => {
+  const { school, teacher, nicha, classId } = await createSchoolWithClass(api);
+  const assignmentId = await createAssignment(teacher, classId);
+  const gradePath = `assignments/${assignmentId}/grades/${nicha.userId}`;
+  const page = await openApp(teacher);
+  await openLink(page, gradePath);
+  await pressButton(page, '8');
+  await school.admin.callApi('PUT', `/${gradePath}`, { score: 6 });
+
+  await pressButton(page, 'Save');
+  await expect(findText(page, 'Another teacher gave 6/10')).toBeVisible();
+  await pressButton(page, 'Keep mine');
+  await pressButton(page, 'Save');
+
+  await expect(findText(page, /^Saved\./)).toBeVisible();
+  const { ownSubmission } = await nicha.callApi('GET', `/assignments/${assignmentId}`);
+  expect(ownSubmission.score).toBe(8);
+});

@@ -1,0 +1,71 @@
+import {
+  confirmDialog,
+  fillField,
+  findText,
+  openLink,
+  pressButton,
+  pressTab,
+} from './support/actions';
+import { createSchoolWithClass } from './support/classes';
+import { expect, test } from './support/fixtures';
+
+test('a student reads an announcement and comments on it', async ({ api, openApp }) => {
+  const { teacher, nicha, classId } = await createSchoolWithClass(api);
+  const teacherPage = await openApp(teacher);
+  await openLink(teacherPage, `classes/${classId}`);
+  await pressTab(teacherPage, 'Stream');
+  await pressButton(teacherPage, 'Announce');
+  await fillField(teacherPage, 'Message', 'Bring a ruler tomorrow');
+  await pressButton(teacherPage, 'Add link');
+  await fillField(teacherPage, 'Link 1', 'ftp://example.com');
+  await pressButton(teacherPage, 'Post');
+  await expect(findText(teacherPage, /^Enter a web address/)).toBeVisible();
+  await fillField(teacherPage, 'Link 1', 'example.com/rulers');
+  await pressButton(teacherPage, 'Post');
+  await expect(findText(teacherPage, 'https://example.com/rulers')).toBeVisible();
+
+  const studentPage = await openApp(nicha);
+  await openLink(studentPage, `classes/${classId}`);
+  await pressTab(studentPage, 'Stream');
+  await expect(findText(studentPage, 'Bring a ruler tomorrow')).toBeVisible();
+  await pressButton(studentPage, 'Comment');
+  await fillField(studentPage, 'Comment to the class', 'How long?');
+  await pressButton(studentPage, 'Send');
+  await expect(studentPage.getByRole('button', { name: 'Delete comment' })).toBeVisible();
+  await pressButton(studentPage, 'Back');
+  await expect(findText(studentPage, '1 comment')).toBeVisible();
+});
+
+test('a roll call warns about the absent student', async ({ api, openApp }) => {
+  const { teacher, classId } = await createSchoolWithClass(api);
+  const page = await openApp(teacher);
+  await openLink(page, `classes/${classId}`);
+  await pressTab(page, 'People');
+
+  await pressButton(page, 'Take roll');
+  await page
+    .getByRole('radiogroup', { name: 'Anan' })
+    .getByRole('radio', { name: 'Absent' })
+    .click();
+  await pressButton(page, 'Save roll call');
+
+  await expect(page.getByRole('button', { name: /Anan.*Below 80%/ })).toBeVisible();
+  await expect(page.getByRole('button', { name: /Nicha.*100%/ })).toBeVisible();
+});
+
+test('an archived class is read-only until it is restored', async ({ api, openApp }) => {
+  const { teacher, classId } = await createSchoolWithClass(api);
+  const page = await openApp(teacher);
+  await openLink(page, `classes/${classId}`);
+  const createButton = page.getByRole('button', { name: 'Create work' });
+
+  await pressButton(page, 'More');
+  await pressButton(page, 'Archive class');
+  await confirmDialog(page, 'Archive class');
+  await expect(findText(page, 'This class is archived and read-only')).toBeVisible();
+  await expect(createButton).toBeHidden();
+
+  await pressButton(page, 'More');
+  await pressButton(page, 'Restore class');
+  await expect(createButton).toBeVisible();
+});

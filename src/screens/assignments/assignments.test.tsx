@@ -1,0 +1,132 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { createRefusal } from '@test/fakeApi';
+import {
+  classStudent,
+  emptySubmission,
+  exercise,
+  exerciseSummary,
+  TEACHER_ROLE,
+} from '@test/fixtures/classes';
+import { buildId, buildPage, currentPerson, school } from '@test/fixtures/organisations';
+import { renderScreen } from '@test/renderScreen';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { getUnsentKey, hasUnsentWork } from '@/services/userStorage';
+
+import { AssignmentFormScreen } from './AssignmentFormScreen';
+import { AssignmentScreen } from './AssignmentScreen';
+import { GradingScreen } from './GradingScreen';
+import { PrivateCommentsScreen } from './PrivateCommentsScreen';
+import { ReuseAssignmentScreen } from './ReuseAssignmentScreen';
+import { ToDoScreen } from './ToDoScreen';
+
+const params = { assignmentId: exercise.id, studentId: classStudent.id };
+const draft = { id: buildId(120), text: 'x = 13', attachments: [] };
+
+const renderAsTeacher = (Screen, routes = {}, screenParams = params) =>
+  renderScreen(Screen, {
+    organisation: TEACHER_ROLE,
+    params: screenParams,
+    routes: { 'GET /assignments/:assignmentId': exercise, ...routes },
+  });
+
+const renderWithDraft = async (ownSubmission, allowedActions) => {
+  const key = getUnsentKey(currentPerson.id, `draft:${school.id}:submission:${exercise.id}`);
+  await AsyncStorage.setItem(key, JSON.stringify(draft));
+  const assignment = { ...exercise, progress: null, ownSubmission, allowedActions };
+  await renderScreen(AssignmentScreen, { params, routes: { 'GET /assignments/:id': assignment } });
+};
+
+const buildSentSubmission = text => ({
+  ...emptySubmission,
+  status: 'submitted',
+  versions: [
+    {
+      id: draft.id,
+      text,
+      files: [],
+      submittedAt: exercise.dueAt,
+      isWithdrawn: false,
+      returnComment: '',
+    },
+  ],
+});
+
+test('a stored draft fills the answer', async () => {
+  await renderWithDraft(emptySubmission, ['submit']);
+
+  expect(await screen.findByDisplayValue('x = 13')).toBeOnTheScreen();
+});
+
+test('a draft that the server received is removed', async () => {
+  await renderWithDraft(buildSentSubmission('x = 13'), ['withdraw']);
+
+  await waitFor(async () => expect(await hasUnsentWork(currentPerson.id)).toBe(false));
+});
+
+test('a draft that differs from the received version is pointed out', async () => {
+  await renderWithDraft(buildSentSubmission('x = 12'), ['withdraw']);
+
+  expect(await screen.findByText('These changes on this phone weren’t sent')).toBeOnTheScreen();
+});
+
+test('the tracker lists a student whose work is missing', async () => {
+  await renderAsTeacher(AssignmentScreen, {
+    'GET /assignments/:id/submissions': buildPage([{ ...emptySubmission, status: 'missing' }]),
+  });
+
+  expect(await screen.findByText('Missing')).toBeOnTheScreen();
+});
+
+test('a refused score keeps the comment', async () => {
+  await renderAsTeacher(GradingScreen, {
+    'GET /assignments/:id/queue': [classStudent.id],
+    'GET /assignments/:id/submissions/:studentId': emptySubmission,
+    'PUT /assignments/:id/grades/:studentId': () => {
+      throw createRefusal(409, 'score_out_of_range', 'score');
+    },
+  });
+
+  fireEvent.changeText(await screen.findByLabelText('Score'), '12');
+  fireEvent.changeText(screen.getByLabelText('Comment'), 'Neat work');
+  fireEvent.press(screen.getByRole('button', { name: 'Save' }));
+
+  expect(await screen.findByText(/^Enter a score from 0 to/)).toBeOnTheScreen();
+  expect(screen.getByDisplayValue('Neat work')).toBeOnTheScreen();
+});
+
+test('a reused assignment keeps its title and needs a new due date', async () => {
+  await renderAsTeacher(
+    AssignmentFormScreen,
+    {},
+    { classId: exercise.classId, sourceAssignmentId: exercise.id }
+  );
+
+  expect(await screen.findByDisplayValue('Exercise 3.2')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Due (Date): Date' })).toBeOnTheScreen();
+});
+
+test('an earlier assignment is listed with its class and date', async () => {
+  await renderAsTeacher(ReuseAssignmentScreen, { 'GET /assignments': buildPage([exercise]) });
+
+  expect(await screen.findByText('Maths 4 · 12 Jan 2027')).toBeOnTheScreen();
+});
+
+test('a private comment is sent to the student’s thread', async () => {
+  const route = 'POST /assignments/:id/comments/:studentId';
+  const { calls } = await renderAsTeacher(PrivateCommentsScreen, { [route]: undefined });
+
+  fireEvent.changeText(await screen.findByLabelText('Write to the student'), 'Yes, draw it');
+  fireEvent.press(screen.getByRole('button', { name: 'Send' }));
+
+  await waitFor(() =>
+    expect(calls.find(call => call.route === route)?.body.text).toBe('Yes, draw it')
+  );
+});
+
+test('the to-do list groups work by section', async () => {
+  const item = { ...exerciseSummary, section: 'later', standing: emptySubmission };
+  await renderScreen(ToDoScreen, { routes: { 'GET /to-do': buildPage([item]) } });
+
+  expect(await screen.findByRole('heading', { name: 'Later' })).toBeOnTheScreen();
+});
