@@ -24,6 +24,7 @@ export const ConversationSubtitle = ({ conversation }: { conversation: Conversat
       const name = getGivenName(typingMember.displayName);
       return { text: t('typing', { name }), color: 'primary' };
     }
+    if (members.length === 0) return { text: '' };
     if (!partner) return { text: t('memberCount', { count: members.length }) };
     if (isPartnerOnline) return { text: t('online'), color: 'green' };
     const role = members.find(({ id }) => id === partner.id)?.role;

@@ -36,8 +36,15 @@ export const useUnreadChatsQuery = () => {
 
 export const useConversationQuery = (conversationId: string) => {
   const { orgId } = useMembership();
+  const cache = useChatCache();
+  const placeholder = useMemo(
+    () => cache.buildPlaceholderDetail(conversationId),
+    [cache, conversationId]
+  );
   const options = getConversationOptions({ path: { orgId, conversationId } });
-  return useApiQuery({ ...options, ...PERSISTED, staleTime: 0 });
+  const query = useApiQuery({ ...options, ...PERSISTED, staleTime: 0 });
+  // Not `placeholderData`, which a failed fetch drops: the composer must work without the server.
+  return { ...query, data: query.data ?? placeholder };
 };
 
 /** The conversation's messages, newest first, which socket events keep current. */

@@ -12,10 +12,19 @@ import type {
   ConversationDetail,
   ConversationRead,
   ListChatMessagesResponse,
+  ListConversationsResponse,
 } from '@/services/api/generated/types.gen';
 import { ignoreFailure } from '@/services/session';
 
 export const HISTORY_PAGE_SIZE = 40;
+
+const UNKNOWN_DETAILS = {
+  externalId: '',
+  ownerId: null,
+  members: [],
+  contactRefusal: null,
+  allowedActions: [],
+};
 
 type History = InfiniteData<ListChatMessagesResponse>;
 
@@ -66,6 +75,16 @@ export const createChatCache = (queryClient: QueryClient, orgId: string) => {
     );
 
   return {
+    /** A stand-in from the chats list, so that a conversation opens at once, and offline. */
+    buildPlaceholderDetail: (conversationId: string): ConversationDetail | undefined => {
+      const summary = queryClient
+        .getQueriesData<InfiniteData<ListConversationsResponse>>({
+          queryKey: listConversationsInfiniteQueryKey({ path: { orgId } }),
+        })
+        .flatMap(([, list]) => list?.pages.flatMap(page => page.items) ?? [])
+        .find(({ id }) => id === conversationId);
+      return summary && { ...summary, ...UNKNOWN_DETAILS };
+    },
     refreshHistory: (conversationId: string) => refreshQuery(getHistoryKey(conversationId)),
     refreshDetail: (conversationId: string) => refreshQuery(getDetailKey(conversationId)),
     /** The chats list and the unread counts. */

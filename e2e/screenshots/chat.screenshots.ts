@@ -1,0 +1,91 @@
+import { test } from './fixtures';
+import { fillField, findText, openLink, pressButton } from '../support/actions';
+import { createConversation, interceptSocket } from '../support/chat';
+
+test('student', async ({ openApp, signInDemo, capture, text: { chat, common } }) => {
+  await openApp(await signInDemo('teacher'));
+  const page = await openApp(await signInDemo('student'));
+  await openLink(page, 'chats');
+  await capture(page, 'list');
+  await pressButton(page, /สมศรี ใจงาม/);
+  await capture(page, 'direct');
+  await pressButton(page, chat.info.title);
+  await capture(page, 'direct-details');
+
+  await openLink(page, 'chats');
+  await pressButton(page, /กลุ่มโครงงาน/);
+  await capture(page, 'group');
+  await page.getByRole('button', { name: /เราสรุปตาราง.*วันศุกร์$/ }).click();
+  await capture(page, 'message-actions');
+  await pressButton(page, chat.reply);
+  await fillField(page, chat.message, 'ส่งวันพฤหัสเลยดีไหม');
+  await capture(page, 'reply');
+  await pressButton(page, chat.attach);
+  await capture(page, 'attach');
+  await pressButton(page, common.close);
+  await pressButton(page, chat.info.title);
+  await capture(page, 'group-details');
+  await pressButton(page, chat.info.rename);
+  await capture(page, 'rename');
+  await pressButton(page, common.close);
+  await pressButton(page, chat.addMembers.title);
+  await capture(page, 'add-members');
+  await pressButton(page, common.close);
+  await pressButton(page, chat.files.title);
+  await capture(page, 'files');
+  await pressButton(page, common.back);
+  await pressButton(page, chat.search.title);
+  await fillField(page, chat.search.placeholder, 'ถั่ว');
+  await page.getByRole('button', { name: /ถั่วงอก/ }).waitFor();
+  await capture(page, 'search');
+  await pressButton(page, /ถั่วงอก/);
+  await capture(page, 'search-result');
+
+  await openLink(page, 'chats/new');
+  await page.getByRole('checkbox', { name: /เกษม บุญมา/ }).click();
+  await page.getByRole('checkbox', { name: /ขวัญข้าว/ }).click();
+  await capture(page, 'new');
+  await pressButton(page, chat.newChat.group.replace('{{count}}', '3'));
+  await pressButton(page, chat.newChat.create);
+  await capture(page, 'new-name-error');
+});
+
+test('offline', async ({ openApp, signInDemo, capture, text: { chat } }) => {
+  const page = await openApp(await signInDemo('member'));
+  const link = await interceptSocket(page);
+  await openLink(page, 'chats');
+  await pressButton(page, /ทีมเปิดตัวสินค้า/);
+  await findText(page, 'ใช่ค่ะ ตรวจสองรอบแล้ว').waitFor();
+  link.isDown = true;
+  await link.close();
+  await page.context().setOffline(true);
+  await fillField(page, chat.message, 'ดีเลยครับ ลงจากรถไฟแล้วจะกดอนุมัติให้');
+  await pressButton(page, chat.send);
+  await capture(page, 'offline');
+  await fillField(page, chat.message, 'ยาวเกินไป '.repeat(600));
+  await capture(page, 'too-long');
+});
+
+test('empty and refused', async ({ api, openApp, capture, text: { chat, common } }) => {
+  const company = await api.createOrganisation('work');
+  const partner = await company.addMember('member', 'ปวีณา คงเจริญ');
+  const page = await openApp(company.admin);
+  await openLink(page, 'chats');
+  await capture(page, 'empty');
+  await openLink(page, `chats/${await createConversation(company.admin, [partner])}`);
+  await capture(page, 'no-messages');
+  await partner.callApi('PUT', `/moderation/blocks/${company.admin.userId}`);
+  await fillField(page, chat.message, 'ขอไฟล์ล่าสุดหน่อยค่ะ');
+  await pressButton(page, chat.send);
+  await page.getByText(chat.status.notSent).filter({ visible: true }).waitFor();
+  await pressButton(page, chat.info.title);
+  await pressButton(page, common.back);
+  await capture(page, 'refused');
+  await pressButton(page, common.back);
+  await capture(page, 'list-refused');
+  await openLink(page, 'blocked');
+  await capture(page, 'blocked-empty');
+  const partnerPage = await openApp(partner);
+  await openLink(partnerPage, 'blocked');
+  await capture(partnerPage, 'blocked');
+});

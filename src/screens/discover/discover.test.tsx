@@ -1,0 +1,66 @@
+import { mali, thread } from '@test/fixtures/chat';
+import { buildPage } from '@test/fixtures/organisations';
+import { renderScreen } from '@test/renderScreen';
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { DiscoverProfileScreen } from './DiscoverProfileScreen';
+import { DiscoverScreen } from './DiscoverScreen';
+import { ThreadFormScreen } from './ThreadFormScreen';
+import { ThreadScreen } from './ThreadScreen';
+
+const params = { threadId: thread.id, userId: mali.id };
+const routes = {
+  'GET /discover/access': { canPost: true },
+  'GET /discover/threads': buildPage([thread]),
+  'GET /discover/threads/:id': thread,
+  'GET /discover/threads/:id/comments': buildPage([]),
+};
+
+test('a like shows before the server answers', async () => {
+  const likeRoute = { 'PUT /discover/threads/:id/like': () => new Promise(() => undefined) };
+  await renderScreen(DiscoverScreen, { routes: { ...routes, ...likeRoute } });
+
+  fireEvent.press(await screen.findByRole('checkbox', { name: '2 likes' }));
+
+  expect(await screen.findByRole('checkbox', { name: '3 likes' })).toBeChecked();
+});
+
+test('a like that fails is undone', async () => {
+  await renderScreen(DiscoverScreen, { routes });
+
+  fireEvent.press(await screen.findByRole('checkbox', { name: '2 likes' }));
+
+  await screen.findByRole('button', { name: 'Retry' });
+  expect(await screen.findByRole('checkbox', { name: '2 likes' })).not.toBeChecked();
+});
+
+test('a comment that fails returns to the composer', async () => {
+  await renderScreen(ThreadScreen, { params, routes });
+  fireEvent.changeText(await screen.findByLabelText('Write a comment'), 'Well done');
+
+  fireEvent.press(screen.getByRole('button', { name: 'Send' }));
+
+  await screen.findByRole('button', { name: 'Retry' });
+  expect(await screen.findByDisplayValue('Well done')).toBeOnTheScreen();
+});
+
+test('a post of more than 2,000 characters is stopped at its field', async () => {
+  await renderScreen(ThreadFormScreen);
+  fireEvent.changeText(screen.getByLabelText('Your story'), 'ก'.repeat(2_001));
+
+  fireEvent.press(screen.getByRole('button', { name: 'Post' }));
+
+  expect(await screen.findByText('Use at most 2000 characters')).toBeOnTheScreen();
+});
+
+test('the page of a blocked person offers Unblock in place of Follow', async () => {
+  const counts = { threadCount: 0, followerCount: 0, followingCount: 0 };
+  const profile = { ...mali, ...counts, allowedActions: ['unblock'] };
+  await renderScreen(DiscoverProfileScreen, {
+    params,
+    routes: { 'GET /discover/threads': buildPage([]), 'GET /discover/people/:id': profile },
+  });
+
+  expect(await screen.findByRole('button', { name: 'Unblock' })).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Follow' })).toBeNull();
+});
