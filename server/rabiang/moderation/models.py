@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint
+from sqlalchemy import CheckConstraint, ForeignKey, Index
 from sqlalchemy.orm import Mapped, mapped_column
 
 from rabiang.accounts.models import User
@@ -34,7 +34,14 @@ class ModerationReport(Base):
 
     __tablename__ = "moderation_reports"
     __table_args__ = (
-        UniqueConstraint("target_id", "target_kind", "reporter_id"),
+        Index(
+            None,
+            "target_id",
+            "target_kind",
+            "reporter_id",
+            unique=True,
+            postgresql_where="status = 'open'",
+        ),
         Index(None, "org_id", "created_at", "id"),
     )
 

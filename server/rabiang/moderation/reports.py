@@ -76,7 +76,7 @@ async def close_reports(
 async def create_report(
     uow: UnitOfWork, caller: Caller, target: ReportTarget, reason: ModerationReason
 ) -> None:
-    """`caller` must be allowed to read `target`. A repeat by the same caller changes nothing."""
+    """`caller` must be allowed to read `target`. Repeating an open report changes nothing."""
     if target.author_id == caller.user_id:
         raise ConflictError(
             ModerationErrorCode.CANNOT_REPORT_OWN_CONTENT, "author_id is the caller's"

@@ -57,6 +57,18 @@ async def test_repeated_report_counts_once(admin, teacher, editor):
     assert len(await list_reports(admin)) == 1
 
 
+async def test_thread_can_be_reported_again_after_a_dismissal(admin, teacher, editor):
+    url = await create_thread(editor, "Fine")
+    await report_content(teacher, url)
+    (report,) = await list_reports(admin)
+    await admin.post(f"/moderation/reports/{report['id']}/dismissal")
+    await editor.put(url, json={"text": "Rude", "imageIds": []})
+
+    await report_content(teacher, url)
+
+    assert [report["text"] for report in await list_reports(admin)] == ["Rude"]
+
+
 async def test_author_cannot_withdraw_reported_evidence(admin, teacher, editor):
     url = await create_thread(editor, "Rude", imageIds=[(await upload_image(editor))["id"]])
     await report_content(teacher, url)
