@@ -90,18 +90,19 @@ def upgrade() -> None:
             ["reporter_id"], ["users.id"], name=op.f("fk_moderation_reports_reporter_id")
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_moderation_reports")),
-        sa.UniqueConstraint(
-            "target_id",
-            "target_kind",
-            "reporter_id",
-            name=op.f("uq_moderation_reports_target_id_target_kind_reporter_id"),
-        ),
     )
     op.create_index(
         op.f("ix_moderation_reports_org_id_created_at_id"),
         "moderation_reports",
         ["org_id", "created_at", "id"],
         unique=False,
+    )
+    op.create_index(
+        op.f("ix_moderation_reports_target_id_target_kind_reporter_id"),
+        "moderation_reports",
+        ["target_id", "target_kind", "reporter_id"],
+        unique=True,
+        postgresql_where="status = 'open'",
     )
     op.create_table(
         "student_policies",
