@@ -17,7 +17,7 @@ def create_production_adapters(settings: Settings) -> Adapters:
     rate_limit_storage = RedisStorage(
         "async+redis://",
         implementation="redispy",
-        connection_pool=ConnectionPool.from_url(settings.redis_url),
+        connection_pool=ConnectionPool.from_url(settings.redis_url),  # type: ignore[arg-type]
     )
     return Adapters(
         clock=SystemClock(),

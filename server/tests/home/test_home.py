@@ -23,3 +23,17 @@ async def test_agenda_holds_work_due_today_in_the_school_time_zone(teacher, stud
     agenda = (await student.get("/home")).json()["agenda"]
 
     assert [item["title"] for item in agenda] == ["Today"]
+
+
+async def test_statement_count_does_not_grow_with_the_agenda(
+    teacher, student, school_class, record_statements
+):
+    with record_statements() as statements_when_empty:
+        await student.get("/home")
+    for _ in range(3):
+        await create_assignment(teacher, school_class, dueAt="2027-01-11T23:59:00+07:00")
+
+    with record_statements() as statements:
+        await student.get("/home")
+
+    assert len(statements) == len(statements_when_empty)

@@ -6,10 +6,11 @@ import PencilLine from 'lucide-react-native/icons/pencil-line';
 import SquareKanban from 'lucide-react-native/icons/square-kanban';
 import Timer from 'lucide-react-native/icons/timer';
 import Video from 'lucide-react-native/icons/video';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { LEARNING_AREA_STYLES } from '@/components/curriculum/learningAreas';
-import { Badge, IconTile, ListRow, RowGroup, type IconSource } from '@/components/ui';
+import { Badge, Button, IconTile, ListRow, RowGroup, type IconSource } from '@/components/ui';
 import { useDateFormatter } from '@/hooks/app/useDateFormatter';
 import type { AgendaItem, AgendaKind } from '@/services/api/generated/types.gen';
 import { openPath } from '@/store/pendingLink';
@@ -25,6 +26,9 @@ const KIND_STYLES: Record<AgendaKind, { icon: IconSource; tone: Tone }> = {
   task: { icon: Flag, tone: 'amber' },
   card: { icon: SquareKanban, tone: 'indigo' },
 };
+
+// More rows would push the tiles off a phone's first screen.
+const COLLAPSED_ROW_COUNT = 3;
 
 const AgendaRow = ({ item }: { item: AgendaItem }) => {
   const { t } = useTranslation('home');
@@ -46,12 +50,23 @@ const AgendaRow = ({ item }: { item: AgendaItem }) => {
 
 export const AgendaList = ({ items }: { items: AgendaItem[] }) => {
   const { t } = useTranslation('home');
+  const [isExpanded, setIsExpanded] = useState(false);
+  const shownItems = isExpanded ? items : items.slice(0, COLLAPSED_ROW_COUNT);
+  const hiddenCount = items.length - shownItems.length;
 
   return (
     <RowGroup>
-      {items.map(item => (
+      {shownItems.map(item => (
         <AgendaRow key={`${item.kind}:${item.id}`} item={item} />
       ))}
+      {hiddenCount > 0 && (
+        <Button
+          variant="link"
+          isCompact
+          label={t('showMore', { total: hiddenCount })}
+          onPress={() => setIsExpanded(true)}
+        />
+      )}
       {items.length === 0 && (
         <ListRow
           title={t('emptyAgenda.title')}

@@ -1,6 +1,7 @@
 export const home = {
   greeting: 'Hello {{name}}',
   switchOrganisation: '{{name}}. Switch organisation',
+  showMore: 'Show {{total}} more',
   today: 'Today',
   waitingJoiners_one: '{{count}} person is waiting to join',
   waitingJoiners_other: '{{count}} people are waiting to join',

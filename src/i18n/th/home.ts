@@ -3,6 +3,7 @@ import type { home as english } from '@/i18n/en/home';
 export const home: typeof english = {
   greeting: 'สวัสดี {{name}}',
   switchOrganisation: '{{name}} สลับองค์กร',
+  showMore: 'ดูอีก {{total}} รายการ',
   today: 'วันนี้',
   waitingJoiners_one: 'มี {{count}} คนรอเข้าร่วม',
   waitingJoiners_other: 'มี {{count}} คนรอเข้าร่วม',

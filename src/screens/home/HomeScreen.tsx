@@ -4,9 +4,11 @@ import UserCheck from 'lucide-react-native/icons/user-check';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useTranslation } from 'react-i18next';
 
+import { UnreadChatsCard } from '@/components/chat/UnreadChatsCard';
 import { AgendaList } from '@/components/home/AgendaList';
 import { HomeHeader } from '@/components/home/HomeHeader';
 import { HomeTiles } from '@/components/home/HomeTiles';
+import { SetupChecklistCard } from '@/components/organisations/SetupChecklistCard';
 import {
   EmptyState,
   IconTile,
@@ -38,7 +40,9 @@ const WaitingState = () => {
 };
 
 const HomeContent = ({ home }: { home: Home }) => {
-  const { t } = useTranslation('home');
+  const { t } = useTranslation(['home', 'common']);
+  const isStudent = useMembership().organisation.role === 'student';
+  const toDoAction = { label: t('common:seeAll'), onPress: () => openPath('to-do') };
 
   return (
     <>
@@ -51,8 +55,10 @@ const HomeContent = ({ home }: { home: Home }) => {
           />
         </RowGroup>
       )}
-      <SectionHeader title={t('today')} />
+      {home.setupChecklist && <SetupChecklistCard checklist={home.setupChecklist} />}
+      <SectionHeader title={t('today')} action={isStudent ? toDoAction : undefined} />
       <AgendaList items={home.agenda} />
+      <UnreadChatsCard summary={home.unreadChats} />
       <HomeTiles tiles={home.tiles} />
     </>
   );
@@ -63,7 +69,10 @@ export const HomeScreen = () => {
   const query = useHomeQuery();
 
   return (
-    <Screen header={<HomeHeader person={query.data?.person} />} hasLightStatusBar>
+    <Screen
+      header={<HomeHeader home={query.data} fetchedAt={query.dataUpdatedAt} />}
+      hasLightStatusBar
+    >
       <ScrollContent onRefresh={isWaiting ? refreshOrganisations : query.refetch}>
         {isWaiting ? (
           <WaitingState />

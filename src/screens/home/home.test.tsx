@@ -1,0 +1,45 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { buildId, currentPerson } from '@test/fixtures/organisations';
+import { renderScreen } from '@test/renderScreen';
+
+import { HomeScreen } from './HomeScreen';
+
+const home = {
+  person: currentPerson,
+  tiles: ['classes'],
+  agenda: [1, 2, 3, 4].map(number => ({
+    id: buildId(number),
+    kind: 'assignment',
+    title: `Exercise ${number}`,
+    context: 'Maths 4',
+    at: '2027-01-11T09:00:00Z',
+    count: null,
+    learningArea: null,
+    path: 'to-do',
+  })),
+  waitingJoinerCount: 0,
+  unreadNotificationCount: 0,
+  unreadChats: { count: 0, conversationNames: [] },
+  checkIn: { today: '2027-01-11', todaySeconds: 0, openSession: null },
+  setupChecklist: null,
+};
+
+test('a long Today list opens on request', async () => {
+  await renderScreen(HomeScreen, { routes: { 'GET /home': home } });
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Show 1 more' }));
+
+  expect(screen.getByText('Exercise 4')).toBeOnTheScreen();
+});
+
+test('a waiting joiner asks the server for nothing', async () => {
+  const { calls } = await renderScreen(HomeScreen, {
+    organisation: { status: 'invited' },
+    routes: { 'GET /home': home },
+  });
+
+  await screen.findByText('Waiting for approval');
+
+  expect(calls).toEqual([]);
+});
