@@ -11,7 +11,7 @@ import { useMembership } from '@/hooks/app/useMembership';
 import { useLessonListQuery, type LessonFilters } from '@/hooks/content/useCatalogueQueries';
 import type { LessonSummary } from '@/services/api/generated/types.gen';
 
-import { LessonRow } from './LessonRow';
+import { describeLesson, LessonRow } from './LessonRow';
 
 interface LessonResultsProps {
   filters: LessonFilters;
@@ -64,7 +64,7 @@ export const LessonResults = (props: LessonResultsProps) => {
   const query = useLessonListQuery(filters);
 
   const getUnitTitle = ({ level, subject, unit }: LessonSummary) =>
-    [!filters.level && t(`levels.${level}`), subject, unit].filter(Boolean).join(' · ');
+    [!filters.level && t(`levels.${level}`), unit || subject].filter(Boolean).join(' · ');
 
   return (
     <PaginatedList
@@ -77,6 +77,7 @@ export const LessonResults = (props: LessonResultsProps) => {
       renderItem={lesson => (
         <LessonRow
           lesson={lesson}
+          subtitle={`${lesson.subject} · ${describeLesson(lesson)}`}
           onPress={() => navigation.navigate('Lesson', { itemId: lesson.id })}
         />
       )}

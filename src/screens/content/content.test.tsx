@@ -1,0 +1,221 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { createFakeAdapters } from '@test/fakeServices';
+import {
+  articleLesson,
+  lessonSummary,
+  videoLesson,
+  workspaceOverview,
+} from '@test/fixtures/content';
+import { buildId, buildPage, currentPerson } from '@test/fixtures/organisations';
+import { renderScreen } from '@test/renderScreen';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { AssignLessonsScreen } from './AssignLessonsScreen';
+import { ContentItemEditorScreen } from './ContentItemEditorScreen';
+import { ContentReportsScreen } from './ContentReportsScreen';
+import { ContentUnitOrderScreen } from './ContentUnitOrderScreen';
+import { ContentWorkspaceScreen } from './ContentWorkspaceScreen';
+import { LessonAssignmentScreen } from './LessonAssignmentScreen';
+import { LessonBrowseScreen } from './LessonBrowseScreen';
+import { LessonCatalogueScreen } from './LessonCatalogueScreen';
+import { LessonDownloadsScreen } from './LessonDownloadsScreen';
+import { LessonScreen } from './LessonScreen';
+import { LessonSuggestionsScreen } from './LessonSuggestionsScreen';
+import { MyLessonsScreen } from './MyLessonsScreen';
+
+const params = { itemId: lessonSummary.id };
+const draftItem = { ...lessonSummary, status: 'draft', allowedActions: ['publish', 'delete'] };
+const baseRoutes = {
+  'GET /curriculum-standards': [],
+  'GET /content-workspace': workspaceOverview,
+  'PUT /lessons/:itemId/progress': undefined,
+};
+
+const renderWithRoutes = (Screen, routes, options = {}) =>
+  renderScreen(Screen, { params, ...options, routes: { ...baseRoutes, ...routes } });
+
+const pressButton = async name => fireEvent.press(await screen.findByRole('button', { name }));
+
+beforeEach(() => AsyncStorage.clear());
+
+test('the catalogue opens on the student’s level with the lesson to continue', async () => {
+  await renderWithRoutes(LessonCatalogueScreen, {
+    'GET /lesson-catalogue': {
+      ownLevel: 'M2',
+      inProgress: [{ ...lessonSummary, progressFraction: 0.6 }],
+    },
+    'GET /lesson-suggestions': [],
+    'GET /lessons': buildPage([]),
+  });
+
+  expect(await screen.findByRole('button', { name: 'Level: M2' })).toBeOnTheScreen();
+  expect(screen.getByText('4 min left')).toBeOnTheScreen();
+});
+
+test('an area lists its lessons under their unit', async () => {
+  await renderWithRoutes(
+    LessonBrowseScreen,
+    { 'GET /lessons': buildPage([lessonSummary]), 'GET /lesson-subjects': ['Maths'] },
+    { params: { learningArea: 'mathematics', level: 'M2' } }
+  );
+
+  expect(await screen.findByRole('heading', { name: 'Geometry' })).toBeOnTheScreen();
+});
+
+test('a bookmarked lesson that was withdrawn is marked', async () => {
+  await renderWithRoutes(
+    MyLessonsScreen,
+    { 'GET /my-lessons': buildPage([{ ...lessonSummary, isAvailable: false }]) },
+    { params: { studyList: 'bookmarked' } }
+  );
+
+  expect(await screen.findByText('Withdrawn')).toBeOnTheScreen();
+});
+
+test('a suggestion shows the result that caused it', async () => {
+  await renderWithRoutes(LessonSuggestionsScreen, {
+    'GET /lesson-suggestions': [
+      { standardCode: 'ค 1.1', correctCount: 1, questionCount: 4, lesson: lessonSummary },
+    ],
+  });
+
+  expect(await screen.findByText('ค 1.1 · 1/4 right')).toBeOnTheScreen();
+});
+
+test('the downloads screen explains how to save a lesson', async () => {
+  await renderWithRoutes(LessonDownloadsScreen, {});
+
+  expect(await screen.findByText('No downloads yet')).toBeOnTheScreen();
+});
+
+test('finishing an article sends the finish', async () => {
+  const { calls } = await renderWithRoutes(LessonScreen, { 'GET /lessons/:itemId': articleLesson });
+
+  await pressButton('Finish');
+
+  await waitFor(() =>
+    expect(calls.map(call => call.body)).toContainEqual(
+      expect.objectContaining({ fraction: 1, isFinished: true })
+    )
+  );
+});
+
+test('a video streams with the bearer token from its resume point', async () => {
+  const VideoPlayer = jest.fn(() => null);
+  await renderWithRoutes(
+    LessonScreen,
+    { 'GET /lessons/:itemId': videoLesson },
+    { adapters: createFakeAdapters({ VideoPlayer }) }
+  );
+
+  await pressButton('Resume from 2:30');
+
+  expect(VideoPlayer.mock.lastCall[0]).toMatchObject({
+    uri: 'http://localhost/files/video',
+    headers: { Authorization: 'Bearer token' },
+    startSeconds: 150,
+  });
+});
+
+test('a failed download leaves no files and offers a retry', async () => {
+  const { adapters } = await renderWithRoutes(LessonScreen, { 'GET /lessons/:itemId': videoLesson });
+  adapters.fileStore.downloadFile.mockRejectedValue(new Error('connection lost'));
+
+  await pressButton('Save offline');
+
+  expect(await screen.findByRole('button', { name: 'Retry' })).toBeOnTheScreen();
+  expect(adapters.fileStore.deleteDirectory).toHaveBeenCalledTimes(1);
+});
+
+test('a withdrawn lesson says that progress is kept', async () => {
+  await renderWithRoutes(LessonScreen, {
+    'GET /lessons/:itemId': { ...articleLesson, isAvailable: false, content: null },
+  });
+
+  expect(await screen.findByText(/Your progress is kept/)).toBeOnTheScreen();
+});
+
+test('assigning needs a class', async () => {
+  await renderWithRoutes(AssignLessonsScreen, {
+    'GET /lessons/:itemId': articleLesson,
+    'GET /classes': buildPage([]),
+  });
+
+  await pressButton('Assign');
+
+  expect(await screen.findByText('Choose at least one class')).toBeOnTheScreen();
+});
+
+test('the tracker counts the students who have finished', async () => {
+  const buildProgress = (number, finishedAt) => ({
+    student: { ...currentPerson, id: buildId(number), rollNumber: number },
+    fraction: 0,
+    finishedAt,
+  });
+  const assignment = {
+    id: buildId(510),
+    classId: buildId(511),
+    className: 'Maths 4',
+    unit: '',
+    dueAt: null,
+    lesson: lessonSummary,
+    students: [buildProgress(1, '2027-01-11T02:00:00Z'), buildProgress(2, null)],
+    canManage: true,
+  };
+  await renderWithRoutes(
+    LessonAssignmentScreen,
+    { 'GET /lesson-assignments/:id': assignment },
+    { params: { lessonAssignmentId: assignment.id } }
+  );
+
+  expect(await screen.findByText('1 of 2 finished')).toBeOnTheScreen();
+});
+
+test('the workspace tells an unapproved publisher who sees its lessons', async () => {
+  await renderWithRoutes(ContentWorkspaceScreen, { 'GET /content-items': buildPage([draftItem]) });
+
+  expect(await screen.findByText('Your school only')).toBeOnTheScreen();
+});
+
+test('a video over the limit is refused before any upload', async () => {
+  const { adapters } = await renderWithRoutes(
+    ContentItemEditorScreen,
+    {},
+    { params: { ...params, newKind: 'video' } }
+  );
+  adapters.filePicker.pickDocuments.mockResolvedValue([
+    { uri: 'file:///long.mp4', name: 'long.mp4', mime: 'video/mp4', sizeBytes: 105_000_000 },
+  ]);
+
+  await pressButton('Files');
+
+  expect(await screen.findByText('Files can be up to 100 MB')).toBeOnTheScreen();
+  expect(adapters.fileStore.uploadFile).not.toHaveBeenCalled();
+});
+
+test('moving a lesson sends its new index', async () => {
+  const { calls } = await renderWithRoutes(ContentUnitOrderScreen, {
+    'GET /content-items/:itemId/unit': [draftItem, { ...draftItem, id: buildId(502), title: 'B' }],
+    'POST /content-items/:itemId/move': undefined,
+  });
+
+  fireEvent(await screen.findByLabelText('Reorder B'), 'accessibilityAction', {
+    nativeEvent: { actionName: 'moveUp' },
+  });
+
+  await waitFor(() => expect(calls.map(call => call.body)).toContainEqual({ index: 0 }));
+});
+
+test('a report shows its reason', async () => {
+  const report = {
+    id: buildId(520),
+    itemId: lessonSummary.id,
+    itemTitle: lessonSummary.title,
+    reason: 'copyright',
+    note: '',
+    createdAt: '2027-01-11T02:00:00Z',
+  };
+  await renderWithRoutes(ContentReportsScreen, { 'GET /content-reports': buildPage([report]) });
+
+  expect(await screen.findByText('It breaks copyright')).toBeOnTheScreen();
+});
