@@ -3,7 +3,14 @@ import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
 
 import { test } from './fixtures';
-import { attachFile, fillField, findText, openLink, pressButton, pressTab } from '../support/actions';
+import {
+  attachFile,
+  fillField,
+  findText,
+  openLink,
+  pressButton,
+  pressTab,
+} from '../support/actions';
 
 const VIDEO_TITLE = /เห็นภาพพีทาโกรัส/;
 const ARTICLE_TITLE = /ทฤษฎีบทพีทาโกรัสและการนำไปใช้/;

@@ -118,7 +118,9 @@ test('a video streams with the bearer token from its resume point', async () => 
 });
 
 test('a failed download leaves no files and offers a retry', async () => {
-  const { adapters } = await renderWithRoutes(LessonScreen, { 'GET /lessons/:itemId': videoLesson });
+  const { adapters } = await renderWithRoutes(LessonScreen, {
+    'GET /lessons/:itemId': videoLesson,
+  });
   adapters.fileStore.downloadFile.mockRejectedValue(new Error('connection lost'));
 
   await pressButton('Save offline');
