@@ -97,6 +97,7 @@ def upgrade() -> None:
         sa.Column("plain_text", sa.Text(), nullable=False),
         sa.Column("search_title", sa.Text(), nullable=False),
         sa.Column("search_body", sa.Text(), nullable=False),
+        sa.Column("search_grams", postgresql.ARRAY(sa.Text()), nullable=False),
         sa.Column("revision", sa.Integer(), nullable=False),
         sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
@@ -146,6 +147,14 @@ def upgrade() -> None:
         unique=False,
         postgresql_using="gin",
         postgresql_ops={"search_body": "gin_trgm_ops"},
+        postgresql_with={"fastupdate": "off"},
+    )
+    op.create_index(
+        op.f("ix_library_documents_search_grams"),
+        "library_documents",
+        ["search_grams"],
+        unique=False,
+        postgresql_using="gin",
         postgresql_with={"fastupdate": "off"},
     )
     op.create_index(

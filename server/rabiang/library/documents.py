@@ -4,7 +4,6 @@ from uuid import UUID
 from sqlalchemy import select
 
 from rabiang.core.errors import ConflictError, InvalidInputError, NotFoundError
-from rabiang.core.text import fold_for_search
 from rabiang.core.unit_of_work import UnitOfWork
 from rabiang.files.models import StoredFile
 from rabiang.files.service import build_file_ref, require_attachable_files
@@ -18,6 +17,7 @@ from rabiang.library.schemas import (
     LibraryDocumentInput,
     LibraryDocumentUpdate,
 )
+from rabiang.library.search_columns import build_search_columns
 from rabiang.organisations.caller import Caller
 from rabiang.rich_text.service import build_rich_text, parse_rich_text
 
@@ -70,7 +70,6 @@ async def build_pdf_columns(
         "content": None,
         "image_ids": [],
         "plain_text": "",
-        "search_body": "",
     }
 
 
@@ -89,7 +88,6 @@ async def build_article_columns(
         "content": parsed.stored,
         "image_ids": parsed.image_ids,
         "plain_text": parsed.plain_text,
-        "search_body": fold_for_search(parsed.plain_text),
     }
 
 
@@ -104,7 +102,7 @@ async def build_document_columns(
     return columns | {
         "kind": request.kind,
         "title": request.title,
-        "search_title": fold_for_search(request.title),
+        **build_search_columns(request.title, columns["plain_text"]),
         "category_id": request.category_id,
     }
 

@@ -48,6 +48,7 @@ class LibraryDocument(Base):
         Index(None, "deleted_at", postgresql_where=text("deleted_at IS NOT NULL")),
         build_trigram_index("search_title"),
         build_trigram_index("search_body"),
+        Index(None, "search_grams", postgresql_using="gin", postgresql_with={"fastupdate": "off"}),
     )
 
     id: Mapped[PrimaryKey]
@@ -65,6 +66,8 @@ class LibraryDocument(Base):
     plain_text: Mapped[str] = mapped_column(default="")
     search_title: Mapped[str]
     search_body: Mapped[str] = mapped_column(default="")
+    # Each character and pair of characters, for the queries that have no trigram.
+    search_grams: Mapped[list[str]]
     revision: Mapped[int] = mapped_column(default=1)
     updated_at: Mapped[datetime]
     deleted_at: Mapped[datetime | None]

@@ -1,3 +1,73 @@
 import type { library as english } from '@/i18n/en/library';
 
-export const library: typeof english = {};
+export const library: typeof english = {
+  title: 'คลังความรู้',
+  search: 'ค้นหาจากชื่อเรื่องและเนื้อหา',
+  searchCategory: 'ค้นหาในหมวดนี้',
+  searchHint: 'ลองใช้คำที่สั้นลง ไฟล์ PDF ค้นได้จากชื่อเรื่องเท่านั้น',
+  recentlyUpdated: 'อัปเดตล่าสุด',
+  documentCount_one: '{{count}} เอกสาร',
+  documentCount_other: '{{count}} เอกสาร',
+  updated: 'อัปเดต {{date}}',
+  fileMissing: 'ไฟล์ของเอกสารนี้ถูกลบแล้ว',
+  kinds: {
+    pdf: 'PDF',
+    article: 'บทความ',
+  },
+  add: 'เพิ่มเอกสาร',
+  addTitles: {
+    pdf: 'อัปโหลด PDF',
+    article: 'เขียนบทความ',
+  },
+  addHints: {
+    pdf: 'คู่มือ ระเบียบ หรือแบบฟอร์มที่มีอยู่แล้ว',
+    article: 'อ่านง่ายบนมือถือ และค้นหาได้ทั้งเนื้อหา',
+  },
+  editTitle: 'แก้ไขเอกสาร',
+  move: 'ย้ายไปหมวดอื่น',
+  moved: 'ย้ายเอกสารแล้ว',
+  deleted: 'ลบเอกสารแล้ว',
+  form: {
+    title: 'ชื่อเรื่อง',
+    category: 'หมวด',
+    file: 'ไฟล์ PDF ไม่เกิน 100 MB',
+    body: 'เนื้อหา',
+  },
+  conflict: {
+    message: 'หากบันทึกต่อ ฉบับของคุณจะแทนที่การแก้ไขนั้น',
+    confirm: 'บันทึกทับ',
+  },
+  category: {
+    add: 'เพิ่มหมวด',
+    edit: 'แก้ไขหมวด',
+    delete: 'ลบหมวด',
+    name: 'ชื่อหมวด',
+    nameHint: 'เช่น ระเบียบ หรือ คู่มือ',
+    moveDocuments: 'ย้ายเอกสารในหมวดนี้ไปที่',
+    deleteTitle: 'ลบหมวด “{{name}}” ไหม',
+    deleteMessage: 'เอกสารทั้งหมดจะย้ายไปที่ “{{name}}”',
+  },
+  empty: {
+    title: 'ยังไม่มีเอกสาร',
+    member: 'คู่มือและระเบียบจะแสดงที่นี่เมื่อมีการเพิ่มเข้ามา',
+    addCategory: 'เริ่มจากสร้างหมวด แล้วเพิ่มคู่มือและระเบียบเข้าไป',
+    addDocument: 'อัปโหลด PDF หรือเขียนบทความได้เลย',
+  },
+  saved: {
+    open: 'อ่านออฟไลน์',
+    title: 'เอกสารในเครื่อง',
+    subtitle: 'เปิดอ่านได้แม้ไม่มีอินเทอร์เน็ต',
+    remove: 'นำ {{name}} ออกจากเครื่อง',
+    emptyTitle: 'ยังไม่มีเอกสารในเครื่อง',
+    emptyMessage: 'เอกสารที่คุณเปิดอ่านจะเก็บไว้ที่นี่โดยอัตโนมัติ',
+  },
+  errors: {
+    library_category_name_taken: 'มีหมวดชื่อนี้อยู่แล้ว',
+    library_category_not_empty: 'ย้ายหรือลบเอกสารในหมวดนี้ก่อน',
+    library_category_gone: 'หมวดนี้ถูกลบแล้ว โปรดเลือกหมวดอื่น',
+    library_too_many_categories: 'คลังความรู้มีได้สูงสุด {{maxCount}} หมวด',
+    library_pdf_required: 'เลือกไฟล์ PDF',
+    library_body_required: 'เขียนเนื้อหาของบทความ',
+    library_document_changed: 'มีผู้อื่นเพิ่งแก้ไขเอกสารนี้',
+  },
+};

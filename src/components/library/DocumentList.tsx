@@ -1,0 +1,64 @@
+import { useNavigation } from '@react-navigation/native';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState, PaginatedList, SearchField } from '@/components/ui';
+import { useSettledValue } from '@/hooks/app/useSettledValue';
+import { useLibraryDocumentsQuery } from '@/hooks/library/useLibraryQueries';
+
+import { DocumentRow } from './DocumentRow';
+
+interface DocumentListProps {
+  /** Absent for the whole Library. */
+  categoryId?: string;
+  /** Shown under the search field while it is empty. */
+  header?: ReactNode;
+  emptyState: ReactElement;
+}
+
+export const DocumentList = ({ categoryId, header, emptyState }: DocumentListProps) => {
+  const { t } = useTranslation(['library', 'common']);
+  const navigation = useNavigation();
+  const [typedSearch, setTypedSearch] = useState('');
+  const search = useSettledValue(typedSearch.trim());
+  const query = useLibraryDocumentsQuery(categoryId, search);
+
+  return (
+    <PaginatedList
+      query={query}
+      isGrouped
+      getKey={document => document.id}
+      getSectionTitle={categoryId || search ? undefined : () => t('recentlyUpdated')}
+      header={
+        <>
+          <SearchField
+            placeholder={categoryId ? t('searchCategory') : t('search')}
+            value={typedSearch}
+            onChangeText={setTypedSearch}
+          />
+          {!search && header}
+        </>
+      }
+      emptyState={
+        search ? (
+          <EmptyState
+            icon={SearchX}
+            tone="gray"
+            title={t('common:noResults')}
+            message={t('searchHint')}
+          />
+        ) : (
+          emptyState
+        )
+      }
+      renderItem={document => (
+        <DocumentRow
+          document={document}
+          isCategoryShown={!categoryId}
+          onPress={() => navigation.navigate('LibraryDocument', { documentId: document.id })}
+        />
+      )}
+    />
+  );
+};

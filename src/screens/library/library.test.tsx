@@ -1,0 +1,117 @@
+import { createRefusal } from '@test/fakeApi';
+import { buildId, buildPage } from '@test/fixtures/organisations';
+import { renderScreen } from '@test/renderScreen';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { LibraryCategoryFormScreen } from './LibraryCategoryFormScreen';
+import { LibraryCategoryScreen } from './LibraryCategoryScreen';
+import { LibraryDocumentFormScreen } from './LibraryDocumentFormScreen';
+import { LibraryDocumentScreen } from './LibraryDocumentScreen';
+import { LibrarySavedScreen } from './LibrarySavedScreen';
+import { LibraryScreen } from './LibraryScreen';
+
+const category = {
+  id: buildId(810),
+  name: 'Manuals',
+  icon: 'book',
+  tone: 'amber',
+  documentCount: 1,
+};
+const article = {
+  id: buildId(811),
+  kind: 'article',
+  title: 'Sick leave',
+  categoryId: category.id,
+  category: category.name,
+  updatedAt: '2027-01-04T02:00:00Z',
+  revision: 1,
+  file: null,
+  body: '',
+  content: { blocks: [] },
+};
+const listItem = {
+  ...article,
+  sizeBytes: null,
+  titleParts: [{ text: article.title, isMatch: false }],
+  excerptParts: [],
+};
+
+const renderLibrary = (Screen, params = {}, routes = {}) =>
+  renderScreen(Screen, {
+    params,
+    routes: {
+      'GET /library/categories': [category],
+      'GET /library/documents': buildPage([listItem]),
+      ...routes,
+    },
+  });
+
+const refuseWith = (status, code, field) => () => {
+  throw createRefusal(status, code, field);
+};
+
+test('a member sees documents and cannot add one', async () => {
+  await renderLibrary(LibraryScreen);
+
+  expect(await screen.findByText('Sick leave')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Add a document' })).toBeNull();
+});
+
+test('a category that was deleted says so', async () => {
+  await renderLibrary(LibraryCategoryScreen, { categoryId: buildId(819) });
+
+  expect(await screen.findByText('This isn’t available')).toBeOnTheScreen();
+});
+
+test('an opened article is then listed as saved', async () => {
+  const { adapters } = await renderLibrary(
+    LibraryDocumentScreen,
+    { documentId: article.id },
+    { 'GET /library/documents/:id': article }
+  );
+  await waitFor(() => expect(adapters.fileStore.writeFile).toHaveBeenCalled());
+  screen.unmount();
+
+  await renderLibrary(LibrarySavedScreen);
+
+  expect(await screen.findByText('Sick leave')).toBeOnTheScreen();
+});
+
+test('the copy of a document that the server no longer has is erased', async () => {
+  const routes = { 'GET /library/documents/:id': refuseWith(404, 'not_found') };
+
+  const { adapters } = await renderLibrary(
+    LibraryDocumentScreen,
+    { documentId: article.id },
+    routes
+  );
+
+  await waitFor(() =>
+    expect(adapters.fileStore.deleteDirectory).toHaveBeenCalledWith(
+      expect.stringContaining(article.id)
+    )
+  );
+});
+
+test('a missing PDF is reported at its field', async () => {
+  const routes = { 'POST /library/documents': refuseWith(422, 'library_pdf_required', 'fileId') };
+  await renderLibrary(LibraryDocumentFormScreen, { kind: 'pdf', categoryId: category.id }, routes);
+
+  fireEvent.changeText(await screen.findByLabelText('Title'), 'Handbook');
+  fireEvent.press(screen.getByRole('button', { name: 'Save' }));
+
+  expect(await screen.findByText('Choose a PDF file')).toBeOnTheScreen();
+});
+
+test('a category name that is taken keeps what was typed', async () => {
+  const routes = {
+    'POST /library/categories': refuseWith(409, 'library_category_name_taken', 'name'),
+  };
+  await renderLibrary(LibraryCategoryFormScreen, {}, routes);
+
+  fireEvent.changeText(await screen.findByLabelText('Category name'), 'Manuals');
+  fireEvent.press(screen.getByRole('button', { name: 'Save' }));
+
+  expect(await screen.findByText('There’s already a category with this name')).toBeOnTheScreen();
+  expect(screen.getByDisplayValue('Manuals')).toBeOnTheScreen();
+});
