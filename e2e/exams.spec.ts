@@ -245,6 +245,7 @@ test('an editor writes a past exam, and a student practises it', async ({ api, o
   await expect(findText(editorPage, '2 questions')).toBeVisible();
 
   await editorPage.reload();
+  await openLink(editorPage, `past-exams/${itemId}/questions`);
   await pressButton(editorPage, 'Save');
   await expect(findText(editorPage, 'Saved')).toBeVisible();
   await editor.callApi('POST', `/content-items/${itemId}/publish`);

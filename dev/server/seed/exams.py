@@ -35,7 +35,8 @@ def draw_triangle() -> bytes:
 def build_question(
     q: str, answer: int, distractors: list[int], unit: str, **fields: str
 ) -> Question:
-    values = sorted({answer, *distractors})
+    values = distractors.copy()
+    values.insert((answer + len(q)) % 4, answer)
     choices = [f"{value} {unit}".strip() for value in values]
     return {"q": q, "choices": choices, "answerIndex": values.index(answer), **fields}
 
@@ -68,7 +69,7 @@ async def build_questions(author: DemoPerson) -> list[Question]:
         build_question(
             f"$\\sqrt{{{root * root}}}$ มีค่าเท่าใด",
             root,
-            [root + offset for offset in range(-(root % 4), 4 - root % 4)],
+            [root - 1, root + 2, 2 * root],
             "",
             explanation=f"เพราะ ${root} \\times {root} = {root * root}$",
             standardCode="ค 1.1",

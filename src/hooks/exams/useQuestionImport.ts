@@ -25,6 +25,21 @@ export interface QuestionImport {
   problems: QuestionImportProblem[];
 }
 
+const KEY_PROBLEM_CODES = ['missing_key', 'invalid_key', 'conflicting_keys'];
+const TEXT_FIELDS = ['q', 'choices', 'passage', 'explanation', 'standardCode'] as const;
+
+/** The importer's problems in `question` that no edit has touched. A new key fixes only the key. */
+export const listOpenProblems = (result: QuestionImport, question: DraftQuestion) => {
+  const index = result.questions.findIndex(({ id }) => id === question.id);
+  const original = result.questions[index];
+  const isKeyEdited = original?.answerIndex !== question.answerIndex;
+  const isTextEdited = TEXT_FIELDS.some(field => original?.[field] !== question[field]);
+  return result.problems.filter(
+    ({ code, questionIndex }) =>
+      questionIndex === index && !(KEY_PROBLEM_CODES.includes(code) ? isKeyEdited : isTextEdited)
+  );
+};
+
 /** Reads pasted text or a file into a draft of its own, beside the paper's `draftId`. */
 export const useQuestionImport = (draftId: string) => {
   const adapters = useAdapters();

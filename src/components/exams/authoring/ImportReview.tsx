@@ -14,7 +14,7 @@ import {
   Text,
 } from '@/components/ui';
 import { usePaperPreviewQuery } from '@/hooks/exams/usePaperPreviewQuery';
-import type { QuestionImport } from '@/hooks/exams/useQuestionImport';
+import { listOpenProblems, type QuestionImport } from '@/hooks/exams/useQuestionImport';
 import type { QuestionImportProblem } from '@/services/api/generated/types.gen';
 import {
   EMPTY_DRAFT,
@@ -45,9 +45,7 @@ export const ImportReview = ({ result }: { result: QuestionImport }) => {
   });
 
   const listNotes = (question: DraftQuestion): ProblemNote[] => {
-    // An edit replaces the question object, and what the importer found then no longer applies.
-    const importedIndex = result.questions.indexOf(question);
-    const imported = result.problems.filter(problem => problem.questionIndex === importedIndex);
+    const imported = listOpenProblems(result, question);
     const remaining = getQuestionPreview(question.id).problems.filter(
       code => !imported.some(problem => problem.code === code)
     );
