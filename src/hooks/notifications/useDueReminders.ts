@@ -1,11 +1,13 @@
 import { useQuery } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { useEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useDateFormatter } from '@/hooks/app/useDateFormatter';
 import { useMembership } from '@/hooks/app/useMembership';
 import { useAdapters } from '@/hooks/app/useServices';
+import { useTaskReminders } from '@/hooks/tasks/useTaskReminders';
 import { listToDoItemsOptions } from '@/services/api/generated/@tanstack/react-query.gen';
+import type { NotificationCategory } from '@/services/api/generated/types.gen';
 import { getClassworkPath } from '@/utils/classwork';
 import { joinDetails } from '@/utils/text';
 
@@ -15,35 +17,55 @@ const LEAD_TIME_MS = 2 * 60 * 60 * 1000;
 // iOS keeps at most 64 scheduled notifications for an app.
 const MAX_REMINDER_COUNT = 50;
 
-/** Schedules a student's due-date reminders on the phone, so that they fire with the app closed. */
-export const useDueReminders = () => {
+/** Returns undefined while a student's to-do list is not loaded. */
+const useClassworkReminders = (isPermitted: boolean) => {
   const { t } = useTranslation('notifications');
-  const { notifier, crashReporter } = useAdapters();
   const { orgId, organisation } = useMembership();
   const { formatTime } = useDateFormatter();
-  const { permission } = useNotificationPermission();
-  const isEnabled = organisation.role === 'student' && permission === 'granted';
-  const settings = usePushSettingsQuery(isEnabled).data;
+  const isStudent = organisation.role === 'student';
   const items = useQuery({
     ...listToDoItemsOptions({
       path: { orgId },
       query: { sections: ['today', 'thisWeek'], limit: MAX_REMINDER_COUNT },
     }),
-    enabled: isEnabled,
+    enabled: isStudent && isPermitted,
   }).data?.items;
 
-  useEffect(() => {
-    if (!items || !settings) return;
-    const isMuted = settings.some(
-      ({ category, isEnabled }) => category === 'classes' && !isEnabled
-    );
-    const reminders = items.flatMap(item => {
-      const showAt = item.dueAt ? Date.parse(item.dueAt) - LEAD_TIME_MS : 0;
-      if (isMuted || showAt <= Date.now()) return [];
-      const title = t('dueReminder', { time: formatTime(showAt + LEAD_TIME_MS) });
-      const body = joinDetails(item.title, item.className);
-      return [{ orgId, path: getClassworkPath(item), title, body, showAt }];
+  return useMemo(() => {
+    if (!isStudent) return [];
+    return items?.flatMap(item => {
+      if (!item.dueAt) return [];
+      return {
+        orgId,
+        path: getClassworkPath(item),
+        title: t('dueReminder', { time: formatTime(item.dueAt) }),
+        body: joinDetails(item.title, item.className),
+        showAt: Date.parse(item.dueAt) - LEAD_TIME_MS,
+      };
     });
+  }, [formatTime, isStudent, items, orgId, t]);
+};
+
+/** Schedules due-date reminders on the phone, so that they fire while the app is closed. */
+export const useDueReminders = () => {
+  const { notifier, crashReporter } = useAdapters();
+  const isPermitted = useNotificationPermission().permission === 'granted';
+  const settings = usePushSettingsQuery(isPermitted).data;
+  const classworkReminders = useClassworkReminders(isPermitted);
+  const taskReminders = useTaskReminders();
+
+  useEffect(() => {
+    // Without data, as on an offline start, the reminders that the phone already has stay.
+    if (!isPermitted || !settings || !classworkReminders) return;
+    const isMuted = (category: NotificationCategory) =>
+      settings.some(setting => setting.category === category && !setting.isEnabled);
+    const reminders = [
+      ...(isMuted('classes') ? [] : classworkReminders),
+      ...(isMuted('work') ? [] : taskReminders),
+    ]
+      .filter(reminder => reminder.showAt > Date.now())
+      .sort((first, second) => first.showAt - second.showAt)
+      .slice(0, MAX_REMINDER_COUNT);
     notifier.replaceReminders(reminders).catch(crashReporter.recordError);
-  }, [crashReporter, formatTime, items, notifier, orgId, settings, t]);
+  }, [classworkReminders, crashReporter, isPermitted, notifier, settings, taskReminders]);
 };
