@@ -33,6 +33,8 @@ test('teacher', async ({ openApp, signInDemo, capture, text: { classes, common }
   await pressButton(page, common.close);
   await pressButton(page, common.back);
 
+  await pressTab(page, classes.tabs.scores);
+  await capture(page, 'scores');
   await pressTab(page, classes.tabs.members);
   await capture(page, 'members');
   await pressButton(page, classes.people.add);

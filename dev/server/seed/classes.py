@@ -13,7 +13,8 @@ RESOURCES = [
     ("เครื่องมือวาดกราฟ GeoGebra", "https://www.geogebra.org/geometry"),
     ("คลังความรู้ SciMath", "https://www.scimath.org"),
 ]
-PERIOD_COUNT = 12
+# Monday, Wednesday and Friday, which makes 12 periods in four weeks.
+LESSON_WEEKDAYS = (0, 2, 4)
 # By period index: the marks that are not "present", by student index.
 IRREGULAR_MARKS = {
     1: {4: "absent"},
@@ -25,8 +26,8 @@ IRREGULAR_MARKS = {
 
 
 async def seed_roll_calls(demo: Demo, class_url: str) -> None:
-    for period_index in range(PERIOD_COUNT):
-        held_on = demo.get_local_time(2 * (period_index - PERIOD_COUNT), 9).date()
+    days = [demo.get_local_time(day_offset, 9).date() for day_offset in range(-28, 0)]
+    for period_index, held_on in enumerate(day for day in days if day.weekday() in LESSON_WEEKDAYS):
         marks = [
             {"studentId": demo.students[student_index].user_id, "status": status}
             for student_index, status in IRREGULAR_MARKS.get(period_index, {}).items()

@@ -18,6 +18,7 @@ import {
   Row,
   Text,
 } from '@/components/ui';
+import { useDateFormatter } from '@/hooks/app/useDateFormatter';
 import { useClassworkQuery } from '@/hooks/classes/useClassQueries';
 import type {
   ClassDetail,
@@ -59,6 +60,7 @@ const TeacherBadge = ({ item, progress }: { item: ClassworkItem; progress: Class
 const ClassworkRow = ({ item, canRemind }: { item: ClassworkItem; canRemind: boolean }) => {
   const { t } = useTranslation(['assignments', 'classes']);
   const formatClassworkTime = useClassworkTimeFormatter();
+  const { formatDay } = useDateFormatter();
   const { kind, maxScore, progress, standing } = item;
   const isInProgress =
     kind === 'assignment' && !!item.postedAt && !!progress?.studentCount && !isComplete(progress);
@@ -69,7 +71,7 @@ const ClassworkRow = ({ item, canRemind }: { item: ClassworkItem; canRemind: boo
       <ListRow
         title={item.title}
         subtitle={joinDetails(
-          formatClassworkTime(item),
+          averageScore !== null && item.dueAt ? formatDay(item.dueAt) : formatClassworkTime(item),
           averageScore !== null &&
             t('average', { score: averageScore, maxScore: kind === 'exam' ? 100 : maxScore }),
           averageScore === null &&

@@ -46,7 +46,8 @@ export const useGradeEditor = (
     showRefusal: ({ code, field }: Refusal, message: string) => {
       if (code === 'submission_changed') void queryClient.invalidateQueries();
       if (field) setFieldError({ studentId, field, message });
-      return field === 'score' || field === 'comment';
+      // On a small phone the comment field can be out of view, so its error is also a toast.
+      return field === 'score';
     },
     onSuccess: (saved: StudentSubmission) => {
       const savedPath = { ...path, studentId: saved.student.id };
