@@ -24,8 +24,7 @@ export const PortalItemFormScreen = ({ route: { params } }: ScreenProps<'PortalI
     );
   }
   // The form copies its values once, so it waits for the fetch in place of taking a cached item.
-  const isCurrent = query.isFetchedAfterMount || query.isPaused;
-  const savedItem = isCurrent
+  const savedItem = query.isFetchedAfterMount
     ? query.data?.items.find(({ id }) => id === params.itemId)
     : undefined;
   return (
