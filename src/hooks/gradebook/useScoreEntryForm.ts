@@ -36,7 +36,7 @@ const listEdits = (inputs: ScoreInputs, savedInputs: ScoreInputs) =>
     return text.trim() !== (saved?.text ?? '') || isExcused !== !!saved?.isExcused;
   });
 
-/** One column's inputs. Edits are kept on the device until the screen closes, in case the app does. */
+/** One column's inputs. Edits are stored until the screen closes, so they survive a restart. */
 export const useScoreEntryForm = (classId: string, gradebook: Gradebook, itemId?: string) => {
   const itemIndex = gradebook.items.findIndex(item => item.id === itemId);
   const [savedInputs] = useState<ScoreInputs>(() =>

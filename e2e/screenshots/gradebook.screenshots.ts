@@ -1,0 +1,74 @@
+import { test } from './fixtures';
+import {
+  fillField,
+  openLink,
+  pressButton,
+  pressTab,
+  receiveSharedFile,
+  renderPdf,
+} from '../support/actions';
+
+test('teacher', async ({ openApp, signInDemo, capture, text }, { project }) => {
+  const { gradebook, common } = text;
+  const page = await openApp(await signInDemo('teacher'));
+  const openMenuItem = async (label: string) => {
+    await pressButton(page, common.more);
+    await page.getByRole('dialog').getByRole('button', { name: label }).click();
+  };
+  await openLink(page, 'report-card');
+  await pressButton(page, /^คณิตศาสตร์ 4/);
+  await capture(page, 'grid');
+  await page.mouse.move(250, 400);
+  await page.mouse.wheel(900, 120);
+  await capture(page, 'grid-scrolled');
+  await pressButton(page, common.more);
+  await capture(page, 'menu');
+  const { content } = await receiveSharedFile(page, gradebook.menu.exportPdf);
+  await renderPdf(page, content, `screenshots/${project.name}/gradebook-record.pdf`);
+  await pressButton(page, /^ด\.ช\.เกษม บุญมา:/);
+  await capture(page, 'student-result');
+  await pressButton(page, common.back);
+  await pressButton(page, gradebook.publishing.action);
+  await capture(page, 'publishing-blocked');
+  await pressButton(page, common.back);
+  await pressButton(page, gradebook.menu.addColumn);
+  await capture(page, 'column-form');
+  await pressButton(page, common.close);
+  await openMenuItem(gradebook.menu.weights);
+  await capture(page, 'weights');
+  await pressButton(page, common.close);
+  await pressButton(page, /^โครงงานกลุ่ม,/);
+  await page.getByRole('textbox').nth(1).fill('25');
+  await capture(page, 'entry');
+  await page.getByRole('textbox').nth(1).fill('');
+  await openMenuItem(gradebook.menu.import);
+  await page.getByRole('alertdialog').getByRole('button', { name: common.discard.confirm }).click();
+  await fillField(page, gradebook.importing.pasted, '04201\t18\n04202\t25\n09999\t12');
+  await pressButton(page, gradebook.importing.preview);
+  await capture(page, 'import-problems');
+  await fillField(page, gradebook.importing.pasted, '04201\t18\n04202\t19.5\n04203\t12');
+  await pressButton(page, gradebook.importing.preview);
+  await capture(page, 'import-preview');
+});
+
+test('published class', async ({ openApp, signInDemo, capture, text: { gradebook, common } }) => {
+  const page = await openApp(await signInDemo('teacher'));
+  await openLink(page, 'report-card');
+  await pressButton(page, /^ภาษาไทย 4/);
+  await pressButton(page, gradebook.status.published);
+  await capture(page, 'publishing-done');
+  await pressButton(page, common.back);
+  await pressButton(page, common.more);
+  await pressButton(page, gradebook.menu.corrections);
+  await capture(page, 'corrections');
+});
+
+for (const login of ['teacher', 'student']) {
+  test(`scores tab of a ${login}`, async ({ openApp, signInDemo, capture, text }) => {
+    const page = await openApp(await signInDemo(login));
+    await openLink(page, 'classes');
+    await pressButton(page, /คณิตศาสตร์ 4.*2\/1/);
+    await pressTab(page, text.classes.tabs.scores);
+    await capture(page, `tab-${login}`);
+  });
+}

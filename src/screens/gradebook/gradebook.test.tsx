@@ -1,0 +1,129 @@
+import { classId, gradebook, missingRow, quiz, scoredRow } from '@test/fixtures/gradebook';
+import { buildPage } from '@test/fixtures/organisations';
+import { renderScreen } from '@test/renderScreen';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import * as scoreEntryForm from '@/hooks/gradebook/useScoreEntryForm';
+
+import { GradebookScreen } from './GradebookScreen';
+import { GradeCorrectionsScreen } from './GradeCorrectionsScreen';
+import { GradePublishingScreen } from './GradePublishingScreen';
+import { GradeWeightsScreen } from './GradeWeightsScreen';
+import { ScoreColumnFormScreen } from './ScoreColumnFormScreen';
+import { ScoreEntryScreen } from './ScoreEntryScreen';
+import { ScoreImportScreen } from './ScoreImportScreen';
+import { StudentResultScreen } from './StudentResultScreen';
+
+jest.mock('@/hooks/gradebook/useScoreEntryForm', () => {
+  const actual = jest.requireActual('@/hooks/gradebook/useScoreEntryForm');
+  return { ...actual, getMarkedScore: jest.fn(actual.getMarkedScore) };
+});
+
+const ROUTE = '/classes/:classId/gradebook';
+
+const renderGradebookScreen = (Screen, params = {}, routes = {}) =>
+  renderScreen(Screen, {
+    organisation: { role: 'teacher', permissions: ['teach'] },
+    params: { classId, ...params },
+    routes: { [`GET ${ROUTE}`]: gradebook, ...routes },
+  });
+
+const pressButton = async name => fireEvent.press(await screen.findByRole('button', { name }));
+
+test('the grid marks a missing score', async () => {
+  await renderGradebookScreen(GradebookScreen);
+
+  expect(await screen.findByLabelText('Pun, Quiz: Missing')).toBeOnTheScreen();
+});
+
+test('typing a score renders only that student’s row', async () => {
+  await renderGradebookScreen(ScoreEntryScreen, { itemId: quiz.id });
+  const input = await screen.findByLabelText('Score of Pun');
+  // Each render of a row calls this with that row.
+  const getMarkedScore = jest.mocked(scoreEntryForm.getMarkedScore).mockClear();
+
+  fireEvent.changeText(input, '7');
+  await screen.findByDisplayValue('7');
+
+  const renderedNames = getMarkedScore.mock.calls.map(([row]) => row.student.displayName);
+  expect(new Set(renderedNames)).toEqual(new Set(['Pun']));
+});
+
+test('a score above the maximum is refused at its row', async () => {
+  await renderGradebookScreen(ScoreEntryScreen, { itemId: quiz.id });
+
+  fireEvent.changeText(await screen.findByLabelText('Score of Pun'), '11');
+
+  expect(await screen.findByText('Enter a score from 0 to 10')).toBeOnTheScreen();
+});
+
+test('saving sends only the changed cells', async () => {
+  const saveScores = jest.fn(() => new Promise(() => undefined));
+  const routes = { [`PATCH ${ROUTE}/scores`]: saveScores };
+  await renderGradebookScreen(ScoreEntryScreen, { itemId: quiz.id }, routes);
+
+  fireEvent.changeText(await screen.findByLabelText('Score of Pun'), '๗.๕');
+  await pressButton('Save scores');
+
+  const change = { itemId: quiz.id, studentId: missingRow.student.id, score: 7.5, isExcused: false };
+  await waitFor(() => expect(saveScores).toHaveBeenCalledWith({ changes: [change] }));
+});
+
+test('the weights form shows a total other than 100', async () => {
+  await renderGradebookScreen(GradeWeightsScreen);
+
+  fireEvent.changeText(await screen.findByLabelText('Final'), '35');
+
+  expect(await screen.findByText('Total 105 of 100')).toBeOnTheScreen();
+});
+
+test('a column needs a name', async () => {
+  await renderGradebookScreen(ScoreColumnFormScreen);
+
+  await pressButton('Add and enter scores');
+
+  expect(await screen.findByText('Fill this in')).toBeOnTheScreen();
+});
+
+test('confirming the suggestion selects ร', async () => {
+  await renderGradebookScreen(StudentResultScreen, { studentId: missingRow.student.id });
+
+  await pressButton('Give ร');
+
+  expect(await screen.findByLabelText('Outcome: ร Incomplete')).toBeOnTheScreen();
+});
+
+test('an unsettled score disables publishing', async () => {
+  await renderGradebookScreen(GradePublishingScreen);
+
+  expect(await screen.findByRole('button', { name: 'Publish results' })).toBeDisabled();
+});
+
+test('an import with a problem names it and offers nothing to apply', async () => {
+  const problem = { kind: 'unknownStudent', lineNumber: 2, params: { name: 'Sam' } };
+  const preview = { changes: [], unchangedCount: 0, ignoredHeaders: [], problems: [problem] };
+  const routes = { [`POST ${ROUTE}/import-previews/text`]: preview };
+  await renderGradebookScreen(ScoreImportScreen, { target: quiz.id }, routes);
+
+  fireEvent.changeText(await screen.findByLabelText('Pasted scores'), 'Sam\t5');
+  await pressButton('Preview');
+
+  expect(await screen.findByText('“Sam” isn’t in this class')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /^Import \d/ })).toBeNull();
+});
+
+test('a correction shows the old and the new result', async () => {
+  const correction = {
+    id: quiz.id,
+    student: scoredRow.student,
+    oldMark: { score: null, flag: 'incomplete', resitScore: null },
+    newMark: scoredRow.mark,
+    reason: '',
+    correctedBy: scoredRow.student,
+    correctedAt: '2027-01-11T02:00:00Z',
+  };
+  const routes = { [`GET ${ROUTE}/corrections`]: buildPage([correction]) };
+  await renderGradebookScreen(GradeCorrectionsScreen, {}, routes);
+
+  expect(await screen.findByLabelText('ร → 80')).toBeOnTheScreen();
+});

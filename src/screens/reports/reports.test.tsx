@@ -1,0 +1,117 @@
+import { homeroom, reportCard, reportStudent, term } from '@test/fixtures/gradebook';
+import { buildPage } from '@test/fixtures/organisations';
+import { renderScreen } from '@test/renderScreen';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { HomeroomAssessmentsScreen } from './HomeroomAssessmentsScreen';
+import { LevelOverviewScreen } from './LevelOverviewScreen';
+import { ReportHomeScreen } from './ReportHomeScreen';
+import { RoomAssessmentScreen } from './RoomAssessmentScreen';
+import { RoomOverviewScreen } from './RoomOverviewScreen';
+import { StudentAssessmentScreen } from './StudentAssessmentScreen';
+import { StudentReportCardScreen } from './StudentReportCardScreen';
+
+const ROOM_ROUTE = '/reports/terms/:termId/homerooms/:homeroomId';
+
+const overview = {
+  term,
+  level: 'M2',
+  homerooms: [homeroom],
+  classes: [],
+  averageGpa: 2.3,
+  students: [
+    {
+      student: reportStudent,
+      gpa: null,
+      averageScore: null,
+      risks: [{ kind: 'missingWork', classNames: ['Maths 4'] }],
+    },
+  ],
+};
+const assessment = { ratings: { literacy: 2 }, activities: {}, comment: '' };
+const routes = {
+  'GET /terms': [],
+  'GET /reports/directory': { term, homerooms: [], levels: [], classes: [] },
+  'GET /reports/students': buildPage([]),
+  'GET /reports/students/:studentId': reportCard,
+  'GET /reports/students/:studentId/mastery': { strands: [], lessons: [] },
+  'GET /reports/terms/:termId/levels/:level': overview,
+  [`GET ${ROOM_ROUTE}`]: overview,
+  [`GET ${ROOM_ROUTE}/assessments`]: {
+    term,
+    homeroom,
+    students: [{ student: reportStudent, assessment, isComplete: false }],
+  },
+};
+
+const renderStaffScreen = (Screen, params = {}) =>
+  renderScreen(Screen, {
+    organisation: { role: 'teacher', permissions: ['teach'] },
+    params: { termId: term.id, homeroomId: homeroom.id, ...params },
+    routes,
+  });
+
+test('a primary student sees both terms and the year’s grade', async () => {
+  await renderScreen(ReportHomeScreen, { routes });
+
+  expect(await screen.findByText(/Term 1: 70 · Term 2: 89/)).toBeOnTheScreen();
+  expect(screen.getByLabelText('Grade 4')).toBeOnTheScreen();
+});
+
+test('a teacher without students is offered to create a class', async () => {
+  await renderStaffScreen(ReportHomeScreen);
+
+  expect(await screen.findByRole('button', { name: 'Create class' })).toBeOnTheScreen();
+});
+
+test('an editor is told that the role has no card', async () => {
+  await renderScreen(ReportHomeScreen, { organisation: { role: 'editor' } });
+
+  expect(screen.getByText('No report card for your role')).toBeOnTheScreen();
+});
+
+test('markup in a note stays text in the PDF', async () => {
+  const { adapters } = await renderStaffScreen(StudentReportCardScreen, {
+    studentId: reportStudent.id,
+  });
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Export PDF' }));
+
+  await waitFor(() => expect(adapters.printer.sharePdf).toHaveBeenCalled());
+  expect(adapters.printer.sharePdf.mock.calls[0][0].html).toContain('&#60;b&#62;x');
+});
+
+test('the at-risk tab names the class behind a risk', async () => {
+  await renderStaffScreen(RoomOverviewScreen);
+
+  fireEvent.press(await screen.findByRole('tab', { name: 'At risk' }));
+
+  expect(await screen.findByText('Maths 4')).toBeOnTheScreen();
+});
+
+test('the level overview shows the average GPA with two decimals', async () => {
+  await renderStaffScreen(LevelOverviewScreen, { level: 'M2' });
+
+  expect(await screen.findByText('2.30')).toBeOnTheScreen();
+});
+
+test('a partly rated student is marked as started', async () => {
+  await renderStaffScreen(HomeroomAssessmentsScreen);
+
+  expect(await screen.findByText('Started')).toBeOnTheScreen();
+});
+
+test('a student’s form starts from the saved rating', async () => {
+  await renderStaffScreen(StudentAssessmentScreen, { studentId: reportStudent.id });
+
+  expect(await screen.findByRole('radio', { checked: true })).toHaveTextContent('Good');
+});
+
+test('one press rates all eight characteristics', async () => {
+  await renderStaffScreen(RoomAssessmentScreen);
+  const [, allCharacteristics] = await screen.findAllByRole('radio', { name: 'Excellent' });
+
+  fireEvent.press(allCharacteristics);
+
+  expect(screen.getAllByRole('radio', { checked: true })).toHaveLength(1 + 8);
+});
