@@ -39,9 +39,9 @@ test('acceptance 1: a new school has the three learning tiles, each with an empt
   await fillField(page, 'E-mail', generateEmail());
   await fillField(page, 'Password', PASSWORD);
   await pressButton(page, 'Create account');
-    await pressTab(page, 'Create new');
-    await fillField(page, 'School name', 'Riverside School');
-    await pressButton(page, 'Create');
+  await pressTab(page, 'Create new');
+  await fillField(page, 'School name', 'Riverside School');
+  await pressButton(page, 'Create');
 
   for (const [tile, emptyTitle] of [
     ['Classes', 'No classes yet'],
@@ -61,7 +61,10 @@ test('acceptance 11: Maths 80 is a strength, Science 40 a weakness, and the PDF 
   const { teacher, student } = await createSchool(api);
   const teacherPage = await openApp(teacher);
   for (const [subject, score] of Object.entries({ Maths: '80', Science: '40' })) {
-    await openLink(teacherPage, `classes/${await createClass(teacher, [student], subject)}/gradebook`);
+    await openLink(
+      teacherPage,
+      `classes/${await createClass(teacher, [student], subject)}/gradebook`
+    );
     await pressButton(teacherPage, 'Enter term scores');
     await fillField(teacherPage, 'Score of Nicha Saengthong', score);
     await pressButton(teacherPage, 'Save scores');
@@ -86,11 +89,16 @@ test('graded work and a pasted column become a published card, and a correction 
   openApp,
 }) => {
   const { school, teacher, student } = await createSchool(api);
-  const classId = await createClass(teacher, [student, await school.addMember('student', 'Pun Dee')]);
+  const classId = await createClass(teacher, [
+    student,
+    await school.addMember('student', 'Pun Dee'),
+  ]);
   const assignment = { id: randomUUID(), title: 'Homework', maxScore: 10, gradePart: 'final' };
   const dueAt = new Date(Date.now() - 86_400_000).toISOString();
   await teacher.callApi('POST', `/classes/${classId}/assignments`, { ...assignment, dueAt });
-  await teacher.callApi('PUT', `/assignments/${assignment.id}/grades/${student.userId}`, { score: 8 });
+  await teacher.callApi('PUT', `/assignments/${assignment.id}/grades/${student.userId}`, {
+    score: 8,
+  });
   const page = await openApp(teacher);
   await openLink(page, `classes/${classId}/gradebook`);
 
@@ -148,7 +156,10 @@ test.describe('with the demo school', () => {
     await pressButton(page, /M2\/1.*ปพ\.6/);
     await pressButton(page, 'Ratings');
     await pressButton(page, 'Set for the whole room');
-    await page.getByRole('radiogroup', { name: /^Reading/ }).getByText('Good').click();
+    await page
+      .getByRole('radiogroup', { name: /^Reading/ })
+      .getByText('Good')
+      .click();
     const groups = page.getByRole('radiogroup', { name: 'All of these' });
     await groups.first().getByText('Excellent').click();
     await groups.last().getByText('Pass').click();

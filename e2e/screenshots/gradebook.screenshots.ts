@@ -8,7 +8,7 @@ import {
   renderPdf,
 } from '../support/actions';
 
-test('teacher', async ({ openApp, signInDemo, capture, text }, { project }) => {
+test('teacher', async ({ openApp, signInDemo, capture, text }) => {
   const { gradebook, common } = text;
   const page = await openApp(await signInDemo('teacher'));
   const openMenuItem = async (label: string) => {
@@ -23,8 +23,7 @@ test('teacher', async ({ openApp, signInDemo, capture, text }, { project }) => {
   await capture(page, 'grid-scrolled');
   await pressButton(page, common.more);
   await capture(page, 'menu');
-  const { content } = await receiveSharedFile(page, gradebook.menu.exportPdf);
-  await renderPdf(page, content, `screenshots/${project.name}/gradebook-record.pdf`);
+  await pressButton(page, common.close);
   await pressButton(page, /^ด\.ช\.เกษม บุญมา:/);
   await capture(page, 'student-result');
   await pressButton(page, common.back);
@@ -61,6 +60,26 @@ test('published class', async ({ openApp, signInDemo, capture, text: { gradebook
   await pressButton(page, common.more);
   await pressButton(page, gradebook.menu.corrections);
   await capture(page, 'corrections');
+});
+
+test('class record', async ({ openApp, signInDemo, text: { gradebook, common } }, { project }) => {
+  const page = await openApp(await signInDemo('teacher'));
+  await openLink(page, 'report-card');
+  await pressButton(page, /^คณิตศาสตร์ 4/);
+  for (const studentCount of [1, 45]) {
+    await pressButton(page, common.more);
+    // The demo's rows repeat, to fill a class of that size.
+    await page.route('**/gradebook', async route => {
+      const json = await (await route.fetch()).json();
+      const rows = Array.from({ length: studentCount }, (_, index) => ({
+        ...json.rows[index % json.rows.length],
+        rollNumber: index + 1,
+      }));
+      await route.fulfill({ json: { ...json, rows } });
+    });
+    const { content } = await receiveSharedFile(page, gradebook.menu.exportPdf);
+    await renderPdf(page, content, `screenshots/${project.name}/gradebook-${studentCount}.pdf`);
+  }
 });
 
 for (const login of ['teacher', 'student']) {

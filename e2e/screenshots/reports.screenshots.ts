@@ -14,7 +14,10 @@ test('student', async ({ openApp, signInDemo, capture, text: { reports } }, { pr
   await capture(page, 'card-trend');
   await scrollToTop(page.getByText(reports.assessment.comment));
   await capture(page, 'card-ratings');
-  await page.getByRole('button', { name: /^\d\/\d{4}$/ }).nth(1).click();
+  await page
+    .getByRole('button', { name: /^\d\/\d{4}$/ })
+    .nth(1)
+    .click();
   await capture(page, 'card');
   const { content } = await receiveSharedFile(page, reports.exportPdf);
   await renderPdf(page, content, `screenshots/${project.name}/reports-card.pdf`);
@@ -29,6 +32,12 @@ test('homeroom teacher', async ({ openApp, signInDemo, capture, text }, { projec
   await capture(page, 'directory');
   await pressButton(page, /2\/1.*ปพ\.6/);
   await capture(page, 'room');
+  // The demo's cards repeat, to fill a room of 45.
+  await page.route('**/cards', async route => {
+    const cards = await (await route.fetch()).json();
+    const json = Array.from({ length: 45 }, (_, index) => cards[index % cards.length]);
+    await route.fulfill({ json });
+  });
   const { content } = await receiveSharedFile(page, reports.overview.printRoom);
   await renderPdf(page, content, `screenshots/${project.name}/reports-room.pdf`);
   await pressTab(page, reports.overview.tabs.atRisk);

@@ -12,6 +12,7 @@ from rabiang.files.imports import TableRow
 from rabiang.gradebook.class_results import StudentResult
 
 MAX_SCORE_SUFFIX = re.compile(r"\s*\((เต็ม)?\s*\d+(\.\d+)?\s*(คะแนน|points?)?\)$")
+BLANK_TEXTS = {"", "-", "–", "—"}
 HEADER_PUNCTUATION = re.compile(r"[\s\-–_/.:]")
 
 
@@ -175,7 +176,7 @@ def read_identifiers(
     surname = identifiers.pop(StudentField.SURNAME, "")
     if surname and StudentField.NAME in identifiers:
         identifiers[StudentField.NAME] += f" {surname}"
-    return {field: text for field, text in identifiers.items() if text}
+    return {field: text for field, text in identifiers.items() if text not in BLANK_TEXTS}
 
 
 def is_summary_row(identifiers: dict[StudentField, str]) -> bool:

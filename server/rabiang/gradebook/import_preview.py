@@ -10,6 +10,7 @@ from rabiang.files.imports import TableRow, read_table
 from rabiang.gradebook.arithmetic import FULL_SCORE
 from rabiang.gradebook.class_results import ClassResults, StudentResult
 from rabiang.gradebook.import_layout import (
+    BLANK_TEXTS,
     ImportColumn,
     StudentIndex,
     TableLayout,
@@ -35,7 +36,6 @@ MAX_PROBLEM_COUNT = 50
 MAX_QUOTED_LENGTH = 80
 # A comma is a decimal mark only before one or two digits, because "1,000" is ambiguous.
 SCORE_PATTERN = re.compile(r"[-+]?(\d{1,9}(\.\d*|,\d{1,2})?|\.\d+)", re.ASCII)
-BLANK_TEXTS = {"", "-", "–", "—"}
 EXCUSED_TEXTS = {fold_for_search(labels["excused"]) for labels in LABELS.values()}
 
 

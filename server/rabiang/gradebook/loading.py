@@ -1,15 +1,16 @@
 """Reading sheets from assignments, exams and the gradebook's tables. The caller checks access."""
 
 from collections.abc import Sequence
-from datetime import datetime, timedelta
+from datetime import datetime
 from decimal import Decimal
 from uuid import UUID
 
 from pydantic.alias_generators import to_snake
 from sqlalchemy import ColumnElement, SQLColumnExpression, exists, select, true
 
-from rabiang.assignments.models import Assignment, Submission, SubmissionStatus
+from rabiang.assignments.models import Assignment, Submission
 from rabiang.assignments.scores import select_counted_scores, select_posted_assignments
+from rabiang.assignments.status import WorkStatus, build_overdue_filter, build_work_status
 from rabiang.classes.attendance import count_attended_periods
 from rabiang.classes.models import SchoolClass
 from rabiang.core.clock import get_local_date
@@ -18,13 +19,22 @@ from rabiang.core.unit_of_work import UnitOfWork
 from rabiang.exams.models import ClassExam
 from rabiang.exams.scores import build_released_filter, list_exam_scores
 from rabiang.gradebook.models import EnteredScore, GradeWeighting, ScoreColumn, TermResult
-from rabiang.gradebook.sheet import DEFAULT_WEIGHTS, ClassSheet, GradebookItemKind, Item
+from rabiang.gradebook.sheet import (
+    DEFAULT_WEIGHTS,
+    ClassSheet,
+    GradebookCellState,
+    GradebookItemKind,
+    Item,
+)
 from rabiang.organisations.caller import Caller
 from rabiang.schools.models import Term
 
 PARTS = list(GradePart)
-# A due time includes its whole minute.
-DUE_TIME_GRACE = timedelta(minutes=1)
+# `ASSIGNED` past the assignment's due time means that the student has an extension.
+STATES_BY_WORK_STATUS = {
+    WorkStatus.SUBMITTED.value: GradebookCellState.UNMARKED,
+    WorkStatus.ASSIGNED.value: GradebookCellState.NOT_DUE,
+}
 
 SheetsByClassId = dict[UUID, ClassSheet]
 
@@ -64,26 +74,27 @@ async def create_sheets(uow: UnitOfWork, classes: Sequence[SchoolClass]) -> Shee
 async def add_assignments(
     uow: UnitOfWork, caller: Caller, sheets: SheetsByClassId, student_id: UUID | None
 ) -> None:
-    for row in await uow.session.execute(select_posted_assignments(sheets)):
+    is_due = build_overdue_filter(Assignment.due_at, uow.now).label("is_due")
+    for row in await uow.session.execute(select_posted_assignments(sheets).add_columns(is_due)):
         sheet = sheets[row.class_id]
         part = row.grade_part or get_default_part(caller, sheet.term, row.due_at)
-        is_due = row.due_at + DUE_TIME_GRACE <= uow.now
         kind = GradebookItemKind.ASSIGNMENT
-        sheet.items.append(Item(row.id, kind, row.title, part, row.max_score, row.due_at, is_due))
+        sheet.items.append(
+            Item(row.id, kind, row.title, part, row.max_score, row.due_at, row.is_due)
+        )
     is_student = build_student_filter(Submission.student_id, student_id)
     scores = select_counted_scores(sheets).add_columns(Assignment.class_id).where(is_student)
     for assignment_id, owner_id, score, class_id in await uow.session.execute(scores):
         sheets[class_id].marked_scores[assignment_id, owner_id] = Decimal(score)
-    for assignment_id, owner_id, class_id in await uow.session.execute(
-        select(Submission.assignment_id, Submission.student_id, Assignment.class_id)
+    status = build_work_status(uow.now)
+    for assignment_id, owner_id, class_id, work_status in await uow.session.execute(
+        select(Submission.assignment_id, Submission.student_id, Assignment.class_id, status)
         .join(Assignment, Assignment.id == Submission.assignment_id)
-        .where(
-            Assignment.class_id.in_(sheets),
-            Submission.status == SubmissionStatus.SUBMITTED,
-            is_student,
-        )
+        .where(Assignment.class_id.in_(sheets), status.in_(STATES_BY_WORK_STATUS), is_student)
     ):
-        sheets[class_id].unmarked_keys.add((assignment_id, owner_id))
+        sheets[class_id].pending_states[assignment_id, owner_id] = STATES_BY_WORK_STATUS[
+            work_status
+        ]
 
 
 async def add_exams(

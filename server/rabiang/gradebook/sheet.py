@@ -83,7 +83,8 @@ class ClassSheet:
     marked_scores: dict[CellKey, Decimal] = field(default_factory=dict)
     entered_scores: dict[CellKey, Decimal] = field(default_factory=dict)
     excused_keys: set[CellKey] = field(default_factory=set)
-    unmarked_keys: set[CellKey] = field(default_factory=set)
+    # Work that is handed in, or whose due time is extended.
+    pending_states: dict[CellKey, GradebookCellState] = field(default_factory=dict)
     results: dict[UUID, TermResult] = field(default_factory=dict)
     attendance: dict[UUID, PeriodCounts] = field(default_factory=dict)
 
@@ -113,8 +114,8 @@ def get_cell(sheet: ClassSheet, item: Item, student_id: UUID) -> Cell:
     # The assignment's or exam's `max_score` may have been lowered since the score was entered.
     if entered_score is not None and entered_score <= item.max_score:
         return Cell(GradebookCellState.ENTERED, entered_score)
-    if key in sheet.unmarked_keys:
-        return Cell(GradebookCellState.UNMARKED)
+    if key in sheet.pending_states:
+        return Cell(sheet.pending_states[key])
     return Cell(GradebookCellState.MISSING if item.is_due else GradebookCellState.NOT_DUE)
 
 

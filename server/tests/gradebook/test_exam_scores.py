@@ -48,5 +48,9 @@ async def test_weak_strand_comes_with_a_lesson(school, teacher, student, school_
     mastery = (await student.get(f"/reports/students/{student.user_id}/mastery")).json()
 
     [strand] = mastery["strands"]
-    assert (strand["strandCode"], strand["correctCount"], strand["standing"]) == ("ค 2", 3, "weakness")
+    assert (strand["strandCode"], strand["correctCount"], strand["standing"]) == (
+        "ค 2",
+        3,
+        "weakness",
+    )
     assert [item["id"] for item in mastery["lessons"]] == [lesson["id"]]

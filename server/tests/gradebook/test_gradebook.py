@@ -65,6 +65,15 @@ async def test_unmarked_work_is_unsettled_but_not_missing(
     )
 
 
+async def test_work_with_an_extension_is_not_missing(teacher, student, school_class, gradebook):
+    assignment = await create_assignment(teacher, school_class, dueAt=PAST_DUE_AT)
+    url = f"/assignments/{assignment['id']}/extensions/{student.user_id}"
+
+    await teacher.put(url, json={"dueAt": "2027-01-15T23:59:00+07:00"})
+
+    assert (await gradebook.load_row(student))["cells"][0]["state"] == "notDue"
+
+
 async def test_excused_item_does_not_count(student, gradebook):
     await gradebook.save_scores(await gradebook.add_column(), {student: 7})
     await gradebook.save_scores(await gradebook.add_column(), {student: None}, is_excused=True)

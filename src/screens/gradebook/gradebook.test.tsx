@@ -65,7 +65,12 @@ test('saving sends only the changed cells', async () => {
   fireEvent.changeText(await screen.findByLabelText('Score of Pun'), '๗.๕');
   await pressButton('Save scores');
 
-  const change = { itemId: quiz.id, studentId: missingRow.student.id, score: 7.5, isExcused: false };
+  const change = {
+    itemId: quiz.id,
+    studentId: missingRow.student.id,
+    score: 7.5,
+    isExcused: false,
+  };
   await waitFor(() => expect(saveScores).toHaveBeenCalledWith({ changes: [change] }));
 });
 
