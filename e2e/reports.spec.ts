@@ -150,6 +150,19 @@ test('graded work and a pasted column become a published card, and a correction 
 test.describe('with the demo school', () => {
   test.use({ isSeeded: true });
 
+  test('names stay in view while the gradebook scrolls sideways', async ({ api, openApp }) => {
+    const page = await openApp(await api.signIn('teacher@example.com', 'rabiang-demo'));
+    await openLink(page, 'report-card');
+    await pressButton(page, /^คณิตศาสตร์ 4/);
+    const name = page.getByRole('button', { name: /^ด\.ญ\.ณิชา แสงทอง:/ });
+    const total = page.getByRole('button', { name: /^ด\.ญ\.ณิชา แสงทอง, Total/ });
+
+    await total.scrollIntoViewIfNeeded();
+
+    await expect(total).toBeInViewport();
+    await expect(name).toBeInViewport({ ratio: 0.99 });
+  });
+
   test('a homeroom teacher rates the whole room and prints its cards', async ({ api, openApp }) => {
     const page = await openApp(await api.signIn('teacher@example.com', 'rabiang-demo'));
     await openLink(page, 'report-card');

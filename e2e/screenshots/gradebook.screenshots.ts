@@ -19,7 +19,7 @@ test('teacher', async ({ openApp, signInDemo, capture, text }) => {
   await pressButton(page, /^คณิตศาสตร์ 4/);
   await capture(page, 'grid');
   await page.mouse.move(250, 400);
-  await page.mouse.wheel(900, 120);
+  await page.mouse.wheel(900, 0);
   await capture(page, 'grid-scrolled');
   await pressButton(page, common.more);
   await capture(page, 'menu');
@@ -75,7 +75,11 @@ test('class record', async ({ openApp, signInDemo, text: { gradebook, common } }
         ...json.rows[index % json.rows.length],
         rollNumber: index + 1,
       }));
-      await route.fulfill({ json: { ...json, rows } });
+      const gradeCounts = json.gradeCounts.map((count: { grade: number | null }) => ({
+        ...count,
+        studentCount: rows.filter(({ outcome }) => outcome.grade === (count.grade ?? NaN)).length,
+      }));
+      await route.fulfill({ json: { ...json, rows, gradeCounts } });
     });
     const { content } = await receiveSharedFile(page, gradebook.menu.exportPdf);
     await renderPdf(page, content, `screenshots/${project.name}/gradebook-${studentCount}.pdf`);

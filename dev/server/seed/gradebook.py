@@ -12,11 +12,13 @@ MATHS_COLUMNS = [
 ]
 # Points above or below the first student's score, in roll order.
 SCORE_OFFSETS = [0, 14, -4, 9, -12, -24, 18, 6, -7, 11, 2, -15]
+RESIT_STUDENT_INDEX = 5
+FAILING_SCORE = 44
 # Record key, teacher, the first student's term score and aptitude note.
 PUBLISHED_CLASSES = [
-    ("thai_class", "teacher", 78, "เขียนเรียงความได้น่าอ่าน ใช้คำเหมาะสม ควรส่งเสริมให้ร่วมประกวดงานเขียน"),
-    ("english_class", "teacher2", 68, ""),
-    ("science_class", "teacher2", 46, "สนใจการทดลองและตั้งคำถามเก่ง ควรฝึกสรุปผลจากข้อมูลเพิ่มเติม"),
+    ("thai_class", "teacher", 81, "เขียนเรียงความได้น่าอ่าน ใช้คำเหมาะสม ควรส่งเสริมให้ร่วมประกวดงานเขียน"),
+    ("english_class", "teacher2", 73, ""),
+    ("science_class", "teacher2", 54, "สนใจการทดลองและตั้งคำถามเก่ง ควรฝึกสรุปผลจากข้อมูลเพิ่มเติม"),
 ]
 
 
@@ -54,11 +56,14 @@ async def seed_domain(demo: Demo) -> None:
     await seed_maths_columns(demo)
     for key, login, first_score, note in PUBLISHED_CLASSES:
         teacher, url = demo.people[login], f"/classes/{demo.record_ids[key]}/gradebook"
-        await save_scores(demo, teacher, url, None, generate_percentages(first_score, key))
+        scores = generate_percentages(first_score, key)
+        scores[RESIT_STUDENT_INDEX] = FAILING_SCORE
+        await save_scores(demo, teacher, url, None, scores)
         result = {"termScore": first_score, "flag": None, "resitScore": None, "aptitudeNote": note}
         await teacher.call_api("PUT", f"{url}/results/{demo.students[0].user_id}", result)
         await teacher.call_api("POST", f"{url}/publication", {})
     teacher, url = demo.people["teacher"], f"/classes/{demo.record_ids['thai_class']}/gradebook"
-    result = {"termScore": 48, "flag": None, "resitScore": 62, "aptitudeNote": ""}
-    await teacher.call_api("PUT", f"{url}/results/{demo.students[5].user_id}", result)
+    result = {"termScore": FAILING_SCORE, "flag": None, "resitScore": 62, "aptitudeNote": ""}
+    student_id = demo.students[RESIT_STUDENT_INDEX].user_id
+    await teacher.call_api("PUT", f"{url}/results/{student_id}", result)
     await teacher.call_api("POST", f"{url}/publication", {"reason": "สอบแก้ตัวผ่านแล้ว"})

@@ -2,7 +2,15 @@ import CalendarRange from 'lucide-react-native/icons/calendar-range';
 import { useTranslation } from 'react-i18next';
 
 import { ScoreHero } from '@/components/gradebook/ScoreHero';
-import { Badge, IconTile, ListRow, RowGroup, SectionHeader, Text } from '@/components/ui';
+import {
+  Badge,
+  IconTile,
+  ListRow,
+  RowGroup,
+  SectionHeader,
+  Text,
+  useScrollRef,
+} from '@/components/ui';
 import type { ReportCard } from '@/services/api/generated/types.gen';
 import { formatGpa, formatLevelAndRoom, formatScore } from '@/utils/grades';
 import { joinDetails } from '@/utils/text';
@@ -19,6 +27,7 @@ interface AllTermsSectionsProps {
 
 export const AllTermsSections = ({ card, onSelectTerm }: AllTermsSectionsProps) => {
   const { t } = useTranslation(['reports', 'common']);
+  const scrollRef = useScrollRef();
   const { terms } = card;
   const gpax = terms[0]?.gpax;
   const notes = terms.flatMap(({ term, aptitudeNotes }) =>
@@ -57,7 +66,10 @@ export const AllTermsSections = ({ card, onSelectTerm }: AllTermsSectionsProps) 
             )}
             leading={<IconTile icon={CalendarRange} tone="cyan" />}
             trailing={report.gpa && <Text variant="header">{formatGpa(report.gpa.value)}</Text>}
-            onPress={() => onSelectTerm(report.term.id)}
+            onPress={() => {
+              onSelectTerm(report.term.id);
+              scrollRef?.current?.scrollTo({ y: 0, animated: false });
+            }}
           />
         ))}
       </RowGroup>

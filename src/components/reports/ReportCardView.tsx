@@ -109,7 +109,7 @@ export const ReportCardView = ({ studentId, termId }: ReportCardViewProps) => {
         )
       }
     >
-      <ScrollContent key={selection} onRefresh={query.refetch}>
+      <ScrollContent onRefresh={query.refetch}>
         <QueryView query={query}>{renderCard}</QueryView>
       </ScrollContent>
     </Screen>

@@ -94,28 +94,30 @@ export const TrendCard = ({ terms }: { terms: TermReport[] }) => {
           ))}
         </Row>
       </Column>
-      <Column gap="xs" align="flex-start">
-        {best && best.change > 0 && (
-          <Badge
-            tone="green"
-            icon={TrendingUp}
-            label={t('trend.improved', {
-              subject: best.subject,
-              change: formatChange(best.change),
-            })}
-          />
-        )}
-        {worst && worst.change < 0 && (
-          <Badge
-            tone="amber"
-            icon={TrendingDown}
-            label={t('trend.declined', {
-              subject: worst.subject,
-              change: formatChange(worst.change),
-            })}
-          />
-        )}
-      </Column>
+      {changes.some(({ change }) => change !== 0) && (
+        <Column gap="xs" align="flex-start">
+          {best && best.change > 0 && (
+            <Badge
+              tone="green"
+              icon={TrendingUp}
+              label={t('trend.improved', {
+                subject: best.subject,
+                change: formatChange(best.change),
+              })}
+            />
+          )}
+          {worst && worst.change < 0 && (
+            <Badge
+              tone="amber"
+              icon={TrendingDown}
+              label={t('trend.declined', {
+                subject: worst.subject,
+                change: formatChange(worst.change),
+              })}
+            />
+          )}
+        </Column>
+      )}
     </Card>
   );
 };

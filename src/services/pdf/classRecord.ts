@@ -38,16 +38,15 @@ const CSS = `${SCHOOL_DOCUMENT_CSS}
   .cover h2 { margin-top: 28pt; font-size: 12pt; }
   .cover th, .cover td { padding: 5pt 3pt; white-space: nowrap; }
   .cover .signatures { padding-top: 90pt; font-size: 10pt; }
-  .roster { table-layout: fixed; font-size: 8.5pt; line-height: 1.5; }
+  .roster { table-layout: fixed; font-size: 8.5pt; line-height: 1.4; }
   .roster th, .roster td { padding: 0.4pt 1pt; }
-  .roster th { font-size: 7.5pt; }
+  .roster th { font-size: 7.5pt; vertical-align: bottom; }
   .roster .number { width: 24pt; }
   .roster .student-code { width: 46pt; }
   .roster .name { width: 142pt; padding-left: 4pt; }
   .roster .sum { width: 34pt; }
-  .item-title { display: inline-block; max-height: 76pt; max-width: 100%; overflow: hidden;
+  .item-title { display: inline-block; height: 64pt; max-width: 100%; overflow: hidden;
     writing-mode: vertical-rl; transform: rotate(180deg); text-align: left; }
-  .roster th:has(.item-title) { vertical-align: bottom; }
 `;
 
 interface RosterColumn {

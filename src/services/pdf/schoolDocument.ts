@@ -9,7 +9,7 @@ export interface Letterhead {
 
 export const SCHOOL_DOCUMENT_CSS = `
   body { font-size: 10pt; line-height: 1.5; overflow-wrap: anywhere; }
-  h1 { font-size: 14pt; }
+  h1 { margin-bottom: 3pt; font-size: 14pt; }
   h2 { margin: 9pt 0 3pt; font-size: 10.5pt; break-after: avoid; }
   p { margin: 0; }
   th, td { padding: 1pt 4pt; text-align: center; }
