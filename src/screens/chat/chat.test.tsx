@@ -88,6 +88,7 @@ test('over-long text stays in the composer and cannot be sent', async () => {
 test('a message can be queued while the history cannot be fetched', async () => {
   const realtime = createFakeRealtime();
   realtime.isConnected.mockReturnValue(false);
+  realtime.sendEvent.mockRejectedValue(new Error('the socket is disconnected'));
   await renderScreen(ConversationWithOverlay, {
     realtime,
     params: { conversationId: group.id },
