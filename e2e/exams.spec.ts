@@ -228,6 +228,7 @@ test('an editor writes a past exam, and a student practises it', async ({ api, o
     level: 'M3',
     learningArea: 'science',
     subject: 'Science',
+    timeLimitMin: 20,
   };
   await editor.callApi('PUT', `/content-items/${itemId}`, item);
   const editorPage = await openApp(editor);
