@@ -12,7 +12,7 @@ import {
 } from '@/services/api/generated/@tanstack/react-query.gen';
 import { createSavedDocuments } from '@/services/savedDocuments';
 
-const LOCAL_QUERY_OPTIONS = { networkMode: 'always', staleTime: 0, gcTime: 0 } as const;
+const LOCAL_QUERY_OPTIONS = { networkMode: 'always', staleTime: 0 } as const;
 
 export const useLibraryCategoriesQuery = () => {
   const { orgId } = useMembership();
@@ -53,6 +53,7 @@ export const useOfflineDocument = (documentId: string) => {
   const savedCopy = useQuery({
     queryKey: ['savedDocument', documentId],
     queryFn: () => readDocument(documentId),
+    gcTime: 0,
     ...LOCAL_QUERY_OPTIONS,
   }).data;
   const { data: serverDocument } = serverQuery;
