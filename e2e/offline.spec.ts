@@ -13,7 +13,6 @@ test('acceptance 12: offline, cached tasks show and a pending message sends on r
   const page = await openApp(member);
   await pressTab(page, 'Tasks');
   await page.waitForFunction(() => JSON.stringify(localStorage).includes('January price list'));
-  // This reloads the app, so only the device's storage holds the tasks.
   const link = await interceptSocket(page);
   await openLink(page, `chats/${conversationId}`);
   await findText(page, 'No messages yet').waitFor();

@@ -25,13 +25,21 @@ test('refusals', async ({ openApp, signInDemo, capture, text }) => {
   await captureRefusal('inaccurate');
   await context.setOffline(true);
   await captureRefusal('offline');
-  await context.setOffline(false);
-  await context.setGeolocation(null);
-  await captureRefusal('location-off');
-  await context.clearPermissions();
-  await context.grantPermissions([]);
-  await pressButton(page, text.common.retry);
-  await capture(page, 'denied');
+});
+
+test('location unavailable', async ({ openApp, signInDemo, capture, text }) => {
+  const member = await signInDemo('member');
+  for (const [name, options] of [
+    ['denied', { permissions: [] }],
+    ['location-off', buildPhoneAt(0)],
+  ]) {
+    const page = await openApp(member, options);
+    await page.context().setGeolocation(null);
+    await openLink(page, 'check-in');
+    await page.getByTestId('today-hours').waitFor();
+    await pressButton(page, text.checkIn.checkIn);
+    await capture(page, name);
+  }
 });
 
 test('correction request', async ({ openApp, signInDemo, capture }) => {

@@ -35,13 +35,17 @@ test('manager', async ({ openApp, signInDemo, capture, text }) => {
   await capture(page, 'assignee');
 });
 
-test('loading, failed and empty', async ({ api, openApp, capture, text }) => {
+test('empty, loading and failed', async ({ api, openApp, capture, text }) => {
   const page = await openApp((await api.createOrganisation('work')).admin);
-  const heldRoute = new Promise<Route>(resolve => page.route('**/tasks?*', resolve, { times: 1 }));
   await openLink(page, 'tasks');
+  await capture(page, 'empty');
+  const heldRoute = new Promise<Route>(resolve =>
+    page.route(/tasks\?.*status=todo/, resolve, { times: 1 })
+  );
+  await pressButton(page, text.tasks.statuses.todo);
   await capture(page, 'loading', { isLoading: true });
   await (await heldRoute).abort();
   await capture(page, 'failed');
   await pressButton(page, text.common.retry);
-  await capture(page, 'empty');
+  await capture(page, 'no-matches');
 });
