@@ -3,16 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import {
-  Field,
-  Gradient,
-  Icon,
-  IconTile,
-  PickerButton,
-  Row,
-  Sheet,
-  Touchable,
-} from '@/components/ui';
+import { Field, Icon, IconTile, PickerButton, Row, Sheet, Touchable } from '@/components/ui';
 import type { TileIcon, TileTone } from '@/services/api/generated/types.gen';
 import { zTileIcon, zTileTone } from '@/services/api/generated/zod.gen';
 import { radii, sizes, spacing, usePalette } from '@/theme';
@@ -27,6 +18,7 @@ export const ToneField = ({
   onChange: (tone: TileTone) => void;
 }) => {
   const { t } = useTranslation('portal');
+  const { tones } = usePalette();
 
   return (
     <Field label={t('form.colour')}>
@@ -40,9 +32,9 @@ export const ToneField = ({
             onPress={() => onChange(tone)}
             style={styles.swatchTarget}
           >
-            <Gradient tone={tone} style={styles.swatch}>
-              {tone === value && <Icon source={Check} color="onGradient" size={18} />}
-            </Gradient>
+            <View style={[styles.swatch, { backgroundColor: tones[tone].foreground }]}>
+              {tone === value && <Icon source={Check} color="onPrimary" size={18} />}
+            </View>
           </Touchable>
         ))}
       </Row>
