@@ -22,7 +22,12 @@ def select_own_assignments(caller: Caller, role: ClassRole) -> Select[*tuple[Any
         ClassMember.user_id == caller.user_id, ClassMember.role == role
     )
     return (
-        select(Assignment.id, Assignment.title, SchoolClass.name, SchoolClass.learning_area)
+        select(
+            Assignment.id,
+            Assignment.title,
+            SchoolClass.name_with_room.label("name"),
+            SchoolClass.learning_area,
+        )
         .join(SchoolClass, SchoolClass.id == Assignment.class_id)
         .where(
             SchoolClass.org_id == caller.org_id,

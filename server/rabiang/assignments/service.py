@@ -58,7 +58,7 @@ async def get_assignment_detail(
     return AssignmentDetail(
         id=assignment.id,
         class_id=assignment.class_id,
-        class_name=school_class.name,
+        class_name=school_class.name_with_room,
         learning_area=school_class.learning_area,
         title=assignment.title,
         unit=assignment.unit,
@@ -87,7 +87,7 @@ async def list_reusable_assignments(
             Assignment.id,
             Assignment.title,
             Assignment.due_at,
-            SchoolClass.name.label("class_name"),
+            SchoolClass.name_with_room.label("class_name"),
             SchoolClass.learning_area,
         )
         .join(SchoolClass, SchoolClass.id == Assignment.class_id)

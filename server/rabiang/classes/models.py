@@ -3,14 +3,18 @@ from decimal import Decimal
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index, Numeric
-from sqlalchemy.orm import Mapped, mapped_column
+from sqlalchemy import ForeignKey, Index, Numeric, func, select
+from sqlalchemy.orm import Mapped, column_property, mapped_column
 
 from rabiang.accounts.models import User
 from rabiang.core.curriculum import LearningArea, Level
 from rabiang.core.database import Base, PrimaryKey, ThaiSortedText
 from rabiang.organisations.models import Organisation
 from rabiang.schools.models import Homeroom, Term
+
+ROOM_SUFFIX = select(
+    func.concat(" · ", func.substr(Homeroom.level, 2), "/", Homeroom.room_number)
+).correlate_except(Homeroom)
 
 
 class ClassRole(StrEnum):
@@ -33,7 +37,7 @@ class SchoolClass(Base):
     term_id: Mapped[UUID] = mapped_column(ForeignKey(Term.id))
     homeroom_id: Mapped[UUID | None] = mapped_column(ForeignKey(Homeroom.id, ondelete="SET NULL"))
     # The numbered title, such as "คณิตศาสตร์ 4". `subject` is the same across terms.
-    name: Mapped[ThaiSortedText]
+    name: Mapped[ThaiSortedText] = mapped_column()
     level: Mapped[Level]
     learning_area: Mapped[LearningArea]
     subject: Mapped[str]
@@ -43,6 +47,11 @@ class SchoolClass(Base):
     hours: Mapped[int | None]
     created_at: Mapped[datetime]
     archived_at: Mapped[datetime | None]
+    # "คณิตศาสตร์ 4 · 2/1", which tells apart the rooms in which a teacher has the same class.
+    name_with_room: Mapped[str] = column_property(
+        func.concat(name, ROOM_SUFFIX.where(Homeroom.id == homeroom_id).scalar_subquery()),
+        expire_on_flush=False,
+    )
 
 
 class ClassMember(Base):

@@ -125,7 +125,7 @@ async def get_assignment_detail(
     return LessonAssignmentDetail(
         id=assignment.id,
         class_id=assignment.class_id,
-        class_name=access.school_class.name,
+        class_name=access.school_class.name_with_room,
         unit=assignment.unit,
         due_at=assignment.due_at,
         lesson=lessons[assignment.item_id],

@@ -20,7 +20,7 @@ async def list_agenda_items(uow: UnitOfWork, caller: Caller) -> list[AgendaItem]
             ClassExam.title,
             ClassExam.opens_at,
             ClassExam.closes_at,
-            SchoolClass.name,
+            SchoolClass.name_with_room.label("name"),
             SchoolClass.learning_area,
         )
         .join(SchoolClass, SchoolClass.id == ClassExam.class_id)

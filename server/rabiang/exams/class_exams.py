@@ -158,7 +158,7 @@ async def get_class_exam_detail(
         **asdict(schedule),
         id=exam.id,
         class_id=exam.class_id,
-        class_name=access.school_class.name,
+        class_name=access.school_class.name_with_room,
         learning_area=access.school_class.learning_area,
         title=exam.title,
         unit=exam.unit,

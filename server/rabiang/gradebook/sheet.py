@@ -111,6 +111,9 @@ def get_cell(sheet: ClassSheet, item: Item, student_id: UUID) -> Cell:
     if marked_score is not None:
         return Cell(GradebookCellState.MARKED, marked_score)
     entered_score = sheet.entered_scores.get(key)
+    # A zero that was filled in for missing work must not hide the work once it arrives.
+    if entered_score == 0 and sheet.pending_states.get(key) is GradebookCellState.UNMARKED:
+        return Cell(GradebookCellState.UNMARKED)
     # The assignment's or exam's `max_score` may have been lowered since the score was entered.
     if entered_score is not None and entered_score <= item.max_score:
         return Cell(GradebookCellState.ENTERED, entered_score)

@@ -41,7 +41,7 @@ async def start_lesson(uow: UnitOfWork, caller: Caller, class_id: UUID) -> UUID:
         org_id=caller.org_id,
         host_id=caller.user_id,
         kind=MeetingKind.LESSON,
-        title=school_class.name,
+        title=school_class.name_with_room,
         status=MeetingStatus.LIVE,
         class_id=class_id,
         start_at=uow.now,

@@ -1,6 +1,7 @@
 from rabiang.core.unit_of_work import open_unit_of_work
 from rabiang.organisations.models import MembershipStatus, Role
 from rabiang.schools.models import Enrolment, Homeroom
+from tests.support.assignments import create_assignment
 from tests.support.classes import create_class
 
 
@@ -113,3 +114,10 @@ async def test_archived_class_moves_to_the_archived_list(teacher, student, schoo
     pages = [await student.get("/classes", params={"archived": value}) for value in (False, True)]
 
     assert [len(page.json()["items"]) for page in pages] == [0, 1]
+
+
+async def test_assignment_names_the_room_of_its_class(runtime, teacher, student, school_class):
+    homeroom_id = await create_homeroom(runtime, school_class, 3, student)
+    science = await create_class(teacher, name="Science", homeroomIds=[homeroom_id])
+
+    assert (await create_assignment(teacher, science))["className"] == "Science · 2/3"

@@ -255,3 +255,12 @@ async def test_statement_count_does_not_depend_on_size(
         await room_gradebook.load()
 
     assert len(statements) == 15
+
+
+async def test_late_work_reopens_a_filled_zero(teacher, student, school_class, gradebook):
+    assignment = await create_assignment(teacher, school_class, dueAt=PAST_DUE_AT)
+    await gradebook.save_scores(assignment["id"], {student: 0})
+
+    await submit_work(student, assignment)
+
+    assert (await gradebook.load_row(student))["cells"][0]["state"] == "unmarked"

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import Camera from 'lucide-react-native/icons/camera';
 import Images from 'lucide-react-native/icons/images';
 import Paperclip from 'lucide-react-native/icons/paperclip';
@@ -22,7 +23,12 @@ interface AttachmentRowProps {
 
 const AttachmentRow = ({ attachment, controls }: AttachmentRowProps) => {
   const { t } = useTranslation('files');
+  const navigation = useNavigation();
   const { id, file } = attachment;
+  const openFile =
+    attachment.status === 'uploaded'
+      ? () => navigation.navigate('FileViewer', { files: [attachment.file] })
+      : undefined;
   const progress = attachment.status === 'uploading' ? attachment.progress : null;
   const progressText =
     progress === null ? null : t('uploading', { percent: Math.round(progress * 100) });
@@ -35,6 +41,7 @@ const AttachmentRow = ({ attachment, controls }: AttachmentRowProps) => {
         titleColor={failureText ? 'red' : 'text'}
         subtitle={failureText ?? progressText ?? describeFile(file)}
         leading={<FileIcon file={file} />}
+        onPress={openFile}
         actions={
           <Row gap="none">
             {!!failureText && (

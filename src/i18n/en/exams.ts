@@ -233,6 +233,7 @@ export const exams = {
     editHeading: 'Exam settings',
     create: 'Set exam',
     otherClasses: 'Also set for',
+    keyBetweenAttempts: 'Students will see the answers before their next attempt',
     thisClassOnly: 'This class only',
     title: 'Title',
     unit: 'Unit (optional)',

@@ -164,7 +164,7 @@ export const classes: typeof english = {
     deleteQuestion: 'ลบการเช็กชื่อคาบนี้ไหม',
     deleteEffect: 'คาบนี้จะไม่นับรวมในเวลาเรียน',
     warnings: {
-      nearMinimum: 'ใกล้ต่ำกว่า 80%',
+      nearMinimum: 'ใกล้เกณฑ์ 80%',
       belowMinimum: 'เสี่ยง มส',
     },
     statuses: {

@@ -23,7 +23,7 @@ const ToDoRow = ({ item }: { item: ToDoItem }) => {
   return (
     <ListRow
       title={item.title}
-      subtitle={`${item.className}\n${formatClassworkTime(item)}`}
+      subtitle={`${formatClassworkTime(item)}\n${item.className}`}
       leading={
         <IconTile
           icon={CLASSWORK_STYLES[kind].icon}

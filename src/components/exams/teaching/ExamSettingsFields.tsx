@@ -15,12 +15,16 @@ import {
 } from '@/components/ui';
 import type { ExamSettingsForm } from '@/hooks/exams/useExamSettingsForm';
 import { zExamReleaseRule, zGradePart } from '@/services/api/generated/zod.gen';
+import { parseTypedNumber } from '@/utils/text';
 
 const SHUFFLE_FIELDS = ['shufflesQuestions', 'shufflesChoices'] as const;
 
 export const ExamSettingsFields = ({ form: { control } }: { form: ExamSettingsForm }) => {
   const { t } = useTranslation(['exams', 'common']);
   const closesAt = useWatch({ control, name: 'closesAt' });
+  const [chosenRule, attemptLimit] = useWatch({ control, name: ['releaseRule', 'attemptLimit'] });
+  const releaseRule = !closesAt && chosenRule === 'afterClose' ? 'onFinish' : chosenRule;
+  const showsKeyEarly = releaseRule === 'onFinish' && parseTypedNumber(attemptLimit) > 1;
   const releaseOptions = zExamReleaseRule.options
     .filter(rule => closesAt || rule !== 'afterClose')
     .map(value => ({ value, label: t(`form.releaseRules.${value}`) }));
@@ -97,7 +101,8 @@ export const ExamSettingsFields = ({ form: { control } }: { form: ExamSettingsFo
             <SelectField
               label={t('form.releaseRule')}
               options={releaseOptions}
-              value={!closesAt && field.value === 'afterClose' ? 'onFinish' : field.value}
+              value={releaseRule}
+              hint={showsKeyEarly ? t('form.keyBetweenAttempts') : undefined}
               onChange={field.onChange}
             />
           )}
