@@ -12,7 +12,7 @@ interface TimeZoneFieldProps {
   error?: string;
 }
 
-const formatTimeZone = (timeZone: string) => timeZone.replace(/_/g, ' ');
+export const formatTimeZone = (timeZone: string) => timeZone.replace(/_/g, ' ');
 
 export const TimeZoneField = ({ timeZones, value, onChange, error }: TimeZoneFieldProps) => {
   const { t } = useTranslation(['organisations', 'common']);

@@ -12,6 +12,7 @@ import { useTranslation } from 'react-i18next';
 import { PictureButton } from '@/components/accounts/PictureButton';
 import { IdentityCard } from '@/components/organisations/IdentityCard';
 import { OrganisationLogo } from '@/components/organisations/OrganisationLogo';
+import { formatTimeZone } from '@/components/organisations/TimeZoneField';
 import { IconTile, ListRow, RowGroup, Screen, ScrollContent, Text } from '@/components/ui';
 import { useMembership } from '@/hooks/app/useMembership';
 import { useAdapters } from '@/hooks/app/useServices';
@@ -56,7 +57,7 @@ export const OrganisationSettingsScreen = ({ navigation }: ScreenProps<'Organisa
         <RowGroup>
           <ListRow
             title={t('settings.details')}
-            subtitle={timeZone}
+            subtitle={formatTimeZone(timeZone)}
             leading={<IconTile icon={Pencil} tone="blue" size={36} />}
             onPress={() => navigation.navigate('OrganisationForm')}
           />
