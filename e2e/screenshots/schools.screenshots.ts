@@ -43,6 +43,9 @@ test('people and settings', async ({ openApp, signInDemo, capture, text }) => {
   await capture(page, 'terms');
   await pressButton(page, schools.rollover.title);
   await capture(page, 'rollover');
+  await pressButton(page, new RegExp(schools.rollover.start.replace('{{label}}', '\\d')));
+  await capture(page, 'rollover-confirmation');
+  await confirmDialog(page, common.cancel);
   await pressButton(page, /^\S+2\/1/);
   await capture(page, 'rollover-homeroom');
 });

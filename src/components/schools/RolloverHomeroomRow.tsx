@@ -34,7 +34,8 @@ export const RolloverHomeroomRow = ({ homeroom, choices, onChoose }: RolloverHom
     .map(value => ({ value, label: t(`rollover.outcomes.${value}`) }));
   const summary = joinDetails(
     ...options.map(
-      ({ value, label }) => countOutcome(value) > 0 && `${label} ${countOutcome(value)}`
+      ({ value, label }) =>
+        countOutcome(value) > 0 && t('rollover.outcomeTotal', { label, total: countOutcome(value) })
     )
   );
   const title =

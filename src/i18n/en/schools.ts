@@ -147,13 +147,21 @@ export const schools = {
       repeat: 'Repeat',
       graduate: 'Graduate',
     },
+    outcomeTotal: '{{label}}: {{total}}',
     movesTo: 'Moves up to {{name}}',
     wholeHomeroom: 'Whole homeroom',
     start: 'Start term {{label}}',
     confirmTitle: 'Start term {{label}}?',
-    confirmYear:
-      'Students move as shown, graduates lose access, and all classes are archived. This can’t be undone.',
-    confirmTerm: 'All classes are archived. This can’t be undone.',
+    effects: {
+      classes_one:
+        '{{count}} class is archived. Its work and scores can still be read, but nobody can post, submit or grade.',
+      classes_other:
+        'All {{count}} classes are archived. Their work and scores can still be read, but nobody can post, submit or grade.',
+      moves: 'Students move as shown.',
+      graduates_one: '{{count}} graduate loses access.',
+      graduates_other: '{{count}} graduates lose access.',
+      final: 'You can’t go back to term {{label}}.',
+    },
     confirm: 'Start term',
     done: 'Term {{label}} has started',
   },

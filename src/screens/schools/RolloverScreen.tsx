@@ -66,10 +66,24 @@ const RolloverPlan = ({ preview, onDone }: { preview: RolloverPreview; onDone: (
     },
   });
 
+  const describeEffects = () => {
+    const { classCount } = preview;
+    const graduateCount = outcomes.filter(outcome => outcome === 'graduate').length;
+    return [
+      classCount > 0 && t('rollover.effects.classes', { count: classCount }),
+      outcomes.length > graduateCount && t('rollover.effects.moves'),
+      graduateCount > 0 && t('rollover.effects.graduates', { count: graduateCount }),
+      t('rollover.effects.final', { label: currentTerm.label }),
+    ]
+      .filter(Boolean)
+      .map(effect => `• ${effect}`)
+      .join('\n');
+  };
+
   const startTerm = async () => {
     const isConfirmed = await askConfirmation({
       title: t('rollover.confirmTitle', { label }),
-      message: t(preview.isNewYear ? 'rollover.confirmYear' : 'rollover.confirmTerm'),
+      message: describeEffects(),
       confirmLabel: t('rollover.confirm'),
       isDestructive: true,
     });
