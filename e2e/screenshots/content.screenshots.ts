@@ -51,19 +51,23 @@ test('catalogue', async ({ openApp, signInDemo, capture, text: { content, common
 
 test('study', async ({ openApp, signInDemo, capture, text: { content, common } }) => {
   const page = await openApp(await signInDemo('student'));
+  const downloadLesson = async () => {
+    await pressButton(page, content.downloads.start);
+    await findText(page, content.downloads.complete).waitFor();
+    await findText(page, content.downloads.complete).waitFor({ state: 'hidden' });
+  };
   await openLink(page, 'lesson-downloads');
   await capture(page, 'downloads-empty');
   await pressButton(page, content.browse);
   await pressButton(page, common.learningAreas.mathematics);
   await pressButton(page, VIDEO_TITLE);
   await capture(page, 'video');
-  await pressButton(page, content.downloads.start);
   await pressButton(page, /0:\d\d$/);
   await capture(page, 'video-playing');
+  await downloadLesson();
   await pressButton(page, content.nextLesson);
   await findText(page, 'ทฤษฎีบท').waitFor();
   await capture(page, 'article');
-  await pressButton(page, content.downloads.start);
   await scrollTo(page, 'ทฤษฎีบท');
   await capture(page, 'article-formulas');
   await scrollTo(page, 'ชุดตัวเลขที่พบบ่อย');
@@ -77,6 +81,7 @@ test('study', async ({ openApp, signInDemo, capture, text: { content, common } }
   await pressButton(page, content.report.title);
   await capture(page, 'report');
   await closeSheet(page, common.close);
+  await downloadLesson();
   await page.context().setOffline(true);
   await openLink(page, 'lesson-downloads');
   await capture(page, 'downloads');
@@ -86,6 +91,9 @@ test('editor', async ({ openApp, signInDemo, capture, text: { content, common, r
   const page = await openApp(await signInDemo('editor'));
   await openLink(page, 'content-workspace');
   await capture(page, 'workspace');
+  await openLink(page, 'content-workspace/reports');
+  await capture(page, 'reports');
+  await pressButton(page, common.back);
   await fillField(page, content.workspace.search, 'การนำไปใช้');
   const menuLabel = content.workspace.itemMenu.replace('{{title}}', ARTICLE_TITLE.source);
   await pressButton(page, menuLabel);
@@ -114,8 +122,6 @@ test('editor', async ({ openApp, signInDemo, capture, text: { content, common, r
   await attachFile(page, /^(Files|ไฟล์)$/, file);
   await pressButton(page, content.itemActions.publish.label);
   await capture(page, 'editor-errors');
-  await openLink(page, 'content-workspace/reports');
-  await capture(page, 'reports');
 });
 
 test('teacher', async ({ openApp, signInDemo, capture, text: { content, common } }) => {

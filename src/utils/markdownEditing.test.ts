@@ -1,4 +1,4 @@
-import { insertBlock, toggleLinePrefix, wrapSelection } from './markdownEditing';
+import { insertBlock, toggleEmphasis, toggleLinePrefix, wrapSelection } from './markdownEditing';
 
 const select = (text, start, end = start) => ({ text, selection: { start, end } });
 
@@ -8,6 +8,14 @@ test('wrapping leaves the selection’s spaces outside the delimiters', () => {
 
 test('wrapping nothing inserts a selected placeholder', () => {
   expect(wrapSelection(select('a ', 2), '$', 'x')).toEqual(select('a $x$', 3, 4));
+});
+
+test('bold is removed from a selection that is already bold', () => {
+  expect(toggleEmphasis(select('a **word**', 4, 8), '**', 'text')).toEqual(select('a word', 2, 6));
+});
+
+test('italic is added to a bold selection', () => {
+  expect(toggleEmphasis(select('**word**', 2, 6), '*', 'text').text).toBe('***word***');
 });
 
 test('a list prefix replaces the other prefix of each selected line', () => {

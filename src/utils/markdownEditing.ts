@@ -28,6 +28,29 @@ export const wrapSelection = (
   };
 };
 
+/** Removes the bold (`**`) or italic (`*`) `delimiter` around the selection, or else adds it. */
+export const toggleEmphasis = (
+  current: EditedText,
+  delimiter: '*' | '**',
+  placeholder: string
+): EditedText => {
+  const { start, end } = current.selection;
+  const before = current.text.slice(0, start);
+  const after = current.text.slice(end);
+  const asteriskCount = Math.min(
+    before.length - before.replace(/\*+$/, '').length,
+    after.length - after.replace(/^\*+/, '').length
+  );
+  const isApplied = delimiter === '*' ? asteriskCount % 2 === 1 : asteriskCount >= 2;
+  if (!isApplied) return wrapSelection(current, delimiter, placeholder);
+
+  const { length } = delimiter;
+  return {
+    text: before.slice(0, -length) + current.text.slice(start, end) + after.slice(length),
+    selection: { start: start - length, end: end - length },
+  };
+};
+
 /** Gives each selected line its prefix, or removes the prefixes when all lines have them. */
 export const toggleLinePrefix = (
   { text, selection }: EditedText,

@@ -13,6 +13,7 @@ import {
   Column,
   EmptyState,
   Gradient,
+  Icon,
   OptionSheet,
   RemoteImage,
   Row,
@@ -56,6 +57,18 @@ const BodyCard = ({ content, localUris }: LessonBodyProps) => {
   );
 };
 
+/** The learning area's artwork shows while `url` loads, and offline when it is not cached. */
+const ArticleCover = ({ lesson, url }: { lesson: LessonDetail; url: string }) => {
+  const { tone, icon } = LEARNING_AREA_STYLES[lesson.learningArea];
+
+  return (
+    <Gradient aria-hidden tone={tone} hasRings style={styles.cover}>
+      <Icon source={icon} color="onGradient" size={48} />
+      <RemoteImage url={url} style={StyleSheet.absoluteFill} />
+    </Gradient>
+  );
+};
+
 export const ArticleBody = (props: LessonBodyProps) => {
   const { lesson, content, reporter } = props;
 
@@ -66,7 +79,7 @@ export const ArticleBody = (props: LessonBodyProps) => {
       article={
         <>
           <EditorOnlyBanner lesson={lesson} />
-          {!!content.coverUrl && <RemoteImage url={content.coverUrl} style={styles.cover} />}
+          {!!content.coverUrl && <ArticleCover lesson={lesson} url={content.coverUrl} />}
           <LessonHeading lesson={lesson} />
           <Row>{lesson.isAvailable && <LessonDownloadChip lesson={lesson} />}</Row>
           <BodyCard {...props} />
@@ -164,6 +177,12 @@ export const WithdrawnBody = ({ lesson }: { lesson: LessonDetail }) => {
 };
 
 const styles = StyleSheet.create({
-  cover: { width: '100%', aspectRatio: 16 / 9, borderRadius: radii.card },
+  cover: {
+    width: '100%',
+    aspectRatio: 16 / 9,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.card,
+  },
   hero: { flexDirection: 'row', padding: spacing.gutter, borderRadius: radii.card },
 });

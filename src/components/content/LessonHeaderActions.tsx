@@ -8,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 
 import { IconButton, OptionSheet, Text } from '@/components/ui';
 import { useApiMutation } from '@/hooks/api/useApiMutation';
+import { useIsOnline } from '@/hooks/app/useIsOnline';
 import { useMembership } from '@/hooks/app/useMembership';
 import { addLessonBookmark, removeLessonBookmark } from '@/services/api/generated/sdk.gen';
 import type { LessonDetail } from '@/services/api/generated/types.gen';
@@ -68,11 +69,13 @@ const BookmarkButton = ({ lesson }: { lesson: LessonDetail }) => {
 export const LessonHeaderActions = ({ lesson }: { lesson: LessonDetail }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  // Offline, a bookmark cannot be changed, and a download's `isBookmarked` may be stale.
+  const canBookmark = useIsOnline() && (lesson.isAvailable || lesson.isBookmarked);
 
   return (
     <>
       {lesson.kind === 'article' && lesson.content && <ReadingSizeButton />}
-      {(lesson.isAvailable || lesson.isBookmarked) && <BookmarkButton lesson={lesson} />}
+      {canBookmark && <BookmarkButton lesson={lesson} />}
       {lesson.allowedActions.includes('edit') && (
         <IconButton
           icon={Pencil}

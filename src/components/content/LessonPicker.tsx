@@ -61,30 +61,32 @@ export const LessonPicker = (props: LessonPickerProps) => {
 
   return (
     <Field label={label} error={error}>
-      {value.length > 0 && (
-        <RowGroup>
-          {value.map(lesson => (
-            <LessonRow
-              key={lesson.id}
-              lesson={lesson}
-              actions={
-                <IconButton
-                  icon={X}
-                  label={t('picker.remove', { title: lesson.title })}
-                  color="mutedText"
-                  onPress={() => toggleLesson(lesson)}
-                />
-              }
-            />
-          ))}
-        </RowGroup>
-      )}
-      <Button
-        variant="outline"
-        icon={Plus}
-        label={t('picker.add')}
-        onPress={() => setIsOpen(true)}
-      />
+      <Column gap="sm">
+        {value.length > 0 && (
+          <RowGroup>
+            {value.map(lesson => (
+              <LessonRow
+                key={lesson.id}
+                lesson={lesson}
+                actions={
+                  <IconButton
+                    icon={X}
+                    label={t('picker.remove', { title: lesson.title })}
+                    color="mutedText"
+                    onPress={() => toggleLesson(lesson)}
+                  />
+                }
+              />
+            ))}
+          </RowGroup>
+        )}
+        <Button
+          variant="outline"
+          icon={Plus}
+          label={t('picker.add')}
+          onPress={() => setIsOpen(true)}
+        />
+      </Column>
       <Sheet title={t('picker.title')} isOpen={isOpen} onClose={() => setIsOpen(false)}>
         <SearchField placeholder={t('search')} value={search} onChangeText={setSearch} />
         <ChipRow>

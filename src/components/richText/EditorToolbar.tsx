@@ -15,6 +15,7 @@ import { IconButton } from '@/components/ui';
 import { createStylesHook, radii } from '@/theme';
 import {
   insertBlock,
+  toggleEmphasis,
   toggleLinePrefix,
   wrapSelection,
   type EditedText,
@@ -36,16 +37,17 @@ export const EditorToolbar = (props: EditorToolbarProps) => {
   const styles = useStyles();
   const [isFormulaSheetOpen, setIsFormulaSheetOpen] = useState(false);
 
-  const wrapWith = (delimiter: string, placeholder: string = t('placeholderText')) =>
-    onEdit(current => wrapSelection(current, delimiter, placeholder));
+  const emphasiseWith = (delimiter: '*' | '**') =>
+    onEdit(current => toggleEmphasis(current, delimiter, t('placeholderText')));
+  const insertFormula = (latex: string) => onEdit(current => wrapSelection(current, '$', latex));
   const prefixWith = (getPrefix: (lineIndex: number) => string) =>
     onEdit(current => toggleLinePrefix(current, getPrefix));
-  const addFormula = () => (hasSelection ? wrapWith('$', 'x') : setIsFormulaSheetOpen(true));
+  const addFormula = () => (hasSelection ? insertFormula('x') : setIsFormulaSheetOpen(true));
   const addTable = () => onEdit(current => insertBlock(current, t('tableTemplate')));
 
   const inlineTools = [
-    { name: 'bold', icon: Bold, onPress: () => wrapWith('**') },
-    { name: 'italic', icon: Italic, onPress: () => wrapWith('*') },
+    { name: 'bold', icon: Bold, onPress: () => emphasiseWith('**') },
+    { name: 'italic', icon: Italic, onPress: () => emphasiseWith('*') },
     { name: 'formula', icon: Sigma, onPress: addFormula },
     { name: 'image', icon: ImagePlus, onPress: onAddImage },
   ] as const;
@@ -73,7 +75,7 @@ export const EditorToolbar = (props: EditorToolbarProps) => {
       <FormulaSheet
         isOpen={isFormulaSheetOpen}
         onClose={() => setIsFormulaSheetOpen(false)}
-        onPick={latex => wrapWith('$', latex)}
+        onPick={insertFormula}
       />
     </>
   );

@@ -17,7 +17,7 @@ export const content = {
   browse: 'Browse lessons',
   myLessons: 'My lessons',
   continueLearning: 'Continue learning',
-  currentLesson: 'Open',
+  currentLesson: 'Current',
   nextLesson: 'Next lesson',
   markFinished: 'Finish',
   finished: 'Finished',
