@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { Card, DateTimeField, TextField } from '@/components/ui';
+import { Column, DateTimeField, TextField } from '@/components/ui';
 
 const MAX_UNIT_LENGTH = 120;
 
@@ -18,7 +18,7 @@ export const LessonScheduleFields = ({ value, onChange }: LessonScheduleFieldsPr
   const { t } = useTranslation('content');
 
   return (
-    <Card>
+    <Column>
       <DateTimeField
         label={t('assign.dueAt')}
         isClearable
@@ -32,6 +32,6 @@ export const LessonScheduleFields = ({ value, onChange }: LessonScheduleFieldsPr
         value={value.unit}
         onChangeText={unit => onChange({ ...value, unit })}
       />
-    </Card>
+    </Column>
   );
 };
