@@ -42,7 +42,7 @@ export const TextField = (props: TextFieldProps) => {
           inputStyles.box,
           isSubtle && { borderColor: palette.border, minHeight: 46 },
           !!error && inputStyles.invalid,
-          isFocused && inputStyles.focused,
+          isFocused && !error && inputStyles.focused,
         ]}
       >
         {icon && <Icon source={icon} color="mutedText" />}
