@@ -20,7 +20,10 @@ import { RosterImportScreen } from './RosterImportScreen';
 import { SchoolStudentFormScreen } from './SchoolStudentFormScreen';
 import { TermListScreen } from './TermListScreen';
 
-const pressButton = async name => fireEvent.press(await screen.findByRole('button', { name }));
+// Returns nothing: the handler's own promise can be waiting for a confirmation.
+const pressButton = async name => {
+  fireEvent.press(await screen.findByRole('button', { name }));
+};
 
 const previewPastedText = async (status, reply) => {
   const adapters = createFakeAdapters();
