@@ -106,7 +106,9 @@ export const SwitchRow = ({ value, onChange, ...content }: SwitchRowProps) => {
     <View style={styles.row}>
       <RowContent {...content} />
       <Switch
+        accessible
         aria-label={content.title}
+        aria-checked={value}
         value={value}
         onValueChange={onChange}
         thumbColor={fixedColors.onGradient}
