@@ -1,5 +1,6 @@
-import { MAX_FILE_BYTES } from '@/utils/files';
 import { createFakeAdapters } from '@test/fakeServices';
+
+import { MAX_FILE_BYTES } from '@/utils/files';
 
 import { buildLocalPath, keepPickedFile } from './localFiles';
 

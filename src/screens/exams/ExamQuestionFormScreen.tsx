@@ -31,20 +31,32 @@ export const ExamQuestionFormScreen = ({ navigation, route }: ScreenProps<'ExamQ
       footer={<Button fill label={t('common:done')} onPress={navigation.goBack} />}
     >
       <ScrollContent>
-        <PassageField draftId={draftId} questions={questions} question={question} savedContent={savedContent} />
+        <PassageField
+          draftId={draftId}
+          questions={questions}
+          question={question}
+          savedContent={savedContent}
+        />
         <Card>
           <RichTextEditor
             label={t('question.stem')}
-            size="paragraph" savedContent={savedContent}
+            size="paragraph"
+            savedContent={savedContent}
             value={question.q}
             onChange={q => update({ q })}
           />
         </Card>
-        <ChoiceFields question={question} savedContent={savedContent} labelStyle={draft.labelStyle} onChange={update} />
+        <ChoiceFields
+          question={question}
+          savedContent={savedContent}
+          labelStyle={draft.labelStyle}
+          onChange={update}
+        />
         <Card>
           <RichTextEditor
             label={t('explanation')}
-            size="paragraph" savedContent={savedContent}
+            size="paragraph"
+            savedContent={savedContent}
             placeholder={t('question.explanationHint')}
             value={question.explanation}
             onChange={explanation => update({ explanation })}

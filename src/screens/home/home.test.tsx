@@ -1,7 +1,7 @@
-import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildId, currentPerson } from '@test/fixtures/organisations';
 import { renderScreen } from '@test/renderScreen';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { HomeScreen } from './HomeScreen';
 

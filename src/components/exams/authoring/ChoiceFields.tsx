@@ -34,7 +34,12 @@ interface ChoiceFieldsProps {
   onChange: (changes: Partial<DraftQuestion>) => void;
 }
 
-export const ChoiceFields = ({ question, labelStyle, savedContent, onChange }: ChoiceFieldsProps) => {
+export const ChoiceFields = ({
+  question,
+  labelStyle,
+  savedContent,
+  onChange,
+}: ChoiceFieldsProps) => {
   const { t } = useTranslation('exams');
   const [hasRichTools, setHasRichTools] = useState(false);
   const { choices, answerIndex } = question;
@@ -57,7 +62,12 @@ export const ChoiceFields = ({ question, labelStyle, savedContent, onChange }: C
         </Touchable>
         <Column fill>
           {hasRichTools ? (
-            <RichTextEditor {...fieldProps} size="inline" savedContent={savedContent} onChange={setChoice} />
+            <RichTextEditor
+              {...fieldProps}
+              size="inline"
+              savedContent={savedContent}
+              onChange={setChoice}
+            />
           ) : (
             <TextField
               {...fieldProps}

@@ -64,7 +64,8 @@ export const PassageField = ({ draftId, questions, question, savedContent }: Pas
     <Card>
       <RichTextEditor
         label={t('passage')}
-        size="paragraph" savedContent={savedContent}
+        size="paragraph"
+        savedContent={savedContent}
         value={question.passage}
         onChange={editPassage}
       />
