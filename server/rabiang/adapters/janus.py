@@ -154,11 +154,13 @@ class JanusSession:
                     "unsubscribe", streams=encode_tracks(removed_tracks)
                 )
                 self.subscribed_tracks -= removed_tracks
-            if added_tracks := set(tracks) - self.subscribed_tracks:
-                # A publisher that has just left fails the request. The next state omits it.
+            added_tracks = set(tracks) - self.subscribed_tracks
+            # One feed a request, because a publisher that has just dropped fails all of a request.
+            for feed_id in {track.feed_id for track in added_tracks}:
+                feed_tracks = {track for track in added_tracks if track.feed_id == feed_id}
                 with ignore_error_codes(NO_SUCH_FEED):
-                    await self.add_tracks(added_tracks)
-                    self.subscribed_tracks |= added_tracks
+                    await self.add_tracks(feed_tracks)
+                    self.subscribed_tracks |= feed_tracks
             if layer != self.layer:
                 self.layer = layer
                 await self.apply_layer()

@@ -12,6 +12,7 @@ const SIMULCAST_ENCODINGS: Encoding[] = [
   { rid: 'm', active: true, maxBitrate: 300_000, scaleResolutionDownBy: 2 },
   { rid: 'l', active: true, maxBitrate: 100_000, scaleResolutionDownBy: 4 },
 ];
+const CONNECT_TIMEOUT_MS = 10_000;
 const SCREEN_ENCODINGS: Encoding[] = [{ active: true, maxBitrate: 1_200_000 }];
 
 export const getTrackKey = ({ feedId, mid }: MeetingTrack) => `${feedId}/${mid}`;
@@ -43,6 +44,10 @@ export const createMediaLink = (options: MediaLinkOptions) => {
   const reportFailure = () => {
     if (!isClosed) options.onFailure();
   };
+
+  /** A handshake that stalls stays "connecting" and never reports a failure. */
+  const requireConnection = (peer: PeerConnection) =>
+    setTimeout(() => peer.connectionState !== 'connected' && reportFailure(), CONNECT_TIMEOUT_MS);
 
   const createPeer = () => rtc.createPeerConnection(grant.iceServers);
 
@@ -84,6 +89,7 @@ export const createMediaLink = (options: MediaLinkOptions) => {
   };
 
   const answerOffer = async ({ sdp, tracksByMid }: MeetingOffer) => {
+    if (!subscriber.localDescription) requireConnection(subscriber);
     await subscriber.setRemoteDescription({ type: 'offer', sdp });
     const answer = await subscriber.createAnswer();
     await subscriber.setLocalDescription(answer);
@@ -107,7 +113,10 @@ export const createMediaLink = (options: MediaLinkOptions) => {
 
   return {
     mediaSessionId: grant.mediaSessionId,
-    publishCamera: () => publishFeed(publisher, 'camera'),
+    publishCamera: async () => {
+      await publishFeed(publisher, 'camera');
+      requireConnection(publisher);
+    },
     setLocalTracks: (microphone: MediaTrack | null, camera: MediaTrack | null) =>
       Promise.all([audioSender.replaceTrack(microphone), videoSender.replaceTrack(camera)]).catch(
         reportFailure
