@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { pressButton } from '@test/actions';
 import { createFakeAdapters } from '@test/fakeServices';
 import {
   articleLesson,
@@ -33,8 +34,6 @@ const baseRoutes = {
 
 const renderWithRoutes = (Screen, routes, options = {}) =>
   renderScreen(Screen, { params, ...options, routes: { ...baseRoutes, ...routes } });
-
-const pressButton = async name => fireEvent.press(await screen.findByRole('button', { name }));
 
 beforeEach(() => AsyncStorage.clear());
 

@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { pressButton } from '@test/actions';
 import { createFakeAdapters } from '@test/fakeServices';
 import {
   buildPaper,
@@ -40,7 +41,6 @@ const examParams = { classExamId: classExam.id };
 const teacherExam = { ...classExam, allowedActions: ['viewResults', 'edit'] };
 const preview = { paper: buildPaper(1), explanations: [buildRichText('Because')], problems: [[]] };
 
-const pressButton = async name => fireEvent.press(await screen.findByRole('button', { name }));
 const pickChoice = async name => fireEvent.press(await screen.findByRole('radio', { name }));
 
 const renderSitting = async () => {

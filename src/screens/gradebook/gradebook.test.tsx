@@ -1,3 +1,4 @@
+import { pressButton } from '@test/actions';
 import { classId, gradebook, missingRow, quiz, scoredRow } from '@test/fixtures/gradebook';
 import { buildPage } from '@test/fixtures/organisations';
 import { renderScreen } from '@test/renderScreen';
@@ -27,8 +28,6 @@ const renderGradebookScreen = (Screen, params = {}, routes = {}) =>
     params: { classId, ...params },
     routes: { [`GET ${ROUTE}`]: gradebook, ...routes },
   });
-
-const pressButton = async name => fireEvent.press(await screen.findByRole('button', { name }));
 
 test('the grid marks a missing score', async () => {
   await renderGradebookScreen(GradebookScreen);

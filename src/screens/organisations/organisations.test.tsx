@@ -1,3 +1,4 @@
+import { pressButton } from '@test/actions';
 import { createRefusal } from '@test/fakeApi';
 import { buildPage, school } from '@test/fixtures/organisations';
 import {
@@ -19,8 +20,6 @@ import { OrganisationSettingsScreen } from './OrganisationSettingsScreen';
 import { PeopleScreen } from './PeopleScreen';
 import { PersonDetailScreen } from './PersonDetailScreen';
 import { StaffInvitationsScreen } from './StaffInvitationsScreen';
-
-const pressButton = async name => fireEvent.press(await screen.findByRole('button', { name }));
 
 const renderAsAdmin = (Screen, routes = {}) =>
   renderScreen(Screen, {

@@ -1,3 +1,4 @@
+import { pressButton } from '@test/actions';
 import { createRefusal } from '@test/fakeApi';
 import { createFakeAdapters } from '@test/fakeServices';
 import { buildId, buildPage, currentPerson } from '@test/fixtures/organisations';
@@ -19,11 +20,6 @@ import { RolloverScreen } from './RolloverScreen';
 import { RosterImportScreen } from './RosterImportScreen';
 import { SchoolStudentFormScreen } from './SchoolStudentFormScreen';
 import { TermListScreen } from './TermListScreen';
-
-// Returns nothing: the handler's own promise can be waiting for a confirmation.
-const pressButton = async name => {
-  fireEvent.press(await screen.findByRole('button', { name }));
-};
 
 const previewPastedText = async (status, reply) => {
   const adapters = createFakeAdapters();
