@@ -7,7 +7,15 @@ const { join, resolve } = require('node:path');
 
 // Prebuild rewrites package.json and the targets, so it runs on a copy.
 const directory = mkdtempSync(join(tmpdir(), 'rabiang-prebuild-'));
-for (const name of ['app.config.ts', 'assets', 'modules', 'package.json', 'plugins', 'targets']) {
+for (const name of [
+  'app.config.ts',
+  'assets',
+  'modules',
+  'package.json',
+  'plugins',
+  'src',
+  'targets',
+]) {
   cpSync(name, join(directory, name), { recursive: true });
 }
 symlinkSync(resolve('node_modules'), join(directory, 'node_modules'));
