@@ -3,7 +3,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 
-import { MoreMenu } from '@/components/classes/MoreMenu';
+import { MoreMenu } from '@/components/ui';
 import { useApiMutation } from '@/hooks/api/useApiMutation';
 import { useMembership } from '@/hooks/app/useMembership';
 import { deleteAssignmentMutation } from '@/services/api/generated/@tanstack/react-query.gen';

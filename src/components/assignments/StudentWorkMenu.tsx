@@ -5,8 +5,7 @@ import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { MoreMenu } from '@/components/classes/MoreMenu';
-import { Button, FormDateTimeField, Sheet } from '@/components/ui';
+import { Button, FormDateTimeField, MoreMenu, Sheet } from '@/components/ui';
 import { useApiMutation } from '@/hooks/api/useApiMutation';
 import { useMembership } from '@/hooks/app/useMembership';
 import { useValidatedForm } from '@/hooks/forms/useValidatedForm';

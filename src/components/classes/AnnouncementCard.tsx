@@ -7,7 +7,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Avatar, Badge, Button, Card, Column, Divider, Row, Text } from '@/components/ui';
+import { Avatar, Badge, Button, Card, Column, Divider, MoreMenu, Row, Text } from '@/components/ui';
 import { useApiMutation } from '@/hooks/api/useApiMutation';
 import { useDateFormatter } from '@/hooks/app/useDateFormatter';
 import { useMembership } from '@/hooks/app/useMembership';
@@ -21,7 +21,6 @@ import { spacing } from '@/theme';
 import { joinDetails } from '@/utils/text';
 
 import { AttachedMaterials } from './AttachedMaterials';
-import { MoreMenu } from './MoreMenu';
 
 const PREVIEW_LINE_COUNT = 8;
 

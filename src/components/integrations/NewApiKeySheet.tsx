@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { TextPromptSheet } from '@/components/approvals/TextPromptSheet';
+import { TextPromptSheet } from '@/components/ui';
 import { useApiMutation } from '@/hooks/api/useApiMutation';
 import { useMembership } from '@/hooks/app/useMembership';
 import { useClientId } from '@/hooks/forms/useClientId';

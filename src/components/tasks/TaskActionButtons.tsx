@@ -4,8 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DecisionButtons } from '@/components/approvals/DecisionButtons';
-import { TextPromptSheet } from '@/components/approvals/TextPromptSheet';
-import { Button } from '@/components/ui';
+import { Button, TextPromptSheet } from '@/components/ui';
 import { useTaskAction } from '@/hooks/tasks/useTaskAction';
 import type { TaskDetail } from '@/services/api/generated/types.gen';
 import { zTaskActionRequest } from '@/services/api/generated/zod.gen';

@@ -2,10 +2,8 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { RecordMenu } from '@/components/approvals/RecordMenu';
-import { TextPromptSheet } from '@/components/approvals/TextPromptSheet';
 import { CardBoard } from '@/components/cards/CardBoard';
-import { EmptyState, QueryScreen, Screen } from '@/components/ui';
+import { EmptyState, QueryScreen, RecordMenu, Screen, TextPromptSheet } from '@/components/ui';
 import { useApiMutation } from '@/hooks/api/useApiMutation';
 import { useMembership } from '@/hooks/app/useMembership';
 import { useCardListQuery } from '@/hooks/cards/useCardListQuery';

@@ -5,7 +5,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DecisionButtons } from '@/components/approvals/DecisionButtons';
-import { TextPromptSheet } from '@/components/approvals/TextPromptSheet';
 import { ResponseAnswers } from '@/components/forms/ResponseAnswers';
 import { RESPONSE_TONES } from '@/components/forms/ResponseStatusBadge';
 import {
@@ -18,6 +17,7 @@ import {
   RowGroup,
   Screen,
   ScrollContent,
+  TextPromptSheet,
 } from '@/components/ui';
 import { useApiMutation } from '@/hooks/api/useApiMutation';
 import { useDateFormatter } from '@/hooks/app/useDateFormatter';

@@ -1,9 +1,8 @@
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import { useTranslation } from 'react-i18next';
 
-import { RecordMenu } from '@/components/approvals/RecordMenu';
 import { ResponseList } from '@/components/forms/ResponseList';
-import { Button, Screen } from '@/components/ui';
+import { Button, RecordMenu, Screen } from '@/components/ui';
 import { useApiMutation } from '@/hooks/api/useApiMutation';
 import { useMembership } from '@/hooks/app/useMembership';
 import { useAdapters } from '@/hooks/app/useServices';

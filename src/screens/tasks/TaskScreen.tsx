@@ -1,7 +1,6 @@
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useTranslation } from 'react-i18next';
 
-import { RecordMenu } from '@/components/approvals/RecordMenu';
 import { TaskAssigneeButtons, TaskDecisionButtons } from '@/components/tasks/TaskActionButtons';
 import { TaskActivity } from '@/components/tasks/TaskActivity';
 import { TaskSummaryCard } from '@/components/tasks/TaskSummaryCard';
@@ -9,6 +8,7 @@ import {
   Banner,
   getShownData,
   QueryView,
+  RecordMenu,
   Screen,
   ScrollContent,
   SectionHeader,

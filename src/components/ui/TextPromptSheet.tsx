@@ -1,9 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { Button, FormTextField, Sheet } from '@/components/ui';
 import { useValidatedForm } from '@/hooks/forms/useValidatedForm';
 import { fromTrimmedText } from '@/utils/validation';
+
+import { Button } from './Button';
+import { Sheet } from './Sheet';
+import { FormTextField } from './TextField';
 
 interface TextPromptSheetProps {
   title: string;
