@@ -57,5 +57,7 @@ export interface FilePicker {
   pickDocuments(options: { mimes?: string[]; isMultiple: boolean }): Promise<TemporaryFile[]>;
   /** Resolves to JPEGs whose longer side is at most 2,000 pixels. */
   pickPhotos(options: { isMultiple: boolean }): Promise<TemporaryFile[]>;
+  /** Resolves to at most one video of the photo library. */
+  pickVideo(): Promise<TemporaryFile[]>;
   takePhoto(): Promise<TemporaryFile[] | 'permissionDenied'>;
 }

@@ -59,6 +59,7 @@ export const createBrowserCoreAdapters = (apiUrl: string): CoreAdapters => ({
   filePicker: {
     pickDocuments: ({ mimes = [], isMultiple }) => pickFiles(mimes.join(), isMultiple),
     pickPhotos: ({ isMultiple }) => pickFiles('image/*', isMultiple),
+    pickVideo: () => pickFiles('video/*', false),
     takePhoto: () => pickFiles('image/*', false),
   },
   printer: {

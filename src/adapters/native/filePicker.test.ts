@@ -42,6 +42,15 @@ test('a HEIC photo becomes a JPEG', async () => {
   expect(photo).toMatchObject({ name: 'IMG_1.jpg', mime: 'image/jpeg' });
 });
 
+test('a video of the photo library keeps its name and type', async () => {
+  const asset = { uri: 'file:///1.mov', fileName: 'IMG_1.MOV', mimeType: 'video/quicktime' };
+  ImagePicker.launchImageLibraryAsync.mockResolvedValue({ canceled: false, assets: [asset] });
+
+  expect(await nativeFilePicker.pickVideo()).toEqual([
+    { uri: 'file:///1.mov', name: 'IMG_1.MOV', mime: 'video/quicktime', sizeBytes: 1 },
+  ]);
+});
+
 test('a cancelled document picker gives no files', async () => {
   getDocumentAsync.mockResolvedValue({ canceled: true, assets: null });
 

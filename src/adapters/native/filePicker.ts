@@ -48,6 +48,23 @@ export const nativeFilePicker: FilePicker = {
       })
     ),
 
+  pickVideo: async () => {
+    const result = await ImagePicker.launchImageLibraryAsync({
+      mediaTypes: 'videos',
+      // Without it, iOS fails on a video that is only in iCloud.
+      shouldDownloadFromNetwork: true,
+    });
+    return (result.assets ?? []).map(({ uri, fileName, mimeType }) => {
+      const file = new File(uri);
+      return {
+        uri,
+        name: fileName ?? file.name,
+        mime: mimeType ?? file.type,
+        sizeBytes: file.size,
+      };
+    });
+  },
+
   takePhoto: async () => {
     const { granted } = await ImagePicker.requestCameraPermissionsAsync();
     if (!granted) return 'permissionDenied';

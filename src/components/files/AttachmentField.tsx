@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Camera from 'lucide-react-native/icons/camera';
+import Film from 'lucide-react-native/icons/film';
 import Images from 'lucide-react-native/icons/images';
 import Paperclip from 'lucide-react-native/icons/paperclip';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
@@ -14,7 +15,7 @@ import type { Attachment } from '@/services/attachmentUploads';
 import { FileIcon } from './FileIcon';
 import { describeFile } from './FileList';
 
-const SOURCE_ICONS = { camera: Camera, photos: Images, documents: Paperclip };
+const SOURCE_ICONS = { camera: Camera, photos: Images, videos: Film, documents: Paperclip };
 
 interface AttachmentRowProps {
   attachment: Attachment;

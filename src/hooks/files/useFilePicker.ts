@@ -7,7 +7,7 @@ import { getErrorMessage, getRefusal } from '@/services/api/errors';
 import { keepPickedFile } from '@/services/localFiles';
 import { askConfirmation, showToast } from '@/store/feedback';
 
-export type FileSource = 'camera' | 'photos' | 'documents';
+export type FileSource = 'camera' | 'photos' | 'videos' | 'documents';
 
 interface PickOptions {
   isMultiple?: boolean;
@@ -35,6 +35,7 @@ export const useFilePicker = () => {
   const openPicker = (source: FileSource, { isMultiple = false, mimes }: PickOptions) => {
     if (source === 'camera') return takePhoto();
     if (source === 'photos') return adapters.filePicker.pickPhotos({ isMultiple });
+    if (source === 'videos') return adapters.filePicker.pickVideo();
     return adapters.filePicker.pickDocuments({ isMultiple, mimes });
   };
 

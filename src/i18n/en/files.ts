@@ -2,6 +2,7 @@ export const files = {
   sources: {
     camera: 'Camera',
     photos: 'Photos',
+    videos: 'Videos',
     documents: 'Files',
   },
   uploading: 'Uploading {{percent}}%',

@@ -4,6 +4,7 @@ export const files: typeof english = {
   sources: {
     camera: 'ถ่ายรูป',
     photos: 'รูปภาพ',
+    videos: 'คลังวิดีโอ',
     documents: 'ไฟล์',
   },
   uploading: 'กำลังอัปโหลด {{percent}}%',
