@@ -1,16 +1,20 @@
 from base64 import urlsafe_b64decode, urlsafe_b64encode
 from collections.abc import Sequence
+from functools import cached_property
 from typing import Any, Generic, TypeVar
 
 from pydantic import Field, TypeAdapter
 from pydantic_core import from_json, to_json
-from sqlalchemy import Label, Row, Select, SQLColumnExpression, literal, tuple_
+from sqlalchemy import Label, Row, Select, SQLColumnExpression, bindparam, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from rabiang.core.errors import CoreErrorCode, InvalidInputError
 from rabiang.core.schemas import ApiModel
 
 Item = TypeVar("Item")
+AnyRow = Row[*tuple[Any, ...]]
+AnySelect = Select[*tuple[Any, ...]]
+SortKey = Sequence[SQLColumnExpression[Any]]
 
 
 class PageQuery(ApiModel):
@@ -38,31 +42,57 @@ def decode_cursor(cursor: str, value_types: list[type]) -> list[Any]:
         ) from error
 
 
-async def fetch_page(
-    session: AsyncSession,
-    statement: Select[*tuple[Any, ...]],
-    query: PageQuery,
-    sort_key: Sequence[SQLColumnExpression[Any]],
-    *,
-    descending: bool = False,
-) -> tuple[Sequence[Row[*tuple[Any, ...]]], str | None]:
-    """Return one keyset page of `statement` and the cursor of the next page.
+class PagedStatement:
+    """A statement that is read in keyset pages. Built at module level, it is compiled once.
 
     `sort_key` must be unique and non-null: end it with the primary key. Its values are appended
     to each row, so read rows by attribute.
     """
-    labels: list[Label[Any]] = [
-        column.label(f"sort_key_{index}") for index, column in enumerate(sort_key)
-    ]
-    if query.cursor:
-        values = decode_cursor(query.cursor, [label.type.python_type for label in labels])
-        boundary = tuple_(*map(literal, values, (label.type for label in labels)))
-        key = tuple_(*sort_key)
-        statement = statement.where(key < boundary if descending else key > boundary)
-    ordering = [label.desc() if descending else label.asc() for label in labels]
-    statement = statement.add_columns(*labels).order_by(*ordering).limit(query.limit + 1)
-    rows = (await session.execute(statement)).all()
-    if len(rows) <= query.limit:
-        return rows, None
-    last_key = list(rows[query.limit - 1][-len(labels) :])
-    return rows[: query.limit], urlsafe_b64encode(to_json(last_key)).decode()
+
+    def __init__(
+        self, statement: AnySelect, sort_key: SortKey, *, descending: bool = False
+    ) -> None:
+        self.sort_key = sort_key
+        self.descending = descending
+        self.labels: list[Label[Any]] = [
+            column.label(f"sort_key_{index}") for index, column in enumerate(sort_key)
+        ]
+        ordering = [label.desc() if descending else label.asc() for label in self.labels]
+        self.first_page = (
+            statement.add_columns(*self.labels).order_by(*ordering).limit(bindparam("row_limit"))
+        )
+
+    @cached_property
+    def later_page(self) -> AnySelect:
+        key = tuple_(*self.sort_key)
+        boundary = tuple_(*(bindparam(label.name, type_=label.type) for label in self.labels))
+        return self.first_page.where(key < boundary if self.descending else key > boundary)
+
+    async def fetch_page(
+        self, session: AsyncSession, query: PageQuery, **parameters: object
+    ) -> tuple[Sequence[AnyRow], str | None]:
+        """Return one page and the cursor of the next. `parameters` bind the statement's own."""
+        if query.cursor:
+            values = decode_cursor(query.cursor, [label.type.python_type for label in self.labels])
+            parameters.update(zip((label.name for label in self.labels), values, strict=True))
+        statement = self.later_page if query.cursor else self.first_page
+        rows = (
+            await session.execute(statement, {**parameters, "row_limit": query.limit + 1})
+        ).all()
+        if len(rows) <= query.limit:
+            return rows, None
+        last_key = list(rows[query.limit - 1][-len(self.labels) :])
+        return rows[: query.limit], urlsafe_b64encode(to_json(last_key)).decode()
+
+
+async def fetch_page(
+    session: AsyncSession,
+    statement: AnySelect,
+    query: PageQuery,
+    sort_key: SortKey,
+    *,
+    descending: bool = False,
+) -> tuple[Sequence[AnyRow], str | None]:
+    """Read one page of a statement that is built for each request."""
+    paged_statement = PagedStatement(statement, sort_key, descending=descending)
+    return await paged_statement.fetch_page(session, query)
