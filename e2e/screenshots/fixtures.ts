@@ -12,7 +12,28 @@ const DEMO_PASSWORD = 'rabiang-demo';
 const OUTPUT_DIRECTORY = resolve(__dirname, '../../screenshots');
 const SETTLE_DELAY_MS = 500;
 
-interface ScreenshotFixtures {
+/** A browser has no system font scale, so this enlarges each text element as a phone would. */
+const scaleText = (fontScale: number) => {
+  const elements = [...document.querySelectorAll<HTMLElement>('[dir="auto"], input, textarea')];
+  elements.forEach(({ style, dataset }) => {
+    if (dataset.unscaledStyle !== undefined) style.cssText = dataset.unscaledStyle;
+  });
+  const sizes = elements.map(element => {
+    const { fontSize, lineHeight } = getComputedStyle(element);
+    return { element, fontSize, lineHeight };
+  });
+  sizes.forEach(({ element, fontSize, lineHeight }) => {
+    element.dataset.unscaledStyle = element.style.cssText;
+    element.style.fontSize = `calc(${fontSize} * ${fontScale})`;
+    element.style.lineHeight = `calc(${lineHeight} * ${fontScale})`;
+  });
+};
+
+export interface ScreenshotOptions {
+  fontScale: number;
+}
+
+interface ScreenshotFixtures extends ScreenshotOptions {
   /** The app's text in this project's language, for locators. */
   text: typeof en;
   /** `login` is the local part of a demo e-mail address, such as `teacher`. */
@@ -22,18 +43,24 @@ interface ScreenshotFixtures {
 }
 
 export const test = base.extend<ScreenshotFixtures>({
+  fontScale: [1, { option: true }],
+
   text: ({ locale }, provide) => provide(locale === 'th-TH' ? th : en),
 
   signInDemo: ({ api }, provide) =>
     provide(login => api.signIn(`${login}@example.com`, DEMO_PASSWORD)),
 
-  capture: ({ text }, provide, { project, file }) =>
+  capture: ({ text, fontScale }, provide, { project, file }) =>
     provide(async (page, name, options) => {
       await page.waitForTimeout(SETTLE_DELAY_MS);
       if (!options?.isLoading) {
         await expect(
           page.getByRole('progressbar', { name: text.common.loading, exact: true })
         ).toHaveCount(0);
+      }
+      if (fontScale !== 1) {
+        await page.evaluate(scaleText, fontScale);
+        await page.waitForTimeout(SETTLE_DELAY_MS);
       }
       const domain = basename(file, '.screenshots.ts');
       await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${project.name}/${domain}-${name}.png` });
