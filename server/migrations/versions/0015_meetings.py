@@ -39,6 +39,7 @@ def upgrade() -> None:
         sa.Column("conversation_id", sa.Uuid(), nullable=True),
         sa.Column("start_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("live_since", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("media_url", sa.Text(), nullable=True),
         sa.Column("reminded_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("state_version", sa.Integer(), nullable=False),
         sa.ForeignKeyConstraint(

@@ -3,12 +3,13 @@
 import asyncio
 from collections.abc import Collection, Iterator
 from contextlib import contextmanager, suppress
+from functools import cache, partial
 from uuid import uuid4
 
 import structlog
 
 from rabiang.adapters.janus_transport import JanusTransport, Message, get_plugin_data
-from rabiang.adapters.media import FeedKind, FeedTrack, MediaListener, MediaServerError
+from rabiang.adapters.media import FeedKind, FeedTrack, MediaListener, MediaRoom, MediaServerError
 
 NO_SUCH_ROOM = 426
 ROOM_EXISTS = 427
@@ -183,38 +184,41 @@ class JanusSession:
 
 
 class JanusMediaServer:
-    def __init__(self, url: str | None, secret: str) -> None:
-        self.transport = JanusTransport(url, secret)
+    def __init__(self, urls: str | None, secret: str) -> None:
+        """`urls` is a comma-separated list of WebSocket addresses, which share `secret`."""
+        self.instance_urls = (urls or "").replace(",", " ").split()
+        self.get_transport = cache(partial(JanusTransport, secret=secret))
 
-    async def manage_room(self, request: str, room_name: str, **body: object) -> None:
+    async def manage_room(self, request: str, room: MediaRoom, **body: object) -> None:
         """Send one request through a short-lived session, which needs no keepalive."""
-        session_id = await create_session_id(self.transport)
+        transport = self.get_transport(room.instance_url)
+        session_id = await create_session_id(transport)
         try:
-            handle = await attach_handle(self.transport, session_id)
-            await handle.send_message(request, None, room=room_name, **body)
+            handle = await attach_handle(transport, session_id)
+            await handle.send_message(request, None, room=room.name, **body)
         finally:
-            await self.destroy_session(session_id)
+            await self.destroy_session(room, session_id)
 
-    async def open_session(self, room_name: str, listener: MediaListener) -> JanusSession:
+    async def open_session(self, room: MediaRoom, listener: MediaListener) -> JanusSession:
         # At every join, so that a meeting continues after Janus restarts.
         with ignore_error_codes(ROOM_EXISTS):
-            await self.manage_room("create", room_name, **ROOM_SETTINGS)
-        return JanusSession(
-            self.transport, await create_session_id(self.transport), room_name, listener
-        )
+            await self.manage_room("create", room, **ROOM_SETTINGS)
+        transport = self.get_transport(room.instance_url)
+        return JanusSession(transport, await create_session_id(transport), room.name, listener)
 
-    async def destroy_session(self, session_id: int) -> None:
+    async def destroy_session(self, room: MediaRoom, session_id: int) -> None:
+        transport = self.get_transport(room.instance_url)
         with ignore_error_codes(NO_SUCH_SESSION):
-            await self.transport.send_request("destroy", session_id=session_id)
+            await transport.send_request("destroy", session_id=session_id)
 
-    async def mute_feed(self, room_name: str, feed_id: str, is_muted: bool) -> None:
+    async def mute_feed(self, room: MediaRoom, feed_id: str, is_muted: bool) -> None:
         with ignore_error_codes(NO_SUCH_ROOM, NO_SUCH_FEED):
-            await self.manage_room("moderate", room_name, id=feed_id, mid=AUDIO_MID, mute=is_muted)
+            await self.manage_room("moderate", room, id=feed_id, mid=AUDIO_MID, mute=is_muted)
 
-    async def remove_feed(self, room_name: str, feed_id: str) -> None:
+    async def remove_feed(self, room: MediaRoom, feed_id: str) -> None:
         with ignore_error_codes(NO_SUCH_ROOM, NO_SUCH_FEED):
-            await self.manage_room("kick", room_name, id=feed_id)
+            await self.manage_room("kick", room, id=feed_id)
 
-    async def destroy_room(self, room_name: str) -> None:
+    async def destroy_room(self, room: MediaRoom) -> None:
         with ignore_error_codes(NO_SUCH_ROOM):
-            await self.manage_room("destroy", room_name)
+            await self.manage_room("destroy", room)

@@ -10,15 +10,17 @@ from websockets import ClientConnection, ConnectionClosed, Subprotocol, WebSocke
 
 from rabiang.adapters.media import MediaServerError
 
+# Short enough for a join to try another instance before the app's 15 s timeout.
+CONNECT_TIMEOUT_SECONDS = 3
 REQUEST_TIMEOUT_SECONDS = 10
 
 Message = dict[str, Any]
 
 
 class JanusTransport:
-    """One connection for the whole process, opened at the first request and after a loss."""
+    """A process's one connection to an instance, opened at the first request and after a loss."""
 
-    def __init__(self, url: str | None, secret: str) -> None:
+    def __init__(self, url: str, secret: str) -> None:
         self.url = url
         self.secret = secret
         self.events_by_session: dict[int, asyncio.Queue[Message]] = {}
@@ -28,12 +30,14 @@ class JanusTransport:
         self.connection_lock = asyncio.Lock()
 
     async def get_connection(self) -> ClientConnection:
-        if self.url is None:
-            raise MediaServerError("JANUS_URL is not set")
         async with self.connection_lock:
             if self.connection is None:
-                subprotocols = [Subprotocol("janus-protocol")]
-                self.connection = await connect(self.url, subprotocols=subprotocols, proxy=None)
+                self.connection = await connect(
+                    self.url,
+                    subprotocols=[Subprotocol("janus-protocol")],
+                    proxy=None,
+                    open_timeout=CONNECT_TIMEOUT_SECONDS,
+                )
                 self.reader = asyncio.create_task(self.read_messages(self.connection))
             return self.connection
 

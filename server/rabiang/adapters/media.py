@@ -29,6 +29,12 @@ class FeedTrack:
     mid: str
 
 
+@dataclass(frozen=True)
+class MediaRoom:
+    instance_url: str
+    name: str
+
+
 class MediaListener(Protocol):
     async def handle_published(self, kind: FeedKind, feed_id: str) -> None:
         """The participant's own feed is connected, so that others can subscribe to it."""
@@ -60,12 +66,15 @@ class MediaSession(Protocol):
 class MediaServer(Protocol):
     """Any process can call these for any participant. Ending what is already gone succeeds."""
 
-    async def open_session(self, room_name: str, listener: MediaListener) -> MediaSession: ...
+    # The instances that accept new rooms. A room that exists can be on any other.
+    instance_urls: list[str]
 
-    async def destroy_session(self, session_id: int) -> None: ...
+    async def open_session(self, room: MediaRoom, listener: MediaListener) -> MediaSession: ...
 
-    async def mute_feed(self, room_name: str, feed_id: str, is_muted: bool) -> None: ...
+    async def destroy_session(self, room: MediaRoom, session_id: int) -> None: ...
 
-    async def remove_feed(self, room_name: str, feed_id: str) -> None: ...
+    async def mute_feed(self, room: MediaRoom, feed_id: str, is_muted: bool) -> None: ...
 
-    async def destroy_room(self, room_name: str) -> None: ...
+    async def remove_feed(self, room: MediaRoom, feed_id: str) -> None: ...
+
+    async def destroy_room(self, room: MediaRoom) -> None: ...

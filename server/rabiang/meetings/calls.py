@@ -88,8 +88,11 @@ async def start_call(
 
 
 async def decline_call(uow: UnitOfWork, caller: Caller, meeting_id: UUID) -> None:
+    """Stop the ringing. The person who started the call cancels it this way before they join."""
     room = await lock_visible_room(uow, caller, meeting_id)
     own_room = get_member_room(caller.org_id, caller.user_id)
     uow.emit_event(CallRingingStopped(meeting_id=meeting_id), [own_room])
-    if room.meeting.kind is MeetingKind.DIRECT_CALL and not room.is_answered():
+    meeting = room.meeting
+    is_cancelled = meeting.kind is MeetingKind.GROUP_CALL and meeting.host_id == caller.user_id
+    if (meeting.kind is MeetingKind.DIRECT_CALL or is_cancelled) and not room.is_answered():
         await room.end_meeting()

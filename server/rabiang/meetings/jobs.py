@@ -51,7 +51,7 @@ async def drop_silent_participants(uow: UnitOfWork) -> None:
 
 
 async def end_unattended_rooms(uow: UnitOfWork) -> None:
-    """End calls that nobody answered, and lessons that nobody entered."""
+    """End calls that nobody answered, and empty lessons that no teacher entered."""
     has_joined = exists().where(
         Participant.meeting_id == Meeting.id, Participant.first_joined_at.is_not(None)
     )
@@ -63,7 +63,7 @@ async def end_unattended_rooms(uow: UnitOfWork) -> None:
     is_unopened_lesson = (
         (Meeting.kind == MeetingKind.LESSON)
         & (Meeting.start_at < uow.now - UNOPENED_LESSON_TIMEOUT)
-        & ~has_joined
+        & ~has_joined.where(Participant.media_session_id.is_not(None))
     )
     is_unattended = (Meeting.status == MeetingStatus.LIVE) & (is_missed_call | is_unopened_lesson)
     meeting_ids = await uow.session.scalars(

@@ -53,6 +53,8 @@ class Meeting(Base):
     )
     start_at: Mapped[datetime]
     live_since: Mapped[datetime | None]
+    # The media server instance that holds the room, from the first join on.
+    media_url: Mapped[str | None]
     reminded_at: Mapped[datetime | None]
     # Rises with each broadcast, so that a phone can ignore a state that arrives out of order.
     state_version: Mapped[int] = mapped_column(default=0)

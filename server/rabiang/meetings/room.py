@@ -1,5 +1,6 @@
 """A meeting and its participants under a row lock, and changes that the media server follows."""
 
+from collections.abc import Awaitable, Callable
 from dataclasses import dataclass
 from functools import partial
 from uuid import UUID
@@ -7,11 +8,18 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, select
 
 from rabiang.accounts.models import User
+from rabiang.adapters.media import MediaRoom, MediaServer
 from rabiang.chat.sending import post_call_entry
 from rabiang.core.events import get_member_room
 from rabiang.core.unit_of_work import UnitOfWork
 from rabiang.meetings.events import MeetingListChanged, MeetingState, ParticipantState
 from rabiang.meetings.models import Meeting, MeetingKind, MeetingStatus, Participant
+
+
+def clear_media_state(participant: Participant) -> None:
+    participant.media_session_id = participant.last_seen_at = None
+    participant.camera_feed_id = participant.screen_feed_id = None
+    participant.is_hand_raised = False
 
 
 @dataclass
@@ -20,6 +28,18 @@ class Room:
     meeting: Meeting
     participants: dict[UUID, Participant]
     display_names: dict[UUID, str]
+
+    @property
+    def media_server(self) -> MediaServer:
+        return self.uow.runtime.adapters.media_server
+
+    def queue_media_request(
+        self, send_request: Callable[..., Awaitable[None]], *arguments: object
+    ) -> None:
+        """Call a `MediaServer` method after the commit. A room that nobody joined has no media."""
+        if self.meeting.media_url:
+            media_room = MediaRoom(self.meeting.media_url, self.meeting.room_name)
+            self.uow.run_after_commit(partial(send_request, media_room, *arguments))
 
     def list_present(self) -> list[Participant]:
         return [participant for participant in self.participants.values() if participant.is_present]
@@ -64,26 +84,29 @@ class Room:
     def set_muted(self, participant: Participant, is_muted: bool) -> None:
         participant.is_muted = is_muted
         if feed_id := participant.camera_feed_id:
-            mute_feed = self.uow.runtime.adapters.media_server.mute_feed
-            self.uow.run_after_commit(partial(mute_feed, self.meeting.room_name, feed_id, is_muted))
+            self.queue_media_request(self.media_server.mute_feed, feed_id, is_muted)
 
     def stop_screen_share(self, participant: Participant) -> None:
         if feed_id := participant.screen_feed_id:
-            remove_feed = self.uow.runtime.adapters.media_server.remove_feed
-            self.uow.run_after_commit(partial(remove_feed, self.meeting.room_name, feed_id))
+            self.queue_media_request(self.media_server.remove_feed, feed_id)
         participant.screen_feed_id = None
 
     def disconnect_participants(self, *participants: Participant) -> None:
         """Broadcast before the media ends, so that a phone learns why and does not rejoin."""
         session_ids = [each.media_session_id for each in participants if each.media_session_id]
         for participant in participants:
-            participant.media_session_id = participant.last_seen_at = None
-            participant.camera_feed_id = participant.screen_feed_id = None
-            participant.is_hand_raised = False
+            clear_media_state(participant)
         self.broadcast_state(*participants)
-        destroy_session = self.uow.runtime.adapters.media_server.destroy_session
         for session_id in session_ids:
-            self.uow.run_after_commit(partial(destroy_session, session_id))
+            self.queue_media_request(self.media_server.destroy_session, session_id)
+
+    def set_media_url(self, media_url: str) -> None:
+        """Whoever is on the previous instance is dropped, and their phone joins the new one."""
+        self.meeting.media_url = media_url
+        if stranded := self.list_present():
+            for participant in stranded:
+                clear_media_state(participant)
+            self.broadcast_state(*stranded)
 
     async def end_meeting(self) -> None:
         meeting = self.meeting
@@ -91,9 +114,7 @@ class Room:
             return
         self.set_status(MeetingStatus.ENDED)
         self.disconnect_participants(*self.list_present())
-        if any(participant.first_joined_at for participant in self.participants.values()):
-            destroy_room = self.uow.runtime.adapters.media_server.destroy_room
-            self.uow.run_after_commit(partial(destroy_room, meeting.room_name))
+        self.queue_media_request(self.media_server.destroy_room)
         if meeting.conversation_id:
             await post_call_entry(
                 self.uow,
@@ -106,17 +127,21 @@ class Room:
 
     async def remove_from_room(self, *participants: Participant) -> None:
         """The last one out ends the meeting, and either person ends a one-to-one call."""
-        meeting = self.meeting
-        if meeting.kind is MeetingKind.DIRECT_CALL:
-            return await self.end_meeting()
+        kind = self.meeting.kind
+        if kind is MeetingKind.DIRECT_CALL:
+            await self.end_meeting()
+            return
         self.disconnect_participants(*participants)
         if self.list_present():
-            return None
-        has_host_joined = self.participants[meeting.host_id].first_joined_at is not None
-        if meeting.kind is MeetingKind.MEETING and not has_host_joined:
-            # An invitee who gave up waiting must not end the meeting before its host arrives.
-            return self.set_status(MeetingStatus.SCHEDULED)
-        return await self.end_meeting()
+            return
+        # A guest who gave up waiting must not end a meeting or lesson before its host arrives.
+        has_host_joined = any(
+            each.is_host and each.first_joined_at for each in self.participants.values()
+        )
+        if has_host_joined or kind is MeetingKind.GROUP_CALL:
+            await self.end_meeting()
+        elif kind is MeetingKind.MEETING:
+            self.set_status(MeetingStatus.SCHEDULED)
 
 
 async def lock_room(uow: UnitOfWork, *conditions: ColumnElement[bool]) -> Room | None:

@@ -1,14 +1,15 @@
 from collections.abc import Iterator
 from contextlib import contextmanager
-from functools import partial
 from uuid import UUID
 
 from sqlalchemy import func, select
 
 from rabiang.adapters.media import FeedKind, FeedTrack, MediaServerError
+from rabiang.chat.access import get_conversation_access
 from rabiang.core.errors import ConflictError
 from rabiang.core.events import get_member_room
 from rabiang.meetings.access import lock_visible_room
+from rabiang.meetings.assignment import open_media_session
 from rabiang.meetings.connection import MeetingConnection, find_connection
 from rabiang.meetings.errors import MeetingErrorCode
 from rabiang.meetings.events import (
@@ -97,16 +98,21 @@ def check_joinable(room: Room, caller: Caller) -> None:
 
 async def join_meeting(request: SocketRequest, join: MeetingJoin) -> MeetingGrant:
     uow, caller = request.uow, request.caller
-    media_server = uow.runtime.adapters.media_server
     room = await lock_visible_room(uow, caller, join.meeting_id)
     check_joinable(room, caller)
+    if conversation_id := room.meeting.conversation_id:
+        # Refuses someone who was removed from the group after its call began.
+        await get_conversation_access(uow, caller, conversation_id)
     participant = await get_or_add_participant(room, caller)
     connection = MeetingConnection(uow.runtime, request.socket_id, join.meeting_id, caller.user_id)
     with convert_media_errors():
-        connection.media = await media_server.open_session(room.meeting.room_name, connection)
+        connection.media = await open_media_session(room, connection)
     replaced_session_id = participant.media_session_id
     participant.media_session_id = connection.media.session_id
     participant.last_seen_at = await uow.session.scalar(select(func.now()))
+    if room.meeting.conversation_id and not room.is_answered():
+        # A call's duration leaves out the ringing.
+        room.meeting.live_since = uow.now
     participant.first_joined_at = participant.first_joined_at or uow.now
     participant.camera_feed_id = participant.screen_feed_id = None
     participant.is_muted = join.is_muted
@@ -116,7 +122,7 @@ async def join_meeting(request: SocketRequest, join: MeetingJoin) -> MeetingGran
     uow.run_after_commit(connection.attach_to_socket)
     state = room.broadcast_state()
     if replaced_session_id:
-        uow.run_after_commit(partial(media_server.destroy_session, replaced_session_id))
+        room.queue_media_request(room.media_server.destroy_session, replaced_session_id)
     if room.meeting.conversation_id:
         own_room = get_member_room(caller.org_id, caller.user_id)
         uow.emit_event(CallRingingStopped(meeting_id=join.meeting_id), [own_room])

@@ -1,16 +1,22 @@
-from datetime import timedelta
+from datetime import datetime, timedelta
 from uuid import uuid4
 
 import pytest
 
 from rabiang.sweeps import run_sweeps
-from tests.support.meetings import join_meeting
+from tests.support.chat import create_conversation
+from tests.support.meetings import get_status, join_meeting
 
 
 @pytest.fixture
 async def conversation_url(admin, student):
     body = {"id": str(uuid4()), "memberIds": [student.user_id]}
     return f"/conversations/{(await admin.post('/conversations', json=body)).json()['id']}"
+
+
+@pytest.fixture
+async def group_url(admin, teacher, student):
+    return f"/conversations/{await create_conversation(admin, [teacher, student], 'Team')}"
 
 
 async def start_call(caller, conversation_url):
@@ -57,6 +63,40 @@ async def test_answered_call_is_not_missed(admin, student, conversation_url, con
     await socket.call("meeting:leave", {"meetingId": meeting_id})
 
     assert await list_missed_flags(student, conversation_url) == [False]
+
+
+async def test_call_duration_starts_at_the_answer(
+    clock, admin, student, conversation_url, connect_socket
+):
+    meeting_id = await start_call(admin, conversation_url)
+    clock.advance(timedelta(seconds=20))
+
+    reply = await join_meeting(await connect_socket(student), meeting_id)
+
+    assert datetime.fromisoformat(reply["data"]["state"]["liveSince"]) == clock.get_time()
+
+
+async def test_caller_cancels_a_group_call_before_joining(admin, student, group_url):
+    await admin.post(f"/meetings/{await start_call(admin, group_url)}/decline")
+
+    assert await list_missed_flags(student, group_url) == [True]
+
+
+async def test_declining_leaves_a_group_call_ringing(admin, student, group_url):
+    meeting_id = await start_call(admin, group_url)
+
+    await student.post(f"/meetings/{meeting_id}/decline")
+
+    assert await get_status(admin, meeting_id) == "live"
+
+
+async def test_member_removed_from_the_group_cannot_join_its_call(
+    admin, student, group_url, connect_socket
+):
+    meeting_id = await start_call(admin, group_url)
+    await admin.delete(f"{group_url}/members/{student.user_id}")
+
+    assert (await join_meeting(await connect_socket(student), meeting_id))["status"] == 404
 
 
 async def test_callee_in_another_room_is_busy(admin, conversation_url, guest_socket):

@@ -27,22 +27,23 @@ class RecordingMediaSession:
 class RecordingMediaServer:
     def __init__(self):
         self.session_ids = count(1)
+        self.instance_urls = ["ws://media"]
         self.is_available = True
         self.calls = []
 
-    async def open_session(self, room_name, listener):
+    async def open_session(self, room, listener):
         if not self.is_available:
             raise MediaServerError("is_available=False")
         return RecordingMediaSession(next(self.session_ids), listener)
 
-    async def destroy_session(self, session_id):
+    async def destroy_session(self, room, session_id):
         self.calls.append("destroy_session")
 
-    async def mute_feed(self, room_name, feed_id, is_muted):
+    async def mute_feed(self, room, feed_id, is_muted):
         self.calls.append("mute_feed" if is_muted else "unmute_feed")
 
-    async def remove_feed(self, room_name, feed_id):
+    async def remove_feed(self, room, feed_id):
         self.calls.append("remove_feed")
 
-    async def destroy_room(self, room_name):
+    async def destroy_room(self, room):
         self.calls.append("destroy_room")
