@@ -9,8 +9,6 @@ export default defineConfig({
   testMatch: '*.spec.ts',
   forbidOnly: !!process.env.CI,
   workers: 2,
-  // Real media on a shared machine can stall. A test that passes on retry is reported as flaky.
-  retries: process.env.CI ? 1 : 0,
   timeout: 180_000,
   expect: { timeout: 20_000 },
   reporter: 'list',

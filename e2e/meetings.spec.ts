@@ -13,6 +13,11 @@ const manageGuest = async (host, action) => {
   await host.getByRole('dialog').getByRole('button', { name: action, exact: true }).click();
 };
 
+const shareScreen = async page => {
+  await pressButton(page, 'More');
+  await pressButton(page, 'Share screen');
+};
+
 test.describe(() => {
   test.use({ hasOwnServer: true });
 
@@ -20,8 +25,7 @@ test.describe(() => {
     room,
     api,
   }) => {
-    await pressButton(room.host, 'More');
-    await pressButton(room.host, 'Share screen');
+    await shareScreen(room.host);
     await expectMovingVideo(room.guest.getByTestId('shared-screen'));
 
     await api.advanceClock(61 * 60);
@@ -57,6 +61,18 @@ test('the host mutes a guest, and then removes them', async ({ room }) => {
   await confirmDialog(room.host, 'Remove');
 
   await expect(findText(room.guest, 'The host removed you from this room')).toBeVisible();
+});
+
+test('a share that is stopped can be started again', async ({ room }) => {
+  const sharedScreen = room.guest.getByTestId('shared-screen');
+  await shareScreen(room.host);
+  await expectMovingVideo(sharedScreen);
+
+  await pressButton(room.host, 'Stop sharing');
+  await sharedScreen.waitFor({ state: 'hidden' });
+  await shareScreen(room.host);
+
+  await expectMovingVideo(sharedScreen);
 });
 
 test('a new meeting appears for its invitee', async ({ api, openApp }) => {
@@ -113,7 +129,7 @@ test('a video call rings, connects and ends for both', async ({ api, openApp }) 
   await pressButton(caller, 'Video call');
   await pressButton(callee, 'Accept');
   await expectMovingVideo(caller.getByTestId(`tile-${calleeMember.userId}`));
-  await pressButton(callee, 'Leave');
+  await pressButton(callee, 'Hang up');
 
   await expect(findText(caller, 'Call ended')).toBeVisible();
 });

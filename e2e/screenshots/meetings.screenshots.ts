@@ -1,6 +1,7 @@
 import { test as base } from './fixtures';
 import { isJanusInstalled } from '../../dev/scripts/janus';
-import { openLink, pressButton } from '../support/actions';
+import { findText, openLink, pressButton } from '../support/actions';
+import { createConversation } from '../support/chat';
 import { expectMovingVideo, provideJanus, scheduleMeeting } from '../support/meetings';
 
 const test = base.extend({ serverEnv: [provideJanus, { scope: 'worker' }] });
@@ -41,6 +42,59 @@ test('room', async ({ openApp, signInDemo, capture, text }) => {
   await capture(guest, 'shared-screen');
   await pressButton(host, /\(3\)/);
   await capture(host, 'participants');
+  await otherGuest.context().setOffline(true);
+  await findText(otherGuest, text.meetings.reconnecting).waitFor();
+  await capture(otherGuest, 'reconnecting');
   await hostMember.callApi('POST', `/meetings/${meeting.id}/end`);
   await capture(guest, 'ended');
+});
+
+test('call', async ({ openApp, signInDemo, capture, text }) => {
+  test.skip(!isJanusInstalled(), 'Janus is not on PATH');
+  const { call, controls } = text.meetings;
+  const [callerMember, calleeMember] = await Promise.all(['manager', 'member'].map(signInDemo));
+  const [caller, callee] = await Promise.all([openApp(callerMember), openApp(calleeMember)]);
+  await openLink(caller, `chats/${await createConversation(callerMember, [calleeMember])}`);
+  await pressButton(caller, call.voice);
+  await findText(caller, call.ringing).waitFor();
+  await capture(caller, 'ringing');
+  await capture(callee, 'incoming-call');
+  await pressButton(callee, call.accept);
+  await caller.getByTestId(`tile-${calleeMember.userId}`).waitFor();
+  await capture(caller, 'voice-call');
+  for (const page of [caller, callee]) await pressButton(page, controls.cameraOn);
+  await expectMovingVideo(caller.getByTestId(`tile-${calleeMember.userId}`));
+  await capture(caller, 'video-call');
+  await pressButton(callee, call.hangUp);
+  await capture(caller, 'call-ended');
+  await pressButton(caller, text.common.done);
+  await pressButton(caller, call.video);
+  await pressButton(callee, call.decline);
+  await pressButton(caller, text.common.done);
+  await capture(caller, 'call-entries');
+});
+
+test('refusals', async ({ api, openApp, capture, text }) => {
+  const company = await api.createOrganisation('work');
+  const guest = await company.addMember('member', 'ปวีณา คงเจริญ');
+  const title = 'ประชุมทบทวนแผนงานประจำไตรมาสของฝ่ายขายและการตลาด';
+  const meeting = await scheduleMeeting(company.admin, [guest], title);
+  const page = await openApp(guest);
+  await page.evaluate(() => {
+    navigator.mediaDevices.getUserMedia = () => Promise.reject(new Error('denied'));
+  });
+  await openLink(page, `meetings/${meeting.id}`);
+  await findText(page, text.meetings.denied.message).waitFor();
+  await capture(page, 'permissions-denied');
+  await page.context().setOffline(true);
+  await pressButton(page, text.meetings.join);
+  await findText(page, text.meetings.joinFailed).waitFor();
+  await capture(page, 'join-failed');
+
+  const startAt = new Date(Date.now() + 86_400_000).toISOString();
+  const body = { title, startAt, inviteeIds: [guest.userId] };
+  await company.admin.callApi('PUT', `/meetings/${meeting.id}`, body);
+  const earlyPage = await openApp(guest);
+  await openLink(earlyPage, `meetings/${meeting.id}`);
+  await capture(earlyPage, 'not-started');
 });

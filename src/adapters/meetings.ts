@@ -48,6 +48,8 @@ export interface TrackViewProps {
   track: MediaTrack;
   fit: 'cover' | 'contain';
   isMirrored?: boolean;
+  /** Drawn above another video. */
+  isOverlay?: boolean;
 }
 
 export interface RtcAdapter {
@@ -65,6 +67,8 @@ export interface RtcAdapter {
   startCallSession(options: { isVideo: boolean; notificationText: string }): () => void;
   setSpeakerOn(isOn: boolean): void;
   startRingtone(): () => void;
+  /** The tone that a caller hears until the call is answered. */
+  startRingback(): () => void;
   /** Fills its parent. */
   TrackView: ComponentType<TrackViewProps>;
   /** Must be mounted while `captureScreen` can be called. */

@@ -56,6 +56,7 @@ export const browserMeetingAdapters: MeetingAdapters = {
     startCallSession: skipPhoneFeature,
     setSpeakerOn: skipPhoneFeature,
     startRingtone: skipPhoneFeature,
+    startRingback: skipPhoneFeature,
     TrackView: BrowserTrackView,
     ScreenCaptureHost: () => null,
   },

@@ -104,6 +104,8 @@ class JanusSession:
         feed = self.feeds_by_handle.get(event.get("sender", 0))
         if feed and event["janus"] == "webrtcup":
             await self.listener.handle_published(*feed)
+        elif feed and feed[0] is FeedKind.SCREEN and event["janus"] == "hangup":
+            await self.listener.handle_screen_ended(feed[1])
         elif feed and feed[0] is FeedKind.CAMERA and data.get("videoroom") == "talking":
             await self.listener.handle_talking(data["id"])
         elif event.get("jsep", {}).get("type") == "offer":

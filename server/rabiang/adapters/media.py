@@ -39,6 +39,9 @@ class MediaListener(Protocol):
     async def handle_published(self, kind: FeedKind, feed_id: str) -> None:
         """The participant's own feed is connected, so that others can subscribe to it."""
 
+    async def handle_screen_ended(self, feed_id: str) -> None:
+        """The connection of the participant's own screen feed closed or failed."""
+
     async def handle_offer(self, sdp: str, tracks_by_mid: dict[str, FeedTrack]) -> None:
         """The participant's subscriptions changed, and the phone must answer."""
 

@@ -67,15 +67,13 @@ async def start_call(
         conversation_id=conversation_id,
         start_at=uow.now,
     )
-    room = await add_meeting(
+    await add_meeting(
         uow,
         caller,
         meeting,
         set() if is_direct else {caller.user_id},
         callee_ids | {caller.user_id},
     )
-    if is_direct:
-        meeting.title = ", ".join(room.display_names.values())
     ringing = CallRinging(
         meeting_id=meeting.id,
         caller_name=caller.display_name,

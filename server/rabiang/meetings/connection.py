@@ -9,10 +9,10 @@ from sqlalchemy import func, update
 from rabiang.adapters.media import FeedKind, FeedTrack, MediaSession
 from rabiang.core.events import ServerEvent
 from rabiang.core.runtime import Runtime
-from rabiang.core.unit_of_work import open_unit_of_work
+from rabiang.core.unit_of_work import UnitOfWork, open_unit_of_work
 from rabiang.meetings.events import MeetingMediaLost, MeetingOffer, MeetingSpeaker, MeetingTrack
 from rabiang.meetings.models import Meeting, Participant
-from rabiang.meetings.room import lock_room
+from rabiang.meetings.room import Room, lock_room
 
 # The server beats on the phone's behalf, because Android pauses a backgrounded app's timers.
 HEARTBEAT_INTERVAL_SECONDS = 5
@@ -46,24 +46,36 @@ class MeetingConnection:
     async def handle_talking(self, feed_id: str) -> None:
         await self.send_event(MeetingSpeaker(feed_id=feed_id))
 
+    async def lock_own_room(self, uow: UnitOfWork) -> tuple[Room, Participant] | None:
+        """Return None once the person has left, was removed, or joined on another connection."""
+        room = await lock_room(uow, Meeting.id == self.meeting_id)
+        participant = room.participants.get(self.user_id) if room else None
+        if room and participant and participant.media_session_id == self.media.session_id:
+            return room, participant
+        return None
+
     async def handle_published(self, kind: FeedKind, feed_id: str) -> None:
         async with open_unit_of_work(self.runtime) as uow:
-            room = await lock_room(uow, Meeting.id == self.meeting_id)
-            participant = room.participants.get(self.user_id) if room else None
-            if not room or not participant or participant.media_session_id != self.media.session_id:
+            if (own_room := await self.lock_own_room(uow)) is None:
                 return
+            room, participant = own_room
             if kind is FeedKind.CAMERA:
                 participant.camera_feed_id = feed_id
                 # A new feed starts unmuted on the media server.
                 if participant.is_muted:
                     room.set_muted(participant, True)
             else:
-                room.stop_screen_share(participant)
-                participant.screen_feed_id = feed_id
-                # The role may have been taken back while the feed was connecting.
-                if not participant.is_presenter:
-                    room.stop_screen_share(participant)
+                room.start_screen_share(participant, feed_id)
             room.broadcast_state()
+
+    async def handle_screen_ended(self, feed_id: str) -> None:
+        async with open_unit_of_work(self.runtime) as uow:
+            if (own_room := await self.lock_own_room(uow)) is None:
+                return
+            room, participant = own_room
+            if participant.screen_feed_id == feed_id:
+                room.stop_screen_share(participant)
+                room.broadcast_state()
 
     async def record_heartbeat(self) -> bool:
         """Return False once the person has left, was removed, or joined on another connection."""

@@ -34,6 +34,7 @@ class MeetingState(ServerEvent):
     version: int
     status: MeetingStatus
     live_since: datetime | None
+    is_answered: bool = Field(description="Whether anyone but the person who started it has joined")
     participants: list[ParticipantState]
 
 
@@ -61,6 +62,14 @@ class MeetingSpeaker(ServerEvent):
     event_name: ClassVar[str] = "meeting:speaker"
 
     feed_id: str
+
+
+class MeetingMuted(ServerEvent):
+    """A host muted the recipient."""
+
+    event_name: ClassVar[str] = "meeting:muted"
+
+    meeting_id: UUID
 
 
 class MeetingMediaLost(ServerEvent):

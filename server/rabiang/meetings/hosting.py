@@ -3,8 +3,10 @@
 from uuid import UUID
 
 from rabiang.core.errors import NotFoundError
+from rabiang.core.events import get_member_room
 from rabiang.core.unit_of_work import UnitOfWork
 from rabiang.meetings.access import lock_hosted_room
+from rabiang.meetings.events import MeetingMuted
 from rabiang.meetings.models import Participant
 from rabiang.meetings.room import Room
 from rabiang.organisations.caller import Caller
@@ -38,6 +40,8 @@ async def mute_participants(
         )
         if is_target and not participant.is_muted:
             room.set_muted(participant, True)
+            member_room = get_member_room(caller.org_id, participant.user_id)
+            uow.emit_event(MeetingMuted(meeting_id=meeting_id), [member_room])
     room.broadcast_state()
 
 

@@ -65,6 +65,7 @@ class Room:
             version=meeting.state_version,
             status=meeting.status,
             live_since=meeting.live_since,
+            is_answered=self.is_answered(),
             participants=[self.build_participant_state(participant) for participant in present],
         )
         recipients = [*present, *departed]
@@ -85,6 +86,15 @@ class Room:
         participant.is_muted = is_muted
         if feed_id := participant.camera_feed_id:
             self.queue_media_request(self.media_server.mute_feed, feed_id, is_muted)
+
+    def start_screen_share(self, sharer: Participant, feed_id: str) -> None:
+        """While the feed was connecting, the role may have gone, or another share begun."""
+        if not sharer.is_presenter:
+            self.queue_media_request(self.media_server.remove_feed, feed_id)
+            return
+        for participant in self.list_present():
+            self.stop_screen_share(participant)
+        sharer.screen_feed_id = feed_id
 
     def stop_screen_share(self, participant: Participant) -> None:
         if feed_id := participant.screen_feed_id:

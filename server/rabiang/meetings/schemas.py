@@ -35,6 +35,7 @@ class MeetingSummary(ApiModel):
 
 class MeetingDetail(MeetingSummary):
     invitee_ids: list[UUID]
+    partner: Person | None = Field(description="The other person of a one-to-one call")
 
 
 class ClassLessonStatus(ApiModel):

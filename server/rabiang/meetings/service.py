@@ -4,7 +4,7 @@ from datetime import datetime, timedelta
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Row, Select, and_, func, or_, select
+from sqlalchemy import ColumnElement, Row, Select, and_, bindparam, func, or_, select
 
 from rabiang.accounts.models import User
 from rabiang.core.errors import ConflictError, NotFoundError
@@ -22,11 +22,15 @@ from rabiang.meetings.notices import notify_about_meeting
 from rabiang.meetings.room import Room
 from rabiang.meetings.schemas import MeetingAction, MeetingDetail, MeetingDraft, MeetingSummary
 from rabiang.organisations.caller import Caller
-from rabiang.organisations.people import PERSON_COLUMNS, build_person
+from rabiang.organisations.people import PERSON_COLUMNS, build_person, load_people
 
 EARLY_JOIN_WINDOW = timedelta(minutes=15)
 # A meeting that nobody opened leaves the list this long after its start time.
 UNOPENED_MEETING_LIFETIME = timedelta(hours=12)
+
+SELECT_PARTICIPANT_IDS = select(Participant.user_id).where(
+    Participant.meeting_id == bindparam("meeting_id")
+)
 
 
 def is_joinable(meeting: Meeting, caller: Caller, now: datetime) -> bool:
@@ -95,13 +99,14 @@ async def get_meeting_detail(uow: UnitOfWork, caller: Caller, meeting_id: UUID) 
     row = (await uow.session.execute(statement)).one_or_none()
     if row is None:
         raise NotFoundError(f"meeting_id={meeting_id} not found")
-    invitee_ids = await uow.session.scalars(
-        select(Participant.user_id).where(
-            Participant.meeting_id == meeting_id, Participant.user_id != row.Meeting.host_id
-        )
-    )
+    summary = build_meeting_summary(caller, row, uow.now)
+    user_ids = set(await uow.session.scalars(SELECT_PARTICIPANT_IDS, {"meeting_id": meeting_id}))
+    partner = None
+    if summary.kind is MeetingKind.DIRECT_CALL:
+        (partner,) = (await load_people(uow, caller, user_ids - {caller.user_id})).values()
+        summary.title = partner.display_name
     return MeetingDetail(
-        **dict(build_meeting_summary(caller, row, uow.now)), invitee_ids=list(invitee_ids)
+        **dict(summary), invitee_ids=sorted(user_ids - {summary.host.id}), partner=partner
     )
 
 

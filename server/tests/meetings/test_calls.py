@@ -38,6 +38,14 @@ async def test_callee_hears_the_ring(admin, student, conversation_url, connect_s
     assert (await socket.wait_for_event("call:ringing"))["meetingId"] == meeting_id
 
 
+async def test_call_is_named_after_the_other_person(admin, student, conversation_url):
+    meeting_url = f"/meetings/{await start_call(admin, conversation_url)}"
+
+    titles = [(await member.get(meeting_url)).json()["title"] for member in (admin, student)]
+
+    assert titles == ["Student", "Admin"]
+
+
 async def test_declined_call_is_a_missed_call(admin, student, conversation_url):
     await student.post(f"/meetings/{await start_call(admin, conversation_url)}/decline")
 

@@ -1,8 +1,10 @@
 from datetime import timedelta
 
-from sqlalchemy import func, update
+from sqlalchemy import func, select, update
 
+from rabiang.adapters.media import FeedKind
 from rabiang.core.unit_of_work import open_unit_of_work
+from rabiang.meetings.connection import find_connection
 from rabiang.meetings.models import Participant
 from rabiang.organisations.models import Role
 from rabiang.sweeps import run_sweeps
@@ -16,6 +18,11 @@ async def age_heartbeats(runtime, seconds):
             .where(Participant.last_seen_at.is_not(None))
             .values(last_seen_at=func.now() - timedelta(seconds=seconds))
         )
+
+
+async def list_screen_feed_ids(runtime):
+    async with open_unit_of_work(runtime) as uow:
+        return list(filter(None, await uow.session.scalars(select(Participant.screen_feed_id))))
 
 
 async def test_room_has_no_time_limit(runtime, clock, teacher, meeting, host_socket):
@@ -124,6 +131,29 @@ async def test_taking_back_presenter_ends_the_share(
     await teacher.patch(url, json={"isPresenter": False})
 
     assert media_server.calls == ["remove_feed"]
+
+
+async def test_share_ends_when_its_connection_closes(runtime, meeting, host_socket):
+    await publish_feed(host_socket, meeting["id"], "screen")
+    connection = await find_connection(runtime, host_socket.get_sid())
+
+    await connection.handle_screen_ended(f"screen-{connection.media.session_id}")
+
+    assert await list_screen_feed_ids(runtime) == []
+
+
+async def test_two_shares_that_connect_at_once_leave_the_later(
+    runtime, teacher, student, meeting, host_socket, guest_socket
+):
+    await teacher.patch(
+        f"/meetings/{meeting['id']}/participants/{student.user_id}", json={"isPresenter": True}
+    )
+    await publish_feed(host_socket, meeting["id"], "screen")
+    guest_connection = await find_connection(runtime, guest_socket.get_sid())
+
+    await guest_connection.handle_published(FeedKind.SCREEN, "later")
+
+    assert await list_screen_feed_ids(runtime) == ["later"]
 
 
 async def test_mute_everyone_spares_the_host(

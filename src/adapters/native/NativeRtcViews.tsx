@@ -1,4 +1,4 @@
-import { createRef, useEffect, useMemo, type ComponentRef } from 'react';
+import { createRef, type ComponentRef } from 'react';
 import { findNodeHandle, NativeModules, Platform, StyleSheet, View } from 'react-native';
 import {
   MediaStream,
@@ -9,20 +9,30 @@ import {
 
 import type { TrackViewProps } from '@/adapters/meetings';
 
-export const NativeTrackView = ({ track, fit, isMirrored }: TrackViewProps) => {
-  const stream = useMemo(() => new MediaStream([track as unknown as MediaStreamTrack]), [track]);
+// `RTCView` draws a stream, not a track.
+const streamsByTrack = new WeakMap<MediaStreamTrack, MediaStream>();
 
-  useEffect(() => () => stream.release(false), [stream]);
-
-  return (
-    <RTCView
-      streamURL={stream.toURL()}
-      objectFit={fit}
-      mirror={isMirrored}
-      style={StyleSheet.absoluteFill}
-    />
-  );
+const getStreamUrl = (track: MediaStreamTrack) => {
+  const stream = streamsByTrack.get(track) ?? new MediaStream([track]);
+  streamsByTrack.set(track, stream);
+  return stream.toURL();
 };
+
+/** Call before `track` is disposed: Android throws on releasing a stream with a disposed track. */
+export const releaseViewStream = (track: MediaStreamTrack) => {
+  streamsByTrack.get(track)?.release(false);
+  streamsByTrack.delete(track);
+};
+
+export const NativeTrackView = ({ track, fit, isMirrored, isOverlay }: TrackViewProps) => (
+  <RTCView
+    streamURL={getStreamUrl(track as unknown as MediaStreamTrack)}
+    objectFit={fit}
+    mirror={isMirrored}
+    zOrder={isOverlay ? 1 : 0}
+    style={StyleSheet.absoluteFill}
+  />
+);
 
 const pickerRef = createRef<ComponentRef<typeof ScreenCapturePickerView>>();
 

@@ -1,5 +1,6 @@
 import { requireOptionalNativeModule } from 'expo';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import { PermissionsAndroid, Platform, Vibration } from 'react-native';
 import InCallManager from 'react-native-incall-manager';
 import {
   mediaDevices,
@@ -10,13 +11,20 @@ import {
 
 import type { MediaTrack, MeetingAdapters, PeerConnection } from '@/adapters/meetings';
 
-import { NativeTrackView, ScreenCaptureHost, showBroadcastPicker } from './NativeRtcViews';
+import {
+  NativeTrackView,
+  releaseViewStream,
+  ScreenCaptureHost,
+  showBroadcastPicker,
+} from './NativeRtcViews';
 
 const KEEP_AWAKE_TAG = 'meeting';
 const CAMERA_SIZE = { width: 960, height: 540, frameRate: 24 };
 const RING_WITHOUT_TIME_LIMIT = -1;
-// InCallManager vibrates only when it is given an array.
+// InCallManager would vibrate only once.
 const NO_VIBRATION = 0;
+const RING_VIBRATION_PATTERN_MS = [0, 800, 1200];
+const ANDROID_12_API_LEVEL = 31;
 
 /** modules/call-service. It exists only on Android: iOS uses the `audio` background mode. */
 const callService = requireOptionalNativeModule<{ start(text: string): void; stop(): void }>(
@@ -31,14 +39,30 @@ const takeTrack = (stream: MediaStream) => {
   return track as unknown as MediaTrack;
 };
 
+class NativePeerConnection extends RTCPeerConnection {
+  override close() {
+    for (const { track } of this.getReceivers()) if (track) releaseViewStream(track);
+    super.close();
+  }
+}
+
+/** Without it, InCallManager ignores a Bluetooth headset. A refusal leaves the other routes. */
+const requestHeadsetPermission = async () => {
+  if (Platform.OS === 'android' && Platform.Version >= ANDROID_12_API_LEVEL)
+    await PermissionsAndroid.request('android.permission.BLUETOOTH_CONNECT');
+};
+
 export const nativeMeetingAdapters: MeetingAdapters = {
   rtc: {
     createPeerConnection: iceServers =>
-      new RTCPeerConnection({
+      new NativePeerConnection({
         iceServers,
         bundlePolicy: 'max-bundle',
       }) as unknown as PeerConnection,
-    captureMicrophone: async () => takeTrack(await mediaDevices.getUserMedia({ audio: true })),
+    captureMicrophone: async () => {
+      await requestHeadsetPermission();
+      return takeTrack(await mediaDevices.getUserMedia({ audio: true }));
+    },
     captureCamera: async facingMode =>
       takeTrack(await mediaDevices.getUserMedia({ video: { ...CAMERA_SIZE, facingMode } })),
     captureScreen: async () => {
@@ -48,8 +72,10 @@ export const nativeMeetingAdapters: MeetingAdapters = {
       return track;
     },
     releaseTrack: track => {
-      track.stop();
-      (track as unknown as MediaStreamTrack).release();
+      const nativeTrack = track as unknown as MediaStreamTrack;
+      releaseViewStream(nativeTrack);
+      nativeTrack.stop();
+      nativeTrack.release();
     },
     // react-native-webrtc plays every received audio track by itself.
     playAudio: () => () => undefined,
@@ -66,7 +92,15 @@ export const nativeMeetingAdapters: MeetingAdapters = {
     setSpeakerOn: isOn => InCallManager.setForceSpeakerphoneOn(isOn),
     startRingtone: () => {
       InCallManager.startRingtone('_DEFAULT_', NO_VIBRATION, 'default', RING_WITHOUT_TIME_LIMIT);
-      return () => InCallManager.stopRingtone();
+      Vibration.vibrate(RING_VIBRATION_PATTERN_MS, true);
+      return () => {
+        InCallManager.stopRingtone();
+        Vibration.cancel();
+      };
+    },
+    startRingback: () => {
+      InCallManager.startRingback('_DTMF_');
+      return () => InCallManager.stopRingback();
     },
     TrackView: NativeTrackView,
     ScreenCaptureHost,

@@ -10,12 +10,13 @@ import { StyleSheet } from 'react-native';
 
 import { Badge, Banner, Button, Column, IconButton, Row, Screen, Text } from '@/components/ui';
 import { useAdapters } from '@/hooks/app/useServices';
-import { isCall, type MeetingControls } from '@/hooks/meetings/useMeetingSession';
+import type { MeetingControls } from '@/hooks/meetings/useMeetingSession';
 import { useRoomLayout } from '@/hooks/meetings/useRoomLayout';
 import { askConfirmation } from '@/store/feedback';
 import { spacing } from '@/theme';
 import { getGivenName } from '@/utils/text';
 
+import { CallStage } from './CallStage';
 import { ElapsedTime } from './ElapsedTime';
 import { MediaPermissionBanner } from './MediaToggles';
 import { ParticipantGrid } from './ParticipantGrid';
@@ -55,20 +56,21 @@ export const MeetingRoom = ({ controls }: { controls: MeetingControls }) => {
   const { t } = useTranslation('meetings');
   const navigation = useNavigation();
   const { ScreenCaptureHost } = useAdapters().rtc;
-  const { meeting, room, phase, self } = controls;
+  const { meeting, room, phase, isInRoom, isRinging } = controls;
   const [pageIndex, setPageIndex] = useState(0);
   const [isAudioOnly, setIsAudioOnly] = useState(false);
   const [isScreenExpanded, setIsScreenExpanded] = useState(false);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { sharer, tiles, ...pages } = useRoomLayout(controls, pageIndex, isAudioOnly);
   const participants = room?.participants ?? [];
-  const partner = participants.find(({ userId }) => userId !== self?.userId);
   const raisedNames = participants
     .filter(each => each.isHandRaised)
     .map(each => getGivenName(each.displayName));
-  const isRinging = isCall(meeting) && !partner;
+  const isDirectCall = meeting.kind === 'directCall';
+  const callStatus = (!isInRoom && t('connecting')) || (isRinging && t('call.ringing'));
+  const hasCallStage = !sharer && (isDirectCall || !!callStatus);
 
-  usePreventRemove(true, async ({ data }) => {
+  usePreventRemove(isInRoom, async ({ data }) => {
     const confirmation = {
       title: t('leave.title'),
       confirmLabel: t('controls.leave'),
@@ -80,20 +82,24 @@ export const MeetingRoom = ({ controls }: { controls: MeetingControls }) => {
   return (
     <Screen
       variant="modal"
-      title={(meeting.kind === 'directCall' && partner?.displayName) || meeting.title}
+      title={meeting.title}
       subtitle={
-        isRinging ? t('call.ringing') : room?.liveSince && <ElapsedTime since={room.liveSince} />
+        callStatus
+          ? t(meeting.isVideo ? 'call.video' : 'call.voice')
+          : room?.liveSince && <ElapsedTime since={room.liveSince} />
       }
       offlineMessage={null}
       actions={
-        <Button
-          variant="outline"
-          isCompact
-          icon={Users}
-          label={String(participants.length)}
-          accessibilityLabel={t('participants', { total: participants.length })}
-          onPress={() => setIsSheetOpen(true)}
-        />
+        !isDirectCall && (
+          <Button
+            variant="outline"
+            isCompact
+            icon={Users}
+            label={String(participants.length)}
+            accessibilityLabel={t('participants', { total: participants.length })}
+            onPress={() => setIsSheetOpen(true)}
+          />
+        )
       }
       footer={
         <RoomControls
@@ -116,7 +122,8 @@ export const MeetingRoom = ({ controls }: { controls: MeetingControls }) => {
             onToggleExpanded={() => setIsScreenExpanded(!isScreenExpanded)}
           />
         )}
-        {!(sharer && isScreenExpanded) && (
+        {hasCallStage && <CallStage controls={controls} status={callStatus} />}
+        {!hasCallStage && !(sharer && isScreenExpanded) && (
           <ParticipantGrid
             tiles={tiles}
             columnCount={sharer || tiles.length > 2 ? 2 : 1}

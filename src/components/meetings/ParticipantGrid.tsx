@@ -1,6 +1,7 @@
 import Hand from 'lucide-react-native/icons/hand';
 import Mic from 'lucide-react-native/icons/mic';
 import MicOff from 'lucide-react-native/icons/mic-off';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Avatar, Column, IconTile, Row } from '@/components/ui';
@@ -15,9 +16,10 @@ import { VideoTile } from './VideoTile';
 interface ParticipantTileProps {
   participant: ParticipantState;
   controls: MeetingControls;
+  placeholder?: ReactNode;
 }
 
-const ParticipantTile = ({ participant, controls }: ParticipantTileProps) => {
+export const ParticipantTile = ({ participant, controls, placeholder }: ParticipantTileProps) => {
   const { t } = useTranslation('meetings');
   const { userId, displayName, isMuted, isCameraOn, isHandRaised, cameraFeedId } = participant;
   const { media, remoteTracks, speakerId } = controls;
@@ -34,7 +36,7 @@ const ParticipantTile = ({ participant, controls }: ParticipantTileProps) => {
       label={isSelf ? t('you') : getGivenName(displayName)}
       icon={isMuted ? MicOff : Mic}
       video={track && { track, fit: 'cover', isMirrored: isSelf && media.facingMode === 'user' }}
-      placeholder={<Avatar person={participant} size={56} />}
+      placeholder={placeholder ?? <Avatar person={participant} size={56} />}
       badge={isHandRaised && <IconTile icon={Hand} tone="amber" size={30} />}
       isHighlighted={userId === speakerId && !isMuted}
     />

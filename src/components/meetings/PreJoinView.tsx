@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Banner, Button, IconTile, Row, Screen, ScrollContent, Text } from '@/components/ui';
-import type { MeetingControls } from '@/hooks/meetings/useMeetingSession';
+import { isCall, type MeetingControls } from '@/hooks/meetings/useMeetingSession';
 
 import { MediaPermissionBanner, MediaToggles } from './MediaToggles';
 import { VideoTile } from './VideoTile';
@@ -20,7 +20,7 @@ export const PreJoinView = ({ controls }: { controls: MeetingControls }) => {
     <Screen
       variant="modal"
       title={meeting.title}
-      subtitle={t('hostedBy', { name: meeting.host.displayName })}
+      subtitle={isCall(meeting) ? undefined : t('hostedBy', { name: meeting.host.displayName })}
       offlineMessage={t('needsConnection')}
       footer={
         <Button

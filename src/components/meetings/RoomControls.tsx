@@ -32,6 +32,9 @@ export const RoomControls = ({ controls, isAudioOnly, onAudioOnlyChange }: RoomC
   const host = useHostActions(meeting.id);
   const [openSheet, setOpenSheet] = useState<'more' | 'leave' | null>(null);
   const [isSpeakerOn, setIsSpeakerOn] = useState(meeting.isVideo);
+  const isDirectCall = meeting.kind === 'directCall';
+  const hasOthers = (controls.room?.participants.length ?? 0) > 1;
+  const speakerLabel = isSpeakerOn ? t('controls.useEarpiece') : t('controls.useSpeaker');
   const closeSheet = () => setOpenSheet(null);
 
   const startSharing = () =>
@@ -52,7 +55,14 @@ export const RoomControls = ({ controls, isAudioOnly, onAudioOnlyChange }: RoomC
   return (
     <>
       <MediaToggles controls={controls} />
-      {meeting.kind !== 'directCall' && (
+      {isDirectCall ? (
+        <RoundControl
+          icon={Volume2}
+          label={speakerLabel}
+          variant={isSpeakerOn ? 'engaged' : 'idle'}
+          onPress={toggleSpeaker}
+        />
+      ) : (
         <RoundControl
           icon={Hand}
           label={self?.isHandRaised ? t('controls.lowerHand') : t('controls.raiseHand')}
@@ -63,9 +73,9 @@ export const RoomControls = ({ controls, isAudioOnly, onAudioOnlyChange }: RoomC
       <RoundControl icon={Ellipsis} label={t('common:more')} onPress={() => setOpenSheet('more')} />
       <RoundControl
         icon={PhoneOff}
-        label={t('controls.leave')}
+        label={isDirectCall ? t('call.hangUp') : t('controls.leave')}
         variant="danger"
-        onPress={self?.isHost ? () => setOpenSheet('leave') : session.leave}
+        onPress={self?.isHost && hasOthers ? () => setOpenSheet('leave') : session.leave}
       />
       <ActionSheet
         title={t('common:more')}
@@ -82,9 +92,9 @@ export const RoomControls = ({ controls, isAudioOnly, onAudioOnlyChange }: RoomC
             label: t('controls.flipCamera'),
             onPress: localMedia.flipCamera,
           },
-          {
+          !isDirectCall && {
             icon: Volume2,
-            label: isSpeakerOn ? t('controls.useEarpiece') : t('controls.useSpeaker'),
+            label: speakerLabel,
             onPress: toggleSpeaker,
           },
           {

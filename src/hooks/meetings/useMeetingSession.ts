@@ -4,9 +4,14 @@ import { useStore } from 'zustand';
 
 import { useMembership } from '@/hooks/app/useMembership';
 import { useServices } from '@/hooks/app/useServices';
+import { useSocketEvent } from '@/hooks/app/useSocketEvent';
+import { declineCall } from '@/services/api/generated/sdk.gen';
 import type { MeetingDetail } from '@/services/api/generated/types.gen';
 import { createLocalMedia } from '@/services/meetings/localMedia';
 import { createMeetingSession } from '@/services/meetings/meetingSession';
+import { ignoreFailure } from '@/services/session';
+import { useActiveMeeting } from '@/store/activeMeeting';
+import { showToast } from '@/store/feedback';
 
 export const isCall = ({ kind }: MeetingDetail) => kind === 'directCall' || kind === 'groupCall';
 
@@ -14,7 +19,7 @@ export const isCall = ({ kind }: MeetingDetail) => kind === 'directCall' || kind
 export const useMeetingSession = (meeting: MeetingDetail) => {
   const { t } = useTranslation('meetings');
   const services = useServices();
-  const { userId } = useMembership();
+  const { orgId, userId } = useMembership();
   const [localMedia] = useState(() => createLocalMedia(services.adapters.rtc));
   const [session] = useState(() =>
     createMeetingSession({ services, localMedia, meetingId: meeting.id, userId })
@@ -23,6 +28,8 @@ export const useMeetingSession = (meeting: MeetingDetail) => {
   const media = useStore(localMedia.store);
   const isInRoom = state.phase.name === 'connected' || state.phase.name === 'reconnecting';
   const isClosed = state.phase.name === 'closed';
+  const isActive = isInRoom || state.phase.name === 'joining';
+  const isRinging = isInRoom && isCall(meeting) && !state.room?.isAnswered;
   const notificationText = t('ongoing');
 
   const prepareMedia = useEffectEvent(async () => {
@@ -33,10 +40,29 @@ export const useMeetingSession = (meeting: MeetingDetail) => {
     if (isCall(meeting)) session.join();
   });
 
+  /** A call that was never joined would go on ringing. */
+  const cancelUnjoinedCall = useEffectEvent(() => {
+    if (isCall(meeting) && !session.store.getState().room)
+      declineCall({ path: { orgId, meetingId: meeting.id } }).catch(ignoreFailure);
+  });
+
+  useSocketEvent('meeting:muted', ({ meetingId }) => {
+    if (meetingId !== meeting.id) return;
+    void localMedia.setMuted(true);
+    showToast({ message: t('mutedByHost') });
+  });
+
+  useEffect(() => {
+    if (!isActive) return;
+    useActiveMeeting.setState({ meetingId: meeting.id });
+    return () => useActiveMeeting.setState({ meetingId: null });
+  }, [isActive, meeting.id]);
+
   useEffect(() => {
     const stopListening = session.startListening();
     void prepareMedia();
     return () => {
+      cancelUnjoinedCall();
       session.leave();
       stopListening();
       void localMedia.release();
@@ -52,8 +78,12 @@ export const useMeetingSession = (meeting: MeetingDetail) => {
       return services.adapters.rtc.startCallSession({ isVideo: meeting.isVideo, notificationText });
   }, [isInRoom, meeting.isVideo, notificationText, services]);
 
+  useEffect(() => {
+    if (isRinging) return services.adapters.rtc.startRingback();
+  }, [isRinging, services]);
+
   const self = state.room?.participants.find(participant => participant.userId === userId);
-  return { ...state, meeting, session, localMedia, media, self, isInRoom };
+  return { ...state, meeting, session, localMedia, media, self, isInRoom, isRinging };
 };
 
 export type MeetingControls = ReturnType<typeof useMeetingSession>;

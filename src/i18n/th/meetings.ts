@@ -19,8 +19,14 @@ export const meetings: typeof english = {
   handRaised: 'ยกมืออยู่',
   handsRaised_one: '{{name}} ยกมือ',
   handsRaised_other: 'ยกมือ {{count}} คน',
+  mutedByHost: 'ผู้จัดปิดไมค์ของคุณ',
+  connecting: 'กำลังเชื่อมต่อ…',
   reconnecting: 'กำลังเชื่อมต่อใหม่…',
   ongoing: 'กำลังอยู่ในสาย',
+  inOtherRoom: {
+    title: 'คุณอยู่ในห้องอื่น',
+    message: 'ออกจากห้องนั้นก่อน แล้วจึงเข้าร่วมห้องนี้',
+  },
   empty: {
     title: 'ยังไม่มีการประชุม',
     message: 'ประชุมได้ไม่จำกัดเวลา พร้อมแชร์หน้าจอ',
@@ -99,6 +105,7 @@ export const meetings: typeof english = {
     ringing: 'กำลังโทร…',
     accept: 'รับสาย',
     decline: 'ปฏิเสธ',
+    hangUp: 'วางสาย',
     busy: 'ปลายทางติดสายอื่นอยู่',
     ended: 'วางสายแล้ว',
   },

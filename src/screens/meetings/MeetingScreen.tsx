@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import PhoneOff from 'lucide-react-native/icons/phone-off';
+import Video from 'lucide-react-native/icons/video';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -13,6 +14,7 @@ import { useMeetingQuery } from '@/hooks/meetings/useMeetingQueries';
 import { isCall, useMeetingSession } from '@/hooks/meetings/useMeetingSession';
 import type { ScreenProps } from '@/routes';
 import type { MeetingDetail } from '@/services/api/generated/types.gen';
+import { useActiveMeeting } from '@/store/activeMeeting';
 import { darkPalette, PaletteContext } from '@/theme';
 
 const JoinableMeeting = ({ meeting }: { meeting: MeetingDetail }) => {
@@ -29,10 +31,29 @@ const JoinableMeeting = ({ meeting }: { meeting: MeetingDetail }) => {
     const title = reason === 'ended' && isCall(meeting) ? t('call.ended') : t(`closed.${reason}`);
     return <MeetingNotice meetingTitle={meeting.title} icon={PhoneOff} title={title} />;
   }
-  return controls.isInRoom ? (
+  // A call has no pre-join step, unless joining it fails.
+  const isCallStarting = isCall(meeting) && controls.phase.name !== 'failed';
+  return controls.isInRoom || isCallStarting ? (
     <MeetingRoom controls={controls} />
   ) : (
     <PreJoinView controls={controls} />
+  );
+};
+
+const ExclusiveMeeting = ({ meeting }: { meeting: MeetingDetail }) => {
+  const { t } = useTranslation('meetings');
+  const isInOtherRoom = useActiveMeeting(
+    ({ meetingId }) => !!meetingId && meetingId !== meeting.id
+  );
+
+  if (!isInOtherRoom) return <JoinableMeeting meeting={meeting} />;
+  return (
+    <MeetingNotice
+      meetingTitle={meeting.title}
+      icon={Video}
+      title={t('inOtherRoom.title')}
+      message={t('inOtherRoom.message')}
+    />
   );
 };
 
@@ -41,7 +62,8 @@ const UnavailableMeeting = ({ meeting }: { meeting: MeetingDetail }) => {
   const { formatDayAndTime } = useDateFormatter();
 
   if (meeting.status === 'ended') {
-    return <MeetingNotice meetingTitle={meeting.title} icon={PhoneOff} title={t('closed.ended')} />;
+    const title = isCall(meeting) ? t('call.ended') : t('closed.ended');
+    return <MeetingNotice meetingTitle={meeting.title} icon={PhoneOff} title={title} />;
   }
   return (
     <MeetingNotice
@@ -63,7 +85,7 @@ export const MeetingScreen = ({ route }: ScreenProps<'Meeting'>) => {
   return (
     <PaletteContext value={darkPalette}>
       {joinableMeeting ? (
-        <JoinableMeeting meeting={query.data ?? joinableMeeting} />
+        <ExclusiveMeeting meeting={query.data ?? joinableMeeting} />
       ) : (
         <QueryScreen query={query} variant="modal">
           {meeting => <UnavailableMeeting meeting={meeting} />}

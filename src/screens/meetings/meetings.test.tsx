@@ -1,10 +1,11 @@
 import { createFakeAdapters } from '@test/fakeServices';
 import { buildId, buildPage, currentPerson } from '@test/fixtures/organisations';
 import { renderScreen } from '@test/renderScreen';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { View } from 'react-native';
 
 import { RefusalError } from '@/services/api/errors';
+import { useActiveMeeting } from '@/store/activeMeeting';
 
 import { EditMeetingScreen } from './EditMeetingScreen';
 import { MeetingListScreen } from './MeetingListScreen';
@@ -23,6 +24,7 @@ const meeting = {
   presentCount: 2,
   allowedActions: ['join'],
   inviteeIds: [],
+  partner: null,
 };
 const params = { meetingId: meeting.id };
 const routes = {
@@ -41,6 +43,8 @@ const renderPreJoin = (rtcOverrides = {}) => {
   };
   return renderScreen(MeetingScreen, { params, routes, adapters: createFakeAdapters({ rtc }) });
 };
+
+beforeEach(() => useActiveMeeting.setState({ meetingId: null }));
 
 test('the list shows how many people are in a live room', async () => {
   await renderScreen(MeetingListScreen, { routes });
@@ -85,4 +89,13 @@ test('with the media server down, joining explains and offers a retry', async ()
 
   expect(await screen.findByText(/meeting service isn’t answering/)).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Retry' })).toBeOnTheScreen();
+});
+
+test('a second room does not open while the phone is in one', async () => {
+  await renderPreJoin();
+  await screen.findByRole('button', { name: 'Stop video' });
+
+  await act(async () => useActiveMeeting.setState({ meetingId: buildId(11) }));
+
+  expect(screen.getByText('You’re in another room')).toBeOnTheScreen();
 });

@@ -4,6 +4,8 @@ import type {
   MeetingGrant,
   MeetingOffer,
   MeetingTrack,
+  OwnStateChange,
+  SubscriptionChange,
 } from '@/services/api/generated/types.gen';
 import type { RealtimeConnection } from '@/services/realtime/connection';
 
@@ -12,7 +14,7 @@ const SIMULCAST_ENCODINGS: Encoding[] = [
   { rid: 'm', active: true, maxBitrate: 300_000, scaleResolutionDownBy: 2 },
   { rid: 'l', active: true, maxBitrate: 100_000, scaleResolutionDownBy: 4 },
 ];
-const CONNECT_TIMEOUT_MS = 10_000;
+export const CONNECT_TIMEOUT_MS = 15_000;
 const SCREEN_ENCODINGS: Encoding[] = [{ active: true, maxBitrate: 1_200_000 }];
 
 export const getTrackKey = ({ feedId, mid }: MeetingTrack) => `${feedId}/${mid}`;
@@ -30,7 +32,7 @@ interface MediaLinkOptions {
   meetingId: string;
   grant: MeetingGrant;
   onRemoteTracks: (tracksByKey: Record<string, MediaTrack>) => void;
-  onFailure: () => void;
+  onFailure: (error: unknown) => void;
 }
 
 /** The peer connections of one join. After any failure it is closed, and a new join makes another. */
@@ -38,16 +40,32 @@ export const createMediaLink = (options: MediaLinkOptions) => {
   const { rtc, realtime, meetingId, grant, onRemoteTracks } = options;
   let isClosed = false;
   let lastAnswer = Promise.resolve();
+  let lastRequest: Promise<unknown> = Promise.resolve();
+  const connectTimers: ReturnType<typeof setTimeout>[] = [];
   let stopAudio: (() => void)[] = [];
   let screenPeer: PeerConnection | null = null;
 
-  const reportFailure = () => {
-    if (!isClosed) options.onFailure();
+  const reportFailure = (error: unknown) => {
+    if (!isClosed) options.onFailure(error);
   };
 
+  const reportPeerFailure = ({ connectionState }: PeerConnection) =>
+    reportFailure(new Error(`the peer connection has connectionState=${connectionState}`));
+
   /** A handshake that stalls stays "connecting" and never reports a failure. */
-  const requireConnection = (peer: PeerConnection) =>
-    setTimeout(() => peer.connectionState !== 'connected' && reportFailure(), CONNECT_TIMEOUT_MS);
+  const requireConnection = (peer: PeerConnection) => {
+    const timer = setTimeout(() => reportPeerFailure(peer), CONNECT_TIMEOUT_MS);
+    connectTimers.push(timer);
+    peer.addEventListener('connectionstatechange', () => {
+      if (peer.connectionState === 'connected') clearTimeout(timer);
+      if (peer.connectionState === 'failed') reportPeerFailure(peer);
+    });
+  };
+
+  /** The server runs a socket's events concurrently, so an older one could undo a newer one. */
+  const sendInOrder = (sendRequest: () => Promise<unknown>) => {
+    lastRequest = lastRequest.then(() => (isClosed ? null : sendRequest())).catch(reportFailure);
+  };
 
   const createPeer = () => rtc.createPeerConnection(grant.iceServers);
 
@@ -59,11 +77,6 @@ export const createMediaLink = (options: MediaLinkOptions) => {
     direction: 'sendonly',
     sendEncodings: SIMULCAST_ENCODINGS,
   }).sender;
-  for (const peer of [publisher, subscriber]) {
-    peer.addEventListener('connectionstatechange', () => {
-      if (peer.connectionState === 'failed') reportFailure();
-    });
-  }
 
   const publishFeed = async (peer: PeerConnection, kind: FeedKind) => {
     const hasCandidate = waitForCandidate(peer);
@@ -113,10 +126,14 @@ export const createMediaLink = (options: MediaLinkOptions) => {
 
   return {
     mediaSessionId: grant.mediaSessionId,
-    publishCamera: async () => {
-      await publishFeed(publisher, 'camera');
+    publishCamera: () => {
       requireConnection(publisher);
+      return publishFeed(publisher, 'camera');
     },
+    setSubscription: (change: SubscriptionChange) =>
+      sendInOrder(() => realtime.sendEvent('meeting:subscribe', change)),
+    updateOwnState: (change: Omit<OwnStateChange, 'meetingId'>) =>
+      sendInOrder(() => realtime.sendEvent('meeting:update', { meetingId, ...change })),
     setLocalTracks: (microphone: MediaTrack | null, camera: MediaTrack | null) =>
       Promise.all([audioSender.replaceTrack(microphone), videoSender.replaceTrack(camera)]).catch(
         reportFailure
@@ -129,6 +146,7 @@ export const createMediaLink = (options: MediaLinkOptions) => {
     closeScreenPeer,
     close: () => {
       isClosed = true;
+      connectTimers.forEach(clearTimeout);
       unsubscribeFromOffers();
       stopAudio.forEach(stop => stop());
       closeScreenPeer();

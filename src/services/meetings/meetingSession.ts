@@ -1,4 +1,5 @@
 import { createStore } from 'zustand';
+import { shallow } from 'zustand/shallow';
 
 import type { MediaTrack } from '@/adapters/meetings';
 import { getErrorMessage, getRefusal } from '@/services/api/errors';
@@ -13,7 +14,7 @@ import type { Services } from '@/services/startup';
 import type { LocalMedia } from './localMedia';
 import { createMediaLink, type MediaLink } from './mediaLink';
 
-const REJOIN_DELAY_MS = 2000;
+export const REJOIN_DELAY_MS = 2000;
 
 export type MeetingPhase =
   | { name: 'preJoin' | 'joining' | 'connected' | 'reconnecting' }
@@ -53,6 +54,7 @@ export const createMeetingSession = ({
   }));
   let link: MediaLink | null = null;
   let isJoinPending = false;
+  let hasJoined = false;
   let rejoinTimer: ReturnType<typeof setTimeout> | undefined;
 
   const getPhaseName = () => store.getState().phase.name;
@@ -74,81 +76,91 @@ export const createMeetingSession = ({
     store.setState({ phase, remoteTracks: {} });
   };
 
-  const scheduleRejoin = () => {
-    if (getPhaseName() !== 'connected' && getPhaseName() !== 'reconnecting') return;
-    dropLink({ name: 'reconnecting' });
-    rejoinTimer = setTimeout(connect, REJOIN_DELAY_MS);
+  const handleFailure = (error: unknown) => {
+    const code = getRefusal(error)?.code;
+    const phaseName = getPhaseName();
+    if (phaseName === 'closed') return;
+    if (code === 'meeting_ended') dropLink({ name: 'closed', reason: 'ended' });
+    else if (code === 'not_found') dropLink({ name: 'closed', reason: 'removed' });
+    else if (phaseName === 'joining') dropLink({ name: 'failed', message: getErrorMessage(error) });
+    else {
+      dropLink({ name: 'reconnecting' });
+      rejoinTimer = setTimeout(connect, REJOIN_DELAY_MS);
+    }
   };
 
-  const followOwnState = (self: ParticipantState, previousSelf: ParticipantState | undefined) => {
-    if (self.isMuted && previousSelf?.isMuted === false) void localMedia.setMuted(true);
-    if (!self.isPresenter) releaseScreen();
+  const handleLinkLoss = () => {
+    if (link) handleFailure(new Error('the media link was lost'));
+  };
+
+  const followScreenState = (self: ParticipantState, previousSelf?: ParticipantState) => {
+    const isShareEnded = !!previousSelf?.screenFeedId && !self.screenFeedId;
+    if (isShareEnded || !self.isPresenter) releaseScreen();
   };
 
   const applyRoomState = (room: MeetingState) => {
     const previousRoom = store.getState().room;
     if (room.meetingId !== meetingId || room.version <= (previousRoom?.version ?? 0)) return;
     store.setState({ room });
-    const self = findSelf(room);
+    if (getPhaseName() === 'closed') return;
+    if (room.status === 'ended') return dropLink({ name: 'closed', reason: 'ended' });
     if (!link) return;
-    if (room.status === 'ended') dropLink({ name: 'closed', reason: 'ended' });
-    // Dropped or removed: the next join tells which.
-    else if (!self) scheduleRejoin();
+    const self = findSelf(room);
+    // Dropped, moved or removed: the next join tells which.
+    if (!self) handleLinkLoss();
     else if (self.mediaSessionId !== link.mediaSessionId)
       dropLink({ name: 'closed', reason: 'joinedElsewhere' });
-    else followOwnState(self, findSelf(previousRoom));
-  };
-
-  const handleJoinFailure = (error: unknown) => {
-    const code = getRefusal(error)?.code;
-    if (getPhaseName() === 'closed') return;
-    if (code === 'meeting_ended') dropLink({ name: 'closed', reason: 'ended' });
-    else if (code === 'not_found') dropLink({ name: 'closed', reason: 'removed' });
-    else if (getPhaseName() === 'reconnecting') scheduleRejoin();
-    else dropLink({ name: 'failed', message: getErrorMessage(error) });
+    else followScreenState(self, findSelf(previousRoom));
   };
 
   const sendLeave = () => realtime.sendEvent('meeting:leave', { meetingId }).catch(ignoreFailure);
 
-  const joinAndPublish = async () => {
+  const getOwnState = () => {
     const { isMuted, camera } = localMedia.store.getState();
-    const grant = await realtime.sendEvent('meeting:join', {
-      meetingId,
-      isMuted,
-      isCameraOn: !!camera,
-    });
-    if (getPhaseName() === 'closed') return sendLeave();
+    return { isMuted, isCameraOn: !!camera };
+  };
+
+  /** Resolves to null when the person left while the join was pending. */
+  const openLink = async () => {
+    const sentState = getOwnState();
+    const grant = await realtime.sendEvent('meeting:join', { meetingId, ...sentState });
+    hasJoined = true;
     applyRoomState(grant.state);
-    const newLink = createMediaLink({
+    if (getPhaseName() === 'closed') {
+      void sendLeave();
+      return null;
+    }
+    link = createMediaLink({
       rtc,
       realtime,
       meetingId,
       grant,
       onRemoteTracks: remoteTracks => store.setState({ remoteTracks }),
-      onFailure: scheduleRejoin,
+      onFailure: handleFailure,
     });
-    link = newLink;
-    const current = localMedia.store.getState();
-    await newLink.setLocalTracks(current.microphone, current.camera);
-    await newLink.publishCamera();
-    if (link === newLink) store.setState({ phase: { name: 'connected' } });
-    else if (getPhaseName() === 'reconnecting') scheduleRejoin();
+    if (!shallow(sentState, getOwnState())) link.updateOwnState(getOwnState());
+    return link;
+  };
+
+  const publishLocalMedia = async (newLink: MediaLink) => {
+    const { microphone, camera } = localMedia.store.getState();
+    try {
+      await newLink.setLocalTracks(microphone, camera);
+      await newLink.publishCamera();
+      if (link === newLink) store.setState({ phase: { name: 'connected' } });
+    } catch (error) {
+      if (link === newLink) handleFailure(error);
+    }
   };
 
   const connect = async () => {
-    if (isJoinPending) return;
+    if (isJoinPending || link) return;
     clearTimeout(rejoinTimer);
     isJoinPending = true;
-    await joinAndPublish().catch(handleJoinFailure);
+    const newLink = await openLink().catch(handleFailure);
+    // Before publishing, because the promises of a peer connection that is closed never settle.
     isJoinPending = false;
-  };
-
-  const updateOwnState = (change: {
-    isMuted?: boolean;
-    isCameraOn?: boolean;
-    isHandRaised?: boolean;
-  }) => {
-    if (link) realtime.sendEvent('meeting:update', { meetingId, ...change }).catch(scheduleRejoin);
+    if (newLink) await publishLocalMedia(newLink);
   };
 
   const stopSharing = () => {
@@ -157,7 +169,8 @@ export const createMeetingSession = ({
   };
 
   const leave = () => {
-    if (link) void sendLeave();
+    if (getPhaseName() === 'closed') return;
+    if (hasJoined) void sendLeave();
     dropLink({ name: 'closed', reason: 'left' });
   };
 
@@ -165,10 +178,10 @@ export const createMeetingSession = ({
   const startListening = () => {
     const unsubscribeFunctions = [
       realtime.subscribe('meeting:state', applyRoomState),
-      realtime.subscribe('disconnect', scheduleRejoin),
+      realtime.subscribe('disconnect', handleLinkLoss),
       realtime.subscribe('connect', () => getPhaseName() === 'reconnecting' && connect()),
       realtime.subscribe('meeting:mediaLost', ({ mediaSessionId }) => {
-        if (mediaSessionId === link?.mediaSessionId) scheduleRejoin();
+        if (mediaSessionId === link?.mediaSessionId) handleLinkLoss();
       }),
       realtime.subscribe('meeting:speaker', ({ feedId }) => {
         const speaker = store
@@ -180,8 +193,8 @@ export const createMeetingSession = ({
         if (microphone !== previous.microphone || camera !== previous.camera) {
           void link?.setLocalTracks(microphone, camera);
         }
-        if (isMuted !== previous.isMuted) updateOwnState({ isMuted });
-        if (!camera !== !previous.camera) updateOwnState({ isCameraOn: !!camera });
+        if (isMuted !== previous.isMuted) link?.updateOwnState({ isMuted });
+        if (!camera !== !previous.camera) link?.updateOwnState({ isCameraOn: !!camera });
       }),
     ];
     return () => unsubscribeFunctions.forEach(unsubscribe => unsubscribe());
@@ -197,10 +210,8 @@ export const createMeetingSession = ({
       store.setState({ phase: { name: 'joining' } });
       void connect();
     },
-    setHandRaised: (isHandRaised: boolean) => updateOwnState({ isHandRaised }),
-    setSubscription: (change: SubscriptionChange) => {
-      realtime.sendEvent('meeting:subscribe', change).catch(scheduleRejoin);
-    },
+    setHandRaised: (isHandRaised: boolean) => link?.updateOwnState({ isHandRaised }),
+    setSubscription: (change: SubscriptionChange) => link?.setSubscription(change),
     /** Rejects with the server's refusal. Does nothing when the user cancels the system's prompt. */
     startSharing: async () => {
       const screenTrack = await rtc.captureScreen().catch(ignoreFailure);
