@@ -13,6 +13,7 @@ def upgrade() -> None:
         "exam_versions",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("rendered_paper_json", sa.Text(), nullable=False),
+        sa.Column("has_images", sa.Boolean(), nullable=False),
         sa.Column("rendered_explanations", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
         sa.Column("answer_key", postgresql.ARRAY(sa.Integer()), nullable=False),
         sa.Column("choice_counts", postgresql.ARRAY(sa.Integer()), nullable=False),

@@ -1,4 +1,4 @@
-from functools import cache
+from functools import cache, lru_cache
 from hashlib import sha256
 from uuid import UUID
 
@@ -7,6 +7,7 @@ import jwt
 from rabiang.core.errors import CoreErrorCode, UnauthenticatedError
 
 ALGORITHM = "HS256"
+DECODED_TOKEN_CACHE_SIZE = 20_000
 
 
 @cache
@@ -19,7 +20,9 @@ def encode_access_token(secret_key: str, login_session_id: UUID) -> str:
     return jwt.encode({"sid": str(login_session_id)}, load_signing_key(secret_key), ALGORITHM)
 
 
+@lru_cache(maxsize=DECODED_TOKEN_CACHE_SIZE)
 def decode_access_token(secret_key: str, token: str) -> UUID:
+    """Cached, because a token's meaning never changes. Callers still check its login session."""
     try:
         claims = jwt.decode(
             token, load_signing_key(secret_key), [ALGORITHM], options={"require": ["sid"]}

@@ -4,7 +4,7 @@ from collections.abc import Sequence
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, bindparam, func, select, update
+from sqlalchemy import ARRAY, ColumnElement, Uuid, any_, bindparam, func, select, update
 
 from rabiang.content.progress import mark_lesson_finished
 from rabiang.core.errors import CoreErrorCode, InvalidInputError, NotFoundError
@@ -40,7 +40,7 @@ SELECT_ANSWER_KEYS = (
     select(ExamAttempt.id, func.coalesce(ClassExam.answer_key, ExamVersion.answer_key))
     .join(ExamVersion, ExamVersion.id == ExamAttempt.version_id)
     .outerjoin(ClassExam, ClassExam.id == ExamAttempt.class_exam_id)
-    .where(ExamAttempt.id.in_(bindparam("attempt_ids")))
+    .where(ExamAttempt.id == any_(bindparam("attempt_ids", type_=ARRAY(Uuid))))
 )
 
 

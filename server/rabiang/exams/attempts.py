@@ -3,8 +3,9 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, select
+from sqlalchemy import and_, bindparam, or_, select
 from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.orm import defer
 
 from rabiang.core.errors import ConflictError, CoreErrorCode
 from rabiang.core.unit_of_work import UnitOfWork
@@ -19,6 +20,31 @@ from rabiang.exams.shuffling import build_choice_orders, build_question_order
 from rabiang.organisations.caller import Caller
 
 INSERT_ATTEMPT = insert(ExamAttempt).on_conflict_do_nothing().returning(ExamAttempt)
+SELECT_OWN_ATTEMPTS = (
+    select(ExamAttempt)
+    .where(
+        ExamAttempt.student_id == bindparam("student_id"),
+        ExamAttempt.org_id == bindparam("org_id"),
+        or_(
+            ExamAttempt.class_exam_id == bindparam("exam_id"),
+            ExamAttempt.content_item_id == bindparam("exam_id"),
+        ),
+    )
+    .order_by(ExamAttempt.number.desc())
+    .with_for_update()
+)
+SELECT_VERSION_AND_ALLOWANCE = (
+    select(ExamVersion, ExamAllowance)
+    .outerjoin(
+        ExamAllowance,
+        and_(
+            ExamAllowance.class_exam_id == bindparam("class_exam_id"),
+            ExamAllowance.student_id == bindparam("student_id"),
+        ),
+    )
+    .where(ExamVersion.id == bindparam("version_id"))
+    .options(defer(ExamVersion.rendered_explanations, raiseload=True))
+)
 
 
 def build_attempt_summary(attempt: ExamAttempt, is_released: bool) -> ExamAttemptSummary:
@@ -31,19 +57,10 @@ def build_attempt_summary(attempt: ExamAttempt, is_released: bool) -> ExamAttemp
     )
 
 
-async def list_own_attempts(
-    uow: UnitOfWork, caller: Caller, condition: ColumnElement[bool]
-) -> list[ExamAttempt]:
-    """Return the caller's attempts that match `condition`, newest first. Finishes expired ones."""
-    attempts = list(
-        await uow.session.scalars(
-            select(ExamAttempt)
-            .where(ExamAttempt.student_id == caller.user_id, ExamAttempt.org_id == caller.org_id)
-            .where(condition)
-            .order_by(ExamAttempt.number.desc())
-            .with_for_update()
-        )
-    )
+async def list_own_attempts(uow: UnitOfWork, caller: Caller, exam_id: UUID) -> list[ExamAttempt]:
+    """Return the attempts at a class exam or a past exam, newest first. Finishes expired ones."""
+    parameters = {"student_id": caller.user_id, "org_id": caller.org_id, "exam_id": exam_id}
+    attempts = list(await uow.session.scalars(SELECT_OWN_ATTEMPTS, parameters))
     open_attempts = [attempt for attempt in attempts if attempt.finished_at is None]
     await finish_attempts(uow, [item for item in open_attempts if is_past_grace(item, uow.now)])
     return attempts
@@ -132,15 +149,11 @@ async def start_class_attempt(
     exam, access = await get_visible_exam(uow, caller, class_exam_id)
     access.require_student()
     result = await uow.session.execute(
-        select(ExamVersion, ExamAllowance)
-        .outerjoin(
-            ExamAllowance,
-            (ExamAllowance.class_exam_id == exam.id) & (ExamAllowance.student_id == caller.user_id),
-        )
-        .where(ExamVersion.id == exam.version_id)
+        SELECT_VERSION_AND_ALLOWANCE,
+        {"version_id": exam.version_id, "class_exam_id": exam.id, "student_id": caller.user_id},
     )
     version, allowance = result.one()
-    attempts = await list_own_attempts(uow, caller, ExamAttempt.class_exam_id == exam.id)
+    attempts = await list_own_attempts(uow, caller, exam.id)
     attempt = find_resumable_attempt(attempts, attempt_id)
     if attempt is None:
         access.require_unarchived()

@@ -150,7 +150,7 @@ async def get_class_exam_detail(
         schedule = build_student_schedule(exam, None)
         allowed_actions = list_teacher_actions(access, has_released)
     else:
-        attempts = await list_own_attempts(uow, caller, ExamAttempt.class_exam_id == exam.id)
+        attempts = await list_own_attempts(uow, caller, exam.id)
         allowance = await uow.session.get(ExamAllowance, (exam.id, caller.user_id))
         schedule = build_student_schedule(exam, allowance)
         allowed_actions = list_student_actions(access, schedule, attempts, uow.now)

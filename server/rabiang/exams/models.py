@@ -40,6 +40,7 @@ class ExamVersion(Base):
     id: Mapped[PrimaryKey]
     # A serialised `RenderedPaper`: what a student may see while sitting. It holds no key.
     rendered_paper_json: Mapped[str]
+    has_images: Mapped[bool]
     rendered_explanations: Mapped[list[Any]] = mapped_column(JSONB)
     answer_key: Mapped[list[int]] = mapped_column(ARRAY(Integer))
     choice_counts: Mapped[list[int]] = mapped_column(ARRAY(Integer))

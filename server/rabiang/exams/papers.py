@@ -70,6 +70,7 @@ def build_version(
     return ExamVersion(
         id=uuid4(),
         rendered_paper_json=rendering.paper.model_dump_json(),
+        has_images=bool(rendering.image_ids),
         rendered_explanations=[text.model_dump(mode="json") for text in rendering.explanations],
         answer_key=[question.answer_index for question in questions],
         choice_counts=[len(question.choices) for question in questions],

@@ -17,7 +17,7 @@ from rabiang.exams.attempts import (
     list_own_attempts,
 )
 from rabiang.exams.errors import ExamErrorCode
-from rabiang.exams.models import ExamAttempt, ExamPaper, ExamVersion
+from rabiang.exams.models import ExamPaper, ExamVersion
 from rabiang.exams.papers import (
     build_empty_paper,
     build_paper_detail,
@@ -56,7 +56,7 @@ async def get_past_exam(
 
 async def get_past_exam_detail(uow: UnitOfWork, caller: Caller, item_id: UUID) -> PastExamDetail:
     item, _ = await get_past_exam(uow, caller, item_id)
-    attempts = await list_own_attempts(uow, caller, ExamAttempt.content_item_id == item.id)
+    attempts = await list_own_attempts(uow, caller, item.id)
     return PastExamDetail(
         id=item.id,
         title=item.title,
@@ -74,7 +74,7 @@ async def start_practice_attempt(
     uow: UnitOfWork, caller: Caller, item_id: UUID, attempt_id: UUID
 ) -> ExamSitting:
     item, version_id = await get_past_exam(uow, caller, item_id)
-    attempts = await list_own_attempts(uow, caller, ExamAttempt.content_item_id == item.id)
+    attempts = await list_own_attempts(uow, caller, item.id)
     attempt = find_resumable_attempt(attempts, attempt_id)
     if attempt is None:
         version = await get_complete_version(uow, version_id)

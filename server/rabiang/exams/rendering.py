@@ -134,4 +134,5 @@ def parse_rendered_paper(paper_json: str) -> RenderedPaper:
 
 
 def load_rendered_paper(caller: Caller, version: ExamVersion) -> RenderedPaper:
-    return sign_paper_images(caller, parse_rendered_paper(version.rendered_paper_json))
+    paper = parse_rendered_paper(version.rendered_paper_json)
+    return sign_paper_images(caller, paper) if version.has_images else paper
