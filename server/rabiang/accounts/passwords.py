@@ -1,13 +1,52 @@
 import asyncio
+import os
+import sys
+from collections.abc import Callable
 from concurrent.futures import ThreadPoolExecutor
 from functools import cache
+from typing import TypeVar
 
 from passlib.context import CryptContext
 
+from rabiang.core.errors import CoreErrorCode, RateLimitedError
 from rabiang.core.unit_of_work import UnitOfWork
 
-# One thread: a burst of sign-ins takes one core at most, and leaves the rest to other requests.
-HASHING_EXECUTOR = ThreadPoolExecutor(max_workers=1, thread_name_prefix="password-hashing")
+Result = TypeVar("Result")
+
+# A whole class. On an idle core, the last of these is answered within the app's timeout.
+MAX_QUEUED_HASH_COUNT = 50
+HASHING_NICENESS = 10
+
+
+def lower_thread_priority() -> None:
+    # Only Linux keeps a niceness for each thread.
+    if sys.platform == "linux":
+        os.nice(HASHING_NICENESS)
+
+
+class HashingQueue:
+    """One thread at low priority, so that a burst of sign-ins gets only the CPU that is spare."""
+
+    def __init__(self) -> None:
+        self.executor = ThreadPoolExecutor(1, "password-hashing", lower_thread_priority)
+        self.queued_count = 0
+
+    def require_capacity(self) -> None:
+        if self.queued_count >= MAX_QUEUED_HASH_COUNT:
+            raise RateLimitedError(
+                CoreErrorCode.RATE_LIMITED, f"{self.queued_count} passwords are waiting for a hash"
+            )
+
+    async def run_job(self, job: Callable[[], Result]) -> Result:
+        self.require_capacity()
+        self.queued_count += 1
+        try:
+            return await asyncio.get_running_loop().run_in_executor(self.executor, job)
+        finally:
+            self.queued_count -= 1
+
+
+hashing_queue = HashingQueue()
 
 
 @cache
@@ -20,13 +59,11 @@ async def hash_password(uow: UnitOfWork, password: str) -> str:
     """Call before any write: the transaction ends, so no connection waits on the hashing queue."""
     await uow.session.rollback()
     context = get_crypt_context(uow.runtime.settings.password_hash_rounds)
-    loop = asyncio.get_running_loop()
-    return await loop.run_in_executor(HASHING_EXECUTOR, context.hash, password)
+    return await hashing_queue.run_job(lambda: context.hash(password))
 
 
 async def verify_password(uow: UnitOfWork, password: str, password_hash: str | None) -> bool:
     """Ends the transaction like `hash_password`. A null hash fails, and takes as long."""
     await uow.session.rollback()
     context = get_crypt_context(uow.runtime.settings.password_hash_rounds)
-    loop = asyncio.get_running_loop()
-    return await loop.run_in_executor(HASHING_EXECUTOR, context.verify, password, password_hash)
+    return await hashing_queue.run_job(lambda: context.verify(password, password_hash))

@@ -7,7 +7,7 @@ from sqlalchemy import ColumnElement, exists, select, update
 
 from rabiang.accounts.errors import AccountErrorCode
 from rabiang.accounts.models import LoginSession, SocketConnection, User
-from rabiang.accounts.passwords import verify_password
+from rabiang.accounts.passwords import hashing_queue, verify_password
 from rabiang.accounts.schemas import SessionGrant
 from rabiang.accounts.tokens import encode_access_token
 from rabiang.core.errors import UnauthenticatedError
@@ -47,6 +47,8 @@ async def sign_in_with_password(
     statement = select(User.id, User.password_hash, is_known_device.label("is_known_device"))
     user = (await uow.session.execute(statement.where(user_filter))).one_or_none()
     limit_key = f"sign-in:{account_key}:{device_id if user and user.is_known_device else 'new'}"
+    # First, so that a sign-in that is refused in a burst does not count against the account.
+    hashing_queue.require_capacity()
     await consume_rate_limit(uow.runtime, SIGN_IN_LIMIT, limit_key)
     is_correct = await verify_password(uow, password, user.password_hash if user else None)
     if user is None or not is_correct:
