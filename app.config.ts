@@ -72,6 +72,7 @@ const createAppConfig = (apiUrl: string): ExpoConfig => ({
     ['expo-notifications', { icon: './assets/mark.png', color: BRAND_COLOR }],
     './plugins/withAppShortcuts',
     './plugins/withMeetings',
+    './plugins/withStorageSize',
     '@bacons/apple-targets',
     'expo-video',
     '@react-native-community/datetimepicker',

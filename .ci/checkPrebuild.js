@@ -37,6 +37,7 @@ const EXPECTED_TEXT = {
   'android/app/src/main/java/app/rabiang/MainApplication.kt': [
     'enableMediaProjectionService = true',
   ],
+  'android/gradle.properties': ['AsyncStorage_db_size_in_MB=100'],
   'ios/Rabiang/Info.plist': [
     'NSCameraUsageDescription',
     'NSLocationWhenInUseUsageDescription',

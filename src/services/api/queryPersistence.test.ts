@@ -1,4 +1,8 @@
-import { MAX_CACHE_BYTES, serialiseWithinLimit } from './queryPersistence';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+import { getUnsentKey } from '@/services/userStorage';
+
+import { createPersistOptions, MAX_CACHE_BYTES, serialiseWithinLimit } from './queryPersistence';
 
 const persistQueries = queries =>
   JSON.parse(serialiseWithinLimit({ clientState: { queries } })).clientState.queries;
@@ -20,4 +24,15 @@ test('the error of a failed refresh, which holds the token, is not stored', () =
   const queries = persistQueries([{ state: { data: [], error, fetchFailureReason: error } }]);
 
   expect(JSON.stringify(queries)).not.toContain('Bearer');
+});
+
+test('discarding the cache leaves unsent work', async () => {
+  const unsentKey = getUnsentKey('user', 'messages');
+  await AsyncStorage.setItem(unsentKey, 'pending');
+  const { persister } = createPersistOptions('user', 'org', () => true);
+  await persister.persistClient({ clientState: { queries: [] } });
+
+  await persister.removeClient();
+
+  expect(await AsyncStorage.getAllKeys()).toEqual([unsentKey]);
 });

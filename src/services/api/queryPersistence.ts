@@ -6,7 +6,7 @@ import Constants from 'expo-constants';
 
 import { getUserKey } from '@/services/userStorage';
 
-// Android's AsyncStorage holds 6 MB in all, which unsent work shares.
+// Android cannot read an AsyncStorage value of more than 2 MB.
 export const MAX_CACHE_BYTES = 1_500_000;
 const MAX_AGE_MS = 30 * 24 * 60 * 60 * 1000;
 const MAX_PERSISTED_PAGE_COUNT = 2;
