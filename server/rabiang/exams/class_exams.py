@@ -171,6 +171,7 @@ async def get_class_exam_detail(
         releases_at=exam.releases_at,
         is_released=has_released,
         phase=get_phase(schedule, uow.now),
+        server_time=uow.now,
         own_attempts=[build_attempt_summary(attempt, has_released) for attempt in attempts],
         allowed_actions=allowed_actions,
     )

@@ -4,7 +4,7 @@ from collections import Counter
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import bindparam, func, select
 
 from rabiang.accounts.models import User
 from rabiang.classes.models import SchoolClass
@@ -13,6 +13,7 @@ from rabiang.content.standards import STANDARDS_BY_CODE
 from rabiang.content.summaries import find_lessons_for_standards
 from rabiang.core.curriculum import Level
 from rabiang.core.errors import ConflictError, NotFoundError
+from rabiang.core.pagination import AnyRow
 from rabiang.core.unit_of_work import UnitOfWork
 from rabiang.exams.access import get_visible_exam
 from rabiang.exams.answers import finish_expired_attempts
@@ -38,6 +39,22 @@ from rabiang.rich_text.service import build_rich_text
 
 # With fewer takers, the mean would reveal another student's score.
 MIN_TAKERS_FOR_CLASS_MEAN = 5
+
+SELECT_ATTEMPT = (
+    select(
+        ExamAttempt,
+        ClassExam,
+        User.display_name,
+        func.coalesce(ClassExam.title, ContentItem.title).label("title"),
+        func.coalesce(SchoolClass.level, ContentItem.level).label("level"),
+    )
+    .select_from(ExamAttempt)
+    .join(User, User.id == ExamAttempt.student_id)
+    .outerjoin(ClassExam, ClassExam.id == ExamAttempt.class_exam_id)
+    .outerjoin(SchoolClass, SchoolClass.id == ClassExam.class_id)
+    .outerjoin(ContentItem, ContentItem.id == ExamAttempt.content_item_id)
+    .where(ExamAttempt.id == bindparam("attempt_id"), ExamAttempt.org_id == bindparam("org_id"))
+)
 
 
 def tally_standards(
@@ -102,39 +119,28 @@ async def build_report(
     )
 
 
-async def get_readable_attempt(uow: UnitOfWork, caller: Caller, attempt_id: UUID) -> ExamAttempt:
+async def load_readable_attempt(uow: UnitOfWork, caller: Caller, attempt_id: UUID) -> AnyRow:
     """Return the caller's own attempt, or an attempt in a class that they teach."""
-    conditions = (ExamAttempt.id == attempt_id, ExamAttempt.org_id == caller.org_id)
-    await finish_expired_attempts(uow, *conditions)
-    attempt = await uow.session.scalar(select(ExamAttempt).where(*conditions))
-    if attempt and attempt.student_id == caller.user_id:
-        return attempt
-    if attempt and attempt.class_exam_id and caller.has_permission(Permission.TEACH):
-        await get_visible_exam(uow, caller, attempt.class_exam_id)
-        return attempt
+    result = await uow.session.execute(
+        SELECT_ATTEMPT, {"attempt_id": attempt_id, "org_id": caller.org_id}
+    )
+    row = result.one_or_none()
+    if row and row.ExamAttempt.student_id == caller.user_id:
+        return row
+    if row and row.ClassExam and caller.has_permission(Permission.TEACH):
+        await get_visible_exam(uow, caller, row.ClassExam.id)
+        return row
     raise NotFoundError(f"attempt_id={attempt_id} not found")
 
 
 async def get_result(uow: UnitOfWork, caller: Caller, attempt_id: UUID) -> ExamResult:
-    attempt = await get_readable_attempt(uow, caller, attempt_id)
+    row = await load_readable_attempt(uow, caller, attempt_id)
+    attempt: ExamAttempt = row.ExamAttempt
+    exam: ClassExam | None = row.ClassExam
+    if attempt.finished_at is None:
+        await finish_expired_attempts(uow, ExamAttempt.id == attempt_id)
     if attempt.finished_at is None:
         raise ConflictError(ExamErrorCode.EXAM_ATTEMPT_OPEN, f"attempt_id={attempt_id} is open")
-    result = await uow.session.execute(
-        select(
-            ClassExam,
-            User.display_name,
-            func.coalesce(ClassExam.title, ContentItem.title).label("title"),
-            func.coalesce(SchoolClass.level, ContentItem.level).label("level"),
-        )
-        .select_from(ExamAttempt)
-        .join(User, User.id == ExamAttempt.student_id)
-        .outerjoin(ClassExam, ClassExam.id == ExamAttempt.class_exam_id)
-        .outerjoin(SchoolClass, SchoolClass.id == ClassExam.class_id)
-        .outerjoin(ContentItem, ContentItem.id == ExamAttempt.content_item_id)
-        .where(ExamAttempt.id == attempt.id)
-    )
-    row = result.one()
-    exam: ClassExam | None = row.ClassExam
     is_own = attempt.student_id == caller.user_id
     is_visible = not is_own or exam is None or is_released(exam, uow.now)
     return ExamResult(

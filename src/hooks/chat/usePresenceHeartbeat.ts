@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 import { useServices } from '@/hooks/app/useServices';
 import { useSocketEvent } from '@/hooks/app/useSocketEvent';
 import { ignoreFailure } from '@/services/session';
+import { listUnsettledAttempts, useExamAttemptStore } from '@/store/examAttempts';
 import { setOnlineIds, usePresenceStore } from '@/store/presence';
 
 import { useIsAppActive, useIsSocketConnected } from './useConnectionState';
@@ -14,9 +15,11 @@ export const usePresenceHeartbeat = () => {
   const { realtime } = useServices();
   const isAppActive = useIsAppActive();
   const isConnected = useIsSocketConnected();
+  // A student who is sitting an exam is not available, and the server has answers to save.
+  const isInExam = useExamAttemptStore(attempts => listUnsettledAttempts(attempts).length > 0);
 
   useEffect(() => {
-    if (!isAppActive || !isConnected) return;
+    if (!isAppActive || !isConnected || isInExam) return;
     const sendHeartbeat = (isArrival: boolean) =>
       realtime
         .sendEvent('presence', { isArrival })
@@ -27,7 +30,7 @@ export const usePresenceHeartbeat = () => {
       clearInterval(timer);
       setOnlineIds([]);
     };
-  }, [isAppActive, isConnected, realtime]);
+  }, [isAppActive, isConnected, isInExam, realtime]);
 
   useSocketEvent('presence', ({ userId }) =>
     setOnlineIds([...usePresenceStore.getState().onlineIds, userId])

@@ -8,19 +8,26 @@ import {
   getPastExamOptions,
   listExamPapersInfiniteOptions,
 } from '@/services/api/generated/@tanstack/react-query.gen';
+import type { ClassExamDetail } from '@/services/api/generated/types.gen';
 
+const MIN_INTERVAL_MS = 1_000;
 const LIVE_INTERVAL_MS = 5_000;
 const WAITING_INTERVAL_MS = 30_000;
 
-/** Polls until the exam opens, because only the server's clock decides that. */
+/** Only the server's clock opens an exam, so a waiting phone asks again at that moment. */
+const getExamRefetchDelay = (exam: ClassExamDetail | undefined) => {
+  if (exam?.phase !== 'scheduled') return WAITING_INTERVAL_MS;
+  const msUntilOpen = Date.parse(exam.opensAt) - Date.parse(exam.serverTime);
+  return Math.min(Math.max(msUntilOpen, MIN_INTERVAL_MS), WAITING_INTERVAL_MS);
+};
+
 export const useClassExamQuery = (classExamId: string) => {
   const { orgId } = useMembership();
   return useApiQuery({
     ...getClassExamOptions({ path: { orgId, classExamId } }),
     ...PERSISTED,
     staleTime: 0,
-    refetchInterval: ({ state }) =>
-      state.data?.phase === 'scheduled' ? LIVE_INTERVAL_MS : WAITING_INTERVAL_MS,
+    refetchInterval: ({ state }) => getExamRefetchDelay(state.data),
   });
 };
 

@@ -85,6 +85,7 @@ class ClassExamDetail(ApiModel):
     releases_at: datetime | None
     is_released: bool
     phase: ClassExamPhase
+    server_time: datetime
     own_attempts: list[ExamAttemptSummary]
     allowed_actions: list[ClassExamAction]
 
