@@ -9,7 +9,7 @@ from rabiang.files.errors import FileErrorCode
 from rabiang.files.limits import MAX_IMAGE_PIXELS
 
 IMAGE_FORMATS = ("JPEG", "PNG", "WEBP", "GIF", "AVIF")
-THUMBNAIL_SIZE = (480, 480)
+THUMBNAIL_SIDE_PIXELS = 480
 THUMBNAIL_MIME = "image/webp"
 QUARTER_TURN_ORIENTATIONS = (5, 6, 7, 8)
 
@@ -35,6 +35,14 @@ def encode_image(image: Image.Image, image_format: str, quality: int) -> BytesIO
     return output
 
 
+def shrink_image(image: Image.Image) -> Image.Image:
+    """`Image.thumbnail` rounds the height of a very wide image to zero."""
+    scale = min(1, THUMBNAIL_SIDE_PIXELS / max(image.size))
+    width, height = (max(1, round(side * scale)) for side in image.size)
+    image.draft(None, (2 * width, 2 * height))
+    return image.resize((width, height), reducing_gap=2)
+
+
 def build_image_too_large_error() -> TooLargeError:
     return TooLargeError(
         FileErrorCode.IMAGE_TOO_LARGE, f"the image exceeds max_pixels={MAX_IMAGE_PIXELS}"
@@ -56,13 +64,13 @@ def process_image(source: BinaryIO) -> ProcessedImage | None:
         if image.getexif().get(ExifTags.Base.Orientation) in QUARTER_TURN_ORIENTATIONS:
             width, height = height, width
         content = encode_image(image, image_format, quality=92) if has_location(image) else source
-        image.thumbnail(THUMBNAIL_SIZE)
-        thumbnail = encode_image(image, "WEBP", quality=75)
+        thumbnail = encode_image(shrink_image(image), "WEBP", quality=75)
     except UnidentifiedImageError:
         return None
     except Image.DecompressionBombError as error:
         raise build_image_too_large_error() from error
-    except (OSError, SyntaxError, ValueError) as error:
+    # The AVIF decoder raises RuntimeError.
+    except (OSError, RuntimeError, SyntaxError, ValueError) as error:
         raise InvalidInputError(
             FileErrorCode.FILE_UNREADABLE, f"the image is damaged: {error}", field="file"
         ) from error

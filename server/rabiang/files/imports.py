@@ -2,23 +2,25 @@
 
 import csv
 from collections.abc import Iterable, Iterator
+from contextlib import contextmanager
 from dataclasses import dataclass
 from io import BytesIO, StringIO
-from xml.etree.ElementTree import ParseError
-from zipfile import BadZipFile, ZipFile
+from zipfile import ZipFile
 
 import charset_normalizer
 from openpyxl import load_workbook
 
-from rabiang.core.errors import InvalidInputError, TooLargeError
+from rabiang.core.errors import ApiError, InvalidInputError, TooLargeError
 from rabiang.files.body_limit import build_file_too_large_error
 from rabiang.files.errors import FileErrorCode
-from rabiang.files.limits import MAX_EXPANDED_ARCHIVE_BYTES
+from rabiang.files.limits import MAX_EXPANDED_ARCHIVE_BYTES, MAX_EXPANDED_XML_BYTES
 
 ZIP_SIGNATURE = b"PK\x03\x04"
 DELIMITERS = ("\t", ";", ",")
 DELIMITER_SAMPLE_LINE_COUNT = 50
 MAX_COLUMN_COUNT = 200
+# A sheet that names a far row makes openpyxl yield every blank row before it.
+MAX_BLANK_ROW_COUNT = 1_100_000
 
 
 @dataclass(frozen=True, slots=True)
@@ -32,6 +34,17 @@ def build_unreadable_error(detail: str) -> InvalidInputError:
     return InvalidInputError(FileErrorCode.FILE_UNREADABLE, detail, field="file")
 
 
+@contextmanager
+def refuse_damaged_file() -> Iterator[None]:
+    try:
+        yield
+    except ApiError:
+        raise
+    # zipfile, lxml, openpyxl and python-docx report damage with many unrelated exception types.
+    except Exception as error:
+        raise build_unreadable_error(f"the file is damaged: {type(error).__name__}") from error
+
+
 def decode_text(content: bytes) -> str:
     match = charset_normalizer.from_bytes(content, cp_isolation=["utf_8", "utf_16", "cp874"]).best()
     if match is None:
@@ -41,12 +54,13 @@ def decode_text(content: bytes) -> str:
 
 def list_archive_members(content: bytes) -> list[str]:
     """Return the member names of an .xlsx or .docx, refusing one that expands past the limit."""
-    try:
+    with refuse_damaged_file():
         members = ZipFile(BytesIO(content)).infolist()
-    except BadZipFile as error:
-        raise build_unreadable_error(f"the archive is damaged: {error}") from error
     if sum(member.file_size for member in members) > MAX_EXPANDED_ARCHIVE_BYTES:
         raise build_file_too_large_error(MAX_EXPANDED_ARCHIVE_BYTES)
+    xml_members = [member for member in members if member.filename.endswith(".xml")]
+    if sum(member.file_size for member in xml_members) > MAX_EXPANDED_XML_BYTES:
+        raise build_file_too_large_error(MAX_EXPANDED_XML_BYTES)
     return [member.filename for member in members]
 
 
@@ -83,10 +97,10 @@ def iterate_delimited_rows(text: str) -> Iterator[TableRow]:
 
 def collect_rows(rows: Iterable[TableRow], max_row_count: int) -> list[TableRow]:
     filled_rows = []
-    for row in rows:
+    for row_count, row in enumerate(rows, start=1):
         if any(row.cells):
             filled_rows.append(row)
-        if len(filled_rows) > max_row_count:
+        if len(filled_rows) > max_row_count or row_count > max_row_count + MAX_BLANK_ROW_COUNT:
             raise TooLargeError(
                 FileErrorCode.TOO_MANY_ROWS,
                 f"the table exceeds max_row_count={max_row_count}",
@@ -98,9 +112,7 @@ def collect_rows(rows: Iterable[TableRow], max_row_count: int) -> list[TableRow]
 
 def read_table(content: bytes, max_row_count: int) -> list[TableRow]:
     """Return the non-blank rows of an .xlsx (every visible sheet), a CSV or pasted cells."""
-    try:
+    with refuse_damaged_file():
         if content.startswith(ZIP_SIGNATURE):
             return collect_rows(iterate_workbook_rows(content), max_row_count)
         return collect_rows(iterate_delimited_rows(decode_text(content)), max_row_count)
-    except (BadZipFile, ParseError, KeyError, ValueError, csv.Error) as error:
-        raise build_unreadable_error(f"the table is damaged: {type(error).__name__}") from error

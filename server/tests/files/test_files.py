@@ -157,3 +157,15 @@ async def test_id_of_a_deleted_file_cannot_be_reused(runtime, student):
     )
 
     assert response.json()["code"] == "file_unavailable"
+
+
+@pytest.mark.parametrize(("size", "status_code"), [((8_000, 8), 201), ((8_001, 8_000), 413)])
+async def test_image_is_limited_by_its_pixel_count(size, status_code, student):
+    content = BytesIO()
+    Image.new("1", size).save(content, "PNG")
+
+    response = await student.root.post(
+        "/files", data={"orgId": student.org_id}, files={"file": ("a.png", content.getvalue())}
+    )
+
+    assert response.status_code == status_code

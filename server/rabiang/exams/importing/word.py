@@ -1,12 +1,10 @@
 """Reads a .docx into the lines of a typed paper."""
 
 from io import BytesIO
-from zipfile import BadZipFile, ZipFile
-from zlib import error as DecompressionError  # noqa: N812
+from zipfile import ZipFile
 
 from docx import Document
 from docx.opc.constants import RELATIONSHIP_TYPE
-from docx.opc.exceptions import OpcError
 from docx.oxml.ns import qn
 from docx.oxml.xmlchemy import BaseOxmlElement
 
@@ -17,7 +15,7 @@ from rabiang.exams.importing.schemas import QuestionImportProblemCode as Problem
 from rabiang.exams.importing.scripts import format_subscript, format_superscript
 from rabiang.exams.importing.word_numbering import ListNumberer, get_value
 from rabiang.files.body_limit import build_file_too_large_error
-from rabiang.files.imports import build_unreadable_error
+from rabiang.files.imports import refuse_damaged_file
 
 ALTERNATE_CONTENT = "{http://schemas.openxmlformats.org/markup-compatibility/2006}AlternateContent"
 PROBLEM_BY_TAG = {
@@ -103,14 +101,11 @@ def read_document(content: bytes) -> tuple[list[SourceLine], list[QuestionImport
     xml_bytes = sum(member.file_size for member in members if member.filename.endswith(".xml"))
     if xml_bytes > MAX_DOCUMENT_XML_BYTES:
         raise build_file_too_large_error(MAX_DOCUMENT_XML_BYTES)
-    try:
+    with refuse_damaged_file():
         document = Document(BytesIO(content))
         relationship_types = {relation.reltype for relation in document.part.rels.values()}
         has_lists = RELATIONSHIP_TYPE.NUMBERING in relationship_types
         numbering = document.part.numbering_part.element if has_lists else None
         reader = DocumentReader(ListNumberer(numbering, document.styles.element))
         reader.read_blocks(document.element)
-    # lxml's XMLSyntaxError is a SyntaxError.
-    except (BadZipFile, DecompressionError, OpcError, SyntaxError, KeyError, ValueError) as error:
-        raise build_unreadable_error(f"the document is damaged: {type(error).__name__}") from error
     return reader.lines, reader.problems
