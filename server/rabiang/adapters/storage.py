@@ -20,12 +20,17 @@ class FileStorage(Protocol):
         """Return a streaming response that honours the request's Range header."""
 
 
+def get_relative_path(key: str) -> str:
+    """Disk and S3 share this layout, so that copying the files moves a server between them."""
+    return f"{key[:2]}/{key}"
+
+
 class DiskFileStorage:
     def __init__(self, root_directory: Path) -> None:
         self.root_directory = root_directory
 
     def get_path(self, key: str) -> Path:
-        return self.root_directory / key[:2] / key
+        return self.root_directory / get_relative_path(key)
 
     def write_atomically(self, key: str, source: BinaryIO) -> None:
         path = self.get_path(key)

@@ -13,6 +13,8 @@ class CoreErrorCode(StrEnum):
     CONFLICT = "conflict"
     REQUEST_TOO_LARGE = "request_too_large"
     RATE_LIMITED = "rate_limited"
+    SERVICE_UNAVAILABLE = "service_unavailable"
+    STORAGE_FULL = "storage_full"
 
 
 class ErrorResponse(ApiModel):
@@ -77,3 +79,19 @@ class InvalidInputError(ApiError):
 
 class RateLimitedError(ApiError):
     status_code = 429
+
+
+class ServiceUnavailableError(ApiError):
+    """A service that the server depends on failed. The app treats it as a lost connection."""
+
+    status_code = 503
+
+    def __init__(self, detail: str) -> None:
+        super().__init__(CoreErrorCode.SERVICE_UNAVAILABLE, detail)
+
+
+class StorageFullError(ApiError):
+    status_code = 507
+
+    def __init__(self, detail: str) -> None:
+        super().__init__(CoreErrorCode.STORAGE_FULL, detail)

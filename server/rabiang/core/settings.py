@@ -1,7 +1,7 @@
 from pathlib import Path
-from typing import Literal
+from typing import Literal, Self
 
-from pydantic import Field, SecretStr, field_validator
+from pydantic import Field, SecretStr, field_validator, model_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 MIN_SECRET_LENGTH = 32
@@ -19,7 +19,13 @@ class Settings(BaseSettings):
     redis_url: str
     secret_key: SecretStr
     public_url: str
-    storage_directory: Path
+    storage_directory: Path | None = None
+    s3_bucket: str | None = None
+    s3_endpoint: str | None = None
+    s3_region: str = "us-east-1"
+    s3_access_key_id: str = ""
+    s3_secret_access_key: SecretStr = SecretStr("")
+    requests_per_minute: int = Field(default=1_200, ge=1)
     cors_origins: list[str] = []
     password_hash_rounds: int = Field(default=12, ge=4)
     smtp_host: str
@@ -47,3 +53,11 @@ class Settings(BaseSettings):
                 "placeholder; generate one with `openssl rand -hex 32`"
             )
         return secret_key
+
+    @model_validator(mode="after")
+    def require_file_storage(self) -> Self:
+        if not self.s3_bucket and not self.storage_directory:
+            raise ValueError("STORAGE_DIRECTORY is required unless S3_BUCKET is set")
+        if self.s3_bucket and not (self.s3_access_key_id and self.s3_secret_access_key):
+            raise ValueError("S3_BUCKET requires S3_ACCESS_KEY_ID and S3_SECRET_ACCESS_KEY")
+        return self

@@ -1,8 +1,10 @@
+import asyncio
 import mimetypes
+from collections.abc import AsyncIterator
 from typing import Annotated
 from uuid import UUID, uuid4
 
-from fastapi import APIRouter, Form, Path, Query, Response, UploadFile
+from fastapi import APIRouter, Depends, Form, Path, Query, Response, UploadFile
 
 from rabiang.accounts.authentication import RequestUser
 from rabiang.core.unit_of_work import RequestUnitOfWork
@@ -14,11 +16,19 @@ from rabiang.files.schemas import FileAccessQuery, FileRef
 from rabiang.organisations.caller import load_caller
 
 MAX_NAME_LENGTH = 255
+MAX_CONCURRENT_STORE_COUNT = 3
 
 router = APIRouter(prefix="/files", tags=["files"])
+store_semaphore = asyncio.Semaphore(MAX_CONCURRENT_STORE_COUNT)
 
 
-@router.post("", status_code=201)
+async def limit_concurrent_stores() -> AsyncIterator[None]:
+    """Storing a received file takes a database connection, and memory for decoding or for S3."""
+    async with store_semaphore:
+        yield
+
+
+@router.post("", status_code=201, dependencies=[Depends(limit_concurrent_stores, scope="function")])
 async def upload_file(
     uow: RequestUnitOfWork,
     user: RequestUser,

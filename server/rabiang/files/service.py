@@ -73,7 +73,11 @@ async def store_file(
     storage = uow.runtime.adapters.file_storage
     await storage.save_file(file.key, content)
     if image:
-        await storage.save_file(file.thumbnail_key, image.thumbnail)
+        try:
+            await storage.save_file(file.thumbnail_key, image.thumbnail)
+        except Exception:
+            await storage.delete_file(file.key)
+            raise
     return file
 
 

@@ -52,6 +52,7 @@ def create_test_settings(database_url, storage_directory, **overrides):
         "public_url": "http://localhost",
         "storage_directory": storage_directory,
         "password_hash_rounds": 4,
+        "requests_per_minute": 1_000_000,
         "smtp_host": "localhost",
         "mail_from": "Rabiang <no-reply@example.com>",
     }
