@@ -8,6 +8,7 @@ from fastapi.middleware.cors import CORSMiddleware
 from rabiang.core import router as system_routes
 from rabiang.core.error_handlers import register_error_handlers
 from rabiang.core.errors import ErrorResponse
+from rabiang.core.rate_limits import RateLimitMiddleware
 from rabiang.core.request_log import RequestLogMiddleware
 from rabiang.core.runtime import Adapters, Runtime
 from rabiang.core.settings import Settings
@@ -47,6 +48,7 @@ def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
     register_socket_handlers(runtime)
     app.mount("/socket.io", socketio.ASGIApp(runtime.socket_server))
     app.add_middleware(BodyLimitMiddleware, runtime=runtime)
+    app.add_middleware(RateLimitMiddleware, runtime=runtime)
     app.add_middleware(RequestLogMiddleware)
     if settings.cors_origins:
         app.add_middleware(

@@ -12,8 +12,12 @@ from sqlalchemy import delete
 from rabiang.accounts.authentication import authenticate_user
 from rabiang.accounts.models import SocketConnection
 from rabiang.accounts.tokens import decode_access_token
-from rabiang.core.error_handlers import convert_to_api_error, convert_validation_error
-from rabiang.core.errors import ApiError, ForbiddenError, NotFoundError
+from rabiang.core.error_handlers import (
+    CONVERTIBLE_ERRORS,
+    convert_to_api_error,
+    convert_validation_error,
+)
+from rabiang.core.errors import ForbiddenError, NotFoundError
 from rabiang.core.events import get_member_room, get_user_room
 from rabiang.core.runtime import Runtime
 from rabiang.core.schemas import ApiModel
@@ -63,8 +67,10 @@ async def handle_connect(
     except ValidationError as error:
         refusal = convert_validation_error(error)
         raise socketio.exceptions.ConnectionRefusedError(refusal.body.code) from error
-    except ApiError as error:
-        raise socketio.exceptions.ConnectionRefusedError(error.body.code) from error
+    # Without a refusal, the app would wait for the handshake's reply and never retry.
+    except CONVERTIBLE_ERRORS as error:
+        refusal = convert_to_api_error(error)
+        raise socketio.exceptions.ConnectionRefusedError(refusal.body.code) from error
 
 
 async def handle_disconnect(runtime: Runtime, socket_id: str, _reason: str) -> None:
@@ -82,6 +88,7 @@ async def run_client_event(
     except ValidationError as error:
         raise convert_validation_error(error) from error
     handshake: Handshake = (await runtime.socket_server.get_session(socket_id))["handshake"]
+    runtime.request_counter.count_token_request(handshake.token)
     async with open_unit_of_work(runtime) as uow:
         login_session_id = decode_access_token(runtime.secret_key, handshake.token)
         caller = await load_caller(uow, login_session_id, handshake.org_id)

@@ -14,6 +14,7 @@ export const XLSX_MIME = 'application/vnd.openxmlformats-officedocument.spreadsh
 
 // A transfer has no overall timeout. It fails only when no byte moves for this long.
 export const STALL_TIMEOUT_MS = 60_000;
+const STORAGE_FULL_STATUS = 507;
 
 const abortWhenStalled = async <Result>(
   { signal, onProgress }: TransferOptions,
@@ -57,7 +58,10 @@ export const postFile = async <Result>(adapters: Adapters, post: FilePost<Result
         fields: post.fields ?? {},
       })
     );
-    if (status >= 500) throw new Error(`upload failed with status=${status}`);
+    // Other 5xx responses can come from a proxy, and have no JSON body.
+    if (status >= 500 && status !== STORAGE_FULL_STATUS) {
+      throw new Error(`upload failed with status=${status}`);
+    }
     if (status >= 400) throw new RefusalError(status, zErrorResponse.parse(JSON.parse(body)));
     return post.responseSchema.parse(JSON.parse(body));
   } catch (error) {

@@ -3,10 +3,12 @@ from datetime import datetime
 from typing import Annotated, Any
 from uuid import UUID, uuid4
 
-from sqlalchemy import URL, DateTime, Enum, MetaData, Text, Uuid, make_url
+from sqlalchemy import URL, DateTime, Dialect, Enum, MetaData, Text, Uuid, event, make_url
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
 from sqlalchemy.orm import DeclarativeBase, mapped_column
+
+from rabiang.core.errors import ServiceUnavailableError
 
 NAMING_CONVENTION = {
     "pk": "pk_%(table_name)s",
@@ -42,8 +44,22 @@ def build_asyncpg_url(database_url: str) -> URL:
     return make_url(database_url).set(drivername="postgresql+asyncpg")
 
 
+def open_connection(
+    dialect: Dialect, _record: object, arguments: list[Any], options: dict[str, Any]
+) -> object:
+    """asyncpg reports an unreachable server as any `OSError`, such as a missing socket file."""
+    try:
+        return dialect.connect(*arguments, **options)
+    except OSError as error:
+        raise ServiceUnavailableError(
+            f"cannot connect to the database: {error.strerror}"
+        ) from error
+
+
 def create_database_engine(database_url: str, pool_size: int) -> AsyncEngine:
     # hide_parameters keeps users' data out of logged exceptions.
-    return create_async_engine(
+    engine = create_async_engine(
         build_asyncpg_url(database_url), pool_size=pool_size, max_overflow=0, hide_parameters=True
     )
+    event.listen(engine.sync_engine, "do_connect", open_connection)
+    return engine

@@ -1,4 +1,6 @@
-from fastapi import APIRouter, Request
+from typing import Annotated
+
+from fastapi import APIRouter, Path, Request
 from fastapi.responses import RedirectResponse
 from sqlalchemy import select
 
@@ -15,6 +17,8 @@ async def check_health(uow: RequestUnitOfWork) -> None:
 
 
 @router.get("/open/{screen}", status_code=307)
-async def open_app_link(screen: str, request: Request) -> RedirectResponse:
+async def open_app_link(
+    screen: Annotated[str, Path(pattern="^[a-z-]{1,40}$")], request: Request
+) -> RedirectResponse:
     """Forward an e-mailed link to the app. Mail clients make only http(s) addresses tappable."""
     return RedirectResponse(f"{APP_SCHEME}://{screen}?{request.url.query}")

@@ -10,6 +10,7 @@ from rabiang.adapters.push import PushSender
 from rabiang.adapters.storage import FileStorage
 from rabiang.core.clock import Clock
 from rabiang.core.database import create_database_engine
+from rabiang.core.request_counter import RequestCounter
 from rabiang.core.settings import Settings
 
 MAX_SOCKET_PAYLOAD_BYTES = 256 * 1024
@@ -35,6 +36,7 @@ class Runtime:
         self.settings = settings
         self.adapters = adapters
         self.secret_key = settings.secret_key.get_secret_value()
+        self.request_counter = RequestCounter(adapters.clock, settings.requests_per_minute)
         self.engine = create_database_engine(settings.database_url, settings.database_pool_size)
         self.create_session = async_sessionmaker(self.engine, expire_on_commit=False)
         # The handshake carries a bearer token and no cookie, so the origin grants nothing.

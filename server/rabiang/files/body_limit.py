@@ -2,8 +2,12 @@ from starlette.datastructures import Headers
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
 from rabiang.accounts.authentication import authenticate_user
-from rabiang.core.error_handlers import build_error_response
-from rabiang.core.errors import ApiError, CoreErrorCode, TooLargeError
+from rabiang.core.error_handlers import (
+    CONVERTIBLE_ERRORS,
+    build_error_response,
+    convert_to_api_error,
+)
+from rabiang.core.errors import CoreErrorCode, TooLargeError
 from rabiang.core.runtime import Runtime
 from rabiang.core.unit_of_work import open_unit_of_work
 from rabiang.files.errors import FileErrorCode
@@ -50,8 +54,8 @@ class BodyLimitMiddleware:
                 async with open_unit_of_work(self.runtime) as uow:
                     await authenticate_user(uow, token)
             check_body_size(int(headers.get("content-length", 0)), scope["path"], is_multipart)
-        except ApiError as error:
-            return await build_error_response(error)(scope, receive, send)
+        except CONVERTIBLE_ERRORS as error:
+            return await build_error_response(convert_to_api_error(error))(scope, receive, send)
         byte_count = 0
 
         async def receive_within_limit() -> Message:

@@ -1,3 +1,6 @@
+from rabiang.files.limits import MAX_JSON_BYTES
+
+
 async def test_health_route_answers(anonymous):
     assert (await anonymous.get("/health")).status_code == 204
 
@@ -26,3 +29,19 @@ async def test_request_log_holds_no_search_text(admin, capsys):
     log = capsys.readouterr().out
     assert "list_members" in log
     assert "somsri" not in log
+
+
+async def test_deeply_nested_json_is_refused(admin):
+    content = "[" * 100_000 + "]" * 100_000
+
+    response = await admin.root.post(
+        "/orgs", content=content, headers={"Content-Type": "application/json"}
+    )
+
+    assert (response.status_code, response.json()["code"]) == (422, "invalid_input")
+
+
+async def test_json_body_past_the_limit_is_refused(admin):
+    response = await admin.root.post("/orgs", json={"name": "a" * MAX_JSON_BYTES})
+
+    assert (response.status_code, response.json()["code"]) == (413, "request_too_large")

@@ -133,5 +133,7 @@ export const common = {
     conflict: 'This already exists or has just changed. Refresh and try again.',
     request_too_large: 'That’s too much to send at once',
     rate_limited: 'Too many attempts. Try again later.',
+    service_unavailable: 'The server is unavailable. Try again in a moment.',
+    storage_full: 'The server is out of space, so this wasn’t saved. Tell your admin.',
   },
 };

@@ -56,6 +56,16 @@ test('an unacknowledged message is resent with the same id before the next one',
   expect(resend.clientId).toBe(first.clientId);
 });
 
+test('a message is resent when the server was unavailable', async () => {
+  const { enqueue, sendEvent, listSentTexts } = startQueue();
+  sendEvent.mockRejectedValueOnce(buildRefusal(503, 'service_unavailable'));
+
+  await enqueue('A');
+  await jest.advanceTimersByTimeAsync(INITIAL_RETRY_DELAY_MS);
+
+  expect(listSentTexts()).toEqual(['A', 'A']);
+});
+
 test('the retry delay doubles', async () => {
   const { enqueue, sendEvent } = startQueue();
   sendEvent.mockRejectedValue(new Error('timeout'));
