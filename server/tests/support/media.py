@@ -17,6 +17,9 @@ class RecordingMediaSession:
     async def set_subscriptions(self, tracks, layer):
         self.tracks = tracks
 
+    async def accept_answer(self, sdp):
+        return None
+
     async def send_keepalive(self):
         return None
 
