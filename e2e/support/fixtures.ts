@@ -1,13 +1,14 @@
 import { test as base, expect, type BrowserContextOptions, type Page } from '@playwright/test';
 
 import { createApi, type Api, type Member } from './api';
-import { startServer } from './server';
+import { startServer, type TestServer } from './server';
 
 const SERVER_TIMEOUT_MS = 180_000;
 
 interface TestFixtures {
   /** For a test that moves the clock, or needs an empty database. */
   hasOwnServer: boolean;
+  server: TestServer;
   serverUrl: string;
   api: Api;
   /** Opens the app on a new phone, signed in as `member` or signed out. */
@@ -18,7 +19,7 @@ interface WorkerFixtures {
   isSeeded: boolean;
   /** Extra environment variables of the test server. */
   serverEnv: object;
-  sharedServerUrl: string;
+  sharedServer: TestServer;
 }
 
 const buildLocalStorage = async (api: Api, { token, userId, orgId }: Member) => {
@@ -35,23 +36,25 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
   serverEnv: [{}, { option: true, scope: 'worker' }],
   hasOwnServer: [false, { option: true }],
 
-  sharedServerUrl: [
+  sharedServer: [
     async ({ isSeeded, serverEnv }, provide) => {
       const server = await startServer({ isSeeded, env: serverEnv });
-      await provide(server.url);
+      await provide(server);
       await server.stop();
     },
     { scope: 'worker', timeout: SERVER_TIMEOUT_MS },
   ],
 
-  serverUrl: [
-    async ({ hasOwnServer, isSeeded, serverEnv, sharedServerUrl }, provide) => {
+  server: [
+    async ({ hasOwnServer, isSeeded, serverEnv, sharedServer }, provide) => {
       const server = hasOwnServer ? await startServer({ isSeeded, env: serverEnv }) : null;
-      await provide(server?.url ?? sharedServerUrl);
+      await provide(server ?? sharedServer);
       await server?.stop();
     },
     { timeout: SERVER_TIMEOUT_MS },
   ],
+
+  serverUrl: ({ server }, provide) => provide(server.url),
 
   api: ({ serverUrl }, provide) => provide(createApi(serverUrl)),
 
