@@ -1,4 +1,5 @@
 import json
+import os
 import secrets
 
 from obstore.exceptions import BaseError
@@ -35,8 +36,6 @@ class SeaweedProcess(ServiceProcess):
             "ip.bind": "127.0.0.1",
             "master.telemetry": "false",
             "master.electionTimeout": "500ms",
-            "master.volumeSizeLimitMB": 1_000,
-            "volume.max": 30,
             "filer.localSocket": "filer.sock",
             "s3": "true",
             "s3.config": "s3.json",
@@ -44,7 +43,10 @@ class SeaweedProcess(ServiceProcess):
             "s3.port.iceberg": 0,
         }
         command = ["weed", "server", *(f"-{name}={value}" for name, value in options.items())]
-        super().__init__(command, directory / "seaweedfs.log", ports["s3.port"], cwd=data_directory)
+        # A new master waits 15 seconds before it creates a second volume, and stalls writes.
+        env = os.environ | {"WEED_MASTER_VOLUME_GROWTH_COPY_1": "1"}
+        log_path = directory / "seaweedfs.log"
+        super().__init__(command, log_path, ports["s3.port"], cwd=data_directory, env=env)
         self.s3_settings = {
             "s3_bucket": BUCKET,
             "s3_endpoint": self.url,
