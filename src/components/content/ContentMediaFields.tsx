@@ -47,7 +47,8 @@ export const VideoField = ({ controls, error }: MediaFieldProps) => {
       <AttachmentField
         label={t('kinds.video')}
         controls={videoControls}
-        sources={['documents']}
+        sources={['videos', 'documents']}
+        isMultiple={false}
         error={refusal ?? error}
       />
       <Text variant="secondary">
@@ -65,6 +66,7 @@ export const CoverField = ({ controls, error }: MediaFieldProps) => {
       label={t('editor.cover')}
       controls={useSingleFileControls(controls)}
       sources={['photos']}
+      isMultiple={false}
       error={error}
     />
   );

@@ -7,7 +7,7 @@ import { LEARNING_AREA_STYLES } from '@/components/curriculum/learningAreas';
 import { Gradient, Icon, RemoteImage, Text, type IconSource } from '@/components/ui';
 import type { ContentKind, LessonSummary } from '@/services/api/generated/types.gen';
 import { fixedColors, radii, spacing } from '@/theme';
-import { formatVideoTime } from '@/utils/videoTime';
+import { formatDuration } from '@/utils/durations';
 
 export const KIND_ICONS: Record<ContentKind, IconSource> = {
   video: Play,
@@ -39,7 +39,7 @@ export const LessonThumbnail = ({ lesson, width = 84 }: LessonThumbnailProps) =>
       {lesson.videoSeconds !== null && (
         <View style={styles.duration}>
           <Text variant="badge" color="onGradient" maxFontSizeMultiplier={1} style={styles.time}>
-            {formatVideoTime(lesson.videoSeconds)}
+            {formatDuration(lesson.videoSeconds)}
           </Text>
         </View>
       )}

@@ -12,7 +12,7 @@ import type { ProgressReporter } from '@/hooks/content/useProgressReporter';
 import type { LessonDetail, LessonVideo } from '@/services/api/generated/types.gen';
 import { getAuthHeaders } from '@/services/api/httpClient';
 import { fixedColors, radii, sizes, spacing } from '@/theme';
-import { formatVideoTime } from '@/utils/videoTime';
+import { formatDuration } from '@/utils/durations';
 
 // A video that was left this close to its end starts again from the beginning.
 const REPLAY_FRACTION = 0.98;
@@ -74,7 +74,7 @@ export const LessonVideoPlayer = (props: LessonVideoPlayerProps) => {
 
   const playLabel =
     startSeconds >= 1
-      ? t('video.resume', { time: formatVideoTime(startSeconds) })
+      ? t('video.resume', { time: formatDuration(startSeconds) })
       : t('video.play');
   const label = hasFailed ? t('video.failed') : playLabel;
   const coverUrl = lesson.content?.coverUrl;

@@ -138,7 +138,7 @@ export const MediaFields = ({ form: { control, setValue }, media, error }: Media
         <AttachmentField
           label={t('form.mediaFile')}
           controls={media}
-          sources={['documents', 'photos']}
+          sources={['documents', 'photos', 'videos']}
           mimes={MEDIA_MIMES}
           isMultiple={false}
           error={error}

@@ -11,7 +11,7 @@ import { showToast } from '@/store/feedback';
 import { radii, spacing, usePalette, type Tone } from '@/theme';
 import { getRemainingSeconds } from '@/utils/examClock';
 import { playLightHaptic } from '@/utils/haptics';
-import { formatVideoTime } from '@/utils/videoTime';
+import { formatDuration } from '@/utils/durations';
 
 // Shorter than a second, so that the display never skips one.
 const TICK_INTERVAL_MS = 250;
@@ -34,7 +34,7 @@ export const ExamTimer = ({ attemptId }: { attemptId: string }) => {
   const warning = WARNINGS.find(({ minutes }) => seconds <= minutes * 60);
   const announcedWarning = useRef(warning);
   const tone = warning?.tone ?? 'blue';
-  const time = formatVideoTime(seconds);
+  const time = formatDuration(seconds);
 
   useEffect(() => {
     const timer = setInterval(() => setSeconds(readRemainingSeconds(attemptId)), TICK_INTERVAL_MS);
