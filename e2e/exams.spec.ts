@@ -97,7 +97,9 @@ test('acceptance 10: 7 correct answers of 10 score 70', async ({ api, openApp })
   await confirmDialog(page, 'Submit');
 
   await expectScore(page, 70);
-  await pressButton(page, 'Review wrong answers');
+  await expect(findText(page, '2 wrong')).toBeVisible();
+  await expect(findText(page, '1 not answered')).toBeVisible();
+  await pressButton(page, 'Review missed questions');
   await expect(findText(page, 'Question 8 of 10')).toBeVisible();
   await expect(findText(page, 'Your answer')).toBeVisible();
 });

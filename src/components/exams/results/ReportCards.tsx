@@ -1,5 +1,3 @@
-import Check from 'lucide-react-native/icons/check';
-import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 
 import { QuestionGrid } from '@/components/exams/QuestionGrid';
@@ -11,6 +9,8 @@ import { getOutcome, OUTCOME_STYLES } from './itemOutcomes';
 import { LessonSuggestion } from './LessonSuggestion';
 import { ScoreRing } from './ScoreRing';
 import { StandardResults } from './StandardResults';
+
+const TALLIED_OUTCOMES = ['correct', 'wrong', 'unanswered'] as const;
 
 const getPraise = (score: number) => {
   if (score >= 80) return 'excellent';
@@ -25,9 +25,13 @@ interface ReportCardsProps {
 
 export const ReportCards = ({ result, report, onPressQuestion }: ReportCardsProps) => {
   const { t } = useTranslation('exams');
-  const { score, correctCount, questionCount, classMean } = report;
+  const { score, classMean } = report;
   const elapsedMs = Date.parse(result.finishedAt) - Date.parse(result.startedAt);
   const name = getGivenName(result.studentName);
+  const tallies = TALLIED_OUTCOMES.map(outcome => ({
+    outcome,
+    total: report.items.filter(item => getOutcome(item) === outcome).length,
+  })).filter(({ outcome, total }) => total > 0 || outcome === 'correct');
   const cells = report.items.map((item, position) => ({
     ...OUTCOME_STYLES[getOutcome(item)],
     label: joinDetails(
@@ -46,16 +50,13 @@ export const ReportCards = ({ result, report, onPressQuestion }: ReportCardsProp
               {result.isOwn ? t(`result.praise.${getPraise(score)}`, { name }) : result.studentName}
             </Text>
             <Row gap="xs" wrap>
-              <Badge
-                tone="green"
-                icon={Check}
-                label={t('result.correct', { total: correctCount })}
-              />
-              <Badge
-                tone="red"
-                icon={X}
-                label={t('result.wrong', { total: questionCount - correctCount })}
-              />
+              {tallies.map(({ outcome, total }) => (
+                <Badge
+                  key={outcome}
+                  {...OUTCOME_STYLES[outcome]}
+                  label={t(`result.tallies.${outcome}`, { total })}
+                />
+              ))}
             </Row>
             <Text variant="secondary">
               {joinDetails(

@@ -8,7 +8,7 @@ import type { ExamItemResult } from '@/services/api/generated/types.gen';
 export const OUTCOME_STYLES = {
   correct: { tone: 'green', icon: Check },
   wrong: { tone: 'red', icon: X },
-  unanswered: { tone: 'red', icon: Minus },
+  unanswered: { tone: 'amber', icon: Minus },
   voided: { tone: 'gray', icon: Ban },
 } as const;
 
