@@ -2,7 +2,6 @@ import type { ComponentType, Ref } from 'react';
 
 export interface WebPage {
   url: string;
-  title: string;
   canGoBack: boolean;
   canGoForward: boolean;
 }
@@ -22,9 +21,12 @@ export interface WebViewProps {
   onOpenWindow: (url: string) => void;
   /** Called for a download that the platform does not save by itself. */
   onDownload: (url: string) => void;
+  /** The toasts of a download that the platform saves by itself. */
+  downloadMessages: { started: string; permissionDenied: string };
   onNavigate: (page: WebPage) => void;
   onProgress: (fraction: number) => void;
-  onError: () => void;
+  /** `canReload` is false when the view holds no page, or its process has ended. */
+  onError: (canReload: boolean) => void;
 }
 
 export interface ExternalApps {

@@ -22,10 +22,10 @@ export const BrowserWebView = ({
   }));
 
   const reportLoadStart = useEffectEvent(() => {
-    onNavigate({ url, title: '', canGoBack: index > 0, canGoForward: index < urls.length - 1 });
+    onNavigate({ url, canGoBack: index > 0, canGoForward: index < urls.length - 1 });
     onProgress(0.3);
     // A frame has no error event.
-    fetch(url, { mode: 'no-cors', credentials: 'omit' }).catch(() => onError());
+    fetch(url, { mode: 'no-cors', credentials: 'omit' }).catch(() => onError(true));
   });
   useEffect(() => reportLoadStart(), [url, loadCount]);
 

@@ -1,22 +1,45 @@
 import { useImperativeHandle, useRef } from 'react';
+import { Platform } from 'react-native';
 import { WebView } from 'react-native-webview';
 
-import type { WebViewProps } from '@/adapters/portal';
+import type { WebPage, WebViewProps } from '@/adapters/portal';
 
 // The library hands a URL outside its whitelist to Linking, without asking `shouldLoad`.
 const EVERY_ORIGIN = ['*'];
 
+const toWebPage = ({ url, canGoBack, canGoForward }: WebPage): WebPage => ({
+  url,
+  canGoBack,
+  canGoForward,
+});
+
+/**
+ * iOS reports a navigation before it commits. If it then fails or becomes a download, the previous
+ * page stays in the view and no event says so. Android instead commits an error page to the history.
+ */
 export const NativeWebView = ({ ref, ...props }: WebViewProps) => {
-  const { initialUrl, shouldLoad, onOpenWindow, onDownload, onNavigate, onProgress, onError } =
-    props;
+  const { initialUrl, downloadMessages, shouldLoad } = props;
+  const { onOpenWindow, onDownload, onNavigate, onProgress, onError } = props;
   const webViewRef = useRef<WebView<object>>(null);
+  const loadedPage = useRef<WebPage>(null);
+  const requestedUrl = useRef(initialUrl);
+  const hasUncommittedFailure = useRef(false);
+
+  const loadUrl = (url: string) =>
+    webViewRef.current?.injectJavaScript(`location.assign(${JSON.stringify(url)}); true;`);
+
+  const restoreLoadedPage = () => {
+    hasUncommittedFailure.current = false;
+    if (loadedPage.current) onNavigate(loadedPage.current);
+  };
 
   useImperativeHandle(ref, () => ({
-    goBack: () => webViewRef.current?.goBack(),
+    goBack: () =>
+      hasUncommittedFailure.current ? restoreLoadedPage() : webViewRef.current?.goBack(),
     goForward: () => webViewRef.current?.goForward(),
-    reload: () => webViewRef.current?.reload(),
-    loadUrl: url =>
-      webViewRef.current?.injectJavaScript(`location.assign(${JSON.stringify(url)}); true;`),
+    reload: () =>
+      hasUncommittedFailure.current ? loadUrl(requestedUrl.current) : webViewRef.current?.reload(),
+    loadUrl,
   }));
 
   return (
@@ -29,21 +52,36 @@ export const NativeWebView = ({ ref, ...props }: WebViewProps) => {
       allowsBackForwardNavigationGestures
       allowsFullscreenVideo
       allowsInlineMediaPlayback
+      // Android does not send `isTopFrame`.
       onShouldStartLoadWithRequest={({ url, isTopFrame }) => shouldLoad(url, isTopFrame !== false)}
       onOpenWindow={({ nativeEvent }) => onOpenWindow(nativeEvent.targetUrl)}
       // iOS only. Android's DownloadManager saves the file.
-      onFileDownload={({ nativeEvent }) => onDownload(nativeEvent.downloadUrl)}
-      onNavigationStateChange={({ url, title, canGoBack, canGoForward }) =>
-        onNavigate({ url, title, canGoBack, canGoForward })
-      }
+      onFileDownload={({ nativeEvent }) => {
+        restoreLoadedPage();
+        onDownload(nativeEvent.downloadUrl);
+      }}
+      downloadingMessage={downloadMessages.started}
+      lackPermissionToDownloadMessage={downloadMessages.permissionDenied}
+      onLoadStart={({ nativeEvent }) => {
+        requestedUrl.current = nativeEvent.url;
+        hasUncommittedFailure.current = false;
+      }}
+      onLoad={({ nativeEvent }) => {
+        loadedPage.current = toWebPage(nativeEvent);
+      }}
+      onNavigationStateChange={page => onNavigate(toWebPage(page))}
       onLoadProgress={({ nativeEvent }) => onProgress(nativeEvent.progress)}
       onError={event => {
         // Keeps the library from drawing its own error page.
         event.preventDefault();
-        onError();
+        if (event.nativeEvent.didFailProvisionalNavigation && loadedPage.current) {
+          hasUncommittedFailure.current = true;
+          onNavigate({ url: requestedUrl.current, canGoBack: true, canGoForward: false });
+        }
+        onError(Platform.OS === 'android' || !!loadedPage.current);
       }}
-      onContentProcessDidTerminate={() => onError()}
-      onRenderProcessGone={() => onError()}
+      onContentProcessDidTerminate={() => onError(false)}
+      onRenderProcessGone={() => onError(false)}
     />
   );
 };

@@ -11,7 +11,6 @@ import { useExternalOpener } from './usePortalItemActions';
 
 const buildFirstPage = (url: string): WebPage => ({
   url,
-  title: '',
   canGoBack: false,
   canGoForward: false,
 });
@@ -20,11 +19,10 @@ export const useWebBrowser = (startUrl: string) => {
   const { t } = useTranslation('portal');
   const openExternally = useExternalOpener();
   const webViewRef = useRef<WebViewHandle>(null);
-  // A web view whose load failed may hold no page to reload, so a retry mounts a new one.
   const [mount, setMount] = useState({ key: 0, url: startUrl });
   const [page, setPage] = useState(buildFirstPage(startUrl));
   const [progress, setProgress] = useState(0);
-  const [hasFailed, setHasFailed] = useState(false);
+  const [failure, setFailure] = useState<{ canReload: boolean } | null>(null);
 
   const confirmOpen = async (kind: 'app' | 'download', url: string) => {
     const isConfirmed = await askConfirmation({
@@ -46,19 +44,19 @@ export const useWebBrowser = (startUrl: string) => {
   };
 
   const goBack = () => {
-    setHasFailed(false);
+    setFailure(null);
     webViewRef.current?.goBack();
   };
   const goForward = () => {
-    setHasFailed(false);
+    setFailure(null);
     webViewRef.current?.goForward();
   };
+  // A new view starts with no cookies or history, so one is mounted only when it must be.
   const reload = () => {
-    if (!hasFailed) return webViewRef.current?.reload();
+    setFailure(null);
+    if (!failure || failure.canReload) return webViewRef.current?.reload();
     setMount({ key: mount.key + 1, url: page.url });
-    setPage(buildFirstPage(page.url));
     setProgress(0);
-    setHasFailed(false);
   };
   useAndroidBack(useIsFocused() && page.canGoBack, goBack);
 
@@ -70,11 +68,18 @@ export const useWebBrowser = (startUrl: string) => {
       if (shouldLoad(url, true) && isWebUrl(url)) webViewRef.current?.loadUrl(url);
     },
     onDownload: url => (isWebUrl(url) ? void confirmOpen('download', url) : showRefusal()),
+    downloadMessages: {
+      started: t('browser.download.started'),
+      permissionDenied: t('browser.download.permissionDenied'),
+    },
     // `about:blank` and the engine's own error page have no address to show or share.
     onNavigate: next =>
       setPage(current => (isWebUrl(next.url) ? next : { ...next, url: current.url })),
     onProgress: setProgress,
-    onError: () => setHasFailed(true),
+    onError: canReload => {
+      setFailure({ canReload });
+      if (!canReload) setPage(current => buildFirstPage(current.url));
+    },
   };
 
   return {
@@ -82,7 +87,7 @@ export const useWebBrowser = (startUrl: string) => {
     webViewProps,
     page,
     progress,
-    hasFailed,
+    hasFailed: !!failure,
     goBack,
     goForward,
     reload,

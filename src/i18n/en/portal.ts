@@ -51,6 +51,8 @@ export const portal = {
     download: {
       title: 'Download this file?',
       message: 'Your phone’s browser will save it.',
+      started: 'Saving to Downloads',
+      permissionDenied: 'To download files, allow storage in your phone’s settings',
     },
   },
   failure: {
