@@ -9,6 +9,7 @@ import {
   pressButton,
   pressTab,
 } from './support/actions';
+import { dragOnto } from './support/dragging';
 import { expect, test } from './support/fixtures';
 import {
   createPortalItem,
@@ -105,23 +106,37 @@ test('an admin pastes links, drags one, and undoes a delete', async ({ api, open
   await pressButton(page, 'Check the links');
   await expect(findText(page, 'Line 2 has no web address')).toBeVisible();
   await pressButton(page, 'Add 2 links');
-  await expect(findText(page, 'Tools · 2')).toBeVisible();
+  await expect(findText(page, '2 items')).toBeVisible();
 
-  await page.getByLabel('Reorder Wiki').hover();
-  const handle = (await page.getByLabel('Reorder Wiki').boundingBox())!;
-  await page.mouse.down();
-  await page.waitForTimeout(300);
-  await page.mouse.move(handle.x + handle.width / 2, handle.y - 80, { steps: 20 });
-  await page.waitForTimeout(300);
-  await page.mouse.up();
+  await dragOnto(page.getByLabel('Reorder Wiki'), findText(page, 'Mail'));
   await expect.poll(listTitles).toEqual(['Wiki', 'Mail']);
 
   await pressButton(page, /^Wiki/);
   await pressButton(page, 'Delete');
   await expect.poll(listTitles).toEqual(['Mail']);
   await pressButton(page, 'Undo');
-  await expect(findText(page, 'Tools · 2')).toBeVisible();
+  await expect(findText(page, '2 items')).toBeVisible();
   expect(await listTitles()).toEqual(['Wiki', 'Mail']);
+});
+
+test('an admin drags an item into another section', async ({ api, openApp }) => {
+  const { admin } = await api.createOrganisation('work');
+  const sectionId = randomUUID();
+  await admin.callApi('POST', '/portal/sections', { id: sectionId, title: 'Tools' });
+  await createPortalItem(admin, 'Mail', { sectionId });
+  await createPortalItem(admin, 'Wiki');
+  const page = await openApp(admin);
+  await openLink(page, 'portal/manage');
+
+  await dragOnto(page.getByLabel('Reorder Wiki'), findText(page, 'Mail'));
+
+  await expect(page.getByRole('button', { name: /^Tools\s*2 items/ })).toBeVisible();
+  await expect
+    .poll(async () => (await admin.callApi('GET', '/portal')).items)
+    .toMatchObject([
+      { title: 'Wiki', sectionId },
+      { title: 'Mail', sectionId },
+    ]);
 });
 
 test('an uploaded video resumes where it stopped', async ({ api, openApp }) => {

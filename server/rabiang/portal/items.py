@@ -14,13 +14,14 @@ from rabiang.portal.audience import get_today
 from rabiang.portal.errors import PortalErrorCode
 from rabiang.portal.item_validation import build_audience_columns, build_item_columns
 from rabiang.portal.models import BrokenLinkReport, PortalItem, PortalItemKind, TileIcon, TileTone
-from rabiang.portal.ordering import reserve_positions
+from rabiang.portal.ordering import move_record, reserve_positions
 from rabiang.portal.schemas import (
     MAX_PASTED_LINK_COUNT,
     PastedLink,
     PastedLinkStatus,
     PortalItemCreate,
     PortalItemInput,
+    PortalItemMove,
     PortalLinkBatch,
 )
 from rabiang.portal.sections import require_live_section
@@ -70,6 +71,13 @@ async def update_item(
     item.notify_at = compute_notify_at(uow, caller, request)
     if get_target(item) != previous_target:
         await clear_reports(uow, item)
+
+
+async def move_item(uow: UnitOfWork, caller: Caller, item_id: UUID, move: PortalItemMove) -> None:
+    item = await get_managed_item(uow, caller, item_id)
+    await require_live_section(uow, caller, move.section_id)
+    item.section_id = move.section_id
+    await move_record(uow, item, move.after_id)
 
 
 async def clear_reports(uow: UnitOfWork, item: PortalItem) -> None:

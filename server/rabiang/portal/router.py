@@ -20,6 +20,7 @@ from rabiang.portal.schemas import (
     PastedLinksText,
     PortalItemCreate,
     PortalItemInput,
+    PortalItemMove,
     PortalLinkBatch,
     PortalMove,
     PortalOverview,
@@ -107,9 +108,9 @@ async def restore_portal_item(
 
 @router.post("/items/{itemId}/move", status_code=204)
 async def move_portal_item(
-    uow: RequestUnitOfWork, caller: PortalWriter, item_id: PortalItemId, body: PortalMove
+    uow: RequestUnitOfWork, caller: PortalWriter, item_id: PortalItemId, body: PortalItemMove
 ) -> None:
-    await move_record(uow, await get_managed_item(uow, caller, item_id), body.after_id)
+    await items.move_item(uow, caller, item_id, body)
 
 
 @router.delete("/items/{itemId}/reports", status_code=204)

@@ -125,6 +125,10 @@ class PortalMove(ApiModel):
     after_id: UUID | None = Field(description="The record that it now follows. Null for the first")
 
 
+class PortalItemMove(PortalMove):
+    section_id: UUID | None = None
+
+
 class PastedLinksText(ApiModel):
     text: Annotated[str, StringConstraints(min_length=1, max_length=50_000)]
 

@@ -136,6 +136,29 @@ async def test_concurrent_moves_all_take_effect(school, admin):
     assert await list_titles(admin) == list("DBACE")
 
 
+async def test_item_moves_into_another_section(admin):
+    section_id = await create_section(admin)
+    moved_id = await create_item(admin, "A")
+    after_id = await create_item(admin, "B", sectionId=section_id)
+
+    move = {"afterId": after_id, "sectionId": section_id}
+    await admin.post(f"/portal/items/{moved_id}/move", json=move)
+
+    items = await list_items(admin)
+    assert [(item["title"], item["sectionId"]) for item in items] == [
+        ("B", section_id),
+        ("A", section_id),
+    ]
+
+
+async def test_item_does_not_move_into_a_section_of_another_organisation(admin, outsider):
+    move = {"afterId": None, "sectionId": await create_section(outsider)}
+
+    response = await admin.post(f"/portal/items/{await create_item(admin)}/move", json=move)
+
+    assert response.json()["code"] == "portal_section_gone"
+
+
 async def test_section_moves(admin):
     await create_section(admin, "A")
     await admin.post(

@@ -1,158 +1,125 @@
-import { useNavigation } from '@react-navigation/native';
-import CalendarClock from 'lucide-react-native/icons/calendar-clock';
-import CalendarX from 'lucide-react-native/icons/calendar-x';
-import Flag from 'lucide-react-native/icons/flag';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import Link from 'lucide-react-native/icons/link';
 import Pin from 'lucide-react-native/icons/pin';
-import Users from 'lucide-react-native/icons/users';
-import type { ReactNode } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { Column, EmptyState, Icon, SortableList, Text, Touchable } from '@/components/ui';
 import {
-  Badge,
-  ChipFilter,
-  Column,
-  EmptyState,
-  Row,
-  RowGroup,
-  SortableList,
-  Text,
-  Touchable,
-} from '@/components/ui';
-import { useDateFormatter } from '@/hooks/app/useDateFormatter';
+  getDestination,
+  listManagedRows,
+  type ManagedRow,
+  type SectionRow,
+} from '@/hooks/portal/managedRows';
 import { usePortalReordering } from '@/hooks/portal/usePortalManagement';
-import type { ManagedPortal, ManagedPortalItem } from '@/services/api/generated/types.gen';
-import { spacing } from '@/theme';
+import type { ManagedPortal } from '@/services/api/generated/types.gen';
+import { sizes, spacing } from '@/theme';
 
 import { useAudienceFormatter } from './AudienceField';
-import { PortalItemIcon, useItemDescription } from './PortalTiles';
+import { ManagedItemRow } from './ManagedItemRow';
 
-interface ManagedItemRowProps {
-  item: ManagedPortalItem;
-  audienceText: string;
-  dragHandle: ReactNode;
+// A list that can be dragged is not virtualised, so a larger Portal starts with its sections collapsed.
+const MAX_EXPANDED_ITEM_COUNT = 50;
+
+interface SectionHeadingProps {
+  row: SectionRow;
+  isExpanded: boolean;
+  onPress: () => void;
 }
 
-const ManagedItemRow = ({ item, audienceText, dragHandle }: ManagedItemRowProps) => {
+const SectionHeading = ({ row, isExpanded, onPress }: SectionHeadingProps) => {
   const { t } = useTranslation('portal');
-  const navigation = useNavigation();
-  const { formatDate } = useDateFormatter();
-  const describeItem = useItemDescription();
-  const badges = [
-    item.reportCount > 0 && (
-      <Badge
-        key="reports"
-        tone="red"
-        icon={Flag}
-        label={t('manage.reportCount', { count: item.reportCount })}
-      />
-    ),
-    item.status === 'scheduled' && !!item.showFrom && (
-      <Badge
-        key="scheduled"
-        tone="amber"
-        icon={CalendarClock}
-        label={t('manage.scheduled', { date: formatDate(item.showFrom) })}
-      />
-    ),
-    item.status === 'expired' && (
-      <Badge key="expired" icon={CalendarX} label={t('manage.expired')} />
-    ),
-    item.isFeatured && <Badge key="featured" tone="cyan" icon={Pin} label={t('featured')} />,
-    !!audienceText && <Badge key="audience" tone="indigo" icon={Users} label={audienceText} />,
-  ].filter(Boolean);
 
   return (
-    <RowGroup style={styles.card}>
-      <Row gap="none">
-        <Touchable
-          onPress={() => navigation.navigate('PortalItemForm', { itemId: item.id })}
-          style={styles.row}
-        >
-          <PortalItemIcon item={item} />
-          <Column fill gap="none">
-            <Text variant="strong" numberOfLines={2}>
-              {item.title}
-            </Text>
-            <Text variant="secondary" numberOfLines={1}>
-              {describeItem(item)}
-            </Text>
-            {badges.length > 0 && (
-              <Row gap="xs" wrap style={styles.badges}>
-                {badges}
-              </Row>
-            )}
-          </Column>
-        </Touchable>
-        {dragHandle}
-      </Row>
-    </RowGroup>
+    <Touchable aria-expanded={isExpanded} onPress={onPress} style={styles.heading}>
+      <Column fill>
+        <Text variant="header">{row.title ?? t('unsectioned')}</Text>
+      </Column>
+      <Text variant="secondary">{t('sections.itemCount', { count: row.itemCount })}</Text>
+      <Icon source={isExpanded ? ChevronDown : ChevronRight} color="mutedText" />
+    </Touchable>
   );
 };
 
-interface ManagedItemListProps {
-  portal: ManagedPortal;
-  sectionId: string | null;
-  onSectionChange: (sectionId: string | null) => void;
-}
-
-/** One section at a time, because a list that can be dragged is not virtualised. */
-export const ManagedItemList = ({ portal, sectionId, onSectionChange }: ManagedItemListProps) => {
+/** Every section in one list. An item that is dropped under a heading moves to that section. */
+export const ManagedItemList = ({ portal }: { portal: ManagedPortal }) => {
   const { t } = useTranslation('portal');
   const formatAudience = useAudienceFormatter();
   const { moveItem } = usePortalReordering(portal);
-  const listItems = (id: string | null) => portal.items.filter(item => item.sectionId === id);
-  const items = listItems(sectionId);
-  const options = [...portal.sections, { id: null, title: t('unsectioned') }].map(
-    ({ id, title }) => ({
-      value: id,
-      label: `${title} · ${listItems(id).length}`,
-    })
+  const [expansionBySectionId, setExpansionBySectionId] = useState(
+    new Map<string | null, boolean>()
+  );
+  const hasSections = portal.sections.length > 0;
+
+  const isExpanded = (sectionId: string | null) =>
+    !hasSections ||
+    (expansionBySectionId.get(sectionId) ?? portal.items.length <= MAX_EXPANDED_ITEM_COUNT);
+  const setIsExpanded = (sectionId: string | null, value: boolean) =>
+    setExpansionBySectionId(current => new Map(current).set(sectionId, value));
+
+  // The first heading stays outside the list, so that no item can be dropped above it.
+  const [firstRow, ...rows] = listManagedRows(portal, isExpanded);
+
+  const dropRow = (reorderedRows: ManagedRow[], row: ManagedRow, index: number) => {
+    const previousRow = reorderedRows[index - 1] ?? firstRow;
+    if (row.kind !== 'item' || !previousRow) return;
+    const destination = getDestination(previousRow);
+    setIsExpanded(destination.sectionId, true);
+    moveItem(row.item, destination);
+  };
+
+  const renderHeading = (row: SectionRow) => (
+    <SectionHeading
+      row={row}
+      isExpanded={isExpanded(row.sectionId)}
+      onPress={() => setIsExpanded(row.sectionId, !isExpanded(row.sectionId))}
+    />
   );
 
+  if (portal.items.length === 0) {
+    return (
+      <EmptyState
+        icon={LayoutGrid}
+        accentIcons={[Pin, Link]}
+        tone="indigo"
+        title={t('manage.emptyTitle')}
+        message={t('empty.admin')}
+      />
+    );
+  }
   return (
-    <>
-      {portal.sections.length > 0 && (
-        <ChipFilter options={options} value={sectionId} onChange={onSectionChange} />
-      )}
-      {items.length === 0 ? (
-        <EmptyState
-          icon={LayoutGrid}
-          accentIcons={[Pin, Link]}
-          tone="indigo"
-          title={t('manage.emptyTitle')}
-          message={t('empty.admin')}
-        />
-      ) : (
-        <SortableList
-          key={sectionId}
-          items={items}
-          getKey={item => item.id}
-          getLabel={item => item.title}
-          onReorder={moveItem}
-          renderItem={(item, dragHandle) => (
+    <Column gap="sm">
+      {hasSections && firstRow?.kind === 'section' && renderHeading(firstRow)}
+      <SortableList
+        items={rows}
+        getKey={row => row.key}
+        getLabel={row => (row.kind === 'item' ? row.item.title : '')}
+        onReorder={dropRow}
+        renderItem={(row, dragHandle) =>
+          row.kind === 'section' ? (
+            renderHeading(row)
+          ) : (
             <ManagedItemRow
-              item={item}
-              audienceText={formatAudience(item.audience)}
+              item={row.item}
+              audienceText={formatAudience(row.item.audience)}
               dragHandle={dragHandle}
             />
-          )}
-        />
-      )}
-    </>
+          )
+        }
+      />
+    </Column>
   );
 };
 
 const styles = StyleSheet.create({
-  card: { paddingRight: 0 },
-  row: {
-    flex: 1,
+  heading: {
+    minHeight: sizes.touchTarget,
+    paddingRight: spacing.gap,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.gap,
-    paddingVertical: spacing.gap,
+    gap: spacing.sm,
   },
-  badges: { marginTop: spacing.xs },
 });

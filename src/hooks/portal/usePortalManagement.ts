@@ -20,6 +20,8 @@ import type {
 } from '@/services/api/generated/types.gen';
 import { showToast } from '@/store/feedback';
 
+import type { ItemDestination } from './managedRows';
+
 export const usePortalItemDeletion = (onDeleted?: () => void) => {
   const { t } = useTranslation(['portal', 'common']);
   const { orgId } = useMembership();
@@ -78,11 +80,12 @@ export const usePortalReordering = (portal: ManagedPortal) => {
   };
 
   return {
-    moveItem: (sectionItems: ManagedPortalItem[], item: ManagedPortalItem, index: number) => {
-      const otherItems = portal.items.filter(other => other.sectionId !== item.sectionId);
-      showOrder({ items: [...otherItems, ...sectionItems] });
-      const body = { afterId: sectionItems[index - 1]?.id ?? null };
-      itemMove.mutate({ path: { orgId, itemId: item.id }, body });
+    moveItem: (item: ManagedPortalItem, destination: ItemDestination) => {
+      const items = portal.items.filter(other => other.id !== item.id);
+      const index = items.findIndex(other => other.id === destination.afterId) + 1;
+      items.splice(index, 0, { ...item, sectionId: destination.sectionId });
+      showOrder({ items });
+      itemMove.mutate({ path: { orgId, itemId: item.id }, body: destination });
     },
     moveSection: (
       sections: PortalSectionSummary[],

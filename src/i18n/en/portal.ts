@@ -83,7 +83,7 @@ export const portal = {
       usage: 'Usage',
     },
     addItem: 'Add an item',
-    emptyTitle: 'No items here yet',
+    emptyTitle: 'No items yet',
     itemDeleted: 'Item deleted',
     sectionDeleted: 'Section deleted. Its items are in General.',
     scheduled: 'From {{date}}',

@@ -85,7 +85,7 @@ export const portal: typeof english = {
       usage: 'การใช้งาน',
     },
     addItem: 'เพิ่มรายการ',
-    emptyTitle: 'ยังไม่มีรายการในหมวดนี้',
+    emptyTitle: 'ยังไม่มีรายการ',
     itemDeleted: 'ลบรายการแล้ว',
     sectionDeleted: 'ลบหมวดแล้ว รายการย้ายไปอยู่หมวดทั่วไป',
     scheduled: 'เริ่ม {{date}}',

@@ -31,17 +31,6 @@ import { zPortalItemKind } from '@/services/api/generated/zod.gen';
 const TAB_NAMES = ['items', 'sections', 'usage'] as const;
 const KIND_ICONS = { link: Link, app: Smartphone, media: CirclePlay };
 
-/** Null is the items with no section. With no valid choice, the first section that has items. */
-const resolveSectionId = (
-  portal: ManagedPortal | undefined,
-  chosenId: string | null | undefined
-) => {
-  const ids = [...(portal?.sections.map(section => section.id) ?? []), null];
-  if (chosenId !== undefined && ids.includes(chosenId)) return chosenId;
-  const firstUsedIndex = ids.findIndex(id => portal?.items.some(item => item.sectionId === id));
-  return ids[Math.max(firstUsedIndex, 0)] ?? null;
-};
-
 interface SectionSheetState {
   key: number;
   isOpen: boolean;
@@ -52,10 +41,9 @@ export const PortalManageScreen = ({ navigation }: ScreenProps<'PortalManage'>) 
   const { t } = useTranslation('portal');
   const query = useManagedPortalQuery();
   const [tabName, setTabName] = useState<(typeof TAB_NAMES)[number]>('items');
-  const [chosenSectionId, setChosenSectionId] = useState<string | null>();
   const [isAddSheetOpen, setIsAddSheetOpen] = useState(false);
   const [sectionSheet, setSectionSheet] = useState<SectionSheetState>({ key: 0, isOpen: false });
-  const sectionId = resolveSectionId(query.data, chosenSectionId);
+  const sectionId = query.data?.sections[0]?.id ?? null;
   const reportedCount = query.data?.items.filter(item => item.reportCount > 0).length ?? 0;
 
   const openSectionSheet = (section?: PortalSectionSummary) =>
@@ -69,7 +57,7 @@ export const PortalManageScreen = ({ navigation }: ScreenProps<'PortalManage'>) 
         onPress={() => setIsAddSheetOpen(true)}
       />
     ),
-    sections: <FloatingButton icon={Plus} label={t('sections.add')} onPress={openSectionSheet} />,
+    sections: <FloatingButton icon={Plus} label={t('sections.add')} onPress={() => openSectionSheet()} />,
     usage: null,
   };
 
@@ -83,7 +71,7 @@ export const PortalManageScreen = ({ navigation }: ScreenProps<'PortalManage'>) 
           action={{ label: t('manage.review'), onPress: () => setTabName('usage') }}
         />
       )}
-      <ManagedItemList portal={portal} sectionId={sectionId} onSectionChange={setChosenSectionId} />
+      <ManagedItemList portal={portal} />
     </>
   );
 
