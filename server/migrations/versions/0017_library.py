@@ -97,7 +97,8 @@ def upgrade() -> None:
         sa.Column("plain_text", sa.Text(), nullable=False),
         sa.Column("search_title", sa.Text(), nullable=False),
         sa.Column("search_body", sa.Text(), nullable=False),
-        sa.Column("search_grams", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("title_grams", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("body_grams", postgresql.ARRAY(sa.Text()), nullable=False),
         sa.Column("revision", sa.Integer(), nullable=False),
         sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
@@ -150,9 +151,17 @@ def upgrade() -> None:
         postgresql_with={"fastupdate": "off"},
     )
     op.create_index(
-        op.f("ix_library_documents_search_grams"),
+        op.f("ix_library_documents_title_grams"),
         "library_documents",
-        ["search_grams"],
+        ["title_grams"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_with={"fastupdate": "off"},
+    )
+    op.create_index(
+        op.f("ix_library_documents_body_grams"),
+        "library_documents",
+        ["body_grams"],
         unique=False,
         postgresql_using="gin",
         postgresql_with={"fastupdate": "off"},

@@ -18,13 +18,13 @@ class LibraryDocumentKind(StrEnum):
     ARTICLE = "article"
 
 
-def build_trigram_index(column_name: str) -> Index:
+def build_gin_index(column_name: str, operator_class: str | None = None) -> Index:
     # A pending list would be scanned by every search until the next vacuum.
     return Index(
         None,
         column_name,
         postgresql_using="gin",
-        postgresql_ops={column_name: "gin_trgm_ops"},
+        postgresql_ops={column_name: operator_class} if operator_class else {},
         postgresql_with={"fastupdate": "off"},
     )
 
@@ -46,9 +46,10 @@ class LibraryDocument(Base):
         Index(None, "org_id", "updated_at", "id"),
         Index(None, "category_id", "updated_at", "id"),
         Index(None, "deleted_at", postgresql_where=text("deleted_at IS NOT NULL")),
-        build_trigram_index("search_title"),
-        build_trigram_index("search_body"),
-        Index(None, "search_grams", postgresql_using="gin", postgresql_with={"fastupdate": "off"}),
+        build_gin_index("search_title", "gin_trgm_ops"),
+        build_gin_index("search_body", "gin_trgm_ops"),
+        build_gin_index("title_grams"),
+        build_gin_index("body_grams"),
     )
 
     id: Mapped[PrimaryKey]
@@ -66,8 +67,9 @@ class LibraryDocument(Base):
     plain_text: Mapped[str] = mapped_column(default="")
     search_title: Mapped[str]
     search_body: Mapped[str] = mapped_column(default="")
-    # Each character and pair of characters, for the queries that have no trigram.
-    search_grams: Mapped[list[str]]
+    # Short substrings, for the queries that have no trigram.
+    title_grams: Mapped[list[str]]
+    body_grams: Mapped[list[str]]
     revision: Mapped[int] = mapped_column(default=1)
     updated_at: Mapped[datetime]
     deleted_at: Mapped[datetime | None]

@@ -5,21 +5,38 @@ from typing import Any
 
 from rabiang.core.text import fold_for_search
 
-# pg_trgm can use its index only for a query with three letters in a row.
+# pg_trgm indexes only letters and digits in a row. A Thai tone mark or a space ends the run.
 TRIGRAM = re.compile(r"[^\W_]{3}")
+MAX_GRAM_LENGTH = 3
 
 
-def list_bigrams(text: str) -> list[str]:
-    """Return the distinct pairs of adjacent characters. One character gives itself."""
-    return sorted({text[index : index + 2] for index in range(max(len(text) - 1, 1))})
+def list_substrings(text: str, length: int) -> set[str]:
+    return {text[index : index + length] for index in range(len(text) - length + 1)}
+
+
+def list_indexed_grams(folded_text: str) -> list[str]:
+    """Return the substrings of up to `MAX_GRAM_LENGTH` characters that pg_trgm does not index."""
+    return sorted(
+        gram
+        for length in range(1, MAX_GRAM_LENGTH + 1)
+        for gram in list_substrings(folded_text, length)
+        if not TRIGRAM.fullmatch(gram)
+    )
+
+
+def list_query_grams(folded_query: str) -> list[str]:
+    """Return the grams that every match has, or none when pg_trgm can serve `folded_query`."""
+    if TRIGRAM.search(folded_query):
+        return []
+    return sorted(list_substrings(folded_query, min(len(folded_query), MAX_GRAM_LENGTH)))
 
 
 def build_search_columns(title: str, plain_text: str) -> dict[str, Any]:
     search_title, search_body = fold_for_search(title), fold_for_search(plain_text)
-    searched_text = f"{search_title} {search_body}"
     return {
         "plain_text": plain_text,
         "search_title": search_title,
         "search_body": search_body,
-        "search_grams": sorted({*searched_text, *list_bigrams(searched_text)}),
+        "title_grams": list_indexed_grams(search_title),
+        "body_grams": list_indexed_grams(search_body),
     }

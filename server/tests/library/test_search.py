@@ -17,6 +17,8 @@ def list_matches(parts):
         ("เเบบฟอร์ม ๒๕๖๙", "แบบฟอร์ม  2569", "เเบบฟอร์ม ๒๕๖๙"),
         ("Wi-Fi Guide", "wi-fi", "Wi-Fi"),
         ("คู่มือ", "ค", "คู่"),
+        ("ปลูกป่าชายเลน", "ป่า", "ป่า"),
+        ("ชั้น ม.2 ห้อง 1", "ม.2 ห้", "ม.2 ห้"),
         ("ลด 50% (a+b)", "% (a+", "% (a+"),
     ],
 )
@@ -38,6 +40,13 @@ async def test_match_in_an_article_has_a_short_excerpt(editor, student, category
 
     assert list_matches(item["excerptParts"]) == ["ใบรับรองแพทย์"]
     assert sum(len(part["text"]) for part in item["excerptParts"]) < 150
+
+
+async def test_short_word_with_a_tone_mark_is_found_in_an_article(editor, category_id):
+    await create_document(editor, category_id, "ก", body="ปลูกป่า")
+    await create_document(editor, category_id, "ข", body="ป่วยบ้างบางท่าน")
+
+    assert [item["title"] for item in await list_documents(editor, search="ป่า")] == ["ก"]
 
 
 async def test_wildcards_are_literal(editor, category_id):
