@@ -70,7 +70,7 @@ test.describe('shared catalogue', () => {
     const editorPage = await openApp(await publisher.addMember('editor', 'Edie Editor'));
     await openLink(editorPage, 'content-workspace');
     await startLesson(editorPage, /^Video/, 'ภาพพีทาโกรัสเคลื่อนไหว');
-    await attachFile(editorPage, 'Files', VIDEO_PATH);
+    await attachFile(editorPage, 'Videos', VIDEO_PATH);
     await expect(findText(editorPage, /MP4.*26 KB/)).toBeVisible();
     await tagAndPublish(editorPage);
     await startLesson(editorPage, /^Article/, 'The theorem');

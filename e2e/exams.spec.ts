@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
-
-import type { Page } from '@playwright/test';
+import { readFileSync } from 'node:fs';
 
 import {
   confirmDialog,
@@ -11,10 +10,11 @@ import {
   pressTab,
   receiveSharedFile,
 } from './support/actions';
-import type { Api, Member } from './support/api';
+import { answerQuestions, buildQuestions, createClassroom, expectScore, pickChoice, setExam, startExam, submitExam } from './support/exams';
 import { expect, test } from './support/fixtures';
 
 const MINUTE_MS = 60_000;
+const DIAGRAM = readFileSync('dev/server/seed/lessons/right-triangle.png');
 
 // The second question has no key, and the third has a wrong one.
 const PASTED_PAPER = `1. เมืองหลวงของไทยคือเมืองใด
@@ -29,66 +29,11 @@ const PASTED_PAPER = `1. เมืองหลวงของไทยคือ�
 ข. เจ็ดวัน
 ตอบ ก`;
 
-const createClassroom = async (api: Api) => {
-  const school = await api.createOrganisation('school');
-  const teacher = await school.addMember('teacher', 'Tida Teacher');
-  const student = await school.addMember('student', 'Sam Student');
-  const classId = randomUUID();
-  const details = { name: 'Maths 4', level: 'M2', learningArea: 'mathematics', subject: 'Maths' };
-  await teacher.callApi('POST', '/classes', { id: classId, ...details });
-  await teacher.callApi('POST', `/classes/${classId}/students`, { userIds: [student.userId] });
-  return { school, teacher, student, classId };
-};
-
-/** Each question's choices are "right" and "wrong". Returns the exam's path. */
-const setExam = async (teacher: Member, classId: string, questionCount: number, settings = {}) => {
-  const sourceId = randomUUID();
-  const questions = Array.from({ length: questionCount }, (_, index) => ({
-    q: `Sum ${index + 1}`,
-    choices: ['right', 'wrong'],
-    answerIndex: 0,
-  }));
-  await teacher.callApi('PUT', `/exam-papers/${sourceId}`, { title: 'Sums', questions });
-  const [exam] = await teacher.callApi('POST', '/class-exams', {
-    id: randomUUID(),
-    classIds: [classId],
-    sourceKind: 'paper',
-    sourceId,
-    title: 'Sums',
-    durationMinutes: 30,
-    ...settings,
-  });
-  return `class-exams/${exam.id}`;
-};
-
-const startExam = async (page: Page, examPath: string) => {
-  await openLink(page, examPath);
-  await pressButton(page, 'Start exam');
-  await expect(page.getByRole('timer')).toBeVisible();
-};
-
-const pickChoice = (page: Page, name: string | RegExp) => page.getByRole('radio', { name }).click();
-
-const answerQuestions = async (page: Page, count: number, choice = 'right') => {
-  for (let index = 0; index < count; index += 1) {
-    await pickChoice(page, choice);
-    await pressButton(page, 'Next');
-  }
-};
-
-const submitExam = async (page: Page) => {
-  await pressButton(page, 'Submit');
-  await confirmDialog(page, 'Submit');
-};
-
-const expectScore = (page: Page, score: number) =>
-  expect(page.getByRole('img', { name: `Score ${score} out of 100` })).toBeVisible();
-
 test('acceptance 10: 7 correct answers of 10 score 70', async ({ api, openApp }) => {
   const { teacher, student, classId } = await createClassroom(api);
   const page = await openApp(student);
   const shuffles = { shufflesQuestions: true, shufflesChoices: true };
-  await startExam(page, await setExam(teacher, classId, 10, shuffles));
+  await startExam(page, await setExam(teacher, classId, buildQuestions(10), shuffles));
 
   await answerQuestions(page, 7);
   await answerQuestions(page, 2, 'wrong');
@@ -175,7 +120,7 @@ test('an exam opens and counts down by the server, whatever the phone’s clock'
 }) => {
   const { teacher, student, classId } = await createClassroom(api);
   const opensAt = new Date(Date.now() - MINUTE_MS).toISOString();
-  const examPath = await setExam(teacher, classId, 2, { opensAt });
+  const examPath = await setExam(teacher, classId, buildQuestions(2), { opensAt });
   const page = await openApp(student);
   await page.clock.setFixedTime(Date.now() - 5 * MINUTE_MS);
   await startExam(page, examPath);
@@ -188,6 +133,66 @@ test('an exam opens and counts down by the server, whatever the phone’s clock'
   await expect(page.getByRole('timer')).toHaveText(/^39:/);
 });
 
+test('a teacher allows a retake, and the better score counts', async ({ api, openApp }) => {
+  const { teacher, student, classId } = await createClassroom(api);
+  const examPath = await setExam(teacher, classId, buildQuestions(2));
+  const page = await openApp(student);
+  await startExam(page, examPath);
+  await answerQuestions(page, 1);
+  await submitExam(page);
+  await expectScore(page, 50);
+  await pressButton(page, 'Close');
+  await expect(findText(page, 'Attempts used: 1 of 1')).toBeVisible();
+
+  const teacherPage = await openApp(teacher);
+  await openLink(teacherPage, examPath);
+  await pressButton(teacherPage, /Sam Student/);
+  await pressButton(teacherPage, 'Allow a retake');
+  await expect(findText(teacherPage, 'Retake allowed')).toBeVisible();
+
+  await pressButton(page, 'Try again');
+  await answerQuestions(page, 1);
+  await pickChoice(page, 'right');
+  await submitExam(page);
+  await expectScore(page, 100);
+  await expect(findText(teacherPage, 'Score 100 out of 100')).toBeVisible();
+});
+
+test('an image of a later question shows after a restart with no connection', async ({
+  api,
+  openApp,
+}) => {
+  const { teacher, student, classId } = await createClassroom(api);
+  const image = await teacher.uploadFile('triangle.png', DIAGRAM);
+  const [first, second] = buildQuestions(2);
+  const questions = [first!, { ...second, q: `![Triangle](image:${image.id})` }];
+  const page = await openApp(student);
+  const imageDownload = page.waitForResponse(`**/files/${image.id}*`);
+  await startExam(page, await setExam(teacher, classId, questions));
+  await (await imageDownload).finished();
+  await pickChoice(page, 'right');
+  await expect(findText(page, 'Answers saved')).toBeVisible();
+
+  await page.route(/\/(orgs|files)\//, route => route.abort());
+  await page.goto(new URL(page.url()).origin);
+  await pressButton(page, 'Next');
+
+  const diagram = page.locator('img[alt="Triangle"]');
+  await expect(diagram).toBeVisible();
+  await expect(diagram).not.toHaveJSProperty('naturalWidth', 0);
+});
+
+test('the start button is enabled when the opening time comes', async ({ api, openApp }) => {
+  const { teacher, student, classId } = await createClassroom(api);
+  const page = await openApp(student);
+  const opensAt = new Date(Date.now() + 8_000).toISOString();
+  await openLink(page, await setExam(teacher, classId, buildQuestions(1), { opensAt }));
+  const startButton = page.getByRole('button', { name: 'Start exam' });
+
+  await expect(startButton).toBeDisabled();
+  await expect(startButton).toBeEnabled();
+});
+
 test.describe('with a server clock that moves', () => {
   test.use({ hasOwnServer: true });
 
@@ -196,7 +201,7 @@ test.describe('with a server clock that moves', () => {
     openApp,
   }) => {
     const { teacher, student, classId } = await createClassroom(api);
-    const examPath = await setExam(teacher, classId, 10);
+    const examPath = await setExam(teacher, classId, buildQuestions(10));
     const page = await openApp(student);
     await page.clock.install();
     await page.reload();

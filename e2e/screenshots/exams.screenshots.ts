@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 import { test } from './fixtures';
 import { confirmDialog, fillField, openLink, pressButton, pressTab } from '../support/actions';
 import type { Member } from '../support/api';
+import { createMathsClass, setExam } from '../support/exams';
 
 const FINISHED_EXAM = 'สอบย่อย: พีทาโกรัส';
 const OPEN_EXAM = 'สอบท้ายหน่วย: พีทาโกรัส';
@@ -11,6 +12,16 @@ const PASTED_PAPER = `1. คำในข้อใดเป็นคำสมา�
 3. คำว่า “สามัคคี” มาจากภาษาใด
 ก. บาลี  ข. เขมร  ค. จีน  ง. อังกฤษ
 เฉลย: ก`;
+
+const PASSAGE = `ป่าชายเลนเป็นแหล่งอนุบาลสัตว์น้ำวัยอ่อน รากของต้นโกงกางช่วยดักตะกอนและลดแรงคลื่น ชุมชนชายฝั่งจึงร่วมกันปลูกป่าทดแทนส่วนที่เคยเป็นนากุ้ง เพียงห้าปี ปูและปลาก็กลับมาชุกชุมอีกครั้ง`;
+const PASSAGE_QUESTIONS = [
+  {
+    q: 'ข้อใดคือใจความสำคัญของบทอ่าน',
+    choices: ['การฟื้นฟูป่าชายเลนทำให้สัตว์น้ำกลับมา', 'นากุ้งทำรายได้ให้ชุมชน', 'ต้นโกงกางโตเร็ว'],
+  },
+  { q: 'รากโกงกางมีประโยชน์อย่างไร', choices: ['ลดแรงคลื่น', 'เป็นอาหารของปู'] },
+  { q: 'คำว่า “ชุกชุม” หมายความว่าอย่างไร', choices: ['มีมาก', 'หายาก'] },
+].map(question => ({ ...question, answerIndex: 0, passage: PASSAGE }));
 
 const findItem = async (member: Member, path: string, text: string) =>
   (await member.callApi('GET', path)).items.find((item: object) =>
@@ -128,4 +139,41 @@ test('sitting', async ({ openApp, signInDemo, capture, text: { exams, common } }
   await page.context().setOffline(false);
   await page.getByText(exams.result.submitted).waitFor();
   await capture(page, 'unreleased');
+});
+
+test('a short reading exam', async ({ api, openApp, capture, text: { exams, common } }) => {
+  const school = await api.createOrganisation('school');
+  const student = await school.addMember('student', 'ด.ญ.พิมพ์ชนก ศรีสุวรรณวัฒนากุล');
+  const classId = await createMathsClass(school.admin, 'ภาษาไทย 4', student);
+  const setReadingExam = (settings: object) =>
+    setExam(school.admin, classId, PASSAGE_QUESTIONS, {
+      title: 'การอ่านจับใจความสำคัญและการตีความจากบทความเรื่องสิ่งแวดล้อม',
+      ...settings,
+    });
+  const scheduledPath = await setReadingExam({ opensAt: new Date(Date.now() + 86_400_000) });
+  const teacherPage = await openApp(school.admin);
+  await openLink(teacherPage, scheduledPath);
+  await pressTab(teacherPage, exams.teacher.tabs.results);
+  await capture(teacherPage, 'no-results');
+
+  const page = await openApp(student);
+  await page.clock.install();
+  await page.reload();
+  await openLink(page, scheduledPath);
+  await capture(page, 'not-open');
+  await pressButton(page, common.back);
+  await openLink(page, await setReadingExam({ durationMinutes: 6 }));
+  await pressButton(page, exams.intro.start);
+  await page.getByRole('radio').first().click();
+  await capture(page, 'passage');
+  await pressButton(page, exams.nextQuestion);
+  await page.getByRole('radio').last().click();
+  await page.getByText(exams.sitting.saved).waitFor();
+  await page.clock.fastForward('01:05');
+  await capture(page, 'time-warning');
+  await pressButton(page, exams.nextQuestion);
+  await pressButton(page, exams.submit.action);
+  await confirmDialog(page, exams.submit.action);
+  await page.getByText(exams.result.byQuestion, { exact: true }).waitFor();
+  await capture(page, 'result-unanswered');
 });

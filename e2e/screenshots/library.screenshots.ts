@@ -48,3 +48,13 @@ test('empty', async ({ api, openApp, capture, text: { library } }) => {
   await pressButton(page, library.category.add);
   await capture(page, 'form-category');
 });
+
+test('loading and failure', async ({ openApp, signInDemo, capture }) => {
+  const page = await openApp(await signInDemo('teacher'));
+  const failure = Promise.withResolvers<void>();
+  await page.route('**/orgs/*/library/**', route => failure.promise.then(() => route.abort()));
+  await openLink(page, 'library');
+  await capture(page, 'loading', { isLoading: true });
+  failure.resolve();
+  await capture(page, 'error');
+});
