@@ -3,7 +3,7 @@
 import csv
 from collections.abc import Iterable, Iterator
 from contextlib import contextmanager
-from dataclasses import dataclass
+from dataclasses import dataclass, field
 from io import BytesIO, StringIO
 from zipfile import ZipFile
 
@@ -28,6 +28,8 @@ class TableRow:
     sheet_name: str | None
     line_number: int
     cells: list[str]
+    # By column index: how a workbook displays its numbers and dates, unless it is General.
+    number_formats: dict[int, str] = field(default_factory=dict)
 
 
 def build_unreadable_error(detail: str) -> InvalidInputError:
@@ -83,7 +85,12 @@ def iterate_workbook_rows(content: bytes) -> Iterator[TableRow]:
         sheet.reset_dimensions()
         for line_number, row in enumerate(sheet.iter_rows(), start=1):
             cells = [format_cell(cell.value, cell.number_format) for cell in row[:MAX_COLUMN_COUNT]]
-            yield TableRow(sheet.title, line_number, cells)
+            number_formats = {
+                index: cell.number_format
+                for index, cell in enumerate(row[:MAX_COLUMN_COUNT])
+                if cells[index] and cell.data_type in "nd" and cell.number_format != "General"
+            }
+            yield TableRow(sheet.title, line_number, cells, number_formats)
 
 
 def iterate_delimited_rows(text: str) -> Iterator[TableRow]:
