@@ -376,6 +376,7 @@ export const exams = {
     image_not_imported: 'An image wasn’t imported. Add it again.',
     equation_not_imported: 'An equation wasn’t imported. Type it again.',
     underline_not_imported: 'Underlining wasn’t imported. Use bold instead.',
+    cell_format_not_imported: 'Excel stored a cell as a date, time or fraction. Check its text.',
     passage_too_long: 'The passage is too long',
     missing_header: 'The column headings weren’t recognised',
   },

@@ -372,6 +372,7 @@ export const exams: typeof english = {
     image_not_imported: 'ไม่ได้นำเข้ารูปภาพ กรุณาเพิ่มเอง',
     equation_not_imported: 'ไม่ได้นำเข้าสมการ กรุณาพิมพ์ใหม่',
     underline_not_imported: 'ไม่ได้นำเข้าการขีดเส้นใต้ ใช้ตัวหนาแทนได้',
+    cell_format_not_imported: 'Excel เก็บบางช่องเป็นวันที่ เวลา หรือเศษส่วน กรุณาตรวจข้อความอีกครั้ง',
     passage_too_long: 'บทอ่านยาวเกินไป',
     missing_header: 'ไม่พบหัวคอลัมน์ที่รู้จัก',
   },

@@ -27,6 +27,7 @@ class QuestionImportProblemCode(StrEnum):
     IMAGE_NOT_IMPORTED = "image_not_imported"
     EQUATION_NOT_IMPORTED = "equation_not_imported"
     UNDERLINE_NOT_IMPORTED = "underline_not_imported"
+    CELL_FORMAT_NOT_IMPORTED = "cell_format_not_imported"
     PASSAGE_TOO_LONG = "passage_too_long"
     MISSING_HEADER = "missing_header"
 

@@ -7,6 +7,7 @@ from itertools import groupby
 from rabiang.core.text import fold_for_search
 from rabiang.exams.importing.drafts import ParsedFile, QuestionDraft, SourceLine, TypedKey
 from rabiang.exams.importing.labels import LABEL, find_leading_marker, parse_label
+from rabiang.exams.importing.number_formats import apply_number_format
 from rabiang.exams.importing.schemas import QuestionImportProblemCode as ProblemCode
 from rabiang.exams.importing.source_text import clean_text
 from rabiang.files.imports import TableRow
@@ -60,11 +61,17 @@ def remove_labels(choices: list[str]) -> list[str]:
 
 def build_draft(header: TableHeader, row: TableRow, line: SourceLine) -> QuestionDraft:
     cells = dict(enumerate(map(clean_text, row.cells)))
+    used_indexes = {*header.column_indexes.values(), *header.choice_column_indexes.values()}
+    displayed_values = {
+        index: apply_number_format(cells[index], row.number_formats[index])
+        for index in used_indexes & row.number_formats.keys()
+    }
+    cells |= {index: value for index, value in displayed_values.items() if value}
     fields = {name: cells.get(index, "") for name, index in header.column_indexes.items()}
     choices = [cells.get(index, "") for index in header.choice_column_indexes.values()]
     while choices and not choices[-1]:
         choices.pop()
-    return QuestionDraft(
+    draft = QuestionDraft(
         line,
         stem=fields["stem"],
         choices=remove_labels(choices),
@@ -74,6 +81,9 @@ def build_draft(header: TableHeader, row: TableRow, line: SourceLine) -> Questio
         explanation=fields.get("explanation", ""),
         standard=fields.get("standard", ""),
     )
+    if None in displayed_values.values():
+        draft.report_problem(ProblemCode.CELL_FORMAT_NOT_IMPORTED)
+    return draft
 
 
 def build_line(row: TableRow) -> SourceLine:
