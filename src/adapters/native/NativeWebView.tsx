@@ -74,7 +74,7 @@ export const NativeWebView = ({ ref, ...props }: WebViewProps) => {
       onError={event => {
         // Keeps the library from drawing its own error page.
         event.preventDefault();
-        if (event.nativeEvent.didFailProvisionalNavigation && loadedPage.current) {
+        if (Platform.OS === 'ios' && loadedPage.current) {
           hasUncommittedFailure.current = true;
           onNavigate({ url: requestedUrl.current, canGoBack: true, canGoForward: false });
         }

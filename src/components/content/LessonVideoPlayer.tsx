@@ -73,9 +73,7 @@ export const LessonVideoPlayer = (props: LessonVideoPlayerProps) => {
   }
 
   const playLabel =
-    startSeconds >= 1
-      ? t('video.resume', { time: formatDuration(startSeconds) })
-      : t('video.play');
+    startSeconds >= 1 ? t('video.resume', { time: formatDuration(startSeconds) }) : t('video.play');
   const label = hasFailed ? t('video.failed') : playLabel;
   const coverUrl = lesson.content?.coverUrl;
   return (

@@ -8,14 +8,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import {
-  Badge,
-  Column,
-  Row,
-  RowGroup,
-  Text,
-  Touchable,
-} from '@/components/ui';
+import { Badge, Column, Row, RowGroup, Text, Touchable } from '@/components/ui';
 import { useDateFormatter } from '@/hooks/app/useDateFormatter';
 import type { ManagedPortalItem } from '@/services/api/generated/types.gen';
 import { spacing } from '@/theme';

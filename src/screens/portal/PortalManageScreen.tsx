@@ -57,7 +57,9 @@ export const PortalManageScreen = ({ navigation }: ScreenProps<'PortalManage'>) 
         onPress={() => setIsAddSheetOpen(true)}
       />
     ),
-    sections: <FloatingButton icon={Plus} label={t('sections.add')} onPress={() => openSectionSheet()} />,
+    sections: (
+      <FloatingButton icon={Plus} label={t('sections.add')} onPress={() => openSectionSheet()} />
+    ),
     usage: null,
   };
 

@@ -43,16 +43,17 @@ const sendNativeEvent = (handlerName, fields) =>
     })
   );
 
-const requestUrl = url => sendNativeEvent('onShouldStartLoadWithRequest', { url, lockIdentifier: 1 });
+const requestUrl = url =>
+  sendNativeEvent('onShouldStartLoadWithRequest', { url, lockIdentifier: 1 });
 
 const loadPage = async page => {
   await sendNativeEvent('onLoadingStart', page);
   await sendNativeEvent('onLoadingFinish', page);
 };
 
-const failProvisionalLoad = async url => {
+const failLoad = async url => {
   await sendNativeEvent('onLoadingStart', { url });
-  await sendNativeEvent('onLoadingError', { didFailProvisionalNavigation: true });
+  await sendNativeEvent('onLoadingError', { url: calendarLink.url });
 };
 
 const pressButton = name => act(async () => fireEvent.press(screen.getByRole('button', { name })));
@@ -129,9 +130,9 @@ test.each([
   expect(Commands[commandName]).toHaveBeenCalledTimes(1);
 });
 
-test('a retry reloads the same view, which keeps its cookies', async () => {
+testOnAndroid('a retry reloads the same view, which keeps its cookies', async () => {
   await openBrowser();
-  await sendNativeEvent('onLoadingError', { url: calendarLink.url });
+  await failLoad(OTHER_URL);
 
   await pressButton('Reload');
 
@@ -170,7 +171,7 @@ testOnIos('a download leaves the header on the page that stays in view', async (
 
 testOnIos('going back from a link that failed uncovers the page that held it', async () => {
   await openBrowser();
-  await failProvisionalLoad(OTHER_URL);
+  await failLoad(OTHER_URL);
 
   await pressButton('Previous page');
 
@@ -180,7 +181,7 @@ testOnIos('going back from a link that failed uncovers the page that held it', a
 
 testOnIos('a retry of a link that failed loads that link', async () => {
   await openBrowser();
-  await failProvisionalLoad(OTHER_URL);
+  await failLoad(OTHER_URL);
 
   await pressButton('Reload');
 

@@ -9,9 +9,9 @@ import { findUnsettledAttempt } from '@/services/exams/attemptStorage';
 import { endAttempt } from '@/services/exams/attemptSync';
 import { showToast } from '@/store/feedback';
 import { radii, spacing, usePalette, type Tone } from '@/theme';
+import { formatDuration } from '@/utils/durations';
 import { getRemainingSeconds } from '@/utils/examClock';
 import { playLightHaptic } from '@/utils/haptics';
-import { formatDuration } from '@/utils/durations';
 
 // Shorter than a second, so that the display never skips one.
 const TICK_INTERVAL_MS = 250;
