@@ -2,6 +2,7 @@
 
 import re
 from collections.abc import Iterator
+from functools import lru_cache
 from urllib.parse import urlsplit
 
 from rabiang.core.errors import InvalidInputError
@@ -43,6 +44,8 @@ def normalise_app_link(text: str) -> str:
         raise error from None
 
 
+# Every read of the Portal formats each item's address.
+@lru_cache(maxsize=10_000)
 def format_host(url: str) -> str:
     host = (urlsplit(url).hostname or "").removeprefix("www.")
     try:

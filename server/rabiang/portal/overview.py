@@ -5,10 +5,11 @@ from datetime import date, timedelta
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Row, Text, Uuid, and_, false, func, literal, select, true
+from sqlalchemy import ColumnElement, Text, Uuid, and_, false, func, literal, select, true
 
-from rabiang.core.clock import get_local_date
+from rabiang.core.clock import get_day_bounds
 from rabiang.core.errors import NotFoundError
+from rabiang.core.pagination import AnySelect
 from rabiang.core.unit_of_work import UnitOfWork
 from rabiang.files.schemas import FileRef
 from rabiang.files.service import load_file_refs
@@ -28,6 +29,7 @@ from rabiang.portal.schemas import (
     ManagedPortalItem,
     PortalAudience,
     PortalEntry,
+    PortalItemContent,
     PortalItemStatus,
     PortalOverview,
     PortalSectionSummary,
@@ -38,7 +40,13 @@ from rabiang.schools.models import Homeroom
 NEW_ITEM_PERIOD = timedelta(days=7)
 RECENT_OPEN_PERIOD = timedelta(days=30)
 
-ItemRow = Row[*tuple[Any, ...]]
+CONTENT_COLUMNS = [
+    *(column for column in PortalItem.__table__.c if column.name in PortalItemContent.model_fields),
+    PortalItem.media_file_id,
+    PortalItem.image_file_id,
+]
+
+ItemFields = dict[str, Any]
 
 
 async def list_sections(uow: UnitOfWork, caller: Caller) -> list[PortalSectionSummary]:
@@ -50,26 +58,36 @@ async def list_sections(uow: UnitOfWork, caller: Caller) -> list[PortalSectionSu
     return [PortalSectionSummary.model_validate(row) for row in rows]
 
 
-def build_content_fields(
-    caller: Caller, row: ItemRow, section_ids: Collection[UUID], files: dict[UUID, FileRef]
-) -> dict[str, Any]:
-    """Return the row's columns, with the fields of `PortalItemContent` that are derived."""
-    media_file = files.get(row.media_file_id)
+async def fetch_item_fields(uow: UnitOfWork, statement: AnySelect) -> list[ItemFields]:
+    result = await uow.session.execute(statement.order_by(PortalItem.position, PortalItem.id))
+    names = list(result.keys())
+    return [dict(zip(names, row, strict=True)) for row in result.all()]
+
+
+def derive_content_fields(
+    caller: Caller, fields: ItemFields, section_ids: Collection[UUID], files: dict[UUID, FileRef]
+) -> ItemFields:
+    """Return the fields of `PortalItemContent` that are not columns."""
+    media_file = files.get(fields["media_file_id"])
     thumbnail_url = media_file.thumbnail_url if media_file else None
-    if row.image_file_id:
-        thumbnail_url = caller.build_file_url(row.image_file_id, thumbnail=True)
+    if fields["image_file_id"]:
+        thumbnail_url = caller.build_file_url(fields["image_file_id"], thumbnail=True)
     return {
-        **row._asdict(),
-        "section_id": row.section_id if row.section_id in section_ids else None,
-        "host": format_host(row.url) if row.url else None,
+        "section_id": fields["section_id"] if fields["section_id"] in section_ids else None,
+        "host": format_host(fields["url"]) if fields["url"] else None,
         "media_file": media_file,
         "thumbnail_url": thumbnail_url,
     }
 
 
-def is_new_item(caller: Caller, row: ItemRow, today: date) -> bool:
-    shown_since = max(get_local_date(row.created_at, caller.time_zone), row.show_from or date.min)
-    return row.last_opened_at is None and today - shown_since < NEW_ITEM_PERIOD
+def build_new_item_filter(caller: Caller, today: date) -> ColumnElement[bool]:
+    """Unopened, and created or first shown within `NEW_ITEM_PERIOD`."""
+    last_old_day = today - NEW_ITEM_PERIOD
+    return and_(
+        PortalItemUsage.last_opened_at.is_(None),
+        (PortalItem.created_at >= get_day_bounds(last_old_day, caller.time_zone)[1])
+        | func.coalesce(PortalItem.show_from > last_old_day, False),
+    )
 
 
 async def build_overview(
@@ -80,24 +98,25 @@ async def build_overview(
 ) -> PortalOverview:
     today = audience.get_today(uow, caller)
     sections = await list_sections(uow, caller)
-    result = await uow.session.execute(
-        select(PortalItem.__table__, PortalItemUsage.favourited_at, PortalItemUsage.last_opened_at)
+    rows = await fetch_item_fields(
+        uow,
+        select(
+            *CONTENT_COLUMNS,
+            PortalItemUsage.favourited_at,
+            PortalItemUsage.last_opened_at,
+            build_new_item_filter(caller, today).label("is_new"),
+        )
         .outerjoin(PortalItemUsage, and_(PortalItemUsage.item_id == PortalItem.id, usage_filter))
         .where(
             PortalItem.org_id == caller.org_id,
             audience.build_schedule_filter(today),
             audience_filter,
-        )
-        .order_by(PortalItem.position, PortalItem.id)
+        ),
     )
-    rows = result.all()
-    files = await load_file_refs(uow, caller, filter(None, (row.media_file_id for row in rows)))
+    files = await load_file_refs(uow, caller, filter(None, (row["media_file_id"] for row in rows)))
     section_ids = {section.id for section in sections}
     items = [
-        PortalEntry(
-            **build_content_fields(caller, row, section_ids, files),
-            is_new=is_new_item(caller, row, today),
-        )
+        PortalEntry.model_validate(row | derive_content_fields(caller, row, section_ids, files))
         for row in rows
     ]
     # The title of a section is hidden from those who can see none of its items.
@@ -127,10 +146,10 @@ async def get_viewer_overview(
     return await build_overview(uow, caller, true() if is_admin else audience_filter, false())
 
 
-def get_item_status(row: ItemRow, today: date) -> PortalItemStatus:
-    if row.show_from and today < row.show_from:
+def get_item_status(fields: ItemFields, today: date) -> PortalItemStatus:
+    if fields["show_from"] and today < fields["show_from"]:
         return PortalItemStatus.SCHEDULED
-    if row.show_until and today > row.show_until:
+    if fields["show_until"] and today > fields["show_until"]:
         return PortalItemStatus.EXPIRED
     return PortalItemStatus.SHOWN
 
@@ -138,36 +157,37 @@ def get_item_status(row: ItemRow, today: date) -> PortalItemStatus:
 async def get_managed_portal(uow: UnitOfWork, caller: Caller) -> ManagedPortal:
     today = audience.get_today(uow, caller)
     sections = await list_sections(uow, caller)
-    open_count = select(func.coalesce(func.sum(PortalOpenCount.open_count), 0)).where(
-        PortalOpenCount.item_id == PortalItem.id
-    )
-    recent_open_count = open_count.where(PortalOpenCount.day > today - RECENT_OPEN_PERIOD)
-    report_count = select(func.count()).where(BrokenLinkReport.item_id == PortalItem.id)
-    result = await uow.session.execute(
+    total = func.sum(PortalOpenCount.open_count)
+    is_recent = PortalOpenCount.day > today - RECENT_OPEN_PERIOD
+    open_counts = (
         select(
-            PortalItem.__table__,
-            open_count.label("open_count"),
-            recent_open_count.label("recent_open_count"),
-            report_count.label("report_count"),
+            func.coalesce(total, 0).label("open_count"),
+            func.coalesce(total.filter(is_recent), 0).label("recent_open_count"),
         )
-        .where(PortalItem.org_id == caller.org_id, PortalItem.deleted_at.is_(None))
-        .order_by(PortalItem.position, PortalItem.id)
+        .where(PortalOpenCount.item_id == PortalItem.id)
+        .lateral()
     )
-    rows = result.all()
-    file_ids = (file_id for row in rows for file_id in (row.media_file_id, row.image_file_id))
+    report_count = select(func.count()).where(BrokenLinkReport.item_id == PortalItem.id)
+    rows = await fetch_item_fields(
+        uow,
+        select(PortalItem.__table__, open_counts, report_count.label("report_count"))
+        .join_from(PortalItem, open_counts, true())
+        .where(PortalItem.org_id == caller.org_id, PortalItem.deleted_at.is_(None)),
+    )
+    file_ids = (row[name] for row in rows for name in ("media_file_id", "image_file_id"))
     files = await load_file_refs(uow, caller, filter(None, file_ids))
     section_ids = {section.id for section in sections}
     items = [
         ManagedPortalItem(
-            **build_content_fields(caller, row, section_ids, files),
-            image_file=files.get(row.image_file_id),
+            **(row | derive_content_fields(caller, row, section_ids, files)),
+            image_file=files.get(row["image_file_id"]),
             audience=PortalAudience(
-                roles=row.audience_roles,
-                levels=row.audience_levels,
-                homeroom_ids=row.audience_homeroom_ids,
+                roles=row["audience_roles"],
+                levels=row["audience_levels"],
+                homeroom_ids=row["audience_homeroom_ids"],
             ),
             status=get_item_status(row, today),
-            has_pending_notification=row.notify_at is not None,
+            has_pending_notification=row["notify_at"] is not None,
         )
         for row in rows
     ]
