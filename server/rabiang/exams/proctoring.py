@@ -25,6 +25,8 @@ from rabiang.exams.schemas.class_exams import (
     ExamTakerStatus,
 )
 from rabiang.exams.scoring import count_answered_questions, score_sheet
+from rabiang.notifications.delivery import NotificationContent, notify_members
+from rabiang.notifications.models import NotificationCategory
 from rabiang.organisations.caller import Caller
 
 
@@ -151,9 +153,19 @@ async def allow_retake(
     if attempt and attempt.finished_at is None:
         raise ConflictError(ExamErrorCode.EXAM_ATTEMPT_OPEN, f"attempt_id={attempt.id} is open")
     attempt_count = attempt.number if attempt else 0
+    could_start = not build_student_schedule(exam, allowance).find_start_refusal(attempt_count, uow.now)
     allowance.extra_attempt_count = max(0, attempt_count + 1 - exam.attempt_limit)
     allowance.retake_closes_at = uow.now + RETAKE_WINDOW
     await reschedule_pending_release(uow, exam)
+    if not could_start:
+        content = NotificationContent(
+            category=NotificationCategory.EXAMS,
+            title_th="ครูอนุญาตให้สอบใหม่",
+            title_en="You can retake an exam",
+            body=exam.title,
+            path=f"class-exams/{exam.id}",
+        )
+        await notify_members(uow, caller.org_id, [student_id], content)
 
 
 async def decide_late_answers(

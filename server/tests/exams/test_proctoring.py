@@ -109,6 +109,16 @@ async def test_repeated_retake_allows_one_attempt_after_closing(
     assert (await request_start(student, closing_exam_id)).status_code == 409
 
 
+async def test_repeated_retake_notifies_the_student_once(student, teacher, exam_id):
+    await sit_exam(student, exam_id, [0])
+
+    for _ in range(2):
+        await teacher.put(f"/class-exams/{exam_id}/students/{student.user_id}/retake")
+
+    notifications = (await student.get("/notifications")).json()["items"]
+    assert [item["path"] for item in notifications].count(f"class-exams/{exam_id}") == 1
+
+
 async def test_allowance_needs_a_student_of_the_class(teacher, outsider, exam_id):
     response = await teacher.put(f"/class-exams/{exam_id}/students/{outsider.user_id}/retake")
 
