@@ -2,7 +2,14 @@ import { randomUUID } from 'node:crypto';
 
 import type { Page } from '@playwright/test';
 
-import { attachFile, fillField, findText, openLink, pressButton, pressTab } from './support/actions';
+import {
+  attachFile,
+  fillField,
+  findText,
+  openLink,
+  pressButton,
+  pressTab,
+} from './support/actions';
 import { dragOnto } from './support/dragging';
 import {
   buildQuestions,

@@ -10,7 +10,16 @@ import {
   pressTab,
   receiveSharedFile,
 } from './support/actions';
-import { answerQuestions, buildQuestions, createClassroom, expectScore, pickChoice, setExam, startExam, submitExam } from './support/exams';
+import {
+  answerQuestions,
+  buildQuestions,
+  createClassroom,
+  expectScore,
+  pickChoice,
+  setExam,
+  startExam,
+  submitExam,
+} from './support/exams';
 import { expect, test } from './support/fixtures';
 
 const MINUTE_MS = 60_000;
@@ -150,6 +159,8 @@ test('a teacher allows a retake, and the better score counts', async ({ api, ope
   await pressButton(teacherPage, 'Allow a retake');
   await expect(findText(teacherPage, 'Retake allowed')).toBeVisible();
 
+  await page.reload();
+  await openLink(page, examPath);
   await pressButton(page, 'Try again');
   await answerQuestions(page, 1);
   await pickChoice(page, 'right');
@@ -177,7 +188,7 @@ test('an image of a later question shows after a restart with no connection', as
   await page.goto(new URL(page.url()).origin);
   await pressButton(page, 'Next');
 
-  const diagram = page.locator('img[alt="Triangle"]');
+  const diagram = page.getByRole('button', { name: /Triangle/ }).locator('img').last();
   await expect(diagram).toBeVisible();
   await expect(diagram).not.toHaveJSProperty('naturalWidth', 0);
 });

@@ -35,7 +35,12 @@ export const createPaper = async (teacher: Member, questions: object[]) => {
 };
 
 /** Returns the exam's path. */
-export const setExam = async (teacher: Member, classId: string, questions: object[], settings = {}) => {
+export const setExam = async (
+  teacher: Member,
+  classId: string,
+  questions: object[],
+  settings = {}
+) => {
   const sourceId = await createPaper(teacher, questions);
   const [exam] = await teacher.callApi('POST', '/class-exams', {
     id: randomUUID(),
@@ -55,7 +60,8 @@ export const startExam = async (page: Page, examPath: string) => {
   await expect(page.getByRole('timer')).toBeVisible();
 };
 
-export const pickChoice = (page: Page, name: string | RegExp) => page.getByRole('radio', { name }).click();
+export const pickChoice = (page: Page, name: string | RegExp) =>
+  page.getByRole('radio', { name }).click();
 
 export const answerQuestions = async (page: Page, count: number, choice = 'right') => {
   for (let index = 0; index < count; index += 1) {
@@ -71,4 +77,3 @@ export const submitExam = async (page: Page) => {
 
 export const expectScore = (page: Page, score: number) =>
   expect(page.getByRole('img', { name: `Score ${score} out of 100` })).toBeVisible();
-

@@ -137,6 +137,12 @@ def upgrade() -> None:
         op.f("ix_content_items_cover_file_id"), "content_items", ["cover_file_id"], unique=False
     )
     op.create_index(
+        op.f("ix_content_items_org_id_updated_at_id"),
+        "content_items",
+        ["org_id", "updated_at", "id"],
+        unique=False,
+    )
+    op.create_index(
         op.f("ix_content_items_org_id_status_updated_at_id"),
         "content_items",
         ["org_id", "status", "updated_at", "id"],
@@ -234,6 +240,13 @@ def upgrade() -> None:
             ["reporter_id"], ["users.id"], name=op.f("fk_content_reports_reporter_id")
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_content_reports")),
+    )
+    op.create_index(
+        op.f("ix_content_reports_created_at_id"),
+        "content_reports",
+        ["created_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("resolved_at IS NULL"),
     )
     op.create_index(
         op.f("ix_content_reports_item_id_reporter_id"),

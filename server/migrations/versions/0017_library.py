@@ -126,6 +126,13 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(
+        op.f("ix_library_documents_category_id"),
+        "library_documents",
+        ["category_id"],
+        unique=False,
+        postgresql_where=sa.text("deleted_at IS NULL"),
+    )
+    op.create_index(
         op.f("ix_library_documents_deleted_at"),
         "library_documents",
         ["deleted_at"],

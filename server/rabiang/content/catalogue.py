@@ -13,6 +13,7 @@ from rabiang.content.schemas import (
     StudyList,
     StudyListQuery,
 )
+from rabiang.content.search_text import encode_search_text
 from rabiang.content.standards import list_strand_standard_codes
 from rabiang.content.summaries import (
     CATALOGUE_SORT_KEY,
@@ -42,7 +43,8 @@ def build_query_filters(query: CatalogueQuery) -> list[ColumnElement[bool]]:
         standard_codes = list_strand_standard_codes(query.strand_code)
         filters.append(ContentItem.standard_codes.overlap(standard_codes))
     if query.search.strip():
-        filters.append(build_search_filter(ContentItem.search_text, query.search))
+        search_text = encode_search_text(query.search)
+        filters.append(ContentItem.search_text.contains(search_text, autoescape=True))
     return filters
 
 

@@ -7,6 +7,7 @@ from sqlalchemy import or_, select
 from rabiang.content.access import get_editable_item
 from rabiang.content.errors import ContentErrorCode
 from rabiang.content.models import ContentItem, ContentKind, ContentStatus
+from rabiang.content.search_text import encode_search_text
 from rabiang.content.standards import STANDARDS_BY_CODE
 from rabiang.content.units import build_unit_sort_key, get_next_position
 from rabiang.content.videos import (
@@ -35,7 +36,7 @@ def build_search_text(tags: ContentItemTags) -> str:
     # The unspaced codes match an indicator typed as "ค2.2".
     unspaced_codes = [code.replace(" ", "") for code in tags.standard_codes]
     parts = [tags.title, tags.summary, tags.subject, tags.unit, tags.indicator]
-    return fold_for_search(" | ".join([*parts, *standards, *unspaced_codes]))
+    return encode_search_text(" | ".join([*parts, *standards, *unspaced_codes]))
 
 
 def list_media_ids(item: ContentItem | ContentItemSave) -> set[UUID]:

@@ -59,6 +59,7 @@ class ContentItem(Base):
     __tablename__ = "content_items"
     __table_args__ = (
         Index("ix_content_items_catalogue", *CATALOGUE_ORDER),
+        Index(None, "org_id", "updated_at", "id"),
         Index(None, "org_id", "status", "updated_at", "id"),
         Index(None, "standard_codes", postgresql_using="gin"),
         Index(
@@ -131,6 +132,7 @@ class ContentBookmark(Base):
 class ContentReport(Base):
     __tablename__ = "content_reports"
     __table_args__ = (
+        Index(None, "created_at", "id", postgresql_where=text("resolved_at IS NULL")),
         Index(
             None,
             "item_id",

@@ -45,6 +45,7 @@ class LibraryDocument(Base):
     __table_args__ = (
         Index(None, "org_id", "updated_at", "id"),
         Index(None, "category_id", "updated_at", "id"),
+        Index(None, "category_id", postgresql_where=text("deleted_at IS NULL")),
         Index(None, "deleted_at", postgresql_where=text("deleted_at IS NOT NULL")),
         build_gin_index("search_title", "gin_trgm_ops"),
         build_gin_index("search_body", "gin_trgm_ops"),

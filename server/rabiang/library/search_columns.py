@@ -3,7 +3,10 @@
 import re
 from typing import Any
 
-from rabiang.core.text import fold_for_search
+from sqlalchemy import ColumnElement, and_, func
+from sqlalchemy.orm import Mapped
+
+from rabiang.core.text import build_search_filter, fold_for_search
 
 # pg_trgm indexes only letters and digits in a row. A Thai tone mark or a space ends the run.
 TRIGRAM = re.compile(r"[^\W_]{3}")
@@ -24,11 +27,16 @@ def list_indexed_grams(folded_text: str) -> list[str]:
     )
 
 
-def list_query_grams(folded_query: str) -> list[str]:
-    """Return the grams that every match has, or none when pg_trgm can serve `folded_query`."""
+def build_match_filter(
+    folded_column: Mapped[str], grams_column: Mapped[list[str]], query: str
+) -> ColumnElement[bool]:
+    """Match `query` as a substring, through the trigram index if it has a trigram."""
+    folded_query = fold_for_search(query)
     if TRIGRAM.search(folded_query):
-        return []
-    return sorted(list_substrings(folded_query, min(len(folded_query), MAX_GRAM_LENGTH)))
+        return build_search_filter(folded_column, query)
+    grams = list_substrings(folded_query, min(len(folded_query), MAX_GRAM_LENGTH))
+    # Unlike LIKE, strpos keeps the planner from choosing the trigram index.
+    return and_(grams_column.contains(sorted(grams)), func.strpos(folded_column, folded_query) > 0)
 
 
 def build_search_columns(title: str, plain_text: str) -> dict[str, Any]:

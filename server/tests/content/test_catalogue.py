@@ -50,6 +50,7 @@ async def test_approval_does_not_share_drafts(runtime, school, editor, outsider)
         {"strandCode": "ว 2"},
         {"search": "แยกสาร"},
         {"search": "เเยกสาร"},
+        {"search": "กลั่น"},
         {"search": "ว2.1"},
         {"search": "ว ๒.๑"},
     ],
