@@ -2,7 +2,7 @@ import { create } from 'zustand';
 
 export interface Toast {
   message: string;
-  kind?: 'success' | 'error';
+  kind?: 'success' | 'warning' | 'error';
   action?: { label: string; onPress: () => void };
 }
 

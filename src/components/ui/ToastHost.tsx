@@ -13,6 +13,11 @@ import { Banner } from './Banner';
 const DURATION_MS = 3500;
 const DURATION_WITH_ACTION_MS = 8000;
 const HEADER_HEIGHT = 64;
+const APPEARANCES = {
+  success: { tone: 'green', icon: CircleCheck },
+  warning: { tone: 'amber', icon: CircleAlert },
+  error: { tone: 'red', icon: CircleAlert },
+} as const;
 
 /** Shows `showToast` messages below the header, where the keyboard cannot cover them. */
 export const ToastHost = () => {
@@ -27,7 +32,7 @@ export const ToastHost = () => {
   }, [toast]);
 
   if (!toast) return null;
-  const { message, kind, action } = toast;
+  const { message, kind = 'success', action } = toast;
   const runAction = () => {
     hideToast();
     action?.onPress();
@@ -39,8 +44,7 @@ export const ToastHost = () => {
       style={[styles.toast, { top, pointerEvents: action ? 'auto' : 'none' }]}
     >
       <Banner
-        tone={kind === 'error' ? 'red' : 'green'}
-        icon={kind === 'error' ? CircleAlert : CircleCheck}
+        {...APPEARANCES[kind]}
         title={message}
         action={action && { label: action.label, onPress: runAction }}
       />
