@@ -198,10 +198,9 @@ test('the start button is enabled when the opening time comes', async ({ api, op
   const page = await openApp(student);
   const opensAt = new Date(Date.now() + 8_000).toISOString();
   await openLink(page, await setExam(teacher, classId, buildQuestions(1), { opensAt }));
-  const startButton = page.getByRole('button', { name: 'Start exam' });
 
-  await expect(startButton).toBeDisabled();
-  await expect(startButton).toBeEnabled();
+  await expect(page.getByRole('button', { name: 'Not open yet' })).toBeDisabled();
+  await expect(page.getByRole('button', { name: 'Start exam' })).toBeEnabled();
 });
 
 test.describe('with a server clock that moves', () => {
@@ -221,9 +220,12 @@ test.describe('with a server clock that moves', () => {
     await expect(findText(page, 'Answers saved')).toBeVisible();
     await page.context().setOffline(true);
     await answerQuestions(page, 1);
+    await pressButton(page, 'Close');
+    await expect(page.getByRole('alertdialog')).toBeVisible();
 
     await page.clock.fastForward(31 * MINUTE_MS);
     await expect(findText(page, 'Waiting for a connection')).toBeVisible();
+    await expect(page.getByRole('alertdialog')).toBeHidden();
     await api.advanceClock(32 * 60);
     await page.context().setOffline(false);
 

@@ -11,3 +11,14 @@ const CHOICE_LABELS: Record<ChoiceLabelStyle, string> = { thai: 'กขคงจ
 /** A surplus choice of a draft is labelled with its number. */
 export const getChoiceLabel = (labelStyle: ChoiceLabelStyle, position: number) =>
   CHOICE_LABELS[labelStyle][position] ?? String(position + 1);
+
+/** `2, 4–7` for the ascending numbers 2, 4, 5, 6 and 7. */
+export const formatNumberRanges = (numbers: number[]) => {
+  const runs: number[][] = [];
+  for (const number of numbers) {
+    const run = runs.at(-1);
+    if (run?.at(-1) === number - 1) run.push(number);
+    else runs.push([number]);
+  }
+  return runs.map(run => (run.length > 2 ? `${run[0]}–${run.at(-1)}` : run.join(', '))).join(', ');
+};

@@ -8,7 +8,7 @@ import { endAttempt, recordAnswer } from '@/services/exams/attemptSync';
 import { listUnsentChanges, useExamAttemptStore } from '@/store/examAttempts';
 import { askConfirmation } from '@/store/feedback';
 import { toggleItem } from '@/utils/collections';
-import { UNANSWERED } from '@/utils/examQuestions';
+import { formatNumberRanges, UNANSWERED } from '@/utils/examQuestions';
 import { playLightHaptic } from '@/utils/haptics';
 
 const MAX_NAMED_QUESTIONS = 30;

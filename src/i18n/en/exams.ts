@@ -32,6 +32,7 @@ export const exams = {
   },
   intro: {
     start: 'Start exam',
+    notOpen: 'Not open yet',
     startAgain: 'Try again',
     resume: 'Continue exam',
     history: 'Your attempts',

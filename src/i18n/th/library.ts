@@ -6,8 +6,8 @@ export const library: typeof english = {
   searchCategory: 'ค้นหาในหมวดนี้',
   searchHint: 'ลองใช้คำที่สั้นลง ไฟล์ PDF ค้นได้จากชื่อเรื่องเท่านั้น',
   recentlyUpdated: 'อัปเดตล่าสุด',
-  documentCount_one: '{{count}} เอกสาร',
-  documentCount_other: '{{count}} เอกสาร',
+  documentCount_one: '{{count}} ฉบับ',
+  documentCount_other: '{{count}} ฉบับ',
   updated: 'อัปเดต {{date}}',
   fileMissing: 'ไฟล์ของเอกสารนี้ถูกลบแล้ว',
   kinds: {

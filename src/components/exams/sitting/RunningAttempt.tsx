@@ -2,7 +2,7 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import Flag from 'lucide-react-native/icons/flag';
 import FlagOff from 'lucide-react-native/icons/flag-off';
 import Grid3x3 from 'lucide-react-native/icons/grid-3x3';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -21,7 +21,7 @@ import {
 import { useAnswerSheet } from '@/hooks/exams/useAnswerSheet';
 import { useLocalImageUris } from '@/hooks/exams/useStoredSitting';
 import type { ExamSitting } from '@/services/api/generated/types.gen';
-import { askConfirmation } from '@/store/feedback';
+import { answerConfirmation, askConfirmation } from '@/store/feedback';
 import { sizes } from '@/theme';
 import { UNANSWERED } from '@/utils/examQuestions';
 
@@ -47,6 +47,9 @@ export const RunningAttempt = ({ sitting }: { sitting: ExamSitting }) => {
     });
     if (isConfirmed) navigation.dispatch(data.action);
   });
+
+  // Time can run out while the submit or leave confirmation is open.
+  useEffect(() => () => answerConfirmation(false), []);
 
   if (!entry) return null;
   const { questionIndex, answer, isFlagged } = entry;

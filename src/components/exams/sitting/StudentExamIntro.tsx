@@ -34,7 +34,12 @@ export const StudentExamIntro = ({ exam, onRefresh }: StudentExamIntroProps) => 
   const canOpen = canResume || exam.allowedActions.includes('start');
   const isUpcoming = exam.phase === 'scheduled';
   const usedCount = exam.ownAttempts.length;
-  const startLabel = usedCount > 0 ? t('intro.startAgain') : t('intro.start');
+
+  const getActionLabel = () => {
+    if (canResume) return t('intro.resume');
+    if (!canOpen) return t('intro.notOpen');
+    return usedCount > 0 ? t('intro.startAgain') : t('intro.start');
+  };
 
   return (
     <Screen
@@ -43,7 +48,7 @@ export const StudentExamIntro = ({ exam, onRefresh }: StudentExamIntroProps) => 
         (canOpen || isUpcoming) && (
           <Button
             fill
-            label={canResume ? t('intro.resume') : startLabel}
+            label={getActionLabel()}
             isBusy={isStarting}
             isDisabled={!canOpen}
             onPress={openAttempt}

@@ -65,7 +65,7 @@ export const KeyCorrectionForm = (props: KeyCorrectionFormProps) => {
         )}
       </Column>
       <Row>
-        <Button variant="secondary" label={t('common:cancel')} onPress={onClose} />
+        <Button variant="secondary" label={t('common:back')} onPress={onClose} />
         <Button
           fill
           variant="solid"

@@ -1,5 +1,6 @@
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import Timer from 'lucide-react-native/icons/timer';
 import { useTranslation } from 'react-i18next';
 
 import { Button, Chip, Field, IconTile, ListRow, Row, Text } from '@/components/ui';
@@ -29,6 +30,7 @@ export const TakerControls = ({ exam, taker, onOpenResult }: TakerControlsProps)
   const extraTime = useApiMutation(setExamExtraTimeMutation());
   const retake = useApiMutation(allowExamRetakeMutation());
   const { countingAttemptId, extraMinutes, status } = taker;
+  const answeredText = t('answeredOf', { answered: taker.answeredCount, total: exam.questionCount });
   const canEdit = exam.allowedActions.includes('edit');
   const setExtraMinutes = (minutes: number) =>
     extraTime.mutate({ path, body: { extraMinutes: minutes } });
@@ -43,7 +45,11 @@ export const TakerControls = ({ exam, taker, onOpenResult }: TakerControlsProps)
           onPress={() => onOpenResult(countingAttemptId)}
         />
       ) : (
-        <Text color="mutedText">{t(`teacher.statuses.${status}`)}</Text>
+        <ListRow
+          title={t(`teacher.statuses.${status}`)}
+          subtitle={status === 'inProgress' ? answeredText : undefined}
+          leading={<IconTile icon={Timer} tone={status === 'inProgress' ? 'blue' : 'gray'} />}
+        />
       )}
       {canEdit && taker.lateAnswers && (
         <LateAnswersCard classExamId={exam.id} lateAnswers={taker.lateAnswers} />
