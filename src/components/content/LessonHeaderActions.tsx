@@ -1,48 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
-import ALargeSmall from 'lucide-react-native/icons/a-large-small';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import BookmarkCheck from 'lucide-react-native/icons/bookmark-check';
 import Pencil from 'lucide-react-native/icons/pencil';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { IconButton, OptionSheet, Text } from '@/components/ui';
+import { IconButton } from '@/components/ui';
 import { useApiMutation } from '@/hooks/api/useApiMutation';
 import { useIsOnline } from '@/hooks/app/useIsOnline';
 import { useMembership } from '@/hooks/app/useMembership';
 import { addLessonBookmark, removeLessonBookmark } from '@/services/api/generated/sdk.gen';
 import type { LessonDetail } from '@/services/api/generated/types.gen';
-import { READING_FONT_SIZES, useReadingSize, type ReadingSize } from '@/store/readingSize';
 import { playLightHaptic } from '@/utils/haptics';
 
-const ReadingSizeButton = () => {
-  const { t } = useTranslation('content');
-  const { size } = useReadingSize();
-  const [isOpen, setIsOpen] = useState(false);
-  const options = Object.entries(READING_FONT_SIZES).map(([name, fontSize]) => ({
-    value: name as ReadingSize,
-    label: t(`textSizes.${name as ReadingSize}`),
-    leading: (
-      <Text aria-hidden variant="reading" style={{ fontSize, lineHeight: 36, minWidth: 44 }}>
-        {t('textSizeSample')}
-      </Text>
-    ),
-  }));
-
-  return (
-    <>
-      <IconButton icon={ALargeSmall} label={t('textSize')} onPress={() => setIsOpen(true)} />
-      <OptionSheet
-        title={t('textSize')}
-        isOpen={isOpen}
-        onClose={() => setIsOpen(false)}
-        options={options}
-        value={size}
-        onChange={chosenSize => useReadingSize.setState({ size: chosenSize })}
-      />
-    </>
-  );
-};
+import { ReadingSizeButton } from './ReadingSizeButton';
 
 const BookmarkButton = ({ lesson }: { lesson: LessonDetail }) => {
   const { t } = useTranslation('content');

@@ -1,6 +1,7 @@
 import Share from 'lucide-react-native/icons/share';
 import { useTranslation } from 'react-i18next';
 
+import { ReadingSizeButton } from '@/components/content/ReadingSizeButton';
 import { FilePreview } from '@/components/files/FilePreview';
 import { DocumentMenu } from '@/components/library/DocumentMenu';
 import { RichTextView } from '@/components/richText/RichTextView';
@@ -21,6 +22,7 @@ import { useDownloadedFile } from '@/hooks/files/useDownloadedFile';
 import { useOfflineDocument } from '@/hooks/library/useLibraryQueries';
 import type { ScreenProps } from '@/routes';
 import type { FileRef } from '@/services/api/generated/types.gen';
+import { READING_FONT_SIZES, useReadingSize } from '@/store/readingSize';
 import { joinDetails } from '@/utils/text';
 
 const SharePdfButton = ({ file }: { file: FileRef }) => {
@@ -39,6 +41,7 @@ export const LibraryDocumentScreen = ({ route }: ScreenProps<'LibraryDocument'>)
   const { t } = useTranslation('library');
   const { formatDate } = useDateFormatter();
   const canManage = useMembership().hasPermission('manageLibrary');
+  const fontSize = READING_FONT_SIZES[useReadingSize().size];
   const { query, localImageUris } = useOfflineDocument(route.params.documentId);
 
   return (
@@ -52,7 +55,7 @@ export const LibraryDocumentScreen = ({ route }: ScreenProps<'LibraryDocument'>)
             subtitle={file && joinDetails(category, updatedText)}
             actions={
               <>
-                {file && <SharePdfButton file={file} />}
+                {file ? <SharePdfButton file={file} /> : <ReadingSizeButton />}
                 {canManage && <DocumentMenu document={document} />}
               </>
             }
@@ -70,7 +73,7 @@ export const LibraryDocumentScreen = ({ route }: ScreenProps<'LibraryDocument'>)
                   </Column>
                   <Divider />
                   {content ? (
-                    <RichTextView content={content} localImageUris={localImageUris} />
+                    <RichTextView content={content} fontSize={fontSize} localImageUris={localImageUris} />
                   ) : (
                     <Text color="mutedText">{t('fileMissing')}</Text>
                   )}
