@@ -6,6 +6,7 @@ import { AttachmentField } from '@/components/files/AttachmentField';
 import { Column, Text } from '@/components/ui';
 import { useAdapters } from '@/hooks/app/useServices';
 import type { AttachmentControls } from '@/hooks/files/useAttachments';
+import { limitToOneFile } from '@/hooks/files/useSingleAttachment';
 import { deleteLocalFile } from '@/services/localFiles';
 import { MAX_FILE_BYTES, MEGABYTE } from '@/utils/files';
 
@@ -16,37 +17,24 @@ interface MediaFieldProps {
   error?: string;
 }
 
-/** Holds one file: the first that was picked replaces the current one. */
-const useSingleFileControls = (
-  controls: AttachmentControls,
-  acceptFile: (file: LocalFile) => boolean = () => true
-): AttachmentControls => {
-  const adapters = useAdapters();
-
-  const addFiles = (files: LocalFile[]) => {
-    const accepted = files.slice(0, 1).filter(acceptFile);
-    for (const file of files) if (!accepted.includes(file)) void deleteLocalFile(adapters, file);
-    if (accepted.length === 0) return;
-    controls.fileIds.forEach(controls.removeAttachment);
-    controls.addFiles(accepted);
-  };
-  return { ...controls, addFiles };
-};
-
 export const VideoField = ({ controls, error }: MediaFieldProps) => {
   const { t } = useTranslation('content');
   const [refusal, setRefusal] = useState<string>();
-  const videoControls = useSingleFileControls(controls, ({ mime, name }) => {
-    const isPlayable = PLAYABLE_VIDEO_MIMES.includes(mime);
-    setRefusal(isPlayable ? undefined : t('editor.unplayableFile', { name }));
-    return isPlayable;
-  });
+  const adapters = useAdapters();
+
+  const addVideo = ([file]: LocalFile[]) => {
+    if (!file) return;
+    const isPlayable = PLAYABLE_VIDEO_MIMES.includes(file.mime);
+    setRefusal(isPlayable ? undefined : t('editor.unplayableFile', { name: file.name }));
+    if (isPlayable) limitToOneFile(controls).addFiles([file]);
+    else void deleteLocalFile(adapters, file);
+  };
 
   return (
     <Column gap="xs">
       <AttachmentField
         label={t('kinds.video')}
-        controls={videoControls}
+        controls={{ ...controls, addFiles: addVideo }}
         sources={['videos', 'documents']}
         isMultiple={false}
         error={refusal ?? error}
@@ -64,7 +52,7 @@ export const CoverField = ({ controls, error }: MediaFieldProps) => {
   return (
     <AttachmentField
       label={t('editor.cover')}
-      controls={useSingleFileControls(controls)}
+      controls={limitToOneFile(controls)}
       sources={['photos']}
       isMultiple={false}
       error={error}

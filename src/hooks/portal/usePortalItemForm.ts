@@ -26,7 +26,7 @@ import { showToast } from '@/store/feedback';
 import { fromTrimmedText } from '@/utils/validation';
 
 import { usePortalItemDeletion } from './usePortalManagement';
-import { useSingleAttachment } from './useSingleAttachment';
+import { useSingleAttachment } from '@/hooks/files/useSingleAttachment';
 
 export const EVERYONE: PortalAudience = { roles: [], levels: [], homeroomIds: [] };
 
