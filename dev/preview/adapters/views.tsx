@@ -14,7 +14,7 @@ export const BrowserDateTimePicker = ({ mode, value, label, onChange }: DateTime
 );
 
 export const BrowserPdfView = ({ uri }: PdfViewProps) => (
-  <iframe title="PDF" src={uri} style={FILL} />
+  <iframe title="PDF" src={`${uri}#toolbar=0&view=FitH`} style={FILL} />
 );
 
 /** A video element cannot send headers, so a source that needs them is fetched whole. */
