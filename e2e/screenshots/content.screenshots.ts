@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
 
 import { test } from './fixtures';
+import { holdRequests } from './loading';
 import {
   attachFile,
   fillField,
@@ -174,4 +175,13 @@ test('empty catalogue', async ({ openApp, signInDemo, capture, text: { common } 
   await pressButton(page, common.levels.P1);
   await pressButton(page, common.learningAreas.arts);
   await capture(page, 'empty');
+});
+
+test('loading and failure', async ({ openApp, signInDemo, capture }) => {
+  const page = await openApp(await signInDemo('student'));
+  const failRequests = await holdRequests(page, /\/orgs\/.*\/lesson/);
+  await openLink(page, 'lessons');
+  await capture(page, 'loading', { isLoading: true });
+  await failRequests();
+  await capture(page, 'error');
 });

@@ -1,6 +1,9 @@
+import { randomUUID } from 'node:crypto';
+
 import type { Page } from '@playwright/test';
 
 import { test } from './fixtures';
+import { holdRequests } from './loading';
 import { confirmDialog, fillField, openLink, pressButton, pressTab } from '../support/actions';
 import type { Member } from '../support/api';
 import { createMathsClass, setExam } from '../support/exams';
@@ -144,7 +147,7 @@ test('sitting', async ({ openApp, signInDemo, capture, text: { exams, common } }
 test('a short reading exam', async ({ api, openApp, capture, text: { exams, common } }) => {
   const school = await api.createOrganisation('school');
   const student = await school.addMember('student', 'ด.ญ.พิมพ์ชนก ศรีสุวรรณวัฒนากุล');
-  const classId = await createMathsClass(school.admin, 'ภาษาไทย 4', student);
+  const classId = await createMathsClass(school.admin, 'เสริมทักษะการอ่าน', student);
   const setReadingExam = (settings: object) =>
     setExam(school.admin, classId, PASSAGE_QUESTIONS, {
       title: 'การอ่านจับใจความสำคัญและการตีความจากบทความเรื่องสิ่งแวดล้อม',
@@ -171,9 +174,19 @@ test('a short reading exam', async ({ api, openApp, capture, text: { exams, comm
   await page.getByText(exams.sitting.saved).waitFor();
   await page.clock.fastForward('01:05');
   await capture(page, 'time-warning');
+  await page.clock.fastForward('00:05');
   await pressButton(page, exams.nextQuestion);
   await pressButton(page, exams.submit.action);
   await confirmDialog(page, exams.submit.action);
   await page.getByText(exams.result.byQuestion, { exact: true }).waitFor();
   await capture(page, 'result-unanswered');
+});
+
+test('loading and failure', async ({ openApp, signInDemo, capture }) => {
+  const page = await openApp(await signInDemo('student'));
+  const failRequests = await holdRequests(page, /\/class-exams\//);
+  await openLink(page, `class-exams/${randomUUID()}`);
+  await capture(page, 'loading', { isLoading: true });
+  await failRequests();
+  await capture(page, 'error');
 });

@@ -1,4 +1,5 @@
 import { test } from './fixtures';
+import { holdRequests, waitForPdf } from './loading';
 import { fillField, openLink, pressButton } from '../support/actions';
 
 test('student', async ({ openApp, signInDemo, capture, text: { library, common } }) => {
@@ -9,6 +10,7 @@ test('student', async ({ openApp, signInDemo, capture, text: { library, common }
   await capture(page, 'saved-empty');
   await pressButton(page, common.back);
   await pressButton(page, /^ผังจุดรวมพล/);
+  await waitForPdf(page);
   await capture(page, 'pdf');
   await pressButton(page, common.back);
   await fillField(page, library.search, 'zzz');
@@ -51,10 +53,9 @@ test('empty', async ({ api, openApp, capture, text: { library } }) => {
 
 test('loading and failure', async ({ openApp, signInDemo, capture }) => {
   const page = await openApp(await signInDemo('teacher'));
-  const failure = Promise.withResolvers<void>();
-  await page.route('**/orgs/*/library/**', route => failure.promise.then(() => route.abort()));
+  const failRequests = await holdRequests(page, /\/library\//);
   await openLink(page, 'library');
   await capture(page, 'loading', { isLoading: true });
-  failure.resolve();
+  await failRequests();
   await capture(page, 'error');
 });

@@ -1,4 +1,5 @@
 import { test } from './fixtures';
+import { holdRequests, waitForPdf } from './loading';
 import { fillField, openLink, pressButton, pressTab } from '../support/actions';
 import {
   createPortalItem,
@@ -31,6 +32,7 @@ test('student', async ({ openApp, signInDemo, capture, text: { portal, common } 
   for (const [name, title] of Object.entries(media)) {
     await fillField(page, portal.search, title);
     await pressButton(page, new RegExp(`^${title}`));
+    if (name === 'pdf') await waitForPdf(page);
     await capture(page, name);
     await pressButton(page, common.close);
   }
@@ -87,6 +89,8 @@ test('adding', async ({ api, openApp, capture, text: { portal, common } }) => {
   await pressButton(page, 'LINE');
   await capture(page, 'form-app');
   await pressButton(page, common.save);
+  await page.getByText(common.saved, { exact: true }).waitFor();
+  await page.getByText(common.saved, { exact: true }).waitFor({ state: 'hidden' });
   await chooseAddition(portal.paste.title);
   await capture(page, 'paste');
   await fillField(
@@ -105,11 +109,9 @@ test('adding', async ({ api, openApp, capture, text: { portal, common } }) => {
 
 test('loading and failure', async ({ openApp, signInDemo, capture }) => {
   const page = await openApp(await signInDemo('teacher'));
-  const pendingRoute = new Promise<{ abort: () => Promise<void> }>(
-    resolve => void page.route('**/portal', resolve)
-  );
+  const failRequests = await holdRequests(page, /\/portal$/);
   await openLink(page, 'portal');
   await capture(page, 'loading', { isLoading: true });
-  await (await pendingRoute).abort();
+  await failRequests();
   await capture(page, 'error');
 });
