@@ -188,7 +188,10 @@ test('an image of a later question shows after a restart with no connection', as
   await page.goto(new URL(page.url()).origin);
   await pressButton(page, 'Next');
 
-  const diagram = page.getByRole('button', { name: /Triangle/ }).locator('img').last();
+  const diagram = page
+    .getByRole('button', { name: /Triangle/ })
+    .locator('img')
+    .last();
   await expect(diagram).toBeVisible();
   await expect(diagram).not.toHaveJSProperty('naturalWidth', 0);
 });

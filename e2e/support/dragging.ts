@@ -5,6 +5,8 @@ const SETTLE_DELAY_MS = 300;
 /** Drags a sortable list's `handle` vertically, to the top edge of `target`. */
 export const dragOnto = async (handle: Locator, target: Locator) => {
   const page = handle.page();
+  // A list that has just mounted cannot be dragged until it has measured its rows.
+  await page.waitForTimeout(SETTLE_DELAY_MS);
   await handle.hover();
   const [handleBox, targetBox] = [await handle.boundingBox(), await target.boundingBox()];
   if (!handleBox || !targetBox) throw new Error('handle or target has no bounding box');

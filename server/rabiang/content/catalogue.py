@@ -22,7 +22,6 @@ from rabiang.content.summaries import (
 )
 from rabiang.core.curriculum import Level
 from rabiang.core.pagination import Page, fetch_page
-from rabiang.core.text import build_search_filter
 from rabiang.core.unit_of_work import UnitOfWork
 from rabiang.organisations.caller import Caller
 from rabiang.schools.models import Enrolment, Homeroom

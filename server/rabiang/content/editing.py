@@ -18,7 +18,6 @@ from rabiang.content.videos import (
 from rabiang.content.workspace import build_item_detail
 from rabiang.content.workspace_schemas import ContentItemDetail, ContentItemSave, ContentItemTags
 from rabiang.core.errors import ConflictError, InvalidInputError
-from rabiang.core.text import fold_for_search
 from rabiang.core.unit_of_work import UnitOfWork
 from rabiang.files.models import StoredFile
 from rabiang.files.service import delete_files, require_attachable_files

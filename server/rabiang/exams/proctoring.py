@@ -153,7 +153,9 @@ async def allow_retake(
     if attempt and attempt.finished_at is None:
         raise ConflictError(ExamErrorCode.EXAM_ATTEMPT_OPEN, f"attempt_id={attempt.id} is open")
     attempt_count = attempt.number if attempt else 0
-    could_start = not build_student_schedule(exam, allowance).find_start_refusal(attempt_count, uow.now)
+    could_start = not build_student_schedule(exam, allowance).find_start_refusal(
+        attempt_count, uow.now
+    )
     allowance.extra_attempt_count = max(0, attempt_count + 1 - exam.attempt_limit)
     allowance.retake_closes_at = uow.now + RETAKE_WINDOW
     await reschedule_pending_release(uow, exam)

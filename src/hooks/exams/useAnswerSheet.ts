@@ -23,7 +23,7 @@ export interface SheetEntry {
 
 const joinNumbers = (entries: SheetEntry[]) => {
   const numbers = entries.slice(0, MAX_NAMED_QUESTIONS).map(entry => entry.number);
-  return numbers.join(', ') + (entries.length > MAX_NAMED_QUESTIONS ? ', …' : '');
+  return formatNumberRanges(numbers) + (entries.length > MAX_NAMED_QUESTIONS ? ', …' : '');
 };
 
 /** A running attempt's answers in display order, and the student's actions on them. */

@@ -6,10 +6,10 @@ import { z } from 'zod';
 
 import { useApiMutation } from '@/hooks/api/useApiMutation';
 import { useMembership } from '@/hooks/app/useMembership';
+import { useSingleAttachment } from '@/hooks/files/useSingleAttachment';
 import { useClientId } from '@/hooks/forms/useClientId';
 import { useDiscardGuard } from '@/hooks/forms/useDiscardGuard';
 import { useValidatedForm } from '@/hooks/forms/useValidatedForm';
-import { useSingleAttachment } from '@/hooks/files/useSingleAttachment';
 import { getLibraryDocumentOptions } from '@/services/api/generated/@tanstack/react-query.gen';
 import { createLibraryDocument, updateLibraryDocument } from '@/services/api/generated/sdk.gen';
 import type {

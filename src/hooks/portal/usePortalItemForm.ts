@@ -5,6 +5,7 @@ import { z } from 'zod';
 
 import { useApiMutation } from '@/hooks/api/useApiMutation';
 import { useMembership } from '@/hooks/app/useMembership';
+import { useSingleAttachment } from '@/hooks/files/useSingleAttachment';
 import { useClientId } from '@/hooks/forms/useClientId';
 import { useDiscardGuard } from '@/hooks/forms/useDiscardGuard';
 import { useValidatedForm } from '@/hooks/forms/useValidatedForm';
@@ -26,7 +27,6 @@ import { showToast } from '@/store/feedback';
 import { fromTrimmedText } from '@/utils/validation';
 
 import { usePortalItemDeletion } from './usePortalManagement';
-import { useSingleAttachment } from '@/hooks/files/useSingleAttachment';
 
 export const EVERYONE: PortalAudience = { roles: [], levels: [], homeroomIds: [] };
 

@@ -73,7 +73,11 @@ export const LibraryDocumentScreen = ({ route }: ScreenProps<'LibraryDocument'>)
                   </Column>
                   <Divider />
                   {content ? (
-                    <RichTextView content={content} fontSize={fontSize} localImageUris={localImageUris} />
+                    <RichTextView
+                      content={content}
+                      fontSize={fontSize}
+                      localImageUris={localImageUris}
+                    />
                   ) : (
                     <Text color="mutedText">{t('fileMissing')}</Text>
                   )}

@@ -46,7 +46,10 @@ export const ExamTimer = ({ attemptId }: { attemptId: string }) => {
       void endAttempt(adapters, attemptId, 'timeout');
     } else if (warning && warning !== announcedWarning.current) {
       playLightHaptic();
-      showToast({ kind: 'warning', message: t('sitting.timeWarning', { count: Math.ceil(seconds / 60) }) });
+      showToast({
+        kind: 'warning',
+        message: t('sitting.timeWarning', { count: Math.ceil(seconds / 60) }),
+      });
     }
     announcedWarning.current = warning;
   }, [adapters, attemptId, seconds, t, warning]);

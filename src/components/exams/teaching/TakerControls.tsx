@@ -30,7 +30,10 @@ export const TakerControls = ({ exam, taker, onOpenResult }: TakerControlsProps)
   const extraTime = useApiMutation(setExamExtraTimeMutation());
   const retake = useApiMutation(allowExamRetakeMutation());
   const { countingAttemptId, extraMinutes, status } = taker;
-  const answeredText = t('answeredOf', { answered: taker.answeredCount, total: exam.questionCount });
+  const answeredText = t('answeredOf', {
+    answered: taker.answeredCount,
+    total: exam.questionCount,
+  });
   const canEdit = exam.allowedActions.includes('edit');
   const setExtraMinutes = (minutes: number) =>
     extraTime.mutate({ path, body: { extraMinutes: minutes } });
