@@ -104,7 +104,7 @@ describe('sitting', () => {
       routes: { 'GET /class-exams/:id': exam },
     });
 
-    expect(await screen.findByRole('button', { name: 'Start exam' })).toBeDisabled();
+    expect(await screen.findByRole('button', { name: 'Not open yet' })).toBeDisabled();
   });
 
   test('a past exam shows the best of its attempts', async () => {
