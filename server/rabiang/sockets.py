@@ -6,6 +6,7 @@ from typing import Any
 from uuid import UUID
 
 import socketio
+import structlog
 from pydantic import ValidationError
 from sqlalchemy import delete
 
@@ -25,6 +26,8 @@ from rabiang.core.unit_of_work import open_unit_of_work
 from rabiang.domains import import_domain_modules
 from rabiang.organisations.caller import load_caller
 from rabiang.organisations.client_events import ClientEvent, SocketRequest
+
+logger = structlog.get_logger()
 
 
 class Handshake(ApiModel):
@@ -74,10 +77,14 @@ async def handle_connect(
 
 
 async def handle_disconnect(runtime: Runtime, socket_id: str, _reason: str) -> None:
-    async with open_unit_of_work(runtime) as uow:
-        await uow.session.execute(
-            delete(SocketConnection).where(SocketConnection.socket_id == socket_id)
-        )
+    try:
+        async with open_unit_of_work(runtime) as uow:
+            await uow.session.execute(
+                delete(SocketConnection).where(SocketConnection.socket_id == socket_id)
+            )
+    # If this raised, python-socketio would keep the socket in its rooms. A stale row is harmless.
+    except CONVERTIBLE_ERRORS as error:
+        logger.error("socket_row_not_deleted", detail=convert_to_api_error(error).body.detail)
 
 
 async def run_client_event(

@@ -15,7 +15,7 @@ logger = structlog.get_logger()
 
 
 class RedisSocketManager(AsyncPubSubManager):  # type: ignore[misc]
-    """Closes this process's connections after a gap in its subscription.
+    """Disconnects this process's sockets after a gap in its subscription.
 
     Redis does not keep the events that a subscriber misses. With `socketio.AsyncRedisManager`, an
     app would stay connected and never learn of them. An app that reconnects fetches what it missed.
@@ -28,7 +28,11 @@ class RedisSocketManager(AsyncPubSubManager):  # type: ignore[misc]
         self.redis = redis
 
     async def _publish(self, data: object) -> None:
-        await self.redis.publish(self.channel, json.dumps(data))
+        try:
+            await self.redis.publish(self.channel, json.dumps(data))
+        except RedisError as error:
+            # This process's sockets already have the event, and the caller may have more to emit.
+            logger.error("redis_publish_failed", error=type(error).__name__)
 
     async def _listen(self) -> AsyncIterator[bytes]:
         has_gap = False
@@ -41,7 +45,7 @@ class RedisSocketManager(AsyncPubSubManager):  # type: ignore[misc]
                             yield message["data"]
                         elif message["type"] == "subscribe":
                             if has_gap:
-                                self.close_connections()
+                                self.server.start_background_task(self.disconnect_sockets)
                             # redis-py also subscribes again by itself, without raising.
                             has_gap = True
             except RedisError as error:
@@ -49,7 +53,7 @@ class RedisSocketManager(AsyncPubSubManager):  # type: ignore[misc]
                 has_gap = True
                 await asyncio.sleep(RESUBSCRIBE_DELAY_SECONDS)
 
-    def close_connections(self) -> None:
-        """Close the transports, after which each app reconnects with a random delay."""
-        for _, engine_socket_id in self.get_participants("/", None):
-            self.server.start_background_task(self.server.eio.disconnect, engine_socket_id)
+    async def disconnect_sockets(self) -> None:
+        """One at a time, so that the apps do not all reconnect at once."""
+        for socket_id, _ in list(self.get_participants("/", None)):
+            await self.server.disconnect(socket_id, ignore_queue=True)
