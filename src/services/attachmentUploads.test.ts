@@ -64,3 +64,15 @@ test('removing a file cancels its upload', () => {
 
   expect(getRequest(0).signal.aborted).toBe(true);
 });
+
+test('an upload to a full server fails with that reason', async () => {
+  const adapters = createFakeAdapters();
+  const body = JSON.stringify({ code: 'storage_full', detail: '', field: null, params: {} });
+  adapters.fileStore.uploadFile.mockResolvedValue({ status: 507, body });
+  const uploads = createAttachmentUploads(adapters, 'org', []);
+
+  uploads.addFiles([file]);
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(uploads.store.getState()[0].message).toMatch('out of space');
+});
