@@ -43,7 +43,7 @@ class SeaweedProcess(ServiceProcess):
             "s3.port.iceberg": 0,
         }
         command = ["weed", "server", *(f"-{name}={value}" for name, value in options.items())]
-        # A new master waits 15 seconds before it creates a second volume, and stalls writes.
+        # One volume is enough. By default, a bucket takes seven of the server's eight.
         env = os.environ | {"WEED_MASTER_VOLUME_GROWTH_COPY_1": "1"}
         log_path = directory / "seaweedfs.log"
         super().__init__(command, log_path, ports["s3.port"], cwd=data_directory, env=env)
@@ -63,9 +63,10 @@ class SeaweedProcess(ServiceProcess):
         )
 
     async def is_ready(self):
-        """The first write creates the bucket, and succeeds once a volume is assigned."""
+        """The first write creates the bucket. SeaweedFS 4.18 holds the second for up to 20 s."""
         try:
-            await self.store.put_async("ready", bytes(10_000))
+            for _ in range(2):
+                await self.store.put_async("ready", b"ready")
             await self.store.delete_async("ready")
         except BaseError:
             return False
