@@ -3,14 +3,21 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { SharedValue } from 'react-native-reanimated';
 
-import { Column, Row, Text, Touchable } from '@/components/ui';
+import {
+  Column,
+  FixedCell,
+  Row,
+  Text,
+  Touchable,
+  useGridStyles,
+  useGridWidths,
+} from '@/components/ui';
 import type { Gradebook } from '@/services/api/generated/types.gen';
 import { zGradePart } from '@/services/api/generated/zod.gen';
 import { spacing, usePalette } from '@/theme';
 import { FULL_SCORE } from '@/utils/grades';
 
 import { PART_TONES } from './gradebookStyles';
-import { FixedCell, useGridStyles, useGridWidths } from './gridLayout';
 
 interface GradebookGridHeaderProps {
   classId: string;

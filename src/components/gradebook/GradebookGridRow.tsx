@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { SharedValue } from 'react-native-reanimated';
 
-import { Column, Text, Touchable } from '@/components/ui';
+import { Column, FixedCell, Text, Touchable, useGridStyles, useGridWidths } from '@/components/ui';
 import type {
   GradebookCell,
   GradebookItem,
@@ -15,7 +15,6 @@ import { formatGradeOrFlag, formatScore, isFailing, NO_VALUE } from '@/utils/gra
 import { getGivenName, joinDetails } from '@/utils/text';
 
 import { UNSCORED_STATE_TONES } from './gradebookStyles';
-import { FixedCell, useGridStyles, useGridWidths } from './gridLayout';
 
 interface GradebookGridRowProps {
   classId: string;

@@ -8,6 +8,7 @@ export * from './ConfirmationHost';
 export * from './DateTimeField';
 export * from './EmptyState';
 export * from './Field';
+export * from './FixedColumnGrid';
 export * from './Gradient';
 export * from './Icon';
 export * from './ListRow';
