@@ -27,6 +27,7 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
         sa.UniqueConstraint("email", name=op.f("uq_users_email")),
     )
+    op.create_index("ix_users_sort_name_id", "users", ["sort_name", "id"])
     op.create_table(
         "login_sessions",
         sa.Column("id", sa.Uuid(), nullable=False),

@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import ForeignKey
+from sqlalchemy import ForeignKey, Index
 from sqlalchemy.orm import Mapped, mapped_column
 
 from rabiang.core.database import Base, PrimaryKey, ThaiSortedText
@@ -25,6 +25,7 @@ def build_name_columns(display_name: str) -> dict[str, str]:
 
 class User(Base):
     __tablename__ = "users"
+    __table_args__ = (Index(None, "sort_name", "id"),)
 
     id: Mapped[PrimaryKey]
     # Lower case. Null for a login that a school issued.
