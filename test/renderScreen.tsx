@@ -2,7 +2,7 @@ import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { QueryClientProvider } from '@tanstack/react-query';
-import { configure, render } from '@testing-library/react-native';
+import { act, configure, render } from '@testing-library/react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { z } from 'zod';
 
@@ -66,5 +66,7 @@ export const renderScreen = async (Screen, options = {}) => {
       </ServicesContext>
     </GestureHandlerRootView>
   );
+  // Effects that await an adapter update their state before the test's first line.
+  await act(async () => undefined);
   return { calls, adapters, realtime };
 };
