@@ -5,8 +5,9 @@ import {
   useNavigationContainerRef,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useState } from 'react';
+import { Fragment, useState } from 'react';
 
+import { RecordingIndicator } from '@/components/checkIn/RecordingIndicator';
 import { ConfirmationHost, ToastHost } from '@/components/ui';
 import { useRealtimeSession } from '@/hooks/app/useRealtimeSession';
 import type { RootStackParamList } from '@/routes';
@@ -40,6 +41,7 @@ export const RootNavigator = ({ stage }: { stage: SessionStage }) => {
   const navigationRef = useNavigationContainerRef<RootStackParamList>();
   const [isReady, setIsReady] = useState(false);
   const initialRouteName = INITIAL_ROUTES[stage];
+  const Frame = stage === 'active' ? RecordingIndicator : Fragment;
   const colors = { ...DefaultTheme.colors, background: palette.background };
 
   useRealtimeSession();
@@ -52,23 +54,28 @@ export const RootNavigator = ({ stage }: { stage: SessionStage }) => {
       documentTitle={{ enabled: false }}
       onReady={() => setIsReady(true)}
     >
-      <BottomSheetModalProvider>
-        <Stack.Navigator initialRouteName={initialRouteName} screenOptions={{ headerShown: false }}>
-          {initialRouteName === 'Tabs' && <Stack.Screen name="Tabs" component={MainTabs} />}
-          {listScreens(stage).map(({ name, getComponent, options }) => (
-            <Stack.Screen
-              key={name}
-              name={name}
-              getComponent={getComponent}
-              options={options}
-              getId={getRouteId}
-            />
-          ))}
-        </Stack.Navigator>
-        {stage === 'active' &&
-          DOMAINS.map(({ Overlay }, index) => Overlay && <Overlay key={index} />)}
-      </BottomSheetModalProvider>
-      <ToastHost />
+      <Frame>
+        <BottomSheetModalProvider>
+          <Stack.Navigator
+            initialRouteName={initialRouteName}
+            screenOptions={{ headerShown: false }}
+          >
+            {initialRouteName === 'Tabs' && <Stack.Screen name="Tabs" component={MainTabs} />}
+            {listScreens(stage).map(({ name, getComponent, options }) => (
+              <Stack.Screen
+                key={name}
+                name={name}
+                getComponent={getComponent}
+                options={options}
+                getId={getRouteId}
+              />
+            ))}
+          </Stack.Navigator>
+          {stage === 'active' &&
+            DOMAINS.map(({ Overlay }, index) => Overlay && <Overlay key={index} />)}
+        </BottomSheetModalProvider>
+        <ToastHost />
+      </Frame>
       <ConfirmationHost />
     </NavigationContainer>
   );

@@ -1,4 +1,3 @@
-import { RecordingIndicator } from '@/components/checkIn/RecordingIndicator';
 import type { DomainNavigation } from '@/navigation/definitions';
 import type { CheckInRouteParams } from '@/routes/checkIn';
 import { CheckInHistoryScreen } from '@/screens/checkIn/CheckInHistoryScreen';
@@ -18,5 +17,4 @@ export const checkInNavigation: DomainNavigation<CheckInRouteParams> = {
     CheckInZone: { getComponent: () => CheckInZoneScreen, path: 'check-in/zone' },
     WorkHours: { getComponent: () => WorkHoursScreen, path: 'attendance' },
   },
-  Overlay: RecordingIndicator,
 };
