@@ -1,4 +1,5 @@
 from dataclasses import dataclass
+from datetime import datetime
 from typing import ClassVar, Protocol
 from uuid import UUID
 
@@ -22,6 +23,8 @@ class PushPayload(ServerEvent):
     title: str
     body: str
     path: str
+    # Set on a reminder that the app may have scheduled on the phone for the same time.
+    remind_at: datetime | None = None
 
 
 class PushSender(Protocol):

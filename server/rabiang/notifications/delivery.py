@@ -1,5 +1,6 @@
 from collections.abc import Iterable
 from dataclasses import asdict, dataclass
+from datetime import datetime
 from functools import partial
 from typing import ClassVar
 from uuid import UUID
@@ -32,7 +33,12 @@ class NotificationCreated(ServerEvent):
 
 
 async def push_to_members(
-    uow: UnitOfWork, org_id: UUID, user_ids: Iterable[UUID], content: NotificationContent
+    uow: UnitOfWork,
+    org_id: UUID,
+    user_ids: Iterable[UUID],
+    content: NotificationContent,
+    *,
+    remind_at: datetime | None = None,
 ) -> list[UUID]:
     """Push to the active members among `user_ids` after the commit, and return their ids.
 
@@ -55,16 +61,23 @@ async def push_to_members(
         if recipient.is_muted:
             continue
         title = content.title_th if recipient.language is Language.THAI else content.title_en
-        payload = PushPayload(org_id=org_id, title=title, body=content.body, path=content.path)
+        payload = PushPayload(
+            org_id=org_id, title=title, body=content.body, path=content.path, remind_at=remind_at
+        )
         uow.run_after_commit(partial(uow.runtime.adapters.push_sender.send, recipient.id, payload))
     return [recipient.id for recipient in recipients]
 
 
 async def notify_members(
-    uow: UnitOfWork, org_id: UUID, user_ids: Iterable[UUID], content: NotificationContent
+    uow: UnitOfWork,
+    org_id: UUID,
+    user_ids: Iterable[UUID],
+    content: NotificationContent,
+    *,
+    remind_at: datetime | None = None,
 ) -> None:
     """Store `content` in each active member's inbox and push it, in two statements."""
-    recipient_ids = await push_to_members(uow, org_id, user_ids, content)
+    recipient_ids = await push_to_members(uow, org_id, user_ids, content, remind_at=remind_at)
     if not recipient_ids:
         return
     columns = {**asdict(content), "org_id": org_id, "created_at": uow.now}
