@@ -9,7 +9,7 @@ import { signIn } from '@/services/api/generated/sdk.gen';
 import { zLoginRequest } from '@/services/api/generated/zod.gen';
 import { fromTrimmedText } from '@/utils/validation';
 
-import { EMAIL_INPUT_PROPS, PASSWORD_INPUT_PROPS } from './inputProps';
+import { EMAIL_INPUT_PROPS, NEXT_KEY_PROPS, PASSWORD_INPUT_PROPS } from './inputProps';
 
 const { email, password } = zLoginRequest.shape;
 const formSchema = z.object({ email: fromTrimmedText(email), password });
@@ -31,7 +31,7 @@ export const EmailSignInForm = () => {
         name="email"
         label={t('email')}
         {...EMAIL_INPUT_PROPS}
-        returnKeyType="next"
+        {...NEXT_KEY_PROPS}
         onSubmitEditing={() => form.setFocus('password')}
       />
       <FormTextField

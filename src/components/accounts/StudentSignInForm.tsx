@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import School from 'lucide-react-native/icons/school';
 import Ticket from 'lucide-react-native/icons/ticket';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
@@ -11,7 +10,8 @@ import { signInStudent } from '@/services/api/generated/sdk.gen';
 import { zSchoolLoginRequest } from '@/services/api/generated/zod.gen';
 import { useLastSchoolCode } from '@/store/schoolCode';
 
-import { CODE_INPUT_PROPS, PASSWORD_INPUT_PROPS, STUDENT_CODE_INPUT_PROPS } from './inputProps';
+import { PASSWORD_INPUT_PROPS } from './inputProps';
+import { SchoolLoginFields } from './SchoolLoginFields';
 
 const formSchema = zSchoolLoginRequest.omit({ deviceId: true });
 
@@ -43,19 +43,7 @@ export const StudentSignInForm = () => {
         label={t('activation.open')}
         onPress={openActivation}
       />
-      <FormTextField
-        control={form.control}
-        name="schoolCode"
-        label={t('schoolCode')}
-        icon={School}
-        {...CODE_INPUT_PROPS}
-      />
-      <FormTextField
-        control={form.control}
-        name="studentCode"
-        label={t('studentCode')}
-        {...STUDENT_CODE_INPUT_PROPS}
-      />
+      <SchoolLoginFields control={form.control} />
       <FormTextField
         control={form.control}
         name="password"

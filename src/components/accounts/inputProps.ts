@@ -30,3 +30,6 @@ export const CODE_INPUT_PROPS = {
 } as const;
 
 export const STUDENT_CODE_INPUT_PROPS = { icon: IdCard, keyboardType: 'number-pad' } as const;
+
+/** For a field whose return key focuses the next one. The keyboard stays open. */
+export const NEXT_KEY_PROPS = { returnKeyType: 'next', submitBehavior: 'submit' } as const;

@@ -1,13 +1,9 @@
-import School from 'lucide-react-native/icons/school';
 import Ticket from 'lucide-react-native/icons/ticket';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 
-import {
-  CODE_INPUT_PROPS,
-  NEW_PASSWORD_INPUT_PROPS,
-  STUDENT_CODE_INPUT_PROPS,
-} from '@/components/accounts/inputProps';
+import { CODE_INPUT_PROPS, NEW_PASSWORD_INPUT_PROPS } from '@/components/accounts/inputProps';
+import { SchoolLoginFields } from '@/components/accounts/SchoolLoginFields';
 import { WelcomeLayout } from '@/components/accounts/WelcomeLayout';
 import { Button, FormTextField } from '@/components/ui';
 import { useStartSession } from '@/hooks/accounts/useStartSession';
@@ -35,19 +31,7 @@ export const ActivateSchoolLoginScreen = ({ route }: ScreenProps<'ActivateSchool
 
   return (
     <WelcomeLayout title={t('activation.title')} subtitle={t('activation.subtitle')} hasBackButton>
-      <FormTextField
-        control={form.control}
-        name="schoolCode"
-        label={t('schoolCode')}
-        icon={School}
-        {...CODE_INPUT_PROPS}
-      />
-      <FormTextField
-        control={form.control}
-        name="studentCode"
-        label={t('studentCode')}
-        {...STUDENT_CODE_INPUT_PROPS}
-      />
+      <SchoolLoginFields control={form.control} />
       <FormTextField
         control={form.control}
         name="activationCode"

@@ -1,7 +1,11 @@
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useTranslation } from 'react-i18next';
 
-import { NEW_PASSWORD_INPUT_PROPS, PASSWORD_INPUT_PROPS } from '@/components/accounts/inputProps';
+import {
+  NEW_PASSWORD_INPUT_PROPS,
+  NEXT_KEY_PROPS,
+  PASSWORD_INPUT_PROPS,
+} from '@/components/accounts/inputProps';
 import { Banner, Button, Card, FormTextField, Screen, ScrollContent } from '@/components/ui';
 import { useApiMutation } from '@/hooks/api/useApiMutation';
 import { useValidatedForm } from '@/hooks/forms/useValidatedForm';
@@ -40,6 +44,8 @@ export const ChangePasswordScreen = ({ navigation }: ScreenProps<'ChangePassword
             name="currentPassword"
             label={t('currentPassword')}
             {...PASSWORD_INPUT_PROPS}
+            {...NEXT_KEY_PROPS}
+            onSubmitEditing={() => form.setFocus('newPassword')}
           />
           <FormTextField
             control={form.control}
@@ -47,6 +53,7 @@ export const ChangePasswordScreen = ({ navigation }: ScreenProps<'ChangePassword
             label={t('newPassword')}
             hint={t('passwordHint')}
             {...NEW_PASSWORD_INPUT_PROPS}
+            onSubmitEditing={() => submit()}
           />
         </Card>
         <Banner tone="cyan" icon={ShieldCheck} title={t('reset.subtitle')} />

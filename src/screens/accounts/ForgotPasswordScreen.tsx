@@ -18,6 +18,7 @@ export const ForgotPasswordScreen = ({ route }: ScreenProps<'ForgotPassword'>) =
   const { t } = useTranslation('accounts');
   const { form, showRefusal } = useValidatedForm(formSchema, { email: route.params?.email ?? '' });
   const request = useApiMutation({ ...requestPasswordResetMutation(), showRefusal });
+  const submit = form.handleSubmit(body => request.mutate({ body }));
 
   return (
     <WelcomeLayout title={t('forgot.title')} subtitle={t('forgot.subtitle')} hasBackButton>
@@ -26,6 +27,7 @@ export const ForgotPasswordScreen = ({ route }: ScreenProps<'ForgotPassword'>) =
         name="email"
         label={t('email')}
         {...EMAIL_INPUT_PROPS}
+        onSubmitEditing={() => submit()}
       />
       {request.isSuccess && (
         <Banner
@@ -35,11 +37,7 @@ export const ForgotPasswordScreen = ({ route }: ScreenProps<'ForgotPassword'>) =
           message={t('forgot.sentMessage')}
         />
       )}
-      <Button
-        label={t('forgot.action')}
-        isBusy={request.isPending}
-        onPress={form.handleSubmit(body => request.mutate({ body }))}
-      />
+      <Button label={t('forgot.action')} isBusy={request.isPending} onPress={submit} />
     </WelcomeLayout>
   );
 };

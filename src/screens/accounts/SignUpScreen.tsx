@@ -2,7 +2,11 @@ import User from 'lucide-react-native/icons/user';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { EMAIL_INPUT_PROPS, NEW_PASSWORD_INPUT_PROPS } from '@/components/accounts/inputProps';
+import {
+  EMAIL_INPUT_PROPS,
+  NEW_PASSWORD_INPUT_PROPS,
+  NEXT_KEY_PROPS,
+} from '@/components/accounts/inputProps';
 import { WelcomeLayout } from '@/components/accounts/WelcomeLayout';
 import { Button, FormTextField } from '@/components/ui';
 import { useStartSession } from '@/hooks/accounts/useStartSession';
@@ -41,12 +45,16 @@ export const SignUpScreen = () => {
         label={t('name')}
         icon={User}
         autoComplete="name"
+        {...NEXT_KEY_PROPS}
+        onSubmitEditing={() => form.setFocus('email')}
       />
       <FormTextField
         control={form.control}
         name="email"
         label={t('email')}
         {...EMAIL_INPUT_PROPS}
+        {...NEXT_KEY_PROPS}
+        onSubmitEditing={() => form.setFocus('password')}
       />
       <FormTextField
         control={form.control}
