@@ -1,7 +1,8 @@
+from functools import cache
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import or_, select
+from sqlalchemy import Text, Uuid, bindparam, func, or_, select
 
 from rabiang.accounts.models import User
 from rabiang.administration.memberships import ASSIGNABLE_ROLES
@@ -12,8 +13,8 @@ from rabiang.administration.schemas import (
     DirectoryEntry,
     DirectoryQuery,
 )
-from rabiang.core.pagination import Page, fetch_page
-from rabiang.core.text import build_search_filter
+from rabiang.core.pagination import Page, PagedStatement
+from rabiang.core.text import fold_for_search
 from rabiang.core.unit_of_work import UnitOfWork
 from rabiang.organisations.caller import Caller
 from rabiang.organisations.models import Membership, Role
@@ -36,21 +37,29 @@ def build_directory_entry(caller: Caller, row: Any) -> DirectoryEntry:
     )
 
 
+@cache
+def build_directory_list(role: Role | None, has_search: bool, has_homeroom: bool) -> PagedStatement:
+    statement = select_member_records(bindparam("org_id", type_=Uuid))
+    if has_search:
+        search = bindparam("search", type_=Text)
+        columns: list[Any] = [User.search_name, User.email, StudentRecord.student_code]
+        statement = statement.where(or_(*(func.strpos(column, search) > 0 for column in columns)))
+    if role:
+        statement = statement.where(Membership.role == role)
+    if has_homeroom:
+        statement = statement.where(Enrolment.homeroom_id == bindparam("homeroom_id"))
+    return PagedStatement(statement, [User.sort_name, User.id])
+
+
 async def list_directory(
     uow: UnitOfWork, caller: Caller, query: DirectoryQuery
 ) -> Page[DirectoryEntry]:
     caller.require_permission(Permission.MANAGE_ORGANISATION)
-    statement = select_member_records(caller.org_id)
-    if query.search:
-        columns: list[Any] = [User.search_name, User.email, StudentRecord.student_code]
-        statement = statement.where(
-            or_(*(build_search_filter(column, query.search) for column in columns))
-        )
-    if query.role:
-        statement = statement.where(Membership.role == query.role)
-    if query.homeroom_id:
-        statement = statement.where(Enrolment.homeroom_id == query.homeroom_id)
-    rows, next_cursor = await fetch_page(uow.session, statement, query, [User.sort_name, User.id])
+    search = fold_for_search(query.search)
+    statement = build_directory_list(query.role, bool(search), bool(query.homeroom_id))
+    rows, next_cursor = await statement.fetch_page(
+        uow.session, query, org_id=caller.org_id, search=search, homeroom_id=query.homeroom_id
+    )
     return Page(items=[build_directory_entry(caller, row) for row in rows], next_cursor=next_cursor)
 
 

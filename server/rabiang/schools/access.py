@@ -25,7 +25,7 @@ LOGIN_STATE = case(
 )
 
 
-def select_member_records(org_id: UUID) -> Select[*tuple[Any, ...]]:
+def select_member_records(org_id: UUID | ColumnElement[UUID]) -> Select[*tuple[Any, ...]]:
     """The active members, with a student's ID and this year's `Homeroom` and roll number."""
     has_record = and_(StudentRecord.org_id == org_id, StudentRecord.student_id == User.id)
     is_enrolled = and_(

@@ -44,16 +44,18 @@ def get_homeroom_sort_key(homeroom: Homeroom | HomeroomListItem) -> tuple[int, i
 
 
 def select_current_homerooms(caller: Caller) -> Select[*tuple[Any, ...]]:
-    student_count = (
-        select(func.count())
-        .select_from(Enrolment)
+    student_counts = (
+        select(Enrolment.homeroom_id, func.count().label("student_count"))
         .join(Membership, IS_ACTIVE_STUDENT)
-        .where(Enrolment.homeroom_id == Homeroom.id)
-        .scalar_subquery()
+        .where(Enrolment.org_id == caller.org_id)
+        .group_by(Enrolment.homeroom_id)
+        .subquery()
     )
+    student_count = func.coalesce(student_counts.c.student_count, 0).label("student_count")
     return (
-        select(Homeroom, *PERSON_COLUMNS, student_count.label("student_count"))
+        select(Homeroom, *PERSON_COLUMNS, student_count)
         .outerjoin(User, User.id == Homeroom.teacher_id)
+        .outerjoin(student_counts, student_counts.c.homeroom_id == Homeroom.id)
         .where(
             Homeroom.org_id == caller.org_id,
             Homeroom.academic_year == select_current_academic_year(caller.org_id),

@@ -1,6 +1,7 @@
 """Reading of single roster values: column headings, names, levels and rooms."""
 
 import re
+import unicodedata
 from dataclasses import dataclass
 from enum import Enum, auto
 
@@ -73,8 +74,8 @@ def classify_heading(cell: str) -> Column | None:
     return Column[match.lastgroup] if match and match.lastgroup else None
 
 
-def collapse_spaces(text: str) -> str:
-    return " ".join(text.replace("\u200b", "").split())
+def normalise_cell(text: str) -> str:
+    return " ".join(unicodedata.normalize("NFC", text).replace("\u200b", "").split())
 
 
 def split_prefix(name: str) -> tuple[str, str]:

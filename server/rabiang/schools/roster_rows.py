@@ -8,7 +8,7 @@ from rabiang.schools.roster_cells import (
     Column,
     RoomLabel,
     classify_heading,
-    collapse_spaces,
+    normalise_cell,
     parse_room_label,
     split_prefix,
 )
@@ -50,7 +50,7 @@ class Header:
 
 
 def get_cell(cells: list[str], index: int) -> str:
-    return collapse_spaces(cells[index]) if index < len(cells) else ""
+    return normalise_cell(cells[index]) if index < len(cells) else ""
 
 
 def read_header(cells: list[str]) -> Header | None:

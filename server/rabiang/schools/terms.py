@@ -1,7 +1,7 @@
 from datetime import date
 from uuid import UUID
 
-from sqlalchemy import ScalarSelect, select
+from sqlalchemy import ColumnElement, ScalarSelect, select
 from sqlalchemy.dialects.postgresql import insert
 
 from rabiang.core.clock import get_local_date
@@ -32,7 +32,7 @@ def get_default_term_dates(academic_year: int, number: int) -> tuple[date, date]
     return date(year, 11, 1), date(year + 1, 3, 31)
 
 
-def select_current_academic_year(org_id: UUID) -> ScalarSelect[int]:
+def select_current_academic_year(org_id: UUID | ColumnElement[UUID]) -> ScalarSelect[int]:
     """Subquery for the year of the school's current term."""
     statement = select(Term.academic_year).where(Term.org_id == org_id)
     return statement.order_by(Term.academic_year.desc()).limit(1).correlate(None).scalar_subquery()

@@ -9,12 +9,12 @@ from tests.support.schools import create_school_login, read_json
 
 @pytest.fixture
 def invite_teacher(admin, mails):
-    async def invite():
+    async def send_invitation():
         body = {"emails": ["wipa@example.com"], "role": "teacher"}
         (await admin.post("/invitations", json=body)).raise_for_status()
         return re.search(r"token=(\S+)", mails[-1].body)[1]
 
-    return invite
+    return send_invitation
 
 
 async def accept_token(member, token):

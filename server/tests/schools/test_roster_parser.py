@@ -168,3 +168,9 @@ def test_any_further_rows_leave_the_students_above_intact(rows):
     roster = parse_text(CLEAN + "\n".join(rows), "utf-8-sig")
 
     assert roster.students[:2] == parse_text(CLEAN).students
+
+
+def test_decomposed_accent_in_a_name_is_composed():
+    [student] = parse_text("Student ID,Name,Class\n4201,Zoe\u0308 Brooks,M2/1").students
+
+    assert student.first_name == "Zo\u00eb"
