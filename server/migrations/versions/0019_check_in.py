@@ -92,6 +92,9 @@ def upgrade() -> None:
     op.create_table(
         "check_in_corrections",
         sa.Column("session_id", sa.Uuid(), nullable=False),
+        sa.Column("org_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("original_end_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("end_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("reason", sa.Text(), nullable=False),
         sa.Column(
@@ -117,11 +120,20 @@ def upgrade() -> None:
             ["check_in_sessions.id"],
             name=op.f("fk_check_in_corrections_session_id"),
         ),
+        sa.ForeignKeyConstraint(
+            ["org_id"], ["organisations.id"], name=op.f("fk_check_in_corrections_org_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_check_in_corrections_user_id")
+        ),
         sa.PrimaryKeyConstraint("session_id", name=op.f("pk_check_in_corrections")),
     )
     op.create_index(
-        op.f("ix_check_in_corrections_status"), "check_in_corrections", ["status"], unique=False
+        "ix_check_in_corrections_order",
+        "check_in_corrections",
+        ["org_id", "status", "requested_at", "session_id"],
     )
+    op.create_index("ix_check_in_corrections_user_id", "check_in_corrections", ["user_id"])
 
 
 def downgrade() -> None:

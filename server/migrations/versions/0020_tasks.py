@@ -7,6 +7,16 @@ from sqlalchemy.dialects import postgresql
 revision = "0020"
 down_revision = "0019"
 
+GROUP_RANK = "CASE WHEN status = 'approved' THEN 2 WHEN due_at IS NULL THEN 1 ELSE 0 END"
+TIME_RANK = (
+    "CASE WHEN status = 'approved' THEN -extract(epoch FROM updated_at AT TIME ZONE 'UTC') "
+    "ELSE coalesce(extract(epoch FROM due_at AT TIME ZONE 'UTC'), 0) END"
+)
+PRIORITY_RANK = (
+    "CASE priority WHEN 'urgent' THEN 0 WHEN 'high' THEN 1 WHEN 'medium' THEN 2 ELSE 3 END"
+)
+SORT_COLUMN_NAMES = ("group_rank", "time_rank", "priority_rank", "id")
+
 
 def upgrade() -> None:
     op.create_table(
@@ -14,6 +24,7 @@ def upgrade() -> None:
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("org_id", sa.Uuid(), nullable=False),
         sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("search_title", sa.Text(), nullable=False),
         sa.Column("description", sa.Text(), nullable=False),
         sa.Column("assignee_id", sa.Uuid(), nullable=False),
         sa.Column("creator_id", sa.Uuid(), nullable=False),
@@ -46,6 +57,18 @@ def upgrade() -> None:
         sa.Column("source_url", sa.Text(), nullable=True),
         sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "group_rank", sa.Integer(), sa.Computed(GROUP_RANK, persisted=True), nullable=False
+        ),
+        sa.Column(
+            "time_rank", sa.BigInteger(), sa.Computed(TIME_RANK, persisted=True), nullable=False
+        ),
+        sa.Column(
+            "priority_rank",
+            sa.Integer(),
+            sa.Computed(PRIORITY_RANK, persisted=True),
+            nullable=False,
+        ),
         sa.Column("has_unnumbered_change", sa.Boolean(), nullable=False),
         sa.Column("change_number", sa.BigInteger(), nullable=False),
         sa.ForeignKeyConstraint(["assignee_id"], ["users.id"], name=op.f("fk_tasks_assignee_id")),
@@ -55,14 +78,13 @@ def upgrade() -> None:
         sa.UniqueConstraint("org_id", "external_id", name=op.f("uq_tasks_org_id_external_id")),
     )
     op.create_index("ix_tasks_change_number", "tasks", ["org_id", "change_number"], unique=False)
+    op.create_index("ix_tasks_organisation_order", "tasks", ["org_id", *SORT_COLUMN_NAMES])
     op.create_index(
-        op.f("ix_tasks_org_id_assignee_id_due_at"),
-        "tasks",
-        ["org_id", "assignee_id", "due_at"],
-        unique=False,
+        "ix_tasks_assignee_order", "tasks", ["org_id", "assignee_id", *SORT_COLUMN_NAMES]
     )
+    op.create_index("ix_tasks_creator_order", "tasks", ["org_id", "creator_id", *SORT_COLUMN_NAMES])
     op.create_index(
-        op.f("ix_tasks_org_id_creator_id"), "tasks", ["org_id", "creator_id"], unique=False
+        "ix_tasks_org_id_status_updated_at_id", "tasks", ["org_id", "status", "updated_at", "id"]
     )
     op.create_index(
         "ix_tasks_remind_at",
@@ -89,6 +111,7 @@ def upgrade() -> None:
             sa.Enum(
                 "create",
                 "edit",
+                "reassign",
                 "start",
                 "submit",
                 "approve",

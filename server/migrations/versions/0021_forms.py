@@ -31,7 +31,9 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_form_templates")),
     )
-    op.create_index(op.f("ix_form_templates_org_id"), "form_templates", ["org_id"], unique=False)
+    op.create_index(
+        "ix_form_templates_org_id_title_id", "form_templates", ["org_id", "title", "id"]
+    )
     op.create_table(
         "form_responses",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -84,10 +86,14 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(
-        op.f("ix_form_responses_org_id_status"),
+        "ix_form_responses_org_id_status_submitted_at_id",
         "form_responses",
-        ["org_id", "status"],
-        unique=False,
+        ["org_id", "status", "submitted_at", "id"],
+    )
+    op.create_index(
+        "ix_form_responses_approver_order",
+        "form_responses",
+        ["approver_id", "org_id", "status", "submitted_at", "id"],
     )
     op.create_index(
         op.f("ix_form_responses_template_id_submitted_at"),

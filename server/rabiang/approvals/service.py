@@ -1,23 +1,26 @@
-from sqlalchemy import Subquery, literal, select, union_all
+from functools import cache
+
+from sqlalchemy import literal, select, union_all
 
 from rabiang.accounts.models import User
 from rabiang.approvals.schemas import ApprovalKind, ApprovalQuery, PendingApproval
 from rabiang.check_in.access import build_decidable_correction_filter
-from rabiang.check_in.models import CheckInSession, Correction
-from rabiang.core.pagination import Page, fetch_page
+from rabiang.check_in.models import Correction
+from rabiang.core.pagination import AnySelect, Page, PagedStatement
 from rabiang.core.unit_of_work import UnitOfWork
 from rabiang.forms.access import build_decider_filter
 from rabiang.forms.models import FormResponse, FormResponseStatus, FormTemplate
+from rabiang.organisations.bound_caller import BoundCaller, get_caller_parameters
 from rabiang.organisations.caller import Caller
 from rabiang.organisations.people import PERSON_COLUMNS, build_person
 from rabiang.tasks.access import build_manageable_task_filter
 from rabiang.tasks.models import Task, TaskStatus
 
 
-def select_pending_approvals(caller: Caller) -> Subquery:
+def select_pending_by_kind(caller: BoundCaller) -> dict[ApprovalKind, AnySelect]:
+    """Each statement has the columns `id`, `title`, `user_id`, `requested_at` and `kind`."""
     tasks = select(
         Task.id,
-        literal(ApprovalKind.TASK.value).label("kind"),
         Task.title,
         Task.assignee_id.label("user_id"),
         Task.updated_at.label("requested_at"),
@@ -25,38 +28,62 @@ def select_pending_approvals(caller: Caller) -> Subquery:
     forms = (
         select(
             FormResponse.id,
-            literal(ApprovalKind.FORM.value),
             FormResponse.title,
             FormResponse.user_id,
-            FormResponse.submitted_at,
+            FormResponse.submitted_at.label("requested_at"),
         )
         .join(FormTemplate)
         .where(build_decider_filter(caller), FormResponse.status == FormResponseStatus.SUBMITTED)
     )
-    corrections = (
-        select(
-            CheckInSession.id,
-            literal(ApprovalKind.CORRECTION.value),
-            Correction.reason,
-            CheckInSession.user_id,
-            Correction.requested_at,
+    corrections = select(
+        Correction.session_id.label("id"),
+        Correction.reason.label("title"),
+        Correction.user_id,
+        Correction.requested_at,
+    ).where(build_decidable_correction_filter(caller))
+    statements: dict[ApprovalKind, AnySelect] = {
+        ApprovalKind.TASK: tasks,
+        ApprovalKind.FORM: forms,
+        ApprovalKind.CORRECTION: corrections,
+    }
+    return {
+        kind: statement.add_columns(literal(kind.value).label("kind"))
+        for kind, statement in statements.items()
+    }
+
+
+def select_page_candidates(source: AnySelect, has_cursor: bool) -> AnySelect:
+    """One page of `source`, bound by the same cursor and limit as the page that contains it."""
+    rows = source.subquery()
+    paged = PagedStatement(select(rows), [rows.c.requested_at, rows.c.id])
+    page = (paged.later_page if has_cursor else paged.first_page).subquery()
+    return select(*(page.c[column.name] for column in rows.c))
+
+
+@cache
+def build_approval_list(
+    caller: BoundCaller, kind: ApprovalKind | None, has_cursor: bool
+) -> PagedStatement:
+    """PostgreSQL does not push a limit into a union, so each source has its own."""
+    pending = union_all(
+        *(
+            select_page_candidates(source, has_cursor)
+            for source_kind, source in select_pending_by_kind(caller).items()
+            if kind in (None, source_kind)
         )
-        .join(Correction)
-        .where(build_decidable_correction_filter(caller))
-    )
-    return union_all(tasks, forms, corrections).subquery()
+    ).subquery()
+    statement = select(pending, *PERSON_COLUMNS).join(User, User.id == pending.c.user_id)
+    return PagedStatement(statement, [pending.c.requested_at, pending.c.id])
 
 
 async def list_approvals(
     uow: UnitOfWork, caller: Caller, query: ApprovalQuery
 ) -> Page[PendingApproval]:
     """What waits for the caller's decision, oldest first."""
-    pending = select_pending_approvals(caller)
-    statement = select(pending, *PERSON_COLUMNS).join(User, User.id == pending.c.user_id)
-    if query.kind:
-        statement = statement.where(pending.c.kind == query.kind.value)
-    sort_key = [pending.c.requested_at, pending.c.id]
-    rows, next_cursor = await fetch_page(uow.session, statement, query, sort_key)
+    statement = build_approval_list(BoundCaller.for_role_of(caller), query.kind, bool(query.cursor))
+    rows, next_cursor = await statement.fetch_page(
+        uow.session, query, **get_caller_parameters(caller)
+    )
     approvals = [
         PendingApproval(
             id=row.id,

@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, func, select
+from sqlalchemy import and_, func, select
 
 from rabiang.cards.errors import CardErrorCode
 from rabiang.cards.items import (
@@ -22,17 +22,16 @@ from rabiang.cards.schemas import (
 )
 from rabiang.core.errors import ConflictError, NotFoundError
 from rabiang.core.unit_of_work import UnitOfWork
+from rabiang.organisations.bound_caller import BoundCaller, get_caller_parameters
 from rabiang.organisations.caller import Caller
 
 MAX_CARD_COUNT = 50
+IS_OWN_CARD = and_(Card.org_id == BoundCaller.org_id, Card.owner_id == BoundCaller.user_id)
+SELECT_OWN_CARDS = select(Card).where(IS_OWN_CARD).order_by(Card.created_at, Card.id)
 
 
 def get_local_now(uow: UnitOfWork, caller: Caller) -> datetime:
     return uow.now.astimezone(caller.time_zone)
-
-
-def build_own_card_filter(caller: Caller) -> ColumnElement[bool]:
-    return and_(Card.org_id == caller.org_id, Card.owner_id == caller.user_id)
 
 
 def require_within_limit(count: int, limit: int) -> None:
@@ -46,7 +45,8 @@ def require_within_limit(count: int, limit: int) -> None:
 
 async def lock_own_card(uow: UnitOfWork, caller: Caller, card_id: UUID) -> Card:
     card = await uow.session.scalar(
-        select(Card).where(Card.id == card_id, build_own_card_filter(caller)).with_for_update()
+        select(Card).where(Card.id == card_id, IS_OWN_CARD).with_for_update(),
+        get_caller_parameters(caller),
     )
     if card is None:
         raise NotFoundError(f"card_id={card_id} not found")
@@ -54,9 +54,7 @@ async def lock_own_card(uow: UnitOfWork, caller: Caller, card_id: UUID) -> Card:
 
 
 async def list_cards(uow: UnitOfWork, caller: Caller) -> list[CardDetail]:
-    cards = await uow.session.scalars(
-        select(Card).where(build_own_card_filter(caller)).order_by(Card.created_at, Card.id)
-    )
+    cards = await uow.session.scalars(SELECT_OWN_CARDS, get_caller_parameters(caller))
     return [build_card_detail(card, get_local_now(uow, caller)) for card in cards]
 
 
@@ -68,7 +66,7 @@ async def save_card(
         card.title = request.title
     else:
         result = await uow.session.execute(
-            select(func.count()).where(build_own_card_filter(caller))
+            select(func.count()).where(IS_OWN_CARD), get_caller_parameters(caller)
         )
         require_within_limit(result.scalar_one() + 1, MAX_CARD_COUNT)
         card = Card(

@@ -15,26 +15,29 @@ from sqlalchemy.orm import aliased
 from rabiang.check_in.hours import DayRange
 from rabiang.check_in.models import CheckInSession, Correction, CorrectionStatus
 from rabiang.classes.models import ClassMember, ClassRole, SchoolClass
+from rabiang.organisations.bound_caller import AnyCaller
 from rabiang.organisations.caller import Caller
 from rabiang.organisations.permissions import Permission
 from rabiang.schools.models import Enrolment, Homeroom
 
+TEACHER = aliased(ClassMember)
+STUDENT = aliased(ClassMember)
+LATER_ENROLMENT = aliased(Enrolment)
 
-def select_teacher_student_pairs(org_id: UUID) -> Subquery:
+
+def select_teacher_student_pairs(org_id: UUID | ColumnElement[UUID]) -> Subquery:
     """Rows of (`teacher_id`, `student_id`), from unarchived classes and the latest homerooms."""
-    teacher, student = aliased(ClassMember), aliased(ClassMember)
     class_pairs = (
-        select(teacher.user_id.label("teacher_id"), student.user_id.label("student_id"))
+        select(TEACHER.user_id.label("teacher_id"), STUDENT.user_id.label("student_id"))
         .select_from(SchoolClass)
-        .join(teacher, and_(teacher.class_id == SchoolClass.id, teacher.role == ClassRole.TEACHER))
-        .join(student, and_(student.class_id == SchoolClass.id, student.role == ClassRole.STUDENT))
+        .join(TEACHER, and_(TEACHER.class_id == SchoolClass.id, TEACHER.role == ClassRole.TEACHER))
+        .join(STUDENT, and_(STUDENT.class_id == SchoolClass.id, STUDENT.role == ClassRole.STUDENT))
         .where(SchoolClass.org_id == org_id, SchoolClass.archived_at.is_(None))
     )
-    later = aliased(Enrolment)
-    has_later_enrolment = select(later.student_id).where(
-        later.org_id == org_id,
-        later.student_id == Enrolment.student_id,
-        later.academic_year > Enrolment.academic_year,
+    has_later_enrolment = select(LATER_ENROLMENT.student_id).where(
+        LATER_ENROLMENT.org_id == org_id,
+        LATER_ENROLMENT.student_id == Enrolment.student_id,
+        LATER_ENROLMENT.academic_year > Enrolment.academic_year,
     )
     homeroom_pairs = (
         select(Homeroom.teacher_id, Enrolment.student_id)
@@ -45,7 +48,7 @@ def select_teacher_student_pairs(org_id: UUID) -> Subquery:
 
 
 def build_supervised_filter(
-    caller: Caller, user_id_column: SQLColumnExpression[UUID]
+    caller: AnyCaller, user_id_column: SQLColumnExpression[UUID]
 ) -> ColumnElement[bool]:
     """Condition for the people whose hours `caller` supervises."""
     if caller.has_permission(Permission.VIEW_ALL_ATTENDANCE):
@@ -58,7 +61,7 @@ def build_supervised_filter(
     )
 
 
-def build_visible_session_filter(caller: Caller) -> ColumnElement[bool]:
+def build_visible_session_filter(caller: AnyCaller) -> ColumnElement[bool]:
     is_own = CheckInSession.user_id == caller.user_id
     is_supervised = build_supervised_filter(caller, CheckInSession.user_id)
     return and_(CheckInSession.org_id == caller.org_id, is_own | is_supervised)
@@ -70,14 +73,15 @@ def can_decide_correction(caller: Caller, visible_session: CheckInSession) -> bo
     return not is_own or caller.has_permission(Permission.MANAGE_ORGANISATION)
 
 
-def build_decidable_correction_filter(caller: Caller) -> ColumnElement[bool]:
-    """The query form of `can_decide_correction`, on `Correction` joined to `CheckInSession`."""
+def build_decidable_correction_filter(caller: AnyCaller) -> ColumnElement[bool]:
+    """The query form of `can_decide_correction`, for pending corrections."""
     conditions = [
-        build_visible_session_filter(caller),
+        Correction.org_id == caller.org_id,
         Correction.status == CorrectionStatus.PENDING,
+        build_supervised_filter(caller, Correction.user_id),
     ]
     if not caller.has_permission(Permission.MANAGE_ORGANISATION):
-        conditions.append(CheckInSession.user_id != caller.user_id)
+        conditions.append(Correction.user_id != caller.user_id)
     return and_(*conditions)
 
 

@@ -1,6 +1,5 @@
-from collections import Counter, defaultdict
 from collections.abc import Iterator
-from uuid import UUID
+from datetime import datetime
 
 from sqlalchemy import and_, func, select
 
@@ -11,7 +10,7 @@ from rabiang.check_in.access import (
     build_supervised_filter,
 )
 from rabiang.check_in.expiry import close_expired_sessions
-from rabiang.check_in.hours import DayRange, Interval
+from rabiang.check_in.hours import DayRange
 from rabiang.check_in.models import CheckInSession, CheckInStatus, Correction, CorrectionStatus
 from rabiang.check_in.schemas import (
     PersonWorkHours,
@@ -20,6 +19,7 @@ from rabiang.check_in.schemas import (
     WorkHoursReport,
 )
 from rabiang.core.clock import get_local_date
+from rabiang.core.pagination import AnySelect
 from rabiang.core.unit_of_work import UnitOfWork
 from rabiang.files.exports import CellValue
 from rabiang.organisations.caller import Caller
@@ -34,17 +34,18 @@ EXPORT_HEADINGS = {
 }
 
 
-async def load_intervals(
-    uow: UnitOfWork, caller: Caller, day_range: DayRange
-) -> tuple[dict[UUID, list[Interval]], Counter[UUID]]:
-    """Return each person's sessions, and their count of uncorrected auto-closed ones."""
+def select_people_with_sessions(caller: Caller, day_range: DayRange, now: datetime) -> AnySelect:
+    """One row for each supervised person, with the bounds of their sessions as two arrays."""
     is_uncorrected = and_(
         CheckInSession.status == CheckInStatus.AUTO_CLOSED,
         Correction.status.is_distinct_from(CorrectionStatus.APPROVED),
     )
-    rows = await uow.session.execute(
+    sessions = (
         select(
-            CheckInSession.user_id, CheckInSession.start_at, CheckInSession.end_at, is_uncorrected
+            CheckInSession.user_id,
+            func.array_agg(CheckInSession.start_at).label("start_times"),
+            func.array_agg(func.coalesce(CheckInSession.end_at, now)).label("end_times"),
+            func.count().filter(is_uncorrected).label("auto_closed_count"),
         )
         .outerjoin(Correction)
         .where(
@@ -52,13 +53,27 @@ async def load_intervals(
             build_supervised_filter(caller, CheckInSession.user_id),
             build_overlap_filter(day_range),
         )
+        .group_by(CheckInSession.user_id)
+        .subquery()
     )
-    intervals: dict[UUID, list[Interval]] = defaultdict(list)
-    auto_closed_counts: Counter[UUID] = Counter()
-    for user_id, start_at, end_at, is_flagged in rows:
-        intervals[user_id].append((start_at, end_at or uow.now))
-        auto_closed_counts[user_id] += is_flagged
-    return intervals, auto_closed_counts
+    is_open_session = and_(
+        CheckInSession.user_id == User.id,
+        CheckInSession.org_id == caller.org_id,
+        CheckInSession.end_at.is_(None),
+    )
+    # Someone who has left stays in the periods that they worked.
+    is_listed = (Membership.status == MembershipStatus.ACTIVE) | sessions.c.user_id.is_not(None)
+    return (
+        select(*PERSON_COLUMNS, sessions, CheckInSession.start_at.label("checked_in_at"))
+        .select_from(User)
+        .join(Membership, Membership.user_id == User.id)
+        .outerjoin(sessions, sessions.c.user_id == User.id)
+        .outerjoin(CheckInSession, is_open_session)
+        .where(
+            Membership.org_id == caller.org_id, build_supervised_filter(caller, User.id), is_listed
+        )
+        .order_by(User.sort_name, User.id)
+    )
 
 
 async def load_attendance(
@@ -69,35 +84,21 @@ async def load_attendance(
     build_range = DayRange.for_week if query.period is WorkHoursPeriod.WEEK else DayRange.for_month
     day_range = build_range(query.day or today, caller.time_zone)
     await close_expired_sessions(uow, CheckInSession.org_id == caller.org_id)
-    intervals, auto_closed_counts = await load_intervals(uow, caller, day_range)
-    is_open_session = and_(
-        CheckInSession.user_id == User.id,
-        CheckInSession.org_id == caller.org_id,
-        CheckInSession.end_at.is_(None),
-    )
-    member_rows = await uow.session.execute(
-        select(*PERSON_COLUMNS, Membership.status, CheckInSession.start_at)
-        .join(Membership, Membership.user_id == User.id)
-        .outerjoin(CheckInSession, is_open_session)
-        .where(Membership.org_id == caller.org_id, build_supervised_filter(caller, User.id))
-        .order_by(User.sort_name, User.id)
-    )
     people = [
         PersonWorkHours(
             person=build_person(caller, row),
-            seconds_by_day=day_range.sum_seconds_by_day(intervals.get(row.person_id, [])),
-            checked_in_at=row.start_at,
-            auto_closed_count=auto_closed_counts[row.person_id],
+            seconds_by_day=day_range.sum_seconds_by_day(
+                zip(row.start_times or [], row.end_times or [], strict=True)
+            ),
+            checked_in_at=row.checked_in_at,
+            auto_closed_count=row.auto_closed_count or 0,
         )
-        for row in member_rows
-        # Someone who has left stays in the periods that they worked.
-        if row.status is MembershipStatus.ACTIVE or row.person_id in intervals
+        for row in await uow.session.execute(
+            select_people_with_sessions(caller, day_range, uow.now)
+        )
     ]
     pending_count = await uow.session.scalar(
-        select(func.count())
-        .select_from(Correction)
-        .join(CheckInSession)
-        .where(build_decidable_correction_filter(caller))
+        select(func.count()).where(build_decidable_correction_filter(caller))
     )
     return WorkHoursReport(
         today=today, days=day_range.days, people=people, pending_correction_count=pending_count

@@ -48,7 +48,7 @@ def list_allowed_actions(
 ) -> list[CheckInSessionAction]:
     if correction is None or correction.status is CorrectionStatus.REJECTED:
         is_own = session.user_id == caller.user_id
-        is_correctable = is_own and session.status is CheckInStatus.AUTO_CLOSED
+        is_correctable = is_own and session.status is not CheckInStatus.OPEN
         return [CheckInSessionAction.REQUEST_CORRECTION] if is_correctable else []
     if correction.status is CorrectionStatus.PENDING and can_decide_correction(caller, session):
         return [CheckInSessionAction.DECIDE_CORRECTION]
@@ -64,6 +64,7 @@ async def load_session_detail(
     correction_detail = None
     if correction:
         correction_detail = CorrectionDetail(
+            original_end_at=correction.original_end_at,
             end_at=correction.end_at,
             reason=correction.reason,
             status=correction.status,
@@ -135,6 +136,9 @@ async def request_correction(
         Correction(
             **dict(request),
             session_id=session_id,
+            org_id=session.org_id,
+            user_id=session.user_id,
+            original_end_at=session.end_at,
             status=CorrectionStatus.PENDING,
             requested_at=uow.now,
             decided_by=None,

@@ -69,14 +69,21 @@ class CheckInSession(ChangeTracked, Base):
 
 
 class Correction(Base):
-    """The latest request to move the end of an auto-closed session."""
+    """The latest request to move the end of a closed session."""
 
     __tablename__ = "check_in_corrections"
+    __table_args__ = (
+        Index("ix_check_in_corrections_order", "org_id", "status", "requested_at", "session_id"),
+    )
 
     session_id: Mapped[UUID] = mapped_column(ForeignKey(CheckInSession.id), primary_key=True)
+    # Copied from the session, so that listing and counting need no join.
+    org_id: Mapped[UUID] = mapped_column(ForeignKey(Organisation.id))
+    user_id: Mapped[UUID] = mapped_column(ForeignKey(User.id), index=True)
+    original_end_at: Mapped[datetime]
     end_at: Mapped[datetime]
     reason: Mapped[str]
-    status: Mapped[CorrectionStatus] = mapped_column(index=True)
+    status: Mapped[CorrectionStatus]
     requested_at: Mapped[datetime]
     decided_by: Mapped[UUID | None] = mapped_column(ForeignKey(User.id))
     decided_at: Mapped[datetime | None]

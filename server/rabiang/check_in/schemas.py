@@ -85,6 +85,7 @@ class CorrectionDecision(ApiModel):
 
 
 class CorrectionDetail(ApiModel):
+    original_end_at: datetime
     end_at: datetime
     reason: str
     status: CorrectionStatus

@@ -1,6 +1,6 @@
 """The caller's own session. A user has one open session across all of their organisations."""
 
-from sqlalchemy import func, select, update
+from sqlalchemy import bindparam, func, select, update
 from sqlalchemy.dialects.postgresql import insert
 
 from rabiang.check_in.errors import CheckInErrorCode
@@ -16,27 +16,29 @@ from rabiang.organisations.caller import Caller
 from rabiang.organisations.models import Organisation, Role
 
 KINDS_BY_ROLE = {Role.STUDENT: CheckInKind.LEARN, Role.TEACHER: CheckInKind.TEACH}
+SELECT_SESSIONS_OF_DAY = (
+    select(
+        CheckInSession.id,
+        CheckInSession.org_id,
+        CheckInSession.start_at,
+        CheckInSession.end_at,
+        CheckInSession.last_seen_at,
+        Organisation.name,
+    )
+    .join(Organisation, Organisation.id == CheckInSession.org_id)
+    .where(
+        CheckInSession.user_id == bindparam("user_id"),
+        CheckInSession.end_at.is_(None) | (CheckInSession.end_at > bindparam("day_start")),
+    )
+)
 
 
 async def load_check_in_state(uow: UnitOfWork, caller: Caller) -> CheckInState:
     """Today's hours and the open session, in one statement unless that session has expired."""
     today = get_local_date(uow.now, caller.time_zone)
     day_range = DayRange(today, 1, caller.time_zone)
-    result = await uow.session.execute(
-        select(
-            CheckInSession.id,
-            CheckInSession.org_id,
-            CheckInSession.start_at,
-            CheckInSession.end_at,
-            CheckInSession.last_seen_at,
-            Organisation.name,
-        )
-        .join(Organisation, Organisation.id == CheckInSession.org_id)
-        .where(
-            CheckInSession.user_id == caller.user_id,
-            CheckInSession.end_at.is_(None) | (CheckInSession.end_at > day_range.start),
-        )
-    )
+    parameters = {"user_id": caller.user_id, "day_start": day_range.start}
+    result = await uow.session.execute(SELECT_SESSIONS_OF_DAY, parameters)
     rows = result.all()
     open_row = next((row for row in rows if row.end_at is None), None)
     if open_row and open_row.last_seen_at <= uow.now - SESSION_TIMEOUT:

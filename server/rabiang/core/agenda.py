@@ -16,6 +16,7 @@ class AgendaKind(StrEnum):
     LIVE_MEETING = "liveMeeting"
     MEETING = "meeting"
     TASK = "task"
+    APPROVAL = "approval"
     CARD = "card"
 
 

@@ -5,6 +5,7 @@ from sqlalchemy import ColumnElement, and_, false, or_, select, true
 from rabiang.core.errors import NotFoundError
 from rabiang.core.unit_of_work import UnitOfWork
 from rabiang.forms.models import FormResponse, FormTemplate
+from rabiang.organisations.bound_caller import AnyCaller
 from rabiang.organisations.caller import Caller
 from rabiang.organisations.permissions import Permission
 
@@ -22,14 +23,16 @@ def can_edit_template(caller: Caller, template: FormTemplate) -> bool:
     return caller.has_permission(Permission.CREATE_FORMS) and template.creator_id == caller.user_id
 
 
-def build_supervisor_filter(caller: Caller, condition: ColumnElement[bool]) -> ColumnElement[bool]:
+def build_supervisor_filter(
+    caller: AnyCaller, condition: ColumnElement[bool]
+) -> ColumnElement[bool]:
     """`condition` for a manager or teacher, always true for an admin, and false for others."""
     if caller.has_permission(Permission.MANAGE_ORGANISATION):
         return true()
     return condition if caller.has_permission(Permission.CREATE_FORMS) else false()
 
 
-def build_visible_response_filter(caller: Caller) -> ColumnElement[bool]:
+def build_visible_response_filter(caller: AnyCaller) -> ColumnElement[bool]:
     """Condition on `FormResponse` joined to `FormTemplate`."""
     is_involved = or_(
         FormResponse.approver_id == caller.user_id, FormTemplate.creator_id == caller.user_id
@@ -40,7 +43,7 @@ def build_visible_response_filter(caller: Caller) -> ColumnElement[bool]:
     )
 
 
-def build_decider_filter(caller: Caller) -> ColumnElement[bool]:
+def build_decider_filter(caller: AnyCaller) -> ColumnElement[bool]:
     """The approver or an admin decides. Only the form's creator decides their own response."""
     return and_(
         FormResponse.org_id == caller.org_id,

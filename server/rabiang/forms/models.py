@@ -21,9 +21,10 @@ class FormResponseStatus(StrEnum):
 
 class FormTemplate(Base):
     __tablename__ = "form_templates"
+    __table_args__ = (Index(None, "org_id", "title", "id"),)
 
     id: Mapped[PrimaryKey]
-    org_id: Mapped[UUID] = mapped_column(ForeignKey(Organisation.id), index=True)
+    org_id: Mapped[UUID] = mapped_column(ForeignKey(Organisation.id))
     creator_id: Mapped[UUID] = mapped_column(ForeignKey(User.id))
     approver_id: Mapped[UUID | None] = mapped_column(ForeignKey(User.id))
     title: Mapped[ThaiSortedText]
@@ -39,7 +40,15 @@ class FormResponse(ChangeTracked, Base):
     __table_args__ = (
         Index(None, "template_id", "submitted_at"),
         Index(None, "user_id", "submitted_at"),
-        Index(None, "org_id", "status"),
+        Index(None, "org_id", "status", "submitted_at", "id"),
+        Index(
+            "ix_form_responses_approver_order",
+            "approver_id",
+            "org_id",
+            "status",
+            "submitted_at",
+            "id",
+        ),
         *build_change_indexes(__tablename__),
     )
 

@@ -1,10 +1,11 @@
+from functools import cache
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from rabiang.accounts.models import User
 from rabiang.core.errors import ConflictError, NotFoundError
-from rabiang.core.pagination import Page, fetch_page
+from rabiang.core.pagination import AnyRow, Page, PagedStatement
 from rabiang.core.unit_of_work import UnitOfWork
 from rabiang.files.service import delete_files, load_file_refs
 from rabiang.forms.access import build_visible_response_filter, get_visible_response
@@ -19,12 +20,13 @@ from rabiang.forms.schemas import (
 )
 from rabiang.notifications.delivery import NotificationContent, notify_members
 from rabiang.notifications.models import NotificationCategory
+from rabiang.organisations.bound_caller import BoundCaller, get_caller_parameters
 from rabiang.organisations.caller import Caller
 from rabiang.organisations.people import PERSON_COLUMNS, build_person, load_people
 from rabiang.organisations.schemas import Person
 
 
-def build_response_summary(response: FormResponse, person: Person) -> FormResponseSummary:
+def build_response_summary(response: FormResponse | AnyRow, person: Person) -> FormResponseSummary:
     return FormResponseSummary(
         id=response.id,
         title=response.title,
@@ -34,23 +36,31 @@ def build_response_summary(response: FormResponse, person: Person) -> FormRespon
     )
 
 
-async def list_responses(
-    uow: UnitOfWork, caller: Caller, query: FormResponseQuery
-) -> Page[FormResponseSummary]:
+@cache
+def build_response_list(caller: BoundCaller, has_template: bool) -> PagedStatement:
     is_requested = (
-        FormResponse.template_id == query.template_id
-        if query.template_id
+        FormResponse.template_id == bindparam("template_id")
+        if has_template
         else FormResponse.user_id == caller.user_id
     )
     statement = (
-        select(FormResponse, *PERSON_COLUMNS)
+        select(FormResponse.id, FormResponse.title, FormResponse.status, FormResponse.submitted_at)
+        .add_columns(*PERSON_COLUMNS)
         .join(FormTemplate, FormTemplate.id == FormResponse.template_id)
         .join(User, User.id == FormResponse.user_id)
         .where(build_visible_response_filter(caller), is_requested)
     )
-    sort_key = [FormResponse.submitted_at, FormResponse.id]
-    rows, next_cursor = await fetch_page(uow.session, statement, query, sort_key, descending=True)
-    items = [build_response_summary(row.FormResponse, build_person(caller, row)) for row in rows]
+    return PagedStatement(statement, [FormResponse.submitted_at, FormResponse.id], descending=True)
+
+
+async def list_responses(
+    uow: UnitOfWork, caller: Caller, query: FormResponseQuery
+) -> Page[FormResponseSummary]:
+    statement = build_response_list(BoundCaller.for_role_of(caller), bool(query.template_id))
+    rows, next_cursor = await statement.fetch_page(
+        uow.session, query, template_id=query.template_id, **get_caller_parameters(caller)
+    )
+    items = [build_response_summary(row, build_person(caller, row)) for row in rows]
     return Page(items=items, next_cursor=next_cursor)
 
 

@@ -1,10 +1,10 @@
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import bindparam, func, select
 
 from rabiang.accounts.models import User
 from rabiang.core.errors import NotFoundError
-from rabiang.core.pagination import Page, PageQuery, fetch_page
+from rabiang.core.pagination import Page, PagedStatement, PageQuery
 from rabiang.core.unit_of_work import UnitOfWork
 from rabiang.forms.access import can_edit_template, get_template
 from rabiang.forms.models import FormTemplate
@@ -21,6 +21,12 @@ from rabiang.organisations.permissions import Permission
 from rabiang.organisations.schemas import Person
 
 APPROVER_ROLES = (Role.MANAGER, Role.TEACHER, Role.ADMIN)
+TEMPLATE_LIST = PagedStatement(
+    select(FormTemplate, *PERSON_COLUMNS)
+    .join(User, User.id == func.coalesce(FormTemplate.approver_id, FormTemplate.creator_id))
+    .where(FormTemplate.org_id == bindparam("org_id"), FormTemplate.deleted_at.is_(None)),
+    [FormTemplate.title, FormTemplate.id],
+)
 
 
 def build_template_detail(
@@ -43,13 +49,7 @@ def build_template_detail(
 async def list_templates(
     uow: UnitOfWork, caller: Caller, query: PageQuery
 ) -> Page[FormTemplateDetail]:
-    statement = (
-        select(FormTemplate, *PERSON_COLUMNS)
-        .join(User, User.id == func.coalesce(FormTemplate.approver_id, FormTemplate.creator_id))
-        .where(FormTemplate.org_id == caller.org_id, FormTemplate.deleted_at.is_(None))
-    )
-    sort_key = [FormTemplate.title, FormTemplate.id]
-    rows, next_cursor = await fetch_page(uow.session, statement, query, sort_key)
+    rows, next_cursor = await TEMPLATE_LIST.fetch_page(uow.session, query, org_id=caller.org_id)
     details = [
         build_template_detail(caller, row.FormTemplate, build_person(caller, row)) for row in rows
     ]

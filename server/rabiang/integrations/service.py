@@ -21,7 +21,7 @@ async def list_people(uow: UnitOfWork, caller: Caller, query: PageQuery) -> Page
         .join(Membership, Membership.user_id == User.id)
         .where(Membership.org_id == caller.org_id, Membership.status != MembershipStatus.INVITED)
     )
-    rows, next_cursor = await fetch_page(uow.session, statement, query, [User.id])
+    rows, next_cursor = await fetch_page(uow.session, statement, query, [Membership.user_id])
     return Page(items=[SyncedPerson.model_validate(row) for row in rows], next_cursor=next_cursor)
 
 

@@ -4,6 +4,7 @@ from uuid import UUID
 from sqlalchemy.dialects.postgresql import insert
 
 from rabiang.core.errors import ConflictError
+from rabiang.core.text import fold_for_search
 from rabiang.core.unit_of_work import UnitOfWork
 from rabiang.files.service import require_attachable_files
 from rabiang.organisations.caller import Caller
@@ -41,6 +42,7 @@ async def create_task(uow: UnitOfWork, caller: Caller, request: TaskCreate) -> T
             **dict(request),
             org_id=caller.org_id,
             creator_id=caller.user_id,
+            search_title=fold_for_search(request.title),
             status=TaskStatus.TODO,
             remind_at=get_reminder_time(request.due_at, uow.now),
             updated_at=uow.now,
@@ -86,8 +88,10 @@ async def update_task(uow: UnitOfWork, caller: Caller, task: Task, request: Task
     await require_attachable_files(uow, caller, request.attachment_ids, task.attachment_ids)
     for name, value in changes.items():
         setattr(task, name, value)
+    task.search_title = fold_for_search(task.title)
     task.updated_at = uow.now
-    await record_task_event(uow, caller, task, TaskEventKind.EDIT)
+    kind = TaskEventKind.REASSIGN if "assignee_id" in changes else TaskEventKind.EDIT
+    await record_task_event(uow, caller, task, kind)
 
 
 def delete_task(uow: UnitOfWork, task: Task) -> None:

@@ -11,6 +11,7 @@ from rabiang.tasks.models import Task, TaskEvent, TaskEventKind
 NOTIFICATION_TITLES = {
     TaskEventKind.CREATE: ("คุณได้รับมอบหมายงานใหม่", "New task for you"),
     TaskEventKind.EDIT: ("มีการแก้ไขรายละเอียดงาน", "Task updated"),
+    TaskEventKind.REASSIGN: ("งานเปลี่ยนผู้รับผิดชอบแล้ว", "Task reassigned"),
     TaskEventKind.SUBMIT: ("มีงานรออนุมัติ", "Task waiting for approval"),
     TaskEventKind.APPROVE: ("งานได้รับการอนุมัติแล้ว", "Task approved"),
     TaskEventKind.RETURN: ("งานถูกส่งกลับให้แก้ไข", "Task returned for changes"),
@@ -18,13 +19,10 @@ NOTIFICATION_TITLES = {
 }
 
 
-async def notify_about_task(
-    uow: UnitOfWork, task: Task, user_ids: set[UUID], titles: tuple[str, str]
-) -> None:
-    content = NotificationContent(
+def build_task_notification(task: Task, titles: tuple[str, str]) -> NotificationContent:
+    return NotificationContent(
         NotificationCategory.WORK, *titles, body=task.title, path=f"tasks/{task.id}"
     )
-    await notify_members(uow, task.org_id, user_ids, content)
 
 
 async def record_task_event(
@@ -52,4 +50,5 @@ async def record_task_event(
     await uow.session.flush()
     if kind in NOTIFICATION_TITLES:
         recipient_ids = {task.assignee_id, task.creator_id} - {caller.user_id}
-        await notify_about_task(uow, task, recipient_ids, NOTIFICATION_TITLES[kind])
+        content = build_task_notification(task, NOTIFICATION_TITLES[kind])
+        await notify_members(uow, task.org_id, recipient_ids, content)

@@ -1,7 +1,8 @@
 from sqlalchemy import select
 
 from rabiang.core.unit_of_work import UnitOfWork
-from rabiang.tasks.events import notify_about_task
+from rabiang.notifications.delivery import notify_members
+from rabiang.tasks.events import build_task_notification
 from rabiang.tasks.models import UNSUBMITTED_STATUSES, Task
 
 BATCH_SIZE = 500
@@ -16,9 +17,12 @@ async def send_due_reminders(uow: UnitOfWork) -> None:
         .with_for_update(skip_locked=True)
     )
     for task in tasks.all():
-        task.remind_at = None
         if task.status in UNSUBMITTED_STATUSES:
-            await notify_about_task(uow, task, {task.assignee_id}, REMINDER_TITLES)
+            content = build_task_notification(task, REMINDER_TITLES)
+            await notify_members(
+                uow, task.org_id, [task.assignee_id], content, remind_at=task.remind_at
+            )
+        task.remind_at = None
 
 
 SWEEPS = [send_due_reminders]

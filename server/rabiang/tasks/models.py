@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import BigInteger, ForeignKey, Identity, Index, UniqueConstraint, text
+from sqlalchemy import BigInteger, Computed, ForeignKey, Identity, Index, UniqueConstraint, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from rabiang.accounts.models import User
@@ -32,6 +32,7 @@ UNSUBMITTED_STATUSES = (TaskStatus.TODO, TaskStatus.IN_PROGRESS, TaskStatus.RETU
 class TaskEventKind(StrEnum):
     CREATE = "create"
     EDIT = "edit"
+    REASSIGN = "reassign"
     START = "start"
     SUBMIT = "submit"
     APPROVE = "approve"
@@ -39,12 +40,27 @@ class TaskEventKind(StrEnum):
     COMMENT = "comment"
 
 
+# The list order is stored, so that an index can return a page: dated tasks by due time, then
+# undated ones, then approved ones with the latest first. A tie puts the higher priority first.
+GROUP_RANK = "CASE WHEN status = 'approved' THEN 2 WHEN due_at IS NULL THEN 1 ELSE 0 END"
+TIME_RANK = (
+    "CASE WHEN status = 'approved' THEN -extract(epoch FROM updated_at AT TIME ZONE 'UTC') "
+    "ELSE coalesce(extract(epoch FROM due_at AT TIME ZONE 'UTC'), 0) END"
+)
+PRIORITY_RANK = (
+    "CASE priority WHEN 'urgent' THEN 0 WHEN 'high' THEN 1 WHEN 'medium' THEN 2 ELSE 3 END"
+)
+SORT_COLUMN_NAMES = ("group_rank", "time_rank", "priority_rank", "id")
+
+
 class Task(ChangeTracked, Base):
     __tablename__ = "tasks"
     __table_args__ = (
         UniqueConstraint("org_id", "external_id"),
-        Index(None, "org_id", "assignee_id", "due_at"),
-        Index(None, "org_id", "creator_id"),
+        Index("ix_tasks_organisation_order", "org_id", *SORT_COLUMN_NAMES),
+        Index("ix_tasks_assignee_order", "org_id", "assignee_id", *SORT_COLUMN_NAMES),
+        Index("ix_tasks_creator_order", "org_id", "creator_id", *SORT_COLUMN_NAMES),
+        Index(None, "org_id", "status", "updated_at", "id"),
         Index("ix_tasks_remind_at", "remind_at", postgresql_where=text("remind_at IS NOT NULL")),
         *build_change_indexes(__tablename__),
     )
@@ -52,6 +68,7 @@ class Task(ChangeTracked, Base):
     id: Mapped[PrimaryKey]
     org_id: Mapped[UUID] = mapped_column(ForeignKey(Organisation.id))
     title: Mapped[str]
+    search_title: Mapped[str]
     description: Mapped[str]
     assignee_id: Mapped[UUID] = mapped_column(ForeignKey(User.id))
     creator_id: Mapped[UUID] = mapped_column(ForeignKey(User.id))
@@ -67,6 +84,9 @@ class Task(ChangeTracked, Base):
     updated_at: Mapped[datetime]
     # The row stays, so that the change feed can report the deletion.
     deleted_at: Mapped[datetime | None]
+    group_rank: Mapped[int] = mapped_column(Computed(GROUP_RANK, persisted=True))
+    time_rank: Mapped[int] = mapped_column(BigInteger, Computed(TIME_RANK, persisted=True))
+    priority_rank: Mapped[int] = mapped_column(Computed(PRIORITY_RANK, persisted=True))
 
 
 class TaskEvent(Base):

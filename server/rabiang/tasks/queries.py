@@ -1,60 +1,93 @@
+from functools import cache
 from uuid import UUID
 
-from sqlalchemy import BigInteger, case, cast, extract, func, select
+from sqlalchemy import bindparam, func, select
 
 from rabiang.accounts.models import User
-from rabiang.core.pagination import Page, fetch_page
+from rabiang.core.pagination import AnyRow, Page, PagedStatement
+from rabiang.core.text import fold_for_search
 from rabiang.core.unit_of_work import UnitOfWork
 from rabiang.files.service import load_file_refs, pick_file_refs
+from rabiang.organisations.bound_caller import BoundCaller, get_caller_parameters
 from rabiang.organisations.caller import Caller
 from rabiang.organisations.people import PERSON_COLUMNS, build_person, load_people
 from rabiang.organisations.schemas import Person
 from rabiang.tasks.access import build_visible_task_filter, can_manage_task, get_visible_task
-from rabiang.tasks.models import Task, TaskEvent, TaskEventKind, TaskPriority, TaskStatus
+from rabiang.tasks.models import (
+    UNSUBMITTED_STATUSES,
+    Task,
+    TaskEvent,
+    TaskEventKind,
+    TaskPriority,
+    TaskStatus,
+)
 from rabiang.tasks.schemas import TaskDetail, TaskEventDetail, TaskQuery, TaskScope, TaskSummary
 from rabiang.tasks.workflow import list_allowed_actions
 
-IS_APPROVED = Task.status == TaskStatus.APPROVED
-# Dated tasks by due time, then undated ones, then approved ones with the latest first.
-GROUP_RANK = case((IS_APPROVED, 2), (Task.due_at.is_(None), 1), else_=0)
-TIME_RANK = case(
-    (IS_APPROVED, -extract("epoch", Task.updated_at)),
-    else_=func.coalesce(extract("epoch", Task.due_at), 0),
+SUMMARY_COLUMNS = (
+    Task.id,
+    Task.title,
+    Task.priority,
+    Task.status,
+    Task.due_at,
+    Task.remind_at,
+    Task.source_name,
 )
-PRIORITY_RANK = case(
-    *((Task.priority == priority, -index) for index, priority in enumerate(TaskPriority))
-)
-SORT_KEY = (GROUP_RANK, cast(TIME_RANK, BigInteger), PRIORITY_RANK, Task.id)
+SORT_KEY = (Task.group_rank, Task.time_rank, Task.priority_rank, Task.id)
 
 
-def build_task_summary(task: Task, assignee: Person) -> TaskSummary:
+def build_task_summary(task: Task | AnyRow, assignee: Person) -> TaskSummary:
     return TaskSummary(
         id=task.id,
         title=task.title,
         priority=task.priority,
         status=task.status,
         due_at=task.due_at,
+        remind_at=task.remind_at if task.status in UNSUBMITTED_STATUSES else None,
         assignee=assignee,
         source_name=task.source_name,
     )
 
 
-async def list_tasks(uow: UnitOfWork, caller: Caller, query: TaskQuery) -> Page[TaskSummary]:
+@cache
+def build_task_list(
+    caller: BoundCaller,
+    scope: TaskScope,
+    status: TaskStatus | None,
+    priority: TaskPriority | None,
+    has_search: bool,
+) -> PagedStatement:
     statement = (
-        select(Task, *PERSON_COLUMNS)
+        select(*SUMMARY_COLUMNS, *PERSON_COLUMNS)
         .join(User, User.id == Task.assignee_id)
         .where(build_visible_task_filter(caller))
     )
-    if query.scope is TaskScope.MINE:
+    if scope is TaskScope.MINE:
         statement = statement.where(Task.assignee_id == caller.user_id)
-    elif query.scope is TaskScope.ASSIGNED_BY_ME:
+    elif scope is TaskScope.ASSIGNED_BY_ME:
         statement = statement.where(Task.creator_id == caller.user_id)
-    if query.status:
-        statement = statement.where(Task.status == query.status)
-    if query.priority:
-        statement = statement.where(Task.priority == query.priority)
-    rows, next_cursor = await fetch_page(uow.session, statement, query, SORT_KEY)
-    summaries = [build_task_summary(row.Task, build_person(caller, row)) for row in rows]
+    if status:
+        statement = statement.where(Task.status == status)
+    if priority:
+        statement = statement.where(Task.priority == priority)
+    if has_search:
+        search = bindparam("search", type_=Task.search_title.type)
+        statement = statement.where(
+            (func.strpos(Task.search_title, search) > 0)
+            | (func.strpos(User.search_name, search) > 0)
+        )
+    return PagedStatement(statement, SORT_KEY)
+
+
+async def list_tasks(uow: UnitOfWork, caller: Caller, query: TaskQuery) -> Page[TaskSummary]:
+    search = fold_for_search(query.search)
+    statement = build_task_list(
+        BoundCaller.for_role_of(caller), query.scope, query.status, query.priority, bool(search)
+    )
+    rows, next_cursor = await statement.fetch_page(
+        uow.session, query, search=search, **get_caller_parameters(caller)
+    )
+    summaries = [build_task_summary(row, build_person(caller, row)) for row in rows]
     return Page(items=summaries, next_cursor=next_cursor)
 
 

@@ -5,7 +5,7 @@ from uuid import UUID
 from pydantic import Field
 
 from rabiang.core.pagination import PageQuery
-from rabiang.core.schemas import ApiModel, Instant, LongText, ShortText, Title
+from rabiang.core.schemas import ApiModel, Instant, LongText, SearchText, ShortText, Title
 from rabiang.files.schemas import FileIds, FileRef
 from rabiang.organisations.schemas import Person
 from rabiang.tasks.models import TaskEventKind, TaskPriority, TaskStatus
@@ -29,6 +29,7 @@ class TaskQuery(PageQuery):
     scope: TaskScope = TaskScope.MINE
     status: TaskStatus | None = None
     priority: TaskPriority | None = None
+    search: SearchText = Field(default="", description="Part of the title or the assignee's name")
 
 
 class TaskUpdate(ApiModel):
@@ -57,6 +58,7 @@ class TaskSummary(ApiModel):
     priority: TaskPriority
     status: TaskStatus
     due_at: datetime | None
+    remind_at: datetime | None = Field(description="Null when no reminder is still to come")
     assignee: Person
     source_name: str | None
 

@@ -49,3 +49,15 @@ async def test_list_takes_one_statement_after_the_caller(manager, record_stateme
         await manager.get("/approvals")
 
     assert len(statements) == 2
+
+
+async def test_pages_continue_across_the_kinds(manager):
+    first_page = (await manager.get("/approvals", params={"limit": 1})).json()
+
+    assert await list_kinds(manager, limit=1, cursor=first_page["nextCursor"]) == ["form"]
+
+
+async def test_home_shows_the_oldest_request_and_the_count(manager):
+    [item] = (await manager.get("/home")).json()["agenda"]
+
+    assert (item["kind"], item["title"], item["count"]) == ("approval", "ลืม", 3)

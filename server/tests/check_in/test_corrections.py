@@ -2,7 +2,13 @@ import asyncio
 
 import pytest
 
-from tests.support.work import check_in, decide_correction, forget_check_out, request_correction
+from tests.support.work import (
+    check_in,
+    decide_correction,
+    forget_check_out,
+    request_correction,
+    work_shift,
+)
 
 
 @pytest.fixture
@@ -28,13 +34,25 @@ async def test_end_before_the_start_or_in_the_future_is_refused(member, session_
     assert response.json()["code"] == "correction_end_out_of_range"
 
 
-async def test_session_that_was_checked_out_cannot_be_corrected(member):
+async def test_open_session_cannot_be_corrected(member):
     session_id = (await check_in(member)).json()["openSession"]["id"]
-    await member.post("/check-in/check-out")
 
     response = await request_correction(member, f"/check-in/sessions/{session_id}")
 
     assert response.json()["code"] == "correction_unavailable"
+
+
+async def test_late_check_out_is_shortened_and_its_original_end_kept(member, manager, clock):
+    await work_shift(member, clock, "2027-01-11T09:00:00+07:00", "2027-01-11T20:00:00+07:00")
+    [session] = (await member.get("/check-in/week")).json()["sessions"]
+    session_url = f"/check-in/sessions/{session['id']}"
+    await request_correction(member, session_url)
+
+    await decide_correction(manager, session_url, True)
+
+    corrected = (await member.get(session_url)).json()
+    assert corrected["durationSeconds"] == 8 * 3_600
+    assert corrected["correction"]["originalEndAt"] == session["endAt"]
 
 
 async def test_one_of_two_simultaneous_decisions_is_refused(member, manager, owner, session_url):

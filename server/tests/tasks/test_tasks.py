@@ -1,8 +1,9 @@
-from datetime import timedelta
+from datetime import datetime, timedelta
 from uuid import uuid4
 
 import pytest
 
+from rabiang.organisations.models import Role
 from rabiang.sweeps import run_sweeps
 from tests.support.work import apply_action, create_task
 
@@ -37,6 +38,7 @@ async def test_pages_follow_due_time_then_priority(manager, member):
         ({"scope": "assignedByMe"}, ["delegated"]),
         ({"scope": "all", "priority": "high"}, ["delegated"]),
         ({"scope": "all", "status": "inProgress"}, ["own"]),
+        ({"scope": "all", "search": "DELEG"}, ["delegated"]),
     ],
 )
 async def test_list_is_filtered(owner, manager, member, query, expected_titles):
@@ -100,3 +102,42 @@ async def test_home_lists_a_task_due_today(manager, member):
     await create_task(manager, member, title="tomorrow", dueAt="2027-01-12T00:00:00+07:00")
 
     assert [item["title"] for item in (await member.get("/home")).json()["agenda"]] == ["today"]
+
+
+async def test_reminder_push_has_the_time_that_the_phone_scheduled(
+    manager, member, clock, runtime, pushes
+):
+    task = await create_task(manager, member, dueAt=DUE_TODAY)
+    clock.advance(timedelta(hours=7, seconds=15))
+
+    await run_sweeps(runtime)
+
+    assert pushes[-1][1].remind_at == datetime.fromisoformat(task["remindAt"])
+
+
+async def test_search_finds_the_tasks_of_an_assignee_by_name(company, manager, member):
+    await create_task(manager, member, title="other")
+    await create_task(manager, await company.add_member(Role.MEMBER, "ปวีณา คงเจริญ"), title="hers")
+
+    assert await list_titles(manager, scope="all", search="ปวีณา") == ["hers"]
+
+
+async def test_search_follows_a_changed_title(manager, member):
+    task = await create_task(manager, member)
+
+    await manager.put(
+        f"/tasks/{task['id']}", json={"title": "ใบราคา", "assigneeId": member.user_id}
+    )
+
+    assert await list_titles(member, search="ราคา") == ["ใบราคา"]
+
+
+async def test_approved_tasks_come_last_with_the_latest_first(manager, member, clock):
+    for title in ("earlier", "later"):
+        task = await create_task(manager, member, title=title, dueAt=DUE_TODAY)
+        await apply_action(member, task, "submit")
+        await apply_action(manager, task, "approve")
+        clock.advance(timedelta(minutes=1))
+    await create_task(manager, member, title="undated")
+
+    assert await list_titles(member) == ["undated", "later", "earlier"]
