@@ -99,7 +99,7 @@ test.describe('with a moving clock', () => {
     await pressButton(page, 'Back');
     await pressTab(page, 'Month');
 
-    await expect(page.getByRole('button', { name: /Anan Member/ })).toContainText('8:30');
+    await expect(page.getByTestId(`month-row-${member.userId}`)).toContainText('8:30 h');
     await pressButton(page, 'Export');
     const workbook = await receiveSharedFile(page, 'Excel (.xlsx)');
     expect(workbook.content.subarray(0, 2).toString()).toBe('PK');

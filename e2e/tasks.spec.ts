@@ -88,3 +88,19 @@ test('in a school, a student keeps a task of their own and comments on it', asyn
   await pressButton(page, 'Back');
   await expect(page.getByRole('button', { name: /Science poster/ })).toContainText('To do');
 });
+
+test('a manager finds one person’s tasks by name', async ({ api, openApp }) => {
+  const { admin, manager, member } = await createCompany(api);
+  await createTask(manager, admin, 'Budget');
+  await createTask(manager, member, 'Price list');
+  const page = await openApp(manager);
+  await openLink(page, 'tasks');
+  await pressTab(page, 'Assigned by me');
+  await findText(page, 'Budget').waitFor();
+
+  await pressButton(page, 'Search tasks');
+  await fillField(page, 'Search by title or assignee', 'anan');
+
+  await expect(findText(page, 'Budget')).toBeHidden();
+  await expect(findText(page, 'Price list')).toBeVisible();
+});

@@ -11,6 +11,7 @@ test('member', async ({ openApp, signInDemo, capture, text }) => {
   await pressButton(page, /^ใบลา/);
   await capture(page, 'fill');
   await dragDown(page, page.getByRole('img', { name: 'ลงชื่อผู้ลา' }), 40);
+  await capture(page, 'signature');
   await pressButton(page, text.forms.submit);
   await capture(page, 'fill-errors');
 });
@@ -34,8 +35,10 @@ test('manager', async ({ openApp, signInDemo, capture, text }) => {
   await capture(page, 'question');
 });
 
-test('empty', async ({ api, openApp, capture }) => {
+test('empty', async ({ api, openApp, capture, text }) => {
   const page = await openApp((await api.createOrganisation('work')).admin);
   await openLink(page, 'forms');
   await capture(page, 'empty');
+  await pressButton(page, text.forms.create);
+  await capture(page, 'new');
 });

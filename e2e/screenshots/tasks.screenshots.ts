@@ -1,7 +1,7 @@
 import type { Route } from '@playwright/test';
 
 import { test } from './fixtures';
-import { openLink, pressButton, pressTab } from '../support/actions';
+import { fillField, openLink, pressButton, pressTab } from '../support/actions';
 
 test('member', async ({ openApp, signInDemo, capture, text }) => {
   const page = await openApp(await signInDemo('member'));
@@ -24,6 +24,9 @@ test('manager', async ({ openApp, signInDemo, capture, text }) => {
   await openLink(page, 'tasks');
   await pressTab(page, text.tasks.scopes.assignedByMe);
   await capture(page, 'assigned');
+  await pressButton(page, text.tasks.search.open);
+  await fillField(page, text.tasks.search.team, 'อนุชา');
+  await capture(page, 'search');
   await pressButton(page, /ใบราคา/);
   await capture(page, 'review');
   await pressButton(page, text.tasks.return.action);

@@ -13,6 +13,8 @@ export const sumSeconds = (seconds: number[]) => seconds.reduce((total, value) =
 export const addCalendarDays = (calendarDate: string, dayCount: number) =>
   format(addDays(parseISO(calendarDate), dayCount), 'yyyy-MM-dd');
 
+export const isMonth = (days: string[]) => days.length > 7;
+
 export const getDayBounds = (days: string[]) => ({
   firstDay: days[0] ?? '',
   lastDay: days[days.length - 1] ?? '',
@@ -21,7 +23,7 @@ export const getDayBounds = (days: string[]) => ({
 /** Names a week by its first and last day, and a month by its name. */
 export const formatPeriod = (formatter: DateFormatter, days: string[]) => {
   const { firstDay, lastDay } = getDayBounds(days);
-  return days.length > 7
+  return isMonth(days)
     ? `${formatter.formatPattern(firstDay, 'LLLL')} ${formatter.formatYear(firstDay)}`
     : `${formatter.formatPattern(firstDay, 'd MMM')} – ${formatter.formatDate(lastDay)}`;
 };

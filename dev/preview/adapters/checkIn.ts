@@ -9,6 +9,9 @@ import { SchematicZoneMap } from './SchematicZoneMap';
 
 const ACCESS_BY_STATE = { granted: 'granted', prompt: 'undetermined', denied: 'denied' } as const;
 
+// A browser has no approximate permission, so a fix that comes from the IP address stands for it.
+const MIN_APPROXIMATE_ACCURACY_M = 2_000;
+
 const watchIds = new Set<number>();
 
 const toFix = ({ coords }: GeolocationPosition): LocationFix => ({
@@ -35,7 +38,11 @@ export const browserCheckInAdapters: CheckInAdapters = {
   locationProvider: {
     getAccess: async () =>
       ACCESS_BY_STATE[(await navigator.permissions.query({ name: 'geolocation' })).state],
-    requestAccess: () => getFix().then(() => 'granted', toAccess),
+    requestAccess: () =>
+      getFix().then(
+        fix => (fix.accuracyM >= MIN_APPROXIMATE_ACCURACY_M ? 'approximate' : 'granted'),
+        toAccess
+      ),
     getFix,
     watchFixes: listener => {
       const watchId = navigator.geolocation.watchPosition(position => listener(toFix(position)));

@@ -7,6 +7,7 @@ import { nativeLocationProvider } from './locationProvider';
 jest.mock('expo-location', () => ({
   Accuracy: { High: 4 },
   hasServicesEnabledAsync: jest.fn(),
+  enableNetworkProviderAsync: jest.fn(),
   getForegroundPermissionsAsync: jest.fn(),
   getLastKnownPositionAsync: jest.fn(async () => null),
   getCurrentPositionAsync: jest.fn(),
@@ -29,6 +30,14 @@ test.each([
   Location.getForegroundPermissionsAsync.mockResolvedValue(permission);
 
   expect(await nativeLocationProvider.getAccess()).toBe(expectedAccess);
+});
+
+test('declining the dialog that turns location on leaves it off', async () => {
+  Location.hasServicesEnabledAsync.mockResolvedValue(false);
+  Location.enableNetworkProviderAsync.mockRejectedValue(new Error('settings unsatisfied'));
+
+  expect(await nativeLocationProvider.requestAccess()).toBe('servicesOff');
+  expect(Location.enableNetworkProviderAsync).toHaveBeenCalled();
 });
 
 test('a fix of unknown accuracy is too poor to check in with', async () => {

@@ -41,7 +41,12 @@ const requestCurrentPosition = () =>
 
 export const nativeLocationProvider: CheckInAdapters['locationProvider'] = {
   getAccess: () => resolveAccess(Location.getForegroundPermissionsAsync),
-  requestAccess: () => resolveAccess(Location.requestForegroundPermissionsAsync),
+  requestAccess: async () => {
+    // Android's app settings have no location switch, so its own dialog offers one. iOS ignores it.
+    if (!(await Location.hasServicesEnabledAsync()))
+      await Location.enableNetworkProviderAsync().catch(() => undefined);
+    return resolveAccess(Location.requestForegroundPermissionsAsync);
+  },
   getFix: async () =>
     toFix(
       (await Location.getLastKnownPositionAsync(RECENT_FIX)) ?? (await requestCurrentPosition())

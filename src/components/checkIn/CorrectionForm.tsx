@@ -18,7 +18,7 @@ export const CorrectionForm = ({ session }: { session: CheckInSessionDetail }) =
   const { t } = useTranslation('checkIn');
   const { orgId } = useMembership();
   const { form, showRefusal } = useValidatedForm(formSchema, {
-    endAt: session.lastSeenAt,
+    endAt: session.endAt ?? session.lastSeenAt,
     reason: '',
   });
   const allowLeave = useDiscardGuard(form.formState.isDirty);

@@ -5,8 +5,13 @@ import type { CheckInSessionSummary } from '@/services/api/generated/types.gen';
 
 import { SessionRow } from './SessionRow';
 
-/** An auto-closed session opens its correction. Draws nothing without sessions. */
-export const SessionList = ({ sessions }: { sessions: CheckInSessionSummary[] }) => {
+interface SessionListProps {
+  sessions: CheckInSessionSummary[];
+  isOwn: boolean;
+}
+
+/** A session opens when it has a correction to read or to request. Draws nothing without sessions. */
+export const SessionList = ({ sessions, isOwn }: SessionListProps) => {
   const navigation = useNavigation();
   if (sessions.length === 0) return null;
 
@@ -17,7 +22,7 @@ export const SessionList = ({ sessions }: { sessions: CheckInSessionSummary[] })
           key={session.id}
           session={session}
           onPress={
-            session.status === 'autoClosed'
+            session.status === 'autoClosed' || session.correctionStatus || (isOwn && session.endAt)
               ? () => navigation.navigate('CheckInSession', { sessionId: session.id })
               : undefined
           }

@@ -43,7 +43,7 @@ export const SessionRow = ({ session, onPress }: SessionRowProps) => {
         />
       }
       trailing={
-        status === 'closed' ? null : (
+        status === 'closed' ? undefined : (
           <Badge tone={STATUS_TONES[status]} label={t(`statuses.${status}`)} />
         )
       }

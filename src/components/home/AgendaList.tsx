@@ -1,3 +1,4 @@
+import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import CirclePlay from 'lucide-react-native/icons/circle-play';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
@@ -15,6 +16,7 @@ import { useDateFormatter } from '@/hooks/app/useDateFormatter';
 import type { AgendaItem, AgendaKind } from '@/services/api/generated/types.gen';
 import { openPath } from '@/store/pendingLink';
 import type { Tone } from '@/theme';
+import { getGivenName, joinDetails } from '@/utils/text';
 
 const KIND_STYLES: Record<AgendaKind, { icon: IconSource; tone: Tone }> = {
   assignment: { icon: PencilLine, tone: 'amber' },
@@ -24,6 +26,7 @@ const KIND_STYLES: Record<AgendaKind, { icon: IconSource; tone: Tone }> = {
   liveMeeting: { icon: Video, tone: 'red' },
   meeting: { icon: Video, tone: 'indigo' },
   task: { icon: Flag, tone: 'amber' },
+  approval: { icon: BadgeCheck, tone: 'purple' },
   card: { icon: SquareKanban, tone: 'indigo' },
 };
 
@@ -36,11 +39,17 @@ const AgendaRow = ({ item }: { item: AgendaItem }) => {
   const { icon, tone } = KIND_STYLES[item.kind];
   const time = getDayOffset(item.at) === 0 ? formatTime(item.at) : formatDay(item.at);
   const iconTone = item.learningArea ? LEARNING_AREA_STYLES[item.learningArea].tone : tone;
+  const text =
+    item.kind === 'approval'
+      ? {
+          title: t('approvalsWaiting'),
+          subtitle: joinDetails(getGivenName(item.context), item.title),
+        }
+      : { title: item.title, subtitle: item.context };
 
   return (
     <ListRow
-      title={item.title}
-      subtitle={item.context}
+      {...text}
       leading={<IconTile icon={icon} tone={iconTone} />}
       trailing={<Badge tone={tone} label={t(`agenda.${item.kind}`, { time, total: item.count })} />}
       onPress={() => openPath(item.path)}

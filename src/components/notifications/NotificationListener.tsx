@@ -4,7 +4,7 @@ import { useIncomingNotifications } from '@/hooks/notifications/useIncomingNotif
 
 export const NotificationListener = () => {
   useDeviceRegistration();
-  useIncomingNotifications();
-  useDueReminders();
+  const wasScheduled = useDueReminders();
+  useIncomingNotifications(wasScheduled);
   return null;
 };

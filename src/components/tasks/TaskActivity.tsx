@@ -6,6 +6,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import Send from 'lucide-react-native/icons/send';
 import Trash from 'lucide-react-native/icons/trash';
 import Undo2 from 'lucide-react-native/icons/undo-2';
+import UserRound from 'lucide-react-native/icons/user-round';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -38,6 +39,7 @@ const MAX_COMMENT_LENGTH = 2_000;
 const EVENT_STYLES: Record<TaskEventKind, { icon: IconSource; tone: Tone }> = {
   create: { icon: Plus, tone: 'gray' },
   edit: { icon: Pencil, tone: 'gray' },
+  reassign: { icon: UserRound, tone: 'gray' },
   start: { icon: Play, tone: 'blue' },
   submit: { icon: Send, tone: 'purple' },
   approve: { icon: Check, tone: 'green' },
@@ -98,6 +100,8 @@ export const TaskActivity = ({ task }: { task: TaskDetail }) => {
         label={t('comment')}
         placeholder={t('comment')}
         isLabelHidden
+        multiline
+        style={{ minHeight: 0 }}
         maxLength={MAX_COMMENT_LENGTH}
         value={text}
         onChangeText={setText}

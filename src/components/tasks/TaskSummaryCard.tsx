@@ -1,3 +1,4 @@
+import { isPast } from 'date-fns';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import Flag from 'lucide-react-native/icons/flag';
@@ -15,10 +16,9 @@ import { PRIORITY_TONES } from './taskStyles';
 
 export const TaskSummaryCard = ({ task }: { task: TaskDetail }) => {
   const { t } = useTranslation('tasks');
-  const { formatDayAndTime, getDayOffset } = useDateFormatter();
+  const { formatDayAndTime } = useDateFormatter();
   const { dueAt, sourceName, sourceUrl } = task;
-  const isOverdue =
-    !!dueAt && getDayOffset(dueAt) < 0 && !['submitted', 'approved'].includes(task.status);
+  const isOverdue = !!dueAt && isPast(dueAt) && !['submitted', 'approved'].includes(task.status);
 
   return (
     <>

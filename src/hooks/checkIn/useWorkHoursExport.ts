@@ -8,7 +8,7 @@ import type { WorkHoursReport } from '@/services/api/generated/types.gen';
 import { shareWorkbook } from '@/services/fileTransfers';
 import { sharePdfDocument } from '@/services/pdf/document';
 import { buildWorkHoursPdf } from '@/services/pdf/workHours';
-import { formatPeriod } from '@/utils/workHours';
+import { formatPeriod, isMonth } from '@/utils/workHours';
 
 export const useWorkHoursExport = () => {
   const { t, i18n } = useTranslation('checkIn');
@@ -28,7 +28,7 @@ export const useWorkHoursExport = () => {
         });
         return sharePdfDocument(adapters, pdf);
       }
-      const period = report.days.length > 7 ? 'month' : 'week';
+      const period = isMonth(report.days) ? 'month' : 'week';
       const query = `period=${period}&day=${report.days[0]}&language=${i18n.language}`;
       return shareWorkbook(adapters, userId, {
         url: `/orgs/${orgId}/check-in/attendance/export?${query}`,

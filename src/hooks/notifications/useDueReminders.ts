@@ -1,7 +1,8 @@
 import { useQuery } from '@tanstack/react-query';
-import { useEffect, useMemo } from 'react';
+import { useEffect, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { ScheduledReminder } from '@/adapters/notifications';
 import { useDateFormatter } from '@/hooks/app/useDateFormatter';
 import { useMembership } from '@/hooks/app/useMembership';
 import { useAdapters } from '@/hooks/app/useServices';
@@ -16,6 +17,10 @@ import { useNotificationPermission, usePushSettingsQuery } from './useNotificati
 const LEAD_TIME_MS = 2 * 60 * 60 * 1000;
 // iOS keeps at most 64 scheduled notifications for an app.
 const MAX_REMINDER_COUNT = 50;
+
+export type ReminderIdentity = Pick<ScheduledReminder, 'path' | 'showAt'>;
+
+const getReminderKey = ({ path, showAt }: ReminderIdentity) => `${path} ${showAt}`;
 
 /** Returns undefined while a student's to-do list is not loaded. */
 const useClassworkReminders = (isPermitted: boolean) => {
@@ -46,13 +51,18 @@ const useClassworkReminders = (isPermitted: boolean) => {
   }, [formatTime, isStudent, items, orgId, t]);
 };
 
-/** Schedules due-date reminders on the phone, so that they fire while the app is closed. */
+/**
+ * Schedules due-date reminders on the phone, so that they fire while the app is closed.
+ * Returns a test for whether the phone was given the reminder of `path` at `showAt`.
+ */
 export const useDueReminders = () => {
   const { notifier, crashReporter } = useAdapters();
   const isPermitted = useNotificationPermission().permission === 'granted';
   const settings = usePushSettingsQuery(isPermitted).data;
   const classworkReminders = useClassworkReminders(isPermitted);
   const taskReminders = useTaskReminders();
+  // Never cleared, because the server's push arrives after the reminder has left the schedule.
+  const scheduledKeys = useRef(new Set<string>());
 
   useEffect(() => {
     // Without data, as on an offline start, the reminders that the phone already has stay.
@@ -66,6 +76,13 @@ export const useDueReminders = () => {
       .filter(reminder => reminder.showAt > Date.now())
       .sort((first, second) => first.showAt - second.showAt)
       .slice(0, MAX_REMINDER_COUNT);
-    notifier.replaceReminders(reminders).catch(crashReporter.recordError);
+    notifier
+      .replaceReminders(reminders)
+      .then(
+        () => reminders.forEach(reminder => scheduledKeys.current.add(getReminderKey(reminder))),
+        crashReporter.recordError
+      );
   }, [classworkReminders, crashReporter, isPermitted, notifier, settings, taskReminders]);
+
+  return (reminder: ReminderIdentity) => scheduledKeys.current.has(getReminderKey(reminder));
 };

@@ -14,6 +14,8 @@ import {
 import { openPath } from '@/store/pendingLink';
 import { useSessionStore } from '@/store/session';
 
+import type { ReminderIdentity } from './useDueReminders';
+
 const openTarget = ({ orgId, path }: NotificationTarget) => {
   if (!useSessionStore.getState().organisations.some(({ id }) => id === orgId)) return;
   useSessionStore.setState({ orgId });
@@ -21,7 +23,7 @@ const openTarget = ({ orgId, path }: NotificationTarget) => {
 };
 
 /** Shows pushes, follows taps on them, and keeps the inbox and its badge current. */
-export const useIncomingNotifications = () => {
+export const useIncomingNotifications = (wasScheduled: (reminder: ReminderIdentity) => boolean) => {
   const { notifier, crashReporter } = useAdapters();
   const { orgId } = useMembership();
   const queryClient = useQueryClient();
@@ -35,8 +37,11 @@ export const useIncomingNotifications = () => {
 
   useEffect(() => notifier.subscribeToTaps(openTarget), [notifier]);
 
-  useSocketEvent('push', payload => {
-    if (!isOnScreen(payload.path)) notifier.present(payload).catch(crashReporter.recordError);
+  useSocketEvent('push', ({ remindAt, ...notification }) => {
+    const { path } = notification;
+    const isDuplicate = !!remindAt && wasScheduled({ path, showAt: Date.parse(remindAt) });
+    if (isDuplicate || isOnScreen(path)) return;
+    notifier.present(notification).catch(crashReporter.recordError);
   });
 
   useSocketEvent('notification:new', () => {

@@ -1,6 +1,6 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
-import { useState } from 'react';
+import { useRef } from 'react';
 
 import { useApiMutation } from '@/hooks/api/useApiMutation';
 import { useMembership } from '@/hooks/app/useMembership';
@@ -11,18 +11,18 @@ import {
 import type { TaskActionRequest } from '@/services/api/generated/types.gen';
 import { playLightHaptic } from '@/utils/haptics';
 
-/** Starts, submits, decides or comments. Until one succeeds, repeats share an event id. */
+/** Starts, submits, decides or comments. A repeat of an unconfirmed request keeps its event id. */
 export const useTaskAction = (taskId: string, onSuccess?: () => void) => {
   const queryClient = useQueryClient();
   const path = { orgId: useMembership().orgId, taskId };
   const { queryKey } = getTaskOptions({ path });
-  const [eventId, setEventId] = useState(() => randomUUID());
+  const unconfirmedEventIds = useRef(new Map<string, string>());
 
   const mutation = useApiMutation({
     ...applyTaskActionMutation(),
     onSuccess: task => {
       playLightHaptic();
-      setEventId(randomUUID());
+      unconfirmedEventIds.current.clear();
       queryClient.setQueryData(queryKey, task);
       onSuccess?.();
     },
@@ -30,9 +30,12 @@ export const useTaskAction = (taskId: string, onSuccess?: () => void) => {
     onError: () => void queryClient.invalidateQueries({ queryKey }),
   });
 
-  return {
-    isPending: mutation.isPending,
-    applyAction: (request: Omit<TaskActionRequest, 'id'>) =>
-      mutation.mutate({ path, body: { id: eventId, ...request } }),
+  const applyAction = (request: Omit<TaskActionRequest, 'id'>) => {
+    const requestKey = JSON.stringify(request);
+    const id = unconfirmedEventIds.current.get(requestKey) ?? randomUUID();
+    unconfirmedEventIds.current.set(requestKey, id);
+    mutation.mutate({ path, body: { id, ...request } });
   };
+
+  return { isPending: mutation.isPending, applyAction };
 };

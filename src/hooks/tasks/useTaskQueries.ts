@@ -13,11 +13,14 @@ export interface TaskFilter {
   priority?: TaskPriority;
 }
 
-export const useTaskListQuery = (filter: TaskFilter) => {
+export const useTaskListQuery = (filter: TaskFilter, search?: string) => {
   const { orgId } = useMembership();
-  const options = listTasksInfiniteOptions({ path: { orgId }, query: filter });
+  const options = listTasksInfiniteOptions({
+    path: { orgId },
+    query: search ? { ...filter, search } : filter,
+  });
   useRefreshOnNotification(options.queryKey);
-  return usePagedQuery({ ...options, ...PERSISTED });
+  return usePagedQuery({ ...options, ...(!search && PERSISTED) });
 };
 
 export const useTaskQuery = (taskId: string) => {

@@ -9,8 +9,6 @@ import { useIsForeground } from '@/hooks/checkIn/useIsForeground';
 import { listTasksInfiniteOptions } from '@/services/api/generated/@tanstack/react-query.gen';
 import type { PageTaskSummary } from '@/services/api/generated/types.gen';
 
-const LEAD_TIME_MS = 60 * 60_000;
-
 const getOwnTaskListOptions = (orgId: string) => ({
   ...listTasksInfiniteOptions({ path: { orgId }, query: { scope: 'mine' } }),
   ...PERSISTED,
@@ -38,14 +36,14 @@ export const useTaskReminders = () => {
 
   return useMemo(
     () =>
-      (firstPage?.items ?? []).flatMap(({ id, title, status, dueAt }) =>
-        dueAt && status !== 'submitted' && status !== 'approved'
+      (firstPage?.items ?? []).flatMap(({ id, title, dueAt, remindAt }) =>
+        dueAt && remindAt
           ? {
               orgId,
               path: `tasks/${id}`,
               title: t('dueReminder', { time: formatTime(dueAt) }),
               body: title,
-              showAt: Date.parse(dueAt) - LEAD_TIME_MS,
+              showAt: Date.parse(remindAt),
             }
           : []
       ),

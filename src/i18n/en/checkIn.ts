@@ -80,11 +80,12 @@ export const checkIn = {
     autoClosedTitle: 'Checked out automatically',
     autoClosedMessage:
       'No location arrived for 12 hours, so the hours stop at the last one: {{time}}.',
-    heading: 'Ask for a correction',
+    heading: 'Ask to correct the check-out time',
     endAt: 'Actual finish',
     reason: 'Reason',
     send: 'Send request',
     requestedEnd: 'Requested finish',
+    change: 'From {{before}} h to {{after}} h',
     pending: 'Waiting for approval',
     approved: 'Approved by {{name}}',
     rejected: 'Rejected by {{name}}',
@@ -104,7 +105,8 @@ export const checkIn = {
     month: 'Month',
     name: 'Name',
     everyone: 'Everyone · {{total}}',
-    present: 'Checked in now · {{total}}',
+    present: 'In now · {{total}}',
+    absent: 'Not in today · {{total}}',
     since: 'In since {{time}}',
     pendingCorrections_one: '{{count}} time correction to review',
     pendingCorrections_other: '{{count}} time corrections to review',
@@ -113,12 +115,12 @@ export const checkIn = {
     xlsx: 'Excel (.xlsx)',
     footnote: 'Times are hours:minutes. * includes an automatic check-out that was not corrected.',
     empty: {
-      title: 'No students yet',
-      message: 'The hours of students in your classes and homeroom appear here.',
-    },
-    nobodyPresent: {
-      title: 'Nobody is checked in',
-      message: 'People appear here as they check in.',
+      everyone: {
+        title: 'No students yet',
+        message: 'The hours of students in your classes and homeroom appear here.',
+      },
+      present: { title: 'Nobody is checked in', message: 'People appear here as they check in.' },
+      absent: { title: 'Everyone has checked in', message: 'Nobody is missing today.' },
     },
   },
   errors: {

@@ -54,6 +54,29 @@ export const forms = {
     optionsError: 'Enter 1 to 30 choices, one on each line, of at most 120 characters',
     publish: 'Publish form',
   },
+  starters: {
+    heading: 'Start from a common form',
+    leave: {
+      title: 'Leave request',
+      kind: 'Type of leave',
+      kinds: 'Sick leave\nPersonal leave\nAnnual leave',
+      firstDay: 'First day',
+      dayCount: 'Number of days',
+      reason: 'Reason',
+    },
+    expense: {
+      title: 'Expense claim',
+      item: 'What it was for',
+      day: 'Date paid',
+      amount: 'Amount (baht)',
+    },
+    overtime: {
+      title: 'Overtime request',
+      day: 'Date',
+      hourCount: 'Number of hours',
+      work: 'Work to be done',
+    },
+  },
   signature: { hint: 'Sign with your finger', clear: 'Sign again', image: 'Signature of {{name}}' },
   reject: {
     title: 'Reject this response',

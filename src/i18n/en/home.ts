@@ -5,6 +5,7 @@ export const home = {
   today: 'Today',
   waitingJoiners_one: '{{count}} person is waiting to join',
   waitingJoiners_other: '{{count}} people are waiting to join',
+  approvalsWaiting: 'Waiting for you',
   emptyAgenda: {
     title: 'Nothing due today',
     message: 'New work and events will show here',
@@ -17,6 +18,7 @@ export const home = {
     meeting: '{{time}}',
     task: 'Due {{time}}',
     card: '{{time}}',
+    approval: '{{total}} to approve',
     grading: '{{total}} to mark',
   },
   tiles: {

@@ -15,6 +15,7 @@ export const tasks = {
   dueReminder: 'Task due at {{time}}',
   noMatches: 'No tasks match these filters',
   clearFilters: 'Clear filters',
+  search: { open: 'Search tasks', team: 'Search by title or assignee' },
   scopes: { mine: 'Mine', assignedByMe: 'Assigned by me', all: 'Everyone' },
   statuses: {
     todo: 'To do',
@@ -40,6 +41,7 @@ export const tasks = {
   events: {
     create: '{{name}} created the task',
     edit: '{{name}} edited the task',
+    reassign: '{{name}} reassigned the task',
     start: '{{name}} started',
     submit: '{{name}} submitted',
     approve: '{{name}} approved',

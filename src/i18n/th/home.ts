@@ -7,6 +7,7 @@ export const home: typeof english = {
   today: 'วันนี้',
   waitingJoiners_one: 'มี {{count}} คนรอเข้าร่วม',
   waitingJoiners_other: 'มี {{count}} คนรอเข้าร่วม',
+  approvalsWaiting: 'รอคุณพิจารณา',
   emptyAgenda: {
     title: 'วันนี้ไม่มีงานค้าง',
     message: 'งานและนัดหมายใหม่จะแสดงที่นี่',
@@ -19,6 +20,7 @@ export const home: typeof english = {
     meeting: '{{time}}',
     task: 'ส่ง {{time}}',
     card: '{{time}}',
+    approval: 'รออนุมัติ {{total}}',
     grading: 'รอตรวจ {{total}}',
   },
   tiles: {

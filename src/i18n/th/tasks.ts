@@ -17,6 +17,7 @@ export const tasks: typeof english = {
   dueReminder: 'งานครบกำหนดส่งเวลา {{time}}',
   noMatches: 'ไม่มีงานที่ตรงกับตัวกรอง',
   clearFilters: 'ล้างตัวกรอง',
+  search: { open: 'ค้นหางาน', team: 'ค้นหาชื่องานหรือผู้รับผิดชอบ' },
   scopes: { mine: 'งานของฉัน', assignedByMe: 'ฉันมอบหมาย', all: 'ทุกคน' },
   statuses: {
     todo: 'ยังไม่เริ่ม',
@@ -42,6 +43,7 @@ export const tasks: typeof english = {
   events: {
     create: '{{name}} สร้างงาน',
     edit: '{{name}} แก้ไขรายละเอียด',
+    reassign: '{{name}} เปลี่ยนผู้รับผิดชอบ',
     start: '{{name}} เริ่มทำงาน',
     submit: '{{name}} ส่งงาน',
     approve: '{{name}} อนุมัติ',

@@ -6,11 +6,14 @@ import { PeriodNavigator } from '@/components/checkIn/PeriodNavigator';
 import { SessionList } from '@/components/checkIn/SessionList';
 import { WeekChart } from '@/components/checkIn/WeekChart';
 import { EmptyState, QueryView, Screen, ScrollContent } from '@/components/ui';
+import { useMembership } from '@/hooks/app/useMembership';
 import { useCheckInWeekQuery } from '@/hooks/checkIn/useCheckInQueries';
 import type { ScreenProps } from '@/routes';
 
 export const CheckInHistoryScreen = ({ route: { params } }: ScreenProps<'CheckInHistory'>) => {
   const { t } = useTranslation('checkIn');
+  const { userId } = useMembership();
+  const isOwn = (params?.userId ?? userId) === userId;
   const [day, setDay] = useState(params?.day);
   const query = useCheckInWeekQuery({ day, userId: params?.userId });
 
@@ -31,7 +34,7 @@ export const CheckInHistoryScreen = ({ route: { params } }: ScreenProps<'CheckIn
                   message={t('history.emptyMessage')}
                 />
               )}
-              <SessionList sessions={week.sessions} />
+              <SessionList sessions={week.sessions} isOwn={isOwn} />
             </>
           )}
         </QueryView>

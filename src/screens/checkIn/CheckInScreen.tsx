@@ -84,6 +84,7 @@ export const CheckInScreen = ({ navigation }: ScreenProps<'CheckIn'>) => {
                 {week && <WeekChart week={week} />}
                 {week && (
                   <SessionList
+                    isOwn
                     sessions={week.sessions.filter(session => session.status === 'autoClosed')}
                   />
                 )}

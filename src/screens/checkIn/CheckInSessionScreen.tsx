@@ -1,3 +1,4 @@
+import { differenceInSeconds } from 'date-fns';
 import ClockAlert from 'lucide-react-native/icons/clock-alert';
 import { useTranslation } from 'react-i18next';
 
@@ -23,16 +24,29 @@ import { useCheckInSessionQuery } from '@/hooks/checkIn/useCheckInQueries';
 import type { ScreenProps } from '@/routes';
 import { decideCheckInCorrectionMutation } from '@/services/api/generated/@tanstack/react-query.gen';
 import type { CorrectionDetail } from '@/services/api/generated/types.gen';
+import { formatHours } from '@/utils/workHours';
 
-const CorrectionCard = ({ correction }: { correction: CorrectionDetail }) => {
+interface CorrectionCardProps {
+  correction: CorrectionDetail;
+  startAt: string;
+}
+
+const CorrectionCard = ({ correction, startAt }: CorrectionCardProps) => {
   const { t } = useTranslation('checkIn');
   const { formatDayAndTime } = useDateFormatter();
+  const formatHoursUntil = (endAt: string) => formatHours(differenceInSeconds(endAt, startAt));
 
   return (
     <Card>
       <Column gap="none">
         <Text variant="secondary">{t('correction.requestedEnd')}</Text>
         <Text variant="title">{formatDayAndTime(correction.endAt)}</Text>
+        <Text variant="label" color="cyan">
+          {t('correction.change', {
+            before: formatHoursUntil(correction.originalEndAt),
+            after: formatHoursUntil(correction.endAt),
+          })}
+        </Text>
       </Column>
       <Text>{correction.reason}</Text>
       <Text variant="secondary">
@@ -88,7 +102,9 @@ export const CheckInSessionScreen = ({ route }: ScreenProps<'CheckInSession'>) =
                   })}
                 />
               )}
-              {session.correction && <CorrectionCard correction={session.correction} />}
+              {session.correction && (
+                <CorrectionCard correction={session.correction} startAt={session.startAt} />
+              )}
               {session.allowedActions.includes('requestCorrection') && (
                 <CorrectionForm session={session} />
               )}

@@ -1,63 +1,75 @@
 import ClockAlert from 'lucide-react-native/icons/clock-alert';
-import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
-import FileText from 'lucide-react-native/icons/file-text';
-import Share from 'lucide-react-native/icons/share';
+import Search from 'lucide-react-native/icons/search';
 import Users from 'lucide-react-native/icons/users';
-import { useMemo, useState } from 'react';
+import X from 'lucide-react-native/icons/x';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
+import { MonthHoursTable } from '@/components/checkIn/MonthHoursTable';
 import { PeriodNavigator } from '@/components/checkIn/PeriodNavigator';
-import { buildDayGrid, PersonHoursCard } from '@/components/checkIn/PersonHoursCard';
+import { PersonHoursCard } from '@/components/checkIn/PersonHoursCard';
+import { WorkHoursExportButton } from '@/components/checkIn/WorkHoursExportButton';
 import {
-  ActionSheet,
-  Button,
   ChipFilter,
+  Column,
   EmptyState,
+  getShownData,
+  IconButton,
   IconTile,
   ListRow,
   PaginatedList,
+  RefreshFailedBanner,
   RowGroup,
   Screen,
   SearchField,
   Tabs,
 } from '@/components/ui';
-import { useDateFormatter } from '@/hooks/app/useDateFormatter';
 import { useWorkHoursQuery } from '@/hooks/checkIn/useCheckInQueries';
-import { useWorkHoursExport } from '@/hooks/checkIn/useWorkHoursExport';
 import type { ScreenProps } from '@/routes';
-import type { WorkHoursPeriod } from '@/services/api/generated/types.gen';
+import type { Person, WorkHoursPeriod, WorkHoursReport } from '@/services/api/generated/types.gen';
+import { spacing } from '@/theme';
+import { isMonth } from '@/utils/workHours';
 
 const PERIODS = ['week', 'month'] as const;
+const PRESENCE_FILTERS = ['everyone', 'present', 'absent'] as const;
 const MIN_SEARCHABLE_COUNT = 10;
+
+type PresenceFilter = (typeof PRESENCE_FILTERS)[number];
+
+const isCurrentWeek = ({ days, today }: WorkHoursReport) => !isMonth(days) && days.includes(today);
+
+const filterByPresence = ({ people, days, today }: WorkHoursReport, filter: PresenceFilter) => {
+  const todayIndex = days.indexOf(today);
+  if (filter === 'present') return people.filter(row => row.checkedInAt);
+  if (filter === 'absent')
+    return people.filter(row => !row.checkedInAt && !row.secondsByDay[todayIndex]);
+  return people;
+};
 
 export const WorkHoursScreen = ({ navigation }: ScreenProps<'WorkHours'>) => {
   const { t } = useTranslation(['checkIn', 'common']);
-  const formatter = useDateFormatter();
   const [period, setPeriod] = useState<WorkHoursPeriod>('week');
   const [day, setDay] = useState<string>();
-  const [isPresentOnly, setIsPresentOnly] = useState(false);
-  const [search, setSearch] = useState('');
-  const [isExportOpen, setIsExportOpen] = useState(false);
+  const [chosenFilter, setChosenFilter] = useState<PresenceFilter>('everyone');
+  // Null while the search field is closed.
+  const [search, setSearch] = useState<string | null>(null);
   const query = useWorkHoursQuery({ period, day });
-  const exporter = useWorkHoursExport();
-  const report = query.data;
-  const grid = useMemo(
-    () => buildDayGrid(formatter, report?.days ?? []),
-    [formatter, report?.days]
+  const report = getShownData(query);
+  const hasPresenceFilter = !!report?.people.length && isCurrentWeek(report);
+  const filter = hasPresenceFilter ? chosenFilter : 'everyone';
+  const searchText = search?.trim().toLowerCase() ?? '';
+  const rows = (report ? filterByPresence(report, filter) : []).filter(row =>
+    row.person.displayName.toLowerCase().includes(searchText)
   );
-  const people = report?.people ?? [];
-  const presentPeople = people.filter(row => row.checkedInAt);
-  const items = (isPresentOnly ? presentPeople : people).filter(row =>
-    row.person.displayName.toLowerCase().includes(search.trim().toLowerCase())
-  );
-  const emptyKey = isPresentOnly ? 'nobodyPresent' : 'empty';
 
-  const exportReport = (format: 'pdf' | 'xlsx') => report && exporter.mutate({ report, format });
+  const openHistory = ({ id, displayName }: Person, historyDay?: string) =>
+    navigation.navigate('CheckInHistory', { userId: id, displayName, day: historyDay });
 
   const header = report && (
     <>
       <PeriodNavigator period={report} onChange={setDay} />
-      {report.pendingCorrectionCount > 0 && (
+      {report.pendingCorrectionCount > 0 && !isMonth(report.days) && (
         <RowGroup>
           <ListRow
             title={t('attendance.pendingCorrections', { count: report.pendingCorrectionCount })}
@@ -66,19 +78,14 @@ export const WorkHoursScreen = ({ navigation }: ScreenProps<'WorkHours'>) => {
           />
         </RowGroup>
       )}
-      <ChipFilter
-        value={isPresentOnly}
-        onChange={setIsPresentOnly}
-        options={[
-          { value: false, label: t('attendance.everyone', { total: people.length }) },
-          { value: true, label: t('attendance.present', { total: presentPeople.length }) },
-        ]}
-      />
-      {people.length >= MIN_SEARCHABLE_COUNT && (
-        <SearchField
-          placeholder={t('common:searchPeople')}
-          value={search}
-          onChangeText={setSearch}
+      {hasPresenceFilter && (
+        <ChipFilter
+          value={filter}
+          onChange={setChosenFilter}
+          options={PRESENCE_FILTERS.map(value => ({
+            value,
+            label: t(`attendance.${value}`, { total: filterByPresence(report, value).length }),
+          }))}
         />
       )}
     </>
@@ -88,15 +95,16 @@ export const WorkHoursScreen = ({ navigation }: ScreenProps<'WorkHours'>) => {
     <Screen
       title={t('attendance.title')}
       actions={
-        <Button
-          variant="outline"
-          isCompact
-          icon={Share}
-          label={t('attendance.export')}
-          isDisabled={people.length === 0}
-          isBusy={exporter.isPending}
-          onPress={() => setIsExportOpen(true)}
-        />
+        <>
+          {(search !== null || (report?.people.length ?? 0) >= MIN_SEARCHABLE_COUNT) && (
+            <IconButton
+              icon={search === null ? Search : X}
+              label={t(search === null ? 'common:searchPeople' : 'common:close')}
+              onPress={() => setSearch(search === null ? '' : null)}
+            />
+          )}
+          <WorkHoursExportButton report={report} />
+        </>
       }
     >
       <Tabs
@@ -105,45 +113,56 @@ export const WorkHoursScreen = ({ navigation }: ScreenProps<'WorkHours'>) => {
         value={period}
         onChange={setPeriod}
       />
-      <PaginatedList
-        query={{ ...query, items }}
-        header={header}
-        getKey={row => row.person.id}
-        emptyState={
-          <EmptyState
-            icon={Users}
-            tone="cyan"
-            title={search ? t('common:noResults') : t(`attendance.${emptyKey}.title`)}
-            message={search ? undefined : t(`attendance.${emptyKey}.message`)}
+      {search !== null && (
+        <Column style={styles.search}>
+          <SearchField
+            autoFocus
+            placeholder={t('common:searchPeople')}
+            value={search}
+            onChangeText={setSearch}
           />
-        }
-        renderItem={row => (
-          <PersonHoursCard
-            hours={row}
-            grid={grid}
-            onPress={() =>
-              navigation.navigate('CheckInHistory', {
-                userId: row.person.id,
-                displayName: row.person.displayName,
-                day,
-              })
-            }
+        </Column>
+      )}
+      {report && isMonth(report.days) && rows.length > 0 ? (
+        <>
+          <Column style={styles.tableHeader}>
+            {!!query.error && <RefreshFailedBanner query={query} />}
+            {header}
+          </Column>
+          <MonthHoursTable
+            report={report}
+            rows={rows}
+            onOpenDay={openHistory}
+            onRefresh={query.refetch}
           />
-        )}
-      />
-      <ActionSheet
-        title={t('attendance.export')}
-        isOpen={isExportOpen}
-        onClose={() => setIsExportOpen(false)}
-        actions={[
-          { label: t('attendance.pdf'), icon: FileText, onPress: () => exportReport('pdf') },
-          {
-            label: t('attendance.xlsx'),
-            icon: FileSpreadsheet,
-            onPress: () => exportReport('xlsx'),
-          },
-        ]}
-      />
+        </>
+      ) : (
+        <PaginatedList
+          query={{ ...query, items: rows }}
+          header={header}
+          getKey={row => row.person.id}
+          emptyState={
+            <EmptyState
+              icon={Users}
+              tone="cyan"
+              title={t(searchText ? 'common:noResults' : `attendance.empty.${filter}.title`)}
+              message={searchText ? undefined : t(`attendance.empty.${filter}.message`)}
+            />
+          }
+          renderItem={row => (
+            <PersonHoursCard
+              hours={row}
+              days={report?.days ?? []}
+              onPress={() => openHistory(row.person, day)}
+            />
+          )}
+        />
+      )}
     </Screen>
   );
 };
+
+const styles = StyleSheet.create({
+  search: { paddingTop: spacing.gap, paddingHorizontal: spacing.gutter },
+  tableHeader: { paddingVertical: spacing.sm, paddingHorizontal: spacing.gutter },
+});

@@ -7,7 +7,7 @@ import {
   createLocationAdapters,
   officeFix,
 } from '@test/fixtures/checkIn';
-import { currentPerson } from '@test/fixtures/organisations';
+import { buildId, currentPerson } from '@test/fixtures/organisations';
 import { renderScreen } from '@test/renderScreen';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
@@ -147,4 +147,45 @@ test('the attendance PDF keeps markup in a name as text', async () => {
 
   await waitFor(() => expect(adapters.printer.sharePdf).toHaveBeenCalled());
   expect(adapters.printer.sharePdf.mock.calls[0][0].html).toContain('&#60;b&#62;Anan');
+});
+
+const buildHours = (idNumber, displayName, secondsByDay) => ({
+  person: { ...currentPerson, id: buildId(idNumber), displayName },
+  secondsByDay,
+  checkedInAt: null,
+  autoClosedCount: 0,
+});
+
+test('“Not in today” lists only the people without hours today', async () => {
+  const people = [buildHours(1, 'Anan', [60, 0]), buildHours(2, 'Mali', [0, 60])];
+  await renderScreen(WorkHoursScreen, {
+    routes: { 'GET /check-in/attendance': { ...checkInWeek, people, pendingCorrectionCount: 0 } },
+  });
+
+  await pressButton('Not in today · 1');
+
+  expect(screen.getAllByText(/Anan|Mali/).map(name => name.props.children)).toEqual(['Anan']);
+});
+
+test('a month has a cell for each person and day', async () => {
+  const days = Array.from({ length: 19 }, (_, index) => `2027-01-${index + 10}`);
+  const people = [buildHours(1, 'Anan', [0, 12_600])];
+  await renderScreen(WorkHoursScreen, {
+    routes: {
+      'GET /check-in/attendance': { ...checkInWeek, days, people, pendingCorrectionCount: 0 },
+    },
+  });
+
+  expect(await screen.findByRole('button', { name: 'Anan, 11 Jan: 3:30' })).toBeOnTheScreen();
+});
+
+test('without a fix, the screen says so and sends no check-in', async () => {
+  const adapters = createLocationAdapters();
+  adapters.locationProvider.getFix.mockRejectedValue(new Error('timeout'));
+  const { calls } = await renderScreen(CheckInScreen, { routes, adapters });
+
+  await pressButton('Check in');
+
+  expect(await screen.findByText('Couldn’t find your location')).toBeOnTheScreen();
+  expect(listBodies(calls, 'POST /check-in/sessions')).toEqual([]);
 });

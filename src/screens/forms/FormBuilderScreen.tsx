@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { AnswerFields } from '@/components/forms/AnswerFields';
 import { FieldListEditor } from '@/components/forms/FieldListEditor';
+import { StarterFormPicker } from '@/components/forms/StarterFormPicker';
 import { MemberField } from '@/components/organisations/MemberField';
 import {
   Banner,
@@ -79,6 +80,10 @@ export const FormBuilderScreen = ({ navigation, route }: ScreenProps<'FormBuilde
     body => save.mutate({ path: { orgId, templateId: template?.id ?? newId }, body }),
     () => setIsPreviewing(false)
   );
+  const applyStarter = (title: string, starterFields: FormTemplateSave['fields']) => {
+    if (!form.getValues('title')) form.setValue('title', title, { shouldValidate: true });
+    fields.onChange(starterFields);
+  };
   const fieldsError =
     fieldsState.error &&
     (fields.value.length === 0 ? t('builder.noFields') : fieldsState.error.message);
@@ -110,6 +115,7 @@ export const FormBuilderScreen = ({ navigation, route }: ScreenProps<'FormBuilde
           <FormPreview {...form.getValues()} />
         ) : (
           <>
+            {fields.value.length === 0 && <StarterFormPicker onPick={applyStarter} />}
             <Card>
               <FormTextField control={control} name="title" label={t('builder.title')} />
               <FormTextField

@@ -1,7 +1,7 @@
 import { createRefusal } from '@test/fakeApi';
 import { buildId, buildPage, currentPerson } from '@test/fixtures/organisations';
 import { renderScreen } from '@test/renderScreen';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import type { FormResponseDetail, FormTemplateDetail } from '@/services/api/generated/types.gen';
 
@@ -102,4 +102,20 @@ test('a rejected response shows the reason', async () => {
   await renderScreen(FormResponseScreen, { params, routes });
 
   expect(await screen.findByText(/Busy week/)).toBeOnTheScreen();
+});
+
+test('a starter form is published without typing', async () => {
+  const { calls } = await renderScreen(FormBuilderScreen, {
+    routes: { 'GET /members': buildPage([]), 'PUT /forms/:templateId': {} },
+  });
+
+  fireEvent.press(screen.getByRole('button', { name: 'Expense claim' }));
+  fireEvent.press(screen.getByRole('button', { name: 'Publish form' }));
+
+  await waitFor(() =>
+    expect(calls.at(-1).body).toMatchObject({
+      title: 'Expense claim',
+      fields: [{ type: 'text' }, { type: 'date' }, { type: 'number' }, { type: 'signature' }],
+    })
+  );
 });

@@ -1,5 +1,5 @@
 import { createFakeAdapters } from '@test/fakeServices';
-import { buildId, buildPage, school } from '@test/fixtures/organisations';
+import { buildId, buildPage, currentPerson, school } from '@test/fixtures/organisations';
 import { renderScreen } from '@test/renderScreen';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
@@ -21,6 +21,15 @@ const unreadItem = {
   path: 'assignments/1',
   createdAt: '2027-01-11T02:00:00Z',
   readAt: null,
+};
+
+const ownTask = {
+  id: buildId(40),
+  title: 'Price list',
+  priority: 'high',
+  status: 'todo',
+  assignee: currentPerson,
+  sourceName: null,
 };
 
 const buildToDoItem = (id, dueAt) => ({
@@ -107,6 +116,35 @@ test('work is reminded two hours before it is due, unless that has passed', asyn
     { path: `assignments/${buildId(12)}`, showAt: now + 3 * HOUR_MS },
   ]);
 });
+
+test.each([
+  [0, 0],
+  [HOUR_MS, 1],
+])(
+  'a reminder push %i ms from the scheduled one is presented %i times',
+  async (offsetMs, expectedCount) => {
+    const showAt = Date.now() + HOUR_MS;
+    const remindAt = new Date(showAt).toISOString();
+    const task = { ...ownTask, dueAt: remindAt, remindAt };
+    const { adapters, realtime } = await renderScreen(NotificationListener, {
+      routes: {
+        'GET /push-settings': [],
+        'GET /to-do': buildPage([]),
+        'GET /tasks': buildPage([task]),
+      },
+    });
+    await waitFor(() =>
+      expect(adapters.notifier.replaceReminders).toHaveBeenCalledWith([expect.anything()])
+    );
+
+    realtime.receiveEvent('push', {
+      path: `tasks/${task.id}`,
+      remindAt: new Date(showAt + offsetMs).toISOString(),
+    });
+
+    expect(adapters.notifier.present).toHaveBeenCalledTimes(expectedCount);
+  }
+);
 
 test('muting classes cancels the reminders', async () => {
   const items = [buildToDoItem(buildId(12), Date.now() + 5 * HOUR_MS)];

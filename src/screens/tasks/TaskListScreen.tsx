@@ -3,7 +3,9 @@ import Clock from 'lucide-react-native/icons/clock';
 import Flag from 'lucide-react-native/icons/flag';
 import ListFilter from 'lucide-react-native/icons/list-filter';
 import Plus from 'lucide-react-native/icons/plus';
+import Search from 'lucide-react-native/icons/search';
 import SquareCheckBig from 'lucide-react-native/icons/square-check-big';
+import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -13,13 +15,16 @@ import {
   ChipFilter,
   EmptyState,
   FloatingButton,
+  IconButton,
   OptionSheet,
   PaginatedList,
   Screen,
+  SearchField,
   Tabs,
 } from '@/components/ui';
 import { useDateFormatter } from '@/hooks/app/useDateFormatter';
 import { useMembership } from '@/hooks/app/useMembership';
+import { useSettledValue } from '@/hooks/app/useSettledValue';
 import { useTaskListQuery, type TaskFilter } from '@/hooks/tasks/useTaskQueries';
 import type { TaskSummary } from '@/services/api/generated/types.gen';
 import { zTaskPriority, zTaskScope, zTaskStatus } from '@/services/api/generated/zod.gen';
@@ -43,7 +48,10 @@ export const TaskListScreen = () => {
   const { hasPermission } = useMembership();
   const [filter, setFilter] = useState<TaskFilter>({ scope: 'mine' });
   const [isPriorityOpen, setIsPriorityOpen] = useState(false);
-  const query = useTaskListQuery(filter);
+  // Null while the search field is closed.
+  const [search, setSearch] = useState<string | null>(null);
+  const searchText = useSettledValue(search?.trim());
+  const query = useTaskListQuery(filter, searchText);
   const scopes = zTaskScope.options.filter(
     scope => scope !== 'all' || hasPermission('approveAnyTask')
   );
@@ -54,16 +62,18 @@ export const TaskListScreen = () => {
     onPress: () => navigation.navigate('TaskForm'),
   };
 
+  const clearFilters = () => {
+    setFilter({ scope: filter.scope });
+    setSearch(null);
+  };
+
   const emptyState =
-    filter.status || filter.priority ? (
+    filter.status || filter.priority || searchText ? (
       <EmptyState
         icon={ListFilter}
         tone="gray"
         title={t('noMatches')}
-        secondaryAction={{
-          label: t('clearFilters'),
-          onPress: () => setFilter({ scope: filter.scope }),
-        }}
+        secondaryAction={{ label: t('clearFilters'), onPress: clearFilters }}
       />
     ) : (
       <EmptyState
@@ -80,13 +90,20 @@ export const TaskListScreen = () => {
       variant={isTab ? 'tab' : 'stack'}
       title={t('common:tabs.TaskList')}
       actions={
-        <Button
-          variant={filter.priority ? 'solid' : 'outline'}
-          isCompact
-          icon={Flag}
-          label={filter.priority ? t(`priorities.${filter.priority}`) : t('priority')}
-          onPress={() => setIsPriorityOpen(true)}
-        />
+        <>
+          <IconButton
+            icon={search === null ? Search : X}
+            label={t(search === null ? 'search.open' : 'common:close')}
+            onPress={() => setSearch(search === null ? '' : null)}
+          />
+          <Button
+            variant={filter.priority ? 'solid' : 'outline'}
+            isCompact
+            icon={Flag}
+            label={filter.priority ? t(`priorities.${filter.priority}`) : t('priority')}
+            onPress={() => setIsPriorityOpen(true)}
+          />
+        </>
       }
       floatingAction={query.items.length > 0 && <FloatingButton {...createAction} />}
     >
@@ -99,6 +116,14 @@ export const TaskListScreen = () => {
         emptyState={emptyState}
         header={
           <>
+            {search !== null && (
+              <SearchField
+                autoFocus
+                placeholder={t(filter.scope === 'mine' ? 'search.open' : 'search.team')}
+                value={search}
+                onChangeText={setSearch}
+              />
+            )}
             {hasPermission('assignTasks') && (
               <Tabs
                 variant="segmented"

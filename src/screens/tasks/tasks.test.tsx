@@ -18,6 +18,7 @@ const task: TaskDetail = {
   priority: 'urgent',
   status: 'submitted',
   dueAt: '2020-01-10T10:00:00Z',
+  remindAt: null,
   assignee: currentPerson,
   creator: currentPerson,
   sourceName: null,
@@ -71,6 +72,25 @@ test('a submission that is sent again keeps its id', async () => {
 
   await waitFor(() => expect(calls).toHaveLength(2));
   expect(calls[1].body).toEqual(calls[0].body);
+});
+
+test('a different comment after a lost response gets a new id', async () => {
+  const { calls } = await renderScreen(TaskScreen, {
+    params: { taskId: task.id },
+    routes: {
+      'GET /tasks/:taskId': task,
+      'POST /tasks/:taskId/actions': () => Promise.reject(new Error('timeout')),
+    },
+  });
+
+  for (const text of ['First', 'Second']) {
+    fireEvent.changeText(await screen.findByLabelText('Add a comment'), text);
+    await waitFor(() => expect(screen.getByRole('button', { name: 'Send comment' })).toBeEnabled());
+    fireEvent.press(screen.getByRole('button', { name: 'Send comment' }));
+    await screen.findByRole('button', { name: 'Retry' });
+  }
+
+  await waitFor(() => expect(new Set(calls.flatMap(call => call.body?.id ?? [])).size).toBe(2));
 });
 
 test('approvals names the person who is waiting', async () => {
