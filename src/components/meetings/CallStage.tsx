@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { Avatar, Column, Text } from '@/components/ui';
 import { useAdapters } from '@/hooks/app/useServices';
 import type { MeetingControls } from '@/hooks/meetings/useMeetingSession';
-import { radii, spacing } from '@/theme';
+import { darkPalette, radii, spacing } from '@/theme';
 
 import { ParticipantTile } from './ParticipantGrid';
 
@@ -60,5 +60,7 @@ const styles = StyleSheet.create({
     height: 136,
     overflow: 'hidden',
     borderRadius: radii.input,
+    borderWidth: 2,
+    borderColor: darkPalette.background,
   },
 });

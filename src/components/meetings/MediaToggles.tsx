@@ -40,12 +40,13 @@ export const MediaPermissionBanner = ({ controls: { media } }: { controls: Meeti
   const { t } = useTranslation('meetings');
   const { system } = useAdapters();
   if (!media.isMicrophoneDenied && !media.isCameraDenied) return null;
+  const microphoneTitle = media.isCameraDenied ? t('denied.both') : t('denied.microphone');
 
   return (
     <Banner
       tone="amber"
       icon={ShieldAlert}
-      title={media.isMicrophoneDenied ? t('denied.microphone') : t('denied.camera')}
+      title={media.isMicrophoneDenied ? microphoneTitle : t('denied.camera')}
       message={t('denied.message')}
       action={{ label: t('denied.settings'), onPress: system.openSettings }}
     />

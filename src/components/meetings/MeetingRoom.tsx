@@ -135,7 +135,11 @@ export const MeetingRoom = ({ controls }: { controls: MeetingControls }) => {
             <Badge
               tone="amber"
               icon={Hand}
-              label={t('handsRaised', { name: raisedNames[0], count: raisedNames.length })}
+              label={
+                raisedNames.length === 1
+                  ? t('handRaisedBy', { name: raisedNames[0] })
+                  : t('handsRaised', { total: raisedNames.length })
+              }
             />
           </Row>
         )}

@@ -6,6 +6,7 @@ import ScreenShare from 'lucide-react-native/icons/screen-share';
 import UserX from 'lucide-react-native/icons/user-x';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import {
   ActionSheet,
@@ -21,6 +22,7 @@ import {
 import { useHostActions } from '@/hooks/meetings/useHostActions';
 import type { MeetingControls } from '@/hooks/meetings/useMeetingSession';
 import type { ParticipantState } from '@/services/api/generated/types.gen';
+import { sizes } from '@/theme';
 import { joinDetails } from '@/utils/text';
 
 interface ParticipantSheetProps {
@@ -98,7 +100,9 @@ export const ParticipantSheet = ({ controls, isOpen, onClose }: ParticipantSheet
                 }
                 actions={
                   isHost &&
-                  !participant.isHost && (
+                  (participant.isHost ? (
+                    <View style={styles.menuSpacer} />
+                  ) : (
                     <IconButton
                       icon={EllipsisVertical}
                       label={t('host.manage', { name: participant.displayName })}
@@ -107,7 +111,7 @@ export const ParticipantSheet = ({ controls, isOpen, onClose }: ParticipantSheet
                         setGuestId(participant.userId);
                       }}
                     />
-                  )
+                  ))
                 }
               />
             ))}
@@ -122,3 +126,5 @@ export const ParticipantSheet = ({ controls, isOpen, onClose }: ParticipantSheet
     </>
   );
 };
+
+const styles = StyleSheet.create({ menuSpacer: { width: sizes.touchTarget } });

@@ -15,8 +15,8 @@ export const meetings = {
   you: 'You',
   muted: 'Muted',
   handRaised: 'Hand raised',
-  handsRaised_one: '{{name}} raised a hand',
-  handsRaised_other: '{{count}} hands raised',
+  handRaisedBy: '{{name}} raised a hand',
+  handsRaised: '{{total}} hands raised',
   mutedByHost: 'The host muted you',
   connecting: 'Connecting…',
   reconnecting: 'Reconnecting…',
@@ -68,6 +68,7 @@ export const meetings = {
     shrink: 'Show participants',
   },
   denied: {
+    both: 'The microphone and camera aren’t allowed',
     microphone: 'The microphone isn’t allowed',
     camera: 'The camera isn’t allowed',
     message: 'You can still watch and listen.',
@@ -105,6 +106,7 @@ export const meetings = {
     decline: 'Decline',
     hangUp: 'Hang up',
     busy: 'They’re on another call',
+    unanswered: 'No answer',
     ended: 'Call ended',
   },
   errors: {

@@ -25,7 +25,7 @@ export const discover: typeof english = {
   },
   emptyFollowing: {
     title: 'ติดตามคนที่คุณอยากอ่าน',
-    message: 'แตะชื่อบนโพสต์แล้วกดติดตาม โพสต์ของเขาจะแสดงที่นี่',
+    message: 'แตะชื่อบนโพสต์ แล้วกดติดตามได้เลย',
     action: 'ดูโพสต์ทั้งหมด',
   },
   form: {

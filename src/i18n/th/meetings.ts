@@ -17,8 +17,8 @@ export const meetings: typeof english = {
   you: 'คุณ',
   muted: 'ปิดไมค์อยู่',
   handRaised: 'ยกมืออยู่',
-  handsRaised_one: '{{name}} ยกมือ',
-  handsRaised_other: 'ยกมือ {{count}} คน',
+  handRaisedBy: '{{name}} ยกมือ',
+  handsRaised: 'ยกมือ {{total}} คน',
   mutedByHost: 'ผู้จัดปิดไมค์ของคุณ',
   connecting: 'กำลังเชื่อมต่อ…',
   reconnecting: 'กำลังเชื่อมต่อใหม่…',
@@ -70,6 +70,7 @@ export const meetings: typeof english = {
     shrink: 'แสดงผู้เข้าร่วม',
   },
   denied: {
+    both: 'ยังไม่ได้อนุญาตให้ใช้ไมค์และกล้อง',
     microphone: 'ยังไม่ได้อนุญาตให้ใช้ไมโครโฟน',
     camera: 'ยังไม่ได้อนุญาตให้ใช้กล้อง',
     message: 'คุณยังดูและฟังได้ตามปกติ',
@@ -107,6 +108,7 @@ export const meetings: typeof english = {
     decline: 'ปฏิเสธ',
     hangUp: 'วางสาย',
     busy: 'ปลายทางติดสายอื่นอยู่',
+    unanswered: 'ไม่มีผู้รับสาย',
     ended: 'วางสายแล้ว',
   },
   errors: {

@@ -28,7 +28,8 @@ const JoinableMeeting = ({ meeting }: { meeting: MeetingDetail }) => {
   }, [navigation, reason]);
 
   if (reason) {
-    const title = reason === 'ended' && isCall(meeting) ? t('call.ended') : t(`closed.${reason}`);
+    const callTitle = controls.room?.isAnswered === false ? t('call.unanswered') : t('call.ended');
+    const title = reason === 'ended' && isCall(meeting) ? callTitle : t(`closed.${reason}`);
     return <MeetingNotice meetingTitle={meeting.title} icon={PhoneOff} title={title} />;
   }
   // A call has no pre-join step, unless joining it fails.
