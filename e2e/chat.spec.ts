@@ -1,3 +1,5 @@
+import type { Page } from '@playwright/test';
+
 import {
   attachFile,
   confirmDialog,
@@ -160,8 +162,7 @@ test('a receiver who missed m2 shows m1, m2 and m3', async ({ api, openApp, serv
   await expect(findText(page, 'm2')).toBeVisible();
   await sendMessages(serverUrl, mali, directId, ['m3']);
 
-  // The list is inverted, so its first row is the newest.
-  await expect(findText(page, /^m\d$/)).toHaveText(['m3', 'm2', 'm1']);
+  await expect(findText(page, /^m\d$/)).toHaveText(['m1', 'm2', 'm3']);
 });
 
 test('on a shared phone, nothing that A queued is shown or sent after B signs in', async ({
@@ -225,6 +226,58 @@ test('old messages load on scrolling and are found by search', async ({
   await expect(findText(page, 'Note 1')).toBeVisible();
 });
 
+test.describe('in a long conversation', () => {
+  const openLongConversation = async ({ api, openApp, serverUrl }) => {
+    const { mali, anan } = await createTeam(api);
+    const directId = await createConversation(mali, [anan]);
+    const sendAsMali = (texts: string[]) => sendMessages(serverUrl, mali, directId, texts);
+    await sendAsMali(Array.from({ length: 90 }, (_, index) => `Note ${index}`));
+    const page = await openApp(anan);
+    await openLink(page, `chats/${directId}`);
+    await expect(findText(page, 'Note 89')).toBeInViewport();
+    return { page, sendAsMali };
+  };
+
+  const scrollUpTo = async (page: Page, text: string) => {
+    await findText(page, 'Note 89').hover();
+    await expect(async () => {
+      await page.mouse.wheel(0, -300);
+      await expect(findText(page, text)).toBeInViewport({ timeout: 300 });
+    }).toPass({ intervals: [0], timeout: 60_000 });
+  };
+
+  test('the newest message stays visible when the screen shrinks and another arrives', async ({
+    api,
+    openApp,
+    serverUrl,
+  }) => {
+    const { page, sendAsMali } = await openLongConversation({ api, openApp, serverUrl });
+
+    await page.setViewportSize({ width: 390, height: 450 });
+    await expect(findText(page, 'Note 89')).toBeInViewport();
+    await sendAsMali(['Newest']);
+
+    await expect(findText(page, 'Newest')).toBeInViewport();
+  });
+
+  test('a reader of an older page stays there until they jump to the newest message', async ({
+    api,
+    openApp,
+    serverUrl,
+  }) => {
+    const { page, sendAsMali } = await openLongConversation({ api, openApp, serverUrl });
+    await scrollUpTo(page, 'Note 45');
+
+    const readMark = page.waitForRequest(/\/read$/);
+    await sendAsMali(['Newest']);
+    await readMark;
+    await expect(findText(page, 'Note 45')).toBeInViewport();
+    await pressButton(page, 'Go to the newest message');
+
+    await expect(findText(page, 'Newest')).toBeInViewport();
+  });
+});
+
 test('the owner renames a group and removes a member, who loses it at once', async ({
   api,
   openApp,
@@ -241,6 +294,7 @@ test('the owner renames a group and removes a member, who loses it at once', asy
   await fillField(maliPage, 'Group name', 'Sales team');
   await pressButton(maliPage, 'Save');
   await expect(findText(ananPage, 'Sales team')).toBeVisible();
+  await expect(findText(ananPage, /^Mali renamed the group to “Sales team”/)).toBeVisible();
 
   await pressButton(maliPage, 'Remove Anan Saijai');
   await confirmDialog(maliPage, 'Remove');

@@ -1,6 +1,13 @@
 import { test } from './fixtures';
-import { fillField, findText, openLink, pressButton } from '../support/actions';
-import { createConversation, interceptSocket } from '../support/chat';
+import {
+  attachFile,
+  confirmDialog,
+  fillField,
+  findText,
+  openLink,
+  pressButton,
+} from '../support/actions';
+import { createConversation, interceptSocket, sendMessages } from '../support/chat';
 
 test('student', async ({ openApp, signInDemo, capture, text: { chat, common } }) => {
   await openApp(await signInDemo('teacher'));
@@ -88,4 +95,48 @@ test('empty and refused', async ({ api, openApp, capture, text: { chat, common }
   const partnerPage = await openApp(partner);
   await openLink(partnerPage, 'blocked');
   await capture(partnerPage, 'blocked');
+});
+
+test('live group', async ({ api, serverUrl, openApp, capture, text: { chat, common } }) => {
+  const company = await api.createOrganisation('work');
+  const owner = await company.addMember('member', 'มะลิ ตั้งตรง');
+  const partner = await company.addMember('member', 'ปวีณา คงเจริญ');
+  const newcomer = await company.addMember('member', 'อนุชา สายใจ');
+  const groupId = await createConversation(owner, [partner], 'ทีมขาย');
+  const url = `/conversations/${groupId}`;
+  await owner.callApi('POST', `${url}/members`, {
+    userIds: [newcomer.userId, company.admin.userId],
+  });
+  const name = 'ทีมขายและการตลาดภาคตะวันออกเฉียงเหนือ';
+  await partner.callApi('PUT', `${url}/name`, { name });
+  await newcomer.callApi('DELETE', `${url}/members/${newcomer.userId}`);
+  await sendMessages(serverUrl, partner, groupId, ['สวัสดีค่ะทุกคน', 'ขอไฟล์แผนงานด้วยนะคะ']);
+  await sendMessages(serverUrl, owner, groupId, ['ส่งผิดกลุ่ม']);
+  const [page, partnerPage] = await Promise.all([openApp(owner), openApp(partner)]);
+  for (const each of [page, partnerPage]) await openLink(each, `chats/${groupId}`);
+
+  await pressButton(page, 'ส่งผิดกลุ่ม');
+  await pressButton(page, common.delete);
+  await capture(page, 'delete-confirmation');
+  await confirmDialog(page, common.delete);
+  await findText(page, chat.deleted).waitFor();
+  await capture(page, 'deleted-and-group-changes');
+
+  await fillField(partnerPage, chat.message, 'ขอบคุณ');
+  await findText(page, chat.typing.replace('{{name}}', 'ปวีณา')).waitFor();
+  await capture(page, 'typing');
+
+  const devTools = await page.context().newCDPSession(page);
+  const conditions = { offline: false, latency: 0, downloadThroughput: -1 };
+  await devTools.send('Network.enable');
+  await devTools.send('Network.emulateNetworkConditions', { ...conditions, uploadThroughput: 2e5 });
+  await pressButton(page, chat.attach);
+  const file = {
+    name: 'แผนงานไตรมาส 2.pdf',
+    mimeType: 'application/pdf',
+    buffer: Buffer.alloc(2e6),
+  };
+  await attachFile(page, new RegExp(chat.filesNeverExpire), file);
+  await findText(page, /[2-6]\d%/).waitFor();
+  await capture(page, 'uploading');
 });

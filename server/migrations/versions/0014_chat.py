@@ -85,6 +85,10 @@ def upgrade() -> None:
                 "file",
                 "call",
                 "deleted",
+                "renamed",
+                "added",
+                "removed",
+                "left",
                 name="chatmessagekind",
                 native_enum=False,
                 length=40,
@@ -97,6 +101,8 @@ def upgrade() -> None:
         sa.Column("reply_to_sequence", sa.Integer(), nullable=True),
         sa.Column("is_video", sa.Boolean(), nullable=False),
         sa.Column("is_missed", sa.Boolean(), nullable=False),
+        sa.Column("subject_id", sa.Uuid(), nullable=True),
+        sa.Column("subject_count", sa.Integer(), nullable=True),
         sa.Column("sent_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(
             ["conversation_id"], ["conversations.id"], name=op.f("fk_messages_conversation_id")
@@ -105,6 +111,7 @@ def upgrade() -> None:
             ["file_id"], ["files.id"], name=op.f("fk_messages_file_id"), ondelete="SET NULL"
         ),
         sa.ForeignKeyConstraint(["sender_id"], ["users.id"], name=op.f("fk_messages_sender_id")),
+        sa.ForeignKeyConstraint(["subject_id"], ["users.id"], name=op.f("fk_messages_subject_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_messages")),
         sa.UniqueConstraint(
             "conversation_id", "sequence", name=op.f("uq_messages_conversation_id_sequence")

@@ -3,7 +3,7 @@ from typing import Annotated
 from uuid import UUID
 
 from fastapi import Path
-from sqlalchemy import Select, and_, bindparam, cast, func, or_, select, union_all
+from sqlalchemy import and_, bindparam, cast, func, or_, select, union_all
 
 from rabiang.chat.errors import ChatErrorCode
 from rabiang.chat.models import Conversation, ConversationKind, ConversationMember
@@ -11,7 +11,7 @@ from rabiang.classes.models import ClassMember, ClassRole
 from rabiang.core.errors import ConflictError, NotFoundError
 from rabiang.core.events import get_member_room
 from rabiang.core.unit_of_work import UnitOfWork
-from rabiang.moderation.blocks import is_any_blocked
+from rabiang.moderation.blocks import CALLER_ID, ORG_ID, get_caller_parameters, is_any_blocked
 from rabiang.moderation.errors import ModerationErrorCode
 from rabiang.moderation.student_settings import can_students_chat
 from rabiang.organisations.caller import Caller
@@ -42,6 +42,16 @@ IS_ACTIVE_PARTICIPANT = and_(
     ),
 )
 
+OWN_CONVERSATION_IDS = (
+    select(PARTICIPANTS.c.conversation_id)
+    .join(Membership, IS_ACTIVE_PARTICIPANT)
+    .where(Membership.org_id == ORG_ID, PARTICIPANTS.c.user_id == CALLER_ID)
+)
+IS_OWN_CONVERSATION = and_(Conversation.org_id == ORG_ID, Conversation.id.in_(OWN_CONVERSATION_IDS))
+SELECT_OWN_CONVERSATION_ID = select(Conversation.id).where(
+    Conversation.id == bindparam("conversation_id"), IS_OWN_CONVERSATION
+)
+
 MEMBER_SUMMARY = (
     select(
         func.array_agg(Membership.user_id).label("member_ids"),
@@ -50,7 +60,7 @@ MEMBER_SUMMARY = (
     .join_from(PARTICIPANTS, Membership, IS_ACTIVE_PARTICIPANT)
     .where(
         PARTICIPANTS.c.conversation_id == bindparam("conversation_id"),
-        Membership.org_id == bindparam("org_id"),
+        Membership.org_id == ORG_ID,
     )
     .subquery("member_summary")
 )
@@ -58,9 +68,7 @@ MEMBER_SUMMARY = (
 SELECT_CONVERSATION = (
     select(Conversation, MEMBER_SUMMARY)
     .join(MEMBER_SUMMARY, MEMBER_SUMMARY.c.member_ids.is_not(None))
-    .where(
-        Conversation.id == bindparam("conversation_id"), Conversation.org_id == bindparam("org_id")
-    )
+    .where(Conversation.id == bindparam("conversation_id"), Conversation.org_id == ORG_ID)
 )
 LOCK_CONVERSATION = SELECT_CONVERSATION.with_for_update(of=Conversation, key_share=True)
 
@@ -78,14 +86,6 @@ class ConversationAccess:
     def list_rooms(self) -> list[str]:
         """Member rooms are resolved for each event, so that a removal takes effect at once."""
         return [get_member_room(self.conversation.org_id, user_id) for user_id in self.member_ids]
-
-
-def select_own_conversation_ids(caller: Caller) -> Select[UUID]:
-    return (
-        select(PARTICIPANTS.c.conversation_id)
-        .join(Membership, IS_ACTIVE_PARTICIPANT)
-        .where(Membership.id == caller.membership_id, PARTICIPANTS.c.user_id == caller.user_id)
-    )
 
 
 async def find_conversation(
@@ -110,6 +110,13 @@ async def get_conversation_access(
     if access is None or caller.user_id not in access.member_ids:
         raise NotFoundError(f"conversation_id={conversation_id} not found")
     return access
+
+
+async def require_member(uow: UnitOfWork, caller: Caller, conversation_id: UUID) -> None:
+    """The check of `get_conversation_access`, without loading the other members."""
+    parameters = {**get_caller_parameters(caller), "conversation_id": conversation_id}
+    if await uow.session.scalar(SELECT_OWN_CONVERSATION_ID, parameters) is None:
+        raise NotFoundError(f"conversation_id={conversation_id} not found")
 
 
 async def find_contact_refusal(

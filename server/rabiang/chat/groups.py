@@ -1,5 +1,6 @@
 """Creating conversations and changing a group's name and members."""
 
+from dataclasses import replace
 from uuid import UUID
 
 from sqlalchemy import delete, select
@@ -7,7 +8,7 @@ from sqlalchemy.dialects.postgresql import insert
 
 from rabiang.chat.access import ConversationAccess, find_conversation, get_conversation_access
 from rabiang.chat.errors import ChatErrorCode
-from rabiang.chat.models import Conversation, ConversationKind, ConversationMember
+from rabiang.chat.models import ChatMessageKind, Conversation, ConversationKind, ConversationMember
 from rabiang.chat.read_state import save_read_sequence
 from rabiang.chat.schemas import (
     MAX_GROUP_SIZE,
@@ -15,6 +16,7 @@ from rabiang.chat.schemas import (
     ConversationChanged,
     ConversationCreate,
 )
+from rabiang.chat.sending import post_group_change
 from rabiang.classes.access import get_class_access
 from rabiang.core.errors import ConflictError, InvalidInputError
 from rabiang.core.events import get_member_room
@@ -179,6 +181,9 @@ async def open_class_conversation(uow: UnitOfWork, caller: Caller, class_id: UUI
 
 async def rename_group(uow: UnitOfWork, caller: Caller, conversation_id: UUID, name: str) -> None:
     access = await lock_group(uow, caller, conversation_id, ConversationAction.RENAME)
+    if name == access.conversation.name:
+        return
+    await post_group_change(uow, caller, access, ChatMessageKind.RENAMED, new_name=name)
     access.conversation.name = name
     access.conversation.search_name = fold_for_search(name)
     announce_change(uow, caller, conversation_id, set(access.member_ids))
@@ -196,7 +201,9 @@ async def add_members(
     await require_invitable(uow, caller, new_ids)
     await insert_members(uow, conversation_id, new_ids)
     await save_read_sequence(uow, conversation_id, new_ids, access.conversation.last_sequence)
-    announce_change(uow, caller, conversation_id, {*access.member_ids, *new_ids})
+    access = replace(access, member_ids=[*access.member_ids, *new_ids])
+    await post_group_change(uow, caller, access, ChatMessageKind.ADDED, subject_ids=list(new_ids))
+    announce_change(uow, caller, conversation_id, set(access.member_ids))
 
 
 async def remove_member(
@@ -209,6 +216,10 @@ async def remove_member(
     await uow.session.execute(
         delete(ConversationMember).filter_by(conversation_id=conversation_id, user_id=user_id)
     )
+    remaining_access = replace(access, member_ids=access.list_other_ids(user_id))
+    if user_id in access.member_ids:
+        kind = ChatMessageKind.LEFT if is_leaving else ChatMessageKind.REMOVED
+        await post_group_change(uow, caller, remaining_access, kind, subject_ids=[user_id])
     if access.conversation.owner_id == user_id:
         access.conversation.owner_id = await uow.session.scalar(
             select(ConversationMember.user_id)

@@ -1,19 +1,20 @@
 """Reading messages."""
 
-from typing import Any
+from collections.abc import Sequence
+from functools import cache
 from uuid import UUID
 
-from sqlalchemy import Row, Select, select, tuple_
+from sqlalchemy import ARRAY, Integer, Uuid, and_, bindparam, func, select
+from sqlalchemy.orm import aliased
 
 from rabiang.accounts.models import User
-from rabiang.chat.access import get_conversation_access
+from rabiang.chat.access import require_member
 from rabiang.chat.models import Message
 from rabiang.chat.schemas import ChatMessage, ChatMessagePreview, ChatMessageQuery
-from rabiang.core.pagination import Page, fetch_page
-from rabiang.core.text import build_search_filter
+from rabiang.core.pagination import AnyRow, Page, PagedStatement
+from rabiang.core.text import fold_for_search
 from rabiang.core.unit_of_work import UnitOfWork
 from rabiang.files.models import StoredFile
-from rabiang.files.schemas import FileRef
 from rabiang.files.service import build_file_ref
 from rabiang.organisations.caller import Caller
 
@@ -22,28 +23,58 @@ PREVIEW_LENGTH = 120
 # (conversation_id, sequence)
 MessageKey = tuple[UUID, int]
 
-
-def select_messages() -> Select[Message, str, StoredFile]:
-    return (
-        select(Message, User.display_name, StoredFile)
-        .join(User, User.id == Message.sender_id)
-        .outerjoin(StoredFile, StoredFile.id == Message.file_id)
+SUBJECT = aliased(User, name="subjects")
+SELECT_HEADERS = (
+    select(
+        Message.conversation_id,
+        Message.sequence,
+        Message.sender_id,
+        User.display_name.label("sender_name"),
+        Message.kind,
+        Message.is_video,
+        Message.is_missed,
+        SUBJECT.display_name.label("subject_name"),
+        Message.subject_count,
     )
-
-
-def build_preview(row: Row[*tuple[Any, ...]]) -> ChatMessagePreview:
-    message: Message = row.Message
-    file: StoredFile | None = row.StoredFile
-    return ChatMessagePreview(
-        sequence=message.sequence,
-        sender_id=message.sender_id,
-        sender_name=row.display_name,
-        kind=message.kind,
-        text=file.name if file else message.text[:PREVIEW_LENGTH],
-        is_image=file is not None and file.is_image,
-        is_video=message.is_video,
-        is_missed=message.is_missed,
+    .join_from(Message, User, User.id == Message.sender_id)
+    .outerjoin(SUBJECT, SUBJECT.id == Message.subject_id)
+    .outerjoin(StoredFile, StoredFile.id == Message.file_id)
+)
+KEYS = (
+    func.unnest(
+        bindparam("conversation_ids", type_=ARRAY(Uuid)),
+        bindparam("sequences", type_=ARRAY(Integer)),
     )
+    .table_valued("conversation_id", "sequence")
+    .render_derived("keys")
+)
+SELECT_PREVIEWS = SELECT_HEADERS.add_columns(
+    func.coalesce(StoredFile.name, func.left(Message.text, PREVIEW_LENGTH)).label("text"),
+    StoredFile.width.is_not(None).label("is_image"),
+).join(
+    KEYS,
+    and_(KEYS.c.conversation_id == Message.conversation_id, KEYS.c.sequence == Message.sequence),
+)
+SELECT_MESSAGES = SELECT_HEADERS.add_columns(
+    Message.id, Message.text, Message.reply_to_sequence, Message.sent_at, StoredFile
+)
+SELECT_OWN_MESSAGE = SELECT_MESSAGES.where(
+    Message.id == bindparam("message_id"), Message.sender_id == bindparam("sender_id")
+)
+
+
+@cache
+def build_history_pages(
+    *, has_search: bool, has_file: bool, has_max_sequence: bool
+) -> PagedStatement:
+    statement = SELECT_MESSAGES.where(Message.conversation_id == bindparam("conversation_id"))
+    if has_search:
+        statement = statement.where(func.strpos(Message.search_text, bindparam("search")) > 0)
+    if has_file:
+        statement = statement.where(Message.file_id.is_not(None))
+    if has_max_sequence:
+        statement = statement.where(Message.sequence <= bindparam("max_sequence"))
+    return PagedStatement(statement, [Message.sequence], descending=True)
 
 
 async def load_previews(
@@ -51,71 +82,51 @@ async def load_previews(
 ) -> dict[MessageKey, ChatMessagePreview]:
     if not keys:
         return {}
+    conversation_ids, sequences = zip(*keys, strict=True)
     rows = await uow.session.execute(
-        select_messages().where(tuple_(Message.conversation_id, Message.sequence).in_(keys))
+        SELECT_PREVIEWS, {"conversation_ids": conversation_ids, "sequences": sequences}
     )
-    return {(row.Message.conversation_id, row.Message.sequence): build_preview(row) for row in rows}
-
-
-def build_message(
-    message: Message,
-    sender_name: str,
-    file: FileRef | None = None,
-    reply_to: ChatMessagePreview | None = None,
-) -> ChatMessage:
-    return ChatMessage(
-        id=message.id,
-        conversation_id=message.conversation_id,
-        sequence=message.sequence,
-        sender_id=message.sender_id,
-        sender_name=sender_name,
-        kind=message.kind,
-        text=message.text,
-        file=file,
-        reply_to=reply_to,
-        is_video=message.is_video,
-        is_missed=message.is_missed,
-        sent_at=message.sent_at,
-    )
+    return {
+        (row.conversation_id, row.sequence): ChatMessagePreview(**row._asdict()) for row in rows
+    }
 
 
 async def build_messages(
-    uow: UnitOfWork, caller: Caller, rows: list[Row[*tuple[Any, ...]]]
+    uow: UnitOfWork, caller: Caller, rows: Sequence[AnyRow]
 ) -> list[ChatMessage]:
-    """`rows` come from `select_messages`."""
-    reply_keys = [(row.Message.conversation_id, row.Message.reply_to_sequence) for row in rows]
+    """`rows` come from `SELECT_MESSAGES`."""
+    reply_keys = [(row.conversation_id, row.reply_to_sequence) for row in rows]
     previews = await load_previews(uow, [key for key in reply_keys if key[1] is not None])
     return [
-        build_message(
-            row.Message,
-            row.display_name,
-            build_file_ref(caller, row.StoredFile) if row.StoredFile else None,
-            previews.get(reply_key),
+        ChatMessage(
+            **row._asdict(),
+            file=build_file_ref(caller, row.StoredFile) if row.StoredFile else None,
+            reply_to=previews.get(key),
         )
-        for row, reply_key in zip(rows, reply_keys, strict=True)
+        for row, key in zip(rows, reply_keys, strict=True)
     ]
 
 
 async def find_own_message(uow: UnitOfWork, caller: Caller, message_id: UUID) -> ChatMessage | None:
-    rows = await uow.session.execute(
-        select_messages().where(Message.id == message_id, Message.sender_id == caller.user_id)
-    )
-    return next(iter(await build_messages(uow, caller, list(rows))), None)
+    parameters = {"message_id": message_id, "sender_id": caller.user_id}
+    rows = (await uow.session.execute(SELECT_OWN_MESSAGE, parameters)).all()
+    return next(iter(await build_messages(uow, caller, rows)), None)
 
 
 async def list_messages(
     uow: UnitOfWork, caller: Caller, conversation_id: UUID, query: ChatMessageQuery
 ) -> Page[ChatMessage]:
     """Newest first."""
-    await get_conversation_access(uow, caller, conversation_id)
-    statement = select_messages().where(Message.conversation_id == conversation_id)
-    if query.search:
-        statement = statement.where(build_search_filter(Message.search_text, query.search))
-    if query.has_file:
-        statement = statement.where(Message.file_id.is_not(None))
-    if query.max_sequence:
-        statement = statement.where(Message.sequence <= query.max_sequence)
-    rows, next_cursor = await fetch_page(
-        uow.session, statement, query, [Message.sequence], descending=True
+    await require_member(uow, caller, conversation_id)
+    search = fold_for_search(query.search)
+    pages = build_history_pages(
+        has_search=bool(search), has_file=query.has_file, has_max_sequence=bool(query.max_sequence)
     )
-    return Page(items=await build_messages(uow, caller, list(rows)), next_cursor=next_cursor)
+    rows, next_cursor = await pages.fetch_page(
+        uow.session,
+        query,
+        conversation_id=conversation_id,
+        search=search,
+        max_sequence=query.max_sequence,
+    )
+    return Page(items=await build_messages(uow, caller, rows), next_cursor=next_cursor)

@@ -22,6 +22,14 @@ class ChatMessageKind(StrEnum):
     FILE = "file"
     CALL = "call"
     DELETED = "deleted"
+    # Changes to a group, made by the sender. A rename holds the new name as its text.
+    RENAMED = "renamed"
+    ADDED = "added"
+    REMOVED = "removed"
+    LEFT = "left"
+
+
+CONTENT_KINDS = (ChatMessageKind.TEXT, ChatMessageKind.FILE)
 
 
 class Conversation(Base):
@@ -45,7 +53,7 @@ class Conversation(Base):
 
     @property
     def external_id(self) -> str:
-        """A stable name for addressing the conversation from outside the `chat` domain."""
+        """A stable name for other systems. Events are addressed to member rooms, not to it."""
         return f"conversation:{self.id}"
 
 
@@ -94,4 +102,7 @@ class Message(Base):
     reply_to_sequence: Mapped[int | None]
     is_video: Mapped[bool] = mapped_column(default=False)
     is_missed: Mapped[bool] = mapped_column(default=False)
+    # One of the people who were added or removed, and how many there were.
+    subject_id: Mapped[UUID | None] = mapped_column(ForeignKey(User.id))
+    subject_count: Mapped[int | None]
     sent_at: Mapped[datetime]

@@ -3,7 +3,7 @@
 import asyncio
 
 import structlog
-from sqlalchemy import select, union_all
+from sqlalchemy import bindparam, select, union_all
 
 from rabiang.chat.access import ConversationAccess
 from rabiang.chat.history import PREVIEW_LENGTH
@@ -11,10 +11,17 @@ from rabiang.chat.models import ConversationState
 from rabiang.chat.schemas import ChatMessage
 from rabiang.core.runtime import Runtime
 from rabiang.core.unit_of_work import UnitOfWork, open_unit_of_work
-from rabiang.moderation.blocks import select_blocked_ids
+from rabiang.moderation.blocks import BLOCKED_IDS, get_caller_parameters
 from rabiang.notifications.delivery import NotificationContent, push_to_members
 from rabiang.notifications.models import NotificationCategory
 from rabiang.organisations.caller import Caller
+
+SELECT_EXCLUDED_IDS = union_all(
+    select(ConversationState.user_id).filter_by(
+        conversation_id=bindparam("conversation_id"), is_muted=True
+    ),
+    BLOCKED_IDS,
+)
 
 logger = structlog.get_logger()
 
@@ -37,14 +44,10 @@ def build_push_content(access: ConversationAccess, message: ChatMessage) -> Noti
 async def push_message(
     runtime: Runtime, sender: Caller, access: ConversationAccess, message: ChatMessage
 ) -> None:
-    muted_ids = select(ConversationState.user_id).filter_by(
-        conversation_id=message.conversation_id, is_muted=True
-    )
+    parameters = {**get_caller_parameters(sender), "conversation_id": message.conversation_id}
     try:
         async with open_unit_of_work(runtime) as uow:
-            excluded_ids = await uow.session.scalars(
-                union_all(muted_ids, select_blocked_ids(sender))
-            )
+            excluded_ids = await uow.session.scalars(SELECT_EXCLUDED_IDS, parameters)
             recipient_ids = set(access.list_other_ids(sender.user_id)) - set(excluded_ids)
             content = build_push_content(access, message)
             await push_to_members(uow, sender.org_id, recipient_ids, content)

@@ -4,7 +4,7 @@ from uuid import UUID
 from sqlalchemy import func
 from sqlalchemy.dialects.postgresql import insert
 
-from rabiang.chat.access import get_conversation_access
+from rabiang.chat.access import get_conversation_access, require_member
 from rabiang.chat.models import ConversationState
 from rabiang.chat.schemas import ConversationRead
 from rabiang.core.unit_of_work import UnitOfWork
@@ -40,7 +40,7 @@ async def mark_read(uow: UnitOfWork, caller: Caller, conversation_id: UUID, sequ
 
 
 async def set_muted(uow: UnitOfWork, caller: Caller, conversation_id: UUID, is_muted: bool) -> None:
-    await get_conversation_access(uow, caller, conversation_id)
+    await require_member(uow, caller, conversation_id)
     await uow.session.execute(
         insert(ConversationState)
         .values(conversation_id=conversation_id, user_id=caller.user_id, is_muted=is_muted)

@@ -4,7 +4,7 @@ from uuid import UUID
 
 from rabiang.chat.access import ConversationAccess, find_conversation, get_conversation_access
 from rabiang.chat.errors import ChatErrorCode
-from rabiang.chat.models import ChatMessageKind, Message
+from rabiang.chat.models import CONTENT_KINDS, ChatMessageKind, Message
 from rabiang.chat.schemas import ChatMessageDeleted
 from rabiang.core.errors import ConflictError, NotFoundError
 from rabiang.core.unit_of_work import UnitOfWork
@@ -44,10 +44,11 @@ def replace_with_marker(
 
 async def delete_message(uow: UnitOfWork, caller: Caller, message_id: UUID) -> None:
     message, access = await get_readable_message(uow, caller, message_id)
-    if message.sender_id != caller.user_id and not caller.has_permission(Permission.MODERATE):
+    is_permitted = message.sender_id == caller.user_id or caller.has_permission(Permission.MODERATE)
+    if not is_permitted or message.kind not in (*CONTENT_KINDS, ChatMessageKind.DELETED):
         raise ConflictError(
             ChatErrorCode.CHAT_ACTION_UNAVAILABLE,
-            f"only the sender or an admin deletes message_id={message_id}",
+            f"the caller cannot delete message_id={message_id} of kind={message.kind}",
         )
     target = build_report_target(message)
     replace_with_marker(uow, message, access)
@@ -58,7 +59,7 @@ async def report_message(
     uow: UnitOfWork, caller: Caller, message_id: UUID, reason: ModerationReason
 ) -> None:
     message, _ = await get_readable_message(uow, caller, message_id)
-    if message.kind not in (ChatMessageKind.TEXT, ChatMessageKind.FILE):
+    if message.kind not in CONTENT_KINDS:
         raise NotFoundError(f"message_id={message_id} of kind={message.kind} has no content")
     await create_report(uow, caller, build_report_target(message), reason)
 

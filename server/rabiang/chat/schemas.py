@@ -20,31 +20,30 @@ MessageSequence = Annotated[int, Field(ge=1, lt=2**31)]
 MemberIds = Annotated[list[UUID], Field(min_length=1, max_length=MAX_GROUP_SIZE)]
 
 
-class ChatMessagePreview(ApiModel):
-    """What the chats list and a reply's quotation show of a message."""
-
+class ChatMessageHeader(ApiModel):
     sequence: int
     sender_id: UUID
     sender_name: str
     kind: ChatMessageKind
-    text: str = Field(description="The start of the text, or the file's name")
-    is_image: bool
     is_video: bool
     is_missed: bool
+    subject_name: str | None = Field(description="One of the people who were added or removed")
+    subject_count: int | None
 
 
-class ChatMessage(ApiModel):
+class ChatMessagePreview(ChatMessageHeader):
+    """What the chats list and a reply's quotation show of a message."""
+
+    text: str = Field(description="The start of the text, or the file's name")
+    is_image: bool
+
+
+class ChatMessage(ChatMessageHeader):
     id: UUID = Field(description="The `clientId` that it was sent with")
     conversation_id: UUID
-    sequence: int
-    sender_id: UUID
-    sender_name: str
-    kind: ChatMessageKind
     text: str
     file: FileRef | None
     reply_to: ChatMessagePreview | None
-    is_video: bool
-    is_missed: bool
     sent_at: datetime
 
 

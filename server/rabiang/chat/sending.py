@@ -1,5 +1,7 @@
-"""Appending messages and call entries to a conversation."""
+"""Appending messages, call entries and group changes to a conversation."""
 
+from collections.abc import Sequence
+from dataclasses import dataclass, field
 from uuid import UUID, uuid4
 
 from sqlalchemy import text
@@ -11,8 +13,8 @@ from rabiang.chat.access import (
     get_conversation_access,
     require_contact_allowed,
 )
-from rabiang.chat.history import build_message, find_own_message, load_previews
-from rabiang.chat.models import ChatMessageKind, Message
+from rabiang.chat.history import find_own_message, load_previews
+from rabiang.chat.models import ChatMessageKind
 from rabiang.chat.push import schedule_message_push
 from rabiang.chat.schemas import (
     ChatMessage,
@@ -32,11 +34,11 @@ APPEND_MESSAGE = text("""
     WITH inserted AS (
         INSERT INTO messages (
             id, conversation_id, sequence, sender_id, kind, text, search_text, file_id,
-            reply_to_sequence, is_video, is_missed, sent_at
+            reply_to_sequence, is_video, is_missed, subject_id, subject_count, sent_at
         )
         VALUES (
             :id, :conversation_id, :sequence, :sender_id, :kind, :text, :search_text, :file_id,
-            :reply_to_sequence, :is_video, :is_missed, :sent_at
+            :reply_to_sequence, :is_video, :is_missed, :subject_id, :subject_count, :sent_at
         )
         ON CONFLICT (id) DO NOTHING
         RETURNING conversation_id, sequence, sent_at
@@ -49,23 +51,47 @@ APPEND_MESSAGE = text("""
 """)
 
 
-async def append_message(uow: UnitOfWork, access: ConversationAccess, message: Message) -> bool:
-    """Give `message` the next sequence and insert it. Return false when its id exists.
+@dataclass
+class MessageDraft:
+    sender_id: UUID
+    sender_name: str
+    kind: ChatMessageKind
+    id: UUID = field(default_factory=uuid4)
+    text: str = ""
+    search_text: str = ""
+    file: FileRef | None = None
+    reply_to: ChatMessagePreview | None = None
+    is_video: bool = False
+    is_missed: bool = False
+    subject_id: UUID | None = None
+    subject_name: str | None = None
+    subject_count: int | None = None
+
+
+async def append_message(
+    uow: UnitOfWork, access: ConversationAccess, draft: MessageDraft
+) -> ChatMessage:
+    """Store `draft` under the next sequence, and announce it to `access.member_ids`.
 
     `access` must have been loaded with `lock=True`, which serialises the conversation's writers.
     """
-    message.conversation_id = access.conversation.id
-    message.sequence = access.conversation.last_sequence + 1
-    message.sent_at = uow.now
-    parameters = {column.key: getattr(message, column.key) for column in Message.__table__.columns}
-    return await uow.session.scalar(APPEND_MESSAGE, parameters) is not None
-
-
-def announce_message(uow: UnitOfWork, access: ConversationAccess, message: ChatMessage) -> None:
+    conversation = access.conversation
+    values = {
+        **vars(draft),
+        "conversation_id": conversation.id,
+        "sequence": conversation.last_sequence + 1,
+        "file_id": draft.file.id if draft.file else None,
+        "reply_to_sequence": draft.reply_to.sequence if draft.reply_to else None,
+        "sent_at": uow.now,
+    }
+    if await uow.session.scalar(APPEND_MESSAGE, values) is None:
+        raise ConflictError(CoreErrorCode.CONFLICT, f"message_id={draft.id} exists")
+    message = ChatMessage.model_validate(values)
     event = ChatMessageCreated(
-        conversation_id=message.conversation_id, message=None if message.file else message
+        conversation_id=conversation.id, message=None if message.file else message
     )
     uow.emit_event(event, access.list_rooms())
+    return message
 
 
 async def load_attachment(uow: UnitOfWork, caller: Caller, file_id: UUID | None) -> FileRef | None:
@@ -92,24 +118,19 @@ async def store_message(uow: UnitOfWork, caller: Caller, request: ChatMessageSen
     access = await get_conversation_access(uow, caller, request.conversation_id, lock=True)
     await require_contact_allowed(uow, caller, access)
     file = await load_attachment(uow, caller, request.file_id)
-    reply_to = await load_quotation(uow, request)
-    message = Message(
+    draft = MessageDraft(
+        caller.user_id,
+        caller.display_name,
+        ChatMessageKind.FILE if file else ChatMessageKind.TEXT,
         id=request.client_id,
-        sender_id=caller.user_id,
-        kind=ChatMessageKind.FILE if file else ChatMessageKind.TEXT,
         text=request.text,
         search_text=fold_for_search(f"{request.text} {file.name if file else ''}"),
-        file_id=request.file_id,
-        reply_to_sequence=request.reply_to_sequence,
-        is_video=False,
-        is_missed=False,
+        file=file,
+        reply_to=await load_quotation(uow, request),
     )
-    if not await append_message(uow, access, message):
-        raise ConflictError(CoreErrorCode.CONFLICT, f"client_id={request.client_id} exists")
-    chat_message = build_message(message, caller.display_name, file, reply_to)
-    announce_message(uow, access, chat_message)
-    schedule_message_push(uow, caller, access, chat_message)
-    return chat_message
+    message = await append_message(uow, access, draft)
+    schedule_message_push(uow, caller, access, message)
+    return message
 
 
 async def send_message(uow: UnitOfWork, caller: Caller, request: ChatMessageSend) -> ChatMessage:
@@ -135,15 +156,30 @@ async def post_call_entry(
     access = await find_conversation(uow, org_id, conversation_id, lock=True)
     if access is None:
         return
-    message = Message(
-        id=uuid4(),
-        sender_id=initiator_id,
-        kind=ChatMessageKind.CALL,
-        text="",
-        search_text="",
+    initiator = await uow.session.get_one(User, initiator_id)
+    draft = MessageDraft(
+        initiator_id,
+        initiator.display_name,
+        ChatMessageKind.CALL,
         is_video=is_video,
         is_missed=is_missed,
     )
-    await append_message(uow, access, message)
-    initiator = await uow.session.get_one(User, initiator_id)
-    announce_message(uow, access, build_message(message, initiator.display_name))
+    await append_message(uow, access, draft)
+
+
+async def post_group_change(
+    uow: UnitOfWork,
+    caller: Caller,
+    access: ConversationAccess,
+    kind: ChatMessageKind,
+    *,
+    new_name: str = "",
+    subject_ids: Sequence[UUID] = (),
+) -> None:
+    """People are stored by id, so that an account that is deleted later loses its name here too."""
+    draft = MessageDraft(caller.user_id, caller.display_name, kind, text=new_name)
+    if subject_ids:
+        subject = await uow.session.get_one(User, subject_ids[0])
+        draft.subject_id, draft.subject_name = subject.id, subject.display_name
+        draft.subject_count = len(subject_ids)
+    await append_message(uow, access, draft)

@@ -1,12 +1,12 @@
 from datetime import timedelta
 
-from sqlalchemy import select, update
+from sqlalchemy import bindparam, select, update
 
 from rabiang.accounts.models import SocketConnection
 from rabiang.chat.access import (
+    IS_OWN_CONVERSATION,
     get_conversation_access,
     require_contact_allowed,
-    select_own_conversation_ids,
 )
 from rabiang.chat.models import Conversation, ConversationKind, ConversationMember
 from rabiang.chat.schemas import (
@@ -20,11 +20,31 @@ from rabiang.chat.schemas import (
 )
 from rabiang.chat.sending import send_message
 from rabiang.core.events import get_member_room
-from rabiang.moderation.blocks import select_blocked_ids
+from rabiang.moderation.blocks import BLOCKED_IDS, CALLER_ID, ORG_ID, get_caller_parameters
 from rabiang.organisations.client_events import ClientEvent, SocketRequest
 
 # The app sends `presence` every 30 seconds while it is in the foreground.
 PRESENCE_TIMEOUT = timedelta(seconds=75)
+
+PARTNER_IDS = (
+    select(ConversationMember.user_id)
+    .join(Conversation, Conversation.id == ConversationMember.conversation_id)
+    .where(
+        IS_OWN_CONVERSATION,
+        Conversation.kind == ConversationKind.DIRECT,
+        ConversationMember.user_id != CALLER_ID,
+        ConversationMember.user_id.not_in(BLOCKED_IDS),
+    )
+)
+SELECT_ONLINE_PARTNER_IDS = (
+    select(SocketConnection.user_id)
+    .where(
+        SocketConnection.user_id.in_(PARTNER_IDS),
+        SocketConnection.org_id == ORG_ID,
+        SocketConnection.last_seen_at > bindparam("cutoff"),
+    )
+    .distinct()
+)
 
 
 async def handle_message_send(request: SocketRequest, payload: ChatMessageSend) -> ChatMessage:
@@ -50,27 +70,8 @@ async def handle_presence(request: SocketRequest, payload: PresenceSignal) -> On
     await uow.session.execute(
         update(SocketConnection).filter_by(socket_id=request.socket_id).values(last_seen_at=uow.now)
     )
-    partner_ids = (
-        select(ConversationMember.user_id)
-        .join(Conversation, Conversation.id == ConversationMember.conversation_id)
-        .where(
-            Conversation.id.in_(select_own_conversation_ids(caller)),
-            Conversation.org_id == caller.org_id,
-            Conversation.kind == ConversationKind.DIRECT,
-            ConversationMember.user_id != caller.user_id,
-            ConversationMember.user_id.not_in(select_blocked_ids(caller)),
-        )
-    )
-    result = await uow.session.scalars(
-        select(SocketConnection.user_id)
-        .where(
-            SocketConnection.user_id.in_(partner_ids),
-            SocketConnection.org_id == caller.org_id,
-            SocketConnection.last_seen_at > uow.now - PRESENCE_TIMEOUT,
-        )
-        .distinct()
-    )
-    online_ids = list(result)
+    parameters = {**get_caller_parameters(caller), "cutoff": uow.now - PRESENCE_TIMEOUT}
+    online_ids = list(await uow.session.scalars(SELECT_ONLINE_PARTNER_IDS, parameters))
     if payload.is_arrival:
         rooms = [get_member_room(caller.org_id, user_id) for user_id in online_ids]
         uow.emit_event(PartnerArrived(user_id=caller.user_id), rooms)

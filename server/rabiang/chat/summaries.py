@@ -1,20 +1,21 @@
 """The chats list, a conversation's details and the unread summary."""
 
-from typing import Any
+from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import Row, Select, and_, func, or_, select
+from sqlalchemy import and_, bindparam, func, or_, select
 
 from rabiang.accounts.models import User
 from rabiang.chat.access import (
+    IS_OWN_CONVERSATION,
     ConversationAccess,
     find_contact_refusal,
     get_conversation_access,
-    select_own_conversation_ids,
 )
 from rabiang.chat.groups import list_group_actions
 from rabiang.chat.history import load_previews
 from rabiang.chat.models import (
+    CONTENT_KINDS,
     ChatMessageKind,
     Conversation,
     ConversationKind,
@@ -31,10 +32,16 @@ from rabiang.chat.schemas import (
     UnreadChatSummary,
 )
 from rabiang.classes.models import SchoolClass
-from rabiang.core.pagination import Page, fetch_page
-from rabiang.core.text import build_search_filter
+from rabiang.core.pagination import AnyRow, Page, PagedStatement
+from rabiang.core.text import fold_for_search
 from rabiang.core.unit_of_work import UnitOfWork
-from rabiang.moderation.blocks import can_block_role, has_caller_blocked
+from rabiang.moderation.blocks import (
+    CALLER_ID,
+    ORG_ID,
+    can_block_role,
+    get_caller_parameters,
+    has_caller_blocked,
+)
 from rabiang.organisations.caller import Caller
 from rabiang.organisations.models import Membership
 from rabiang.organisations.people import PERSON_COLUMNS, build_person
@@ -45,60 +52,77 @@ MAX_UNREAD_COUNT = 100
 UNREAD_NAME_COUNT = 3
 
 READ_SEQUENCE = func.coalesce(ConversationState.read_sequence, 0)
-
-
-def select_summaries(caller: Caller) -> Select[*tuple[Any, ...]]:
-    unread_messages = (
-        select(Message.sequence)
-        .where(
-            Message.conversation_id == Conversation.id,
-            Message.sequence > READ_SEQUENCE,
-            Message.sender_id != caller.user_id,
-            or_(
-                Message.kind.in_([ChatMessageKind.TEXT, ChatMessageKind.FILE]),
-                and_(Message.kind == ChatMessageKind.CALL, Message.is_missed),
-            ),
-        )
-        .order_by(Message.sequence.desc())
-        .limit(MAX_UNREAD_COUNT)
-        .correlate(Conversation, ConversationState)
-        .subquery()
+UNREAD_MESSAGES = (
+    select(Message.sequence)
+    .where(
+        Message.conversation_id == Conversation.id,
+        Message.sequence > READ_SEQUENCE,
+        Message.sender_id != CALLER_ID,
+        or_(
+            Message.kind.in_(CONTENT_KINDS),
+            and_(Message.kind == ChatMessageKind.CALL, Message.is_missed),
+        ),
     )
-    is_own_state = and_(
-        ConversationState.conversation_id == Conversation.id,
-        ConversationState.user_id == caller.user_id,
+    .order_by(Message.sequence.desc())
+    .limit(MAX_UNREAD_COUNT)
+    .correlate(Conversation, ConversationState)
+    .subquery()
+)
+IS_OWN_STATE = and_(
+    ConversationState.conversation_id == Conversation.id, ConversationState.user_id == CALLER_ID
+)
+IS_PARTNER = and_(
+    Conversation.kind == ConversationKind.DIRECT,
+    ConversationMember.conversation_id == Conversation.id,
+    ConversationMember.user_id != CALLER_ID,
+)
+SELECT_SUMMARIES = (
+    select(
+        Conversation.id,
+        Conversation.kind,
+        Conversation.last_sequence,
+        Conversation.last_activity_at,
+        func.coalesce(SchoolClass.name, Conversation.name, User.display_name).label("name"),
+        SchoolClass.learning_area,
+        func.coalesce(ConversationState.is_muted, False).label("is_muted"),
+        select(func.count()).select_from(UNREAD_MESSAGES).label("unread_count"),
+        *PERSON_COLUMNS,
     )
-    is_partner = and_(
-        Conversation.kind == ConversationKind.DIRECT,
-        ConversationMember.conversation_id == Conversation.id,
-        ConversationMember.user_id != caller.user_id,
-    )
-    return (
-        select(
-            Conversation.id,
-            Conversation.kind,
-            Conversation.last_sequence,
-            Conversation.last_activity_at,
-            func.coalesce(SchoolClass.name, Conversation.name, User.display_name).label("name"),
-            SchoolClass.learning_area,
-            func.coalesce(ConversationState.is_muted, False).label("is_muted"),
-            select(func.count()).select_from(unread_messages).label("unread_count"),
-            *PERSON_COLUMNS,
-        )
-        .select_from(Conversation)
-        .outerjoin(ConversationState, is_own_state)
-        .outerjoin(SchoolClass, SchoolClass.id == Conversation.class_id)
-        .outerjoin(ConversationMember, is_partner)
-        .outerjoin(User, User.id == ConversationMember.user_id)
-        .where(
-            Conversation.org_id == caller.org_id,
-            Conversation.id.in_(select_own_conversation_ids(caller)),
-        )
-    )
+    .select_from(Conversation)
+    .outerjoin(ConversationState, IS_OWN_STATE)
+    .outerjoin(SchoolClass, SchoolClass.id == Conversation.class_id)
+    .outerjoin(ConversationMember, IS_PARTNER)
+    .outerjoin(User, User.id == ConversationMember.user_id)
+    .where(IS_OWN_CONVERSATION)
+)
+SELECT_SUMMARY = SELECT_SUMMARIES.where(Conversation.id == bindparam("conversation_id"))
+SEARCH_NAME = func.coalesce(Conversation.search_name, User.search_name)
+SUMMARY_PAGES = PagedStatement(
+    SELECT_SUMMARIES.where(
+        or_(Conversation.kind == ConversationKind.GROUP, Conversation.last_sequence > 0),
+        func.strpos(SEARCH_NAME, bindparam("search")) > 0,
+    ),
+    [Conversation.last_activity_at, Conversation.id],
+    descending=True,
+)
+SELECT_UNREAD_SUMMARIES = SELECT_SUMMARIES.where(
+    Conversation.last_sequence > READ_SEQUENCE, ConversationState.is_muted.is_not(True)
+).order_by(Conversation.last_activity_at.desc())
+IS_MEMBER_STATE = and_(
+    ConversationState.conversation_id == bindparam("conversation_id"),
+    ConversationState.user_id == User.id,
+)
+SELECT_PARTICIPANTS = (
+    select(*PERSON_COLUMNS, Membership.role, READ_SEQUENCE.label("read_sequence"))
+    .join(Membership, and_(Membership.user_id == User.id, Membership.org_id == ORG_ID))
+    .outerjoin(ConversationState, IS_MEMBER_STATE)
+    .where(User.id.in_(bindparam("member_ids", expanding=True)))
+    .order_by(User.sort_name, User.id)
+)
 
 
 async def build_summaries(
-    uow: UnitOfWork, caller: Caller, rows: list[Row[*tuple[Any, ...]]]
+    uow: UnitOfWork, caller: Caller, rows: Sequence[AnyRow]
 ) -> list[ConversationSummary]:
     previews = await load_previews(uow, [(row.id, row.last_sequence) for row in rows])
     return [
@@ -121,24 +145,15 @@ async def list_conversations(
     uow: UnitOfWork, caller: Caller, query: ConversationQuery
 ) -> Page[ConversationSummary]:
     """Most recently active first. A direct conversation is listed from its first message on."""
-    statement = select_summaries(caller).where(
-        or_(Conversation.kind == ConversationKind.GROUP, Conversation.last_sequence > 0)
+    rows, next_cursor = await SUMMARY_PAGES.fetch_page(
+        uow.session, query, **get_caller_parameters(caller), search=fold_for_search(query.search)
     )
-    if query.search:
-        search_name = func.coalesce(Conversation.search_name, User.search_name)
-        statement = statement.where(build_search_filter(search_name, query.search))
-    sort_key = [Conversation.last_activity_at, Conversation.id]
-    rows, next_cursor = await fetch_page(uow.session, statement, query, sort_key, descending=True)
-    return Page(items=await build_summaries(uow, caller, list(rows)), next_cursor=next_cursor)
+    return Page(items=await build_summaries(uow, caller, rows), next_cursor=next_cursor)
 
 
 async def get_unread_summary(uow: UnitOfWork, caller: Caller) -> UnreadChatSummary:
     """Runs one statement."""
-    rows = await uow.session.execute(
-        select_summaries(caller)
-        .where(Conversation.last_sequence > READ_SEQUENCE, ConversationState.is_muted.is_not(True))
-        .order_by(Conversation.last_activity_at.desc())
-    )
+    rows = await uow.session.execute(SELECT_UNREAD_SUMMARIES, get_caller_parameters(caller))
     unread_rows = [row for row in rows if row.unread_count]
     return UnreadChatSummary(
         count=sum(row.unread_count for row in unread_rows),
@@ -149,20 +164,15 @@ async def get_unread_summary(uow: UnitOfWork, caller: Caller) -> UnreadChatSumma
 async def list_participants(
     uow: UnitOfWork, caller: Caller, access: ConversationAccess
 ) -> list[ConversationParticipant]:
-    is_member_state = and_(
-        ConversationState.conversation_id == access.conversation.id,
-        ConversationState.user_id == User.id,
-    )
-    rows = await uow.session.execute(
-        select(*PERSON_COLUMNS, Membership.role, READ_SEQUENCE.label("read_sequence"))
-        .join(Membership, and_(Membership.user_id == User.id, Membership.org_id == caller.org_id))
-        .outerjoin(ConversationState, is_member_state)
-        .where(User.id.in_(access.member_ids))
-        .order_by(User.sort_name, User.id)
-    )
+    parameters = {
+        "org_id": caller.org_id,
+        "conversation_id": access.conversation.id,
+        "member_ids": access.member_ids,
+    }
+    rows = await uow.session.execute(SELECT_PARTICIPANTS, parameters)
     return [
         ConversationParticipant(
-            **dict(build_person(caller, row)),
+            **vars(build_person(caller, row)),
             role=row.role,
             read_sequence=row.read_sequence,
             is_blockable=row.person_id != caller.user_id and can_block_role(caller, row.role),
@@ -187,9 +197,9 @@ async def get_conversation_detail(
 ) -> ConversationDetail:
     access = await get_conversation_access(uow, caller, conversation_id)
     rows = await uow.session.execute(
-        select_summaries(caller).where(Conversation.id == conversation_id)
+        SELECT_SUMMARY, {**get_caller_parameters(caller), "conversation_id": conversation_id}
     )
-    (summary,) = await build_summaries(uow, caller, list(rows))
+    (summary,) = await build_summaries(uow, caller, rows.all())
     members = await list_participants(uow, caller, access)
     if summary.kind is ConversationKind.DIRECT:
         allowed_actions = await list_direct_actions(uow, caller, members)

@@ -1,12 +1,14 @@
 from uuid import UUID
 
+from sqlalchemy import bindparam
 from sqlalchemy.dialects.postgresql import insert
 
-from rabiang.core.pagination import Page, PageQuery, fetch_page
+from rabiang.core.pagination import Page, PagedStatement, PageQuery
 from rabiang.core.unit_of_work import UnitOfWork
 from rabiang.discover.access import (
-    build_post,
-    build_visible_author_filter,
+    HIDDEN_AUTHOR_IDS,
+    build_post_fields,
+    get_reader_parameters,
     get_visible_thread,
     require_posting_allowed,
     select_posts,
@@ -19,19 +21,25 @@ from rabiang.organisations.caller import Caller
 
 NOTIFICATION_BODY_LENGTH = 120
 
+COMMENT_PAGES = PagedStatement(
+    select_posts(ThreadComment).where(
+        ThreadComment.thread_id == bindparam("thread_id"),
+        ThreadComment.author_id.not_in(HIDDEN_AUTHOR_IDS),
+    ),
+    [ThreadComment.created_at, ThreadComment.id],
+)
+
 
 async def list_comments(
     uow: UnitOfWork, caller: Caller, thread_id: UUID, query: PageQuery
 ) -> Page[DiscoverPost]:
     """Oldest first."""
     await get_visible_thread(uow, caller, thread_id)
-    statement = select_posts(caller, ThreadComment).where(
-        ThreadComment.thread_id == thread_id,
-        build_visible_author_filter(caller, ThreadComment.author_id),
+    rows, next_cursor = await COMMENT_PAGES.fetch_page(
+        uow.session, query, **get_reader_parameters(caller, thread_id=thread_id)
     )
-    sort_key = [ThreadComment.created_at, ThreadComment.id]
-    rows, next_cursor = await fetch_page(uow.session, statement, query, sort_key)
-    return Page(items=[build_post(caller, row) for row in rows], next_cursor=next_cursor)
+    comments = [DiscoverPost(**build_post_fields(caller, row, is_editable=False)) for row in rows]
+    return Page(items=comments, next_cursor=next_cursor)
 
 
 async def create_comment(

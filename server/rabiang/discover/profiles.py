@@ -1,19 +1,49 @@
 from uuid import UUID
 
-from sqlalchemy import delete, exists, func, select
+from sqlalchemy import bindparam, delete, exists, func, select
 from sqlalchemy.dialects.postgresql import insert
 
 from rabiang.accounts.models import User
 from rabiang.core.errors import ConflictError, NotFoundError
 from rabiang.core.unit_of_work import UnitOfWork
-from rabiang.discover.access import build_visible_thread_filter
+from rabiang.discover.access import IS_VISIBLE_THREAD, get_reader_parameters
 from rabiang.discover.errors import DiscoverErrorCode
 from rabiang.discover.models import Follow, Thread
 from rabiang.discover.schemas import DiscoverProfile, DiscoverProfileAction
-from rabiang.moderation.blocks import can_block_role, has_caller_blocked, require_unblocked
+from rabiang.moderation.blocks import (
+    CALLER_ID,
+    ORG_ID,
+    can_block_role,
+    has_caller_blocked,
+    require_unblocked,
+)
 from rabiang.organisations.caller import Caller
 from rabiang.organisations.models import Membership, MembershipStatus, Role
 from rabiang.organisations.people import PERSON_COLUMNS, build_person, require_active_members
+
+COUNT_FOLLOWS = select(func.count()).where(Follow.org_id == ORG_ID)
+SELECT_PROFILE = (
+    select(
+        *PERSON_COLUMNS,
+        Membership.role,
+        select(func.count())
+        .where(Thread.author_id == User.id, IS_VISIBLE_THREAD)
+        .label("thread_count"),
+        COUNT_FOLLOWS.where(Follow.followee_id == User.id).label("follower_count"),
+        COUNT_FOLLOWS.where(Follow.follower_id == User.id).label("following_count"),
+        exists()
+        .where(
+            Follow.org_id == ORG_ID, Follow.follower_id == CALLER_ID, Follow.followee_id == User.id
+        )
+        .label("is_followed"),
+    )
+    .join_from(User, Membership, Membership.user_id == User.id)
+    .where(
+        User.id == bindparam("user_id"),
+        Membership.org_id == ORG_ID,
+        Membership.status == MembershipStatus.ACTIVE,
+    )
+)
 
 
 async def list_profile_actions(
@@ -31,29 +61,8 @@ async def list_profile_actions(
 
 
 async def get_profile(uow: UnitOfWork, caller: Caller, user_id: UUID) -> DiscoverProfile:
-    count_follows = select(func.count()).where(Follow.org_id == caller.org_id)
-    is_followed = exists().where(
-        Follow.org_id == caller.org_id,
-        Follow.follower_id == caller.user_id,
-        Follow.followee_id == user_id,
-    )
     result = await uow.session.execute(
-        select(
-            *PERSON_COLUMNS,
-            Membership.role,
-            select(func.count())
-            .where(Thread.author_id == user_id, build_visible_thread_filter(caller))
-            .label("thread_count"),
-            count_follows.where(Follow.followee_id == user_id).label("follower_count"),
-            count_follows.where(Follow.follower_id == user_id).label("following_count"),
-            is_followed.label("is_followed"),
-        )
-        .join_from(User, Membership, Membership.user_id == User.id)
-        .where(
-            User.id == user_id,
-            Membership.org_id == caller.org_id,
-            Membership.status == MembershipStatus.ACTIVE,
-        )
+        SELECT_PROFILE, get_reader_parameters(caller, user_id=user_id)
     )
     row = result.one_or_none()
     if row is None:

@@ -23,7 +23,7 @@ def build_report_target(post: Thread | ThreadComment) -> ReportTarget:
 
 
 async def delete_post(uow: UnitOfWork, caller: Caller, post: Thread | ThreadComment) -> None:
-    if not can_delete_post(caller, post):
+    if not can_delete_post(caller, post.author_id):
         raise ConflictError(
             DiscoverErrorCode.POST_NOT_DELETABLE,
             f"only the author or an admin deletes id={post.id}",

@@ -1,16 +1,18 @@
-from typing import Any
+from collections.abc import Sequence
+from functools import cache
 from uuid import UUID
 
-from sqlalchemy import Row, Select, delete, exists, func, or_, select
+from sqlalchemy import any_, bindparam, delete, exists, func, select, union_all
 from sqlalchemy.dialects.postgresql import insert
 
 from rabiang.core.errors import InvalidInputError, NotFoundError
-from rabiang.core.pagination import Page, fetch_page
+from rabiang.core.pagination import AnyRow, Page, PagedStatement
 from rabiang.core.unit_of_work import UnitOfWork
 from rabiang.discover.access import (
-    build_post,
-    build_visible_author_filter,
-    build_visible_thread_filter,
+    HIDDEN_AUTHOR_IDS,
+    IS_VISIBLE_THREAD,
+    build_post_fields,
+    get_reader_parameters,
     get_visible_thread,
     require_posting_allowed,
     select_posts,
@@ -24,37 +26,51 @@ from rabiang.discover.schemas import (
     DiscoverThreadSave,
 )
 from rabiang.files.service import load_file_refs, pick_file_refs, require_attachable_files
+from rabiang.moderation.blocks import CALLER_ID, ORG_ID
 from rabiang.organisations.caller import Caller
 
-
-def select_threads(caller: Caller) -> Select[*tuple[Any, ...]]:
-    is_like_of_thread = ThreadLike.thread_id == Thread.id
-    comment_count = select(func.count()).where(
-        ThreadComment.thread_id == Thread.id,
-        build_visible_author_filter(caller, ThreadComment.author_id),
-    )
-    return (
-        select_posts(caller, Thread)
-        .add_columns(
-            select(func.count()).where(is_like_of_thread).label("like_count"),
-            comment_count.label("comment_count"),
-            exists()
-            .where(is_like_of_thread, ThreadLike.user_id == caller.user_id)
-            .label("is_liked"),
+IS_LIKE_OF_THREAD = ThreadLike.thread_id == Thread.id
+SELECT_THREADS = (
+    select_posts(Thread)
+    .add_columns(
+        Thread.image_ids,
+        select(func.count()).where(IS_LIKE_OF_THREAD).label("like_count"),
+        select(func.count())
+        .where(
+            ThreadComment.thread_id == Thread.id, ThreadComment.author_id.not_in(HIDDEN_AUTHOR_IDS)
         )
-        .where(build_visible_thread_filter(caller))
+        .label("comment_count"),
+        exists().where(IS_LIKE_OF_THREAD, ThreadLike.user_id == CALLER_ID).label("is_liked"),
     )
+    .where(IS_VISIBLE_THREAD)
+)
+SELECT_THREAD = SELECT_THREADS.where(Thread.id == bindparam("thread_id"))
+FOLLOWED_AUTHOR_IDS = union_all(
+    select(Follow.followee_id).filter_by(org_id=ORG_ID, follower_id=CALLER_ID), select(CALLER_ID)
+)
+
+
+@cache
+def build_feed_pages(*, has_author: bool, is_following_only: bool) -> PagedStatement:
+    statement = SELECT_THREADS
+    if has_author:
+        statement = statement.where(Thread.author_id == bindparam("author_id"))
+    if is_following_only:
+        # As an array, so that the author index is used and other people's threads are not read.
+        author_ids = func.array(FOLLOWED_AUTHOR_IDS.scalar_subquery())
+        statement = statement.where(Thread.author_id == any_(author_ids))
+    return PagedStatement(statement, [Thread.created_at, Thread.id], descending=True)
 
 
 async def build_threads(
-    uow: UnitOfWork, caller: Caller, rows: list[Row[*tuple[Any, ...]]]
+    uow: UnitOfWork, caller: Caller, rows: Sequence[AnyRow]
 ) -> list[DiscoverThread]:
-    image_ids = [image_id for row in rows for image_id in row.Thread.image_ids]
+    image_ids = [image_id for row in rows for image_id in row.image_ids]
     file_refs = await load_file_refs(uow, caller, image_ids)
     return [
         DiscoverThread(
-            **dict(build_post(caller, row)),
-            images=pick_file_refs(file_refs, row.Thread.image_ids),
+            **build_post_fields(caller, row, is_editable=True),
+            images=pick_file_refs(file_refs, row.image_ids),
             like_count=row.like_count,
             comment_count=row.comment_count,
             is_liked=row.is_liked,
@@ -67,24 +83,19 @@ async def list_threads(
     uow: UnitOfWork, caller: Caller, query: DiscoverThreadQuery
 ) -> Page[DiscoverThread]:
     """Newest first. The Following feed includes the caller's own threads."""
-    statement = select_threads(caller)
-    if query.author_id:
-        statement = statement.where(Thread.author_id == query.author_id)
-    if query.is_following_only:
-        followee_ids = select(Follow.followee_id).filter_by(
-            org_id=caller.org_id, follower_id=caller.user_id
-        )
-        statement = statement.where(
-            or_(Thread.author_id.in_(followee_ids), Thread.author_id == caller.user_id)
-        )
-    sort_key = [Thread.created_at, Thread.id]
-    rows, next_cursor = await fetch_page(uow.session, statement, query, sort_key, descending=True)
-    return Page(items=await build_threads(uow, caller, list(rows)), next_cursor=next_cursor)
+    pages = build_feed_pages(
+        has_author=query.author_id is not None, is_following_only=query.is_following_only
+    )
+    rows, next_cursor = await pages.fetch_page(
+        uow.session, query, **get_reader_parameters(caller, author_id=query.author_id)
+    )
+    return Page(items=await build_threads(uow, caller, rows), next_cursor=next_cursor)
 
 
 async def get_thread(uow: UnitOfWork, caller: Caller, thread_id: UUID) -> DiscoverThread:
-    rows = await uow.session.execute(select_threads(caller).where(Thread.id == thread_id))
-    if threads := await build_threads(uow, caller, list(rows)):
+    parameters = get_reader_parameters(caller, thread_id=thread_id)
+    rows = (await uow.session.execute(SELECT_THREAD, parameters)).all()
+    if threads := await build_threads(uow, caller, rows):
         return threads[0]
     raise NotFoundError(f"thread_id={thread_id} not found")
 

@@ -5,7 +5,7 @@ from uuid import UUID
 from sqlalchemy import func, select
 
 from rabiang.adapters.media import FeedKind, FeedTrack, MediaServerError
-from rabiang.chat.access import get_conversation_access
+from rabiang.chat.access import require_member
 from rabiang.core.errors import ConflictError
 from rabiang.core.events import get_member_room
 from rabiang.meetings.access import lock_visible_room
@@ -102,7 +102,7 @@ async def join_meeting(request: SocketRequest, join: MeetingJoin) -> MeetingGran
     check_joinable(room, caller)
     if conversation_id := room.meeting.conversation_id:
         # Refuses someone who was removed from the group after its call began.
-        await get_conversation_access(uow, caller, conversation_id)
+        await require_member(uow, caller, conversation_id)
     participant = await get_or_add_participant(room, caller)
     connection = MeetingConnection(uow.runtime, request.socket_id, join.meeting_id, caller.user_id)
     with convert_media_errors():

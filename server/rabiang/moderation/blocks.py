@@ -1,12 +1,12 @@
 from collections.abc import Collection
 from uuid import UUID
 
-from sqlalchemy import CompoundSelect, Select, delete, select, union_all
+from sqlalchemy import Uuid, bindparam, delete, select, union_all
 from sqlalchemy.dialects.postgresql import insert
 
 from rabiang.accounts.models import User
 from rabiang.core.errors import ConflictError, NotFoundError
-from rabiang.core.pagination import Page, PageQuery, fetch_page
+from rabiang.core.pagination import Page, PagedStatement, PageQuery
 from rabiang.core.unit_of_work import UnitOfWork
 from rabiang.moderation.errors import ModerationErrorCode
 from rabiang.moderation.models import MemberBlock
@@ -16,21 +16,26 @@ from rabiang.organisations.people import PERSON_COLUMNS, build_person
 from rabiang.organisations.permissions import Permission
 from rabiang.organisations.schemas import Person
 
+# These statements take the parameters of `get_caller_parameters`.
+CALLER_ID = bindparam("caller_id", type_=Uuid)
+ORG_ID = bindparam("org_id", type_=Uuid)
+IDS_BLOCKED_BY_CALLER = select(MemberBlock.blocked_id).filter_by(
+    org_id=ORG_ID, blocker_id=CALLER_ID
+)
+IDS_BLOCKING_CALLER = select(MemberBlock.blocker_id).filter_by(org_id=ORG_ID, blocked_id=CALLER_ID)
+# A block applies in both directions.
+BLOCKED_IDS = union_all(IDS_BLOCKED_BY_CALLER, IDS_BLOCKING_CALLER)
+BLOCKED_MEMBER_PAGES = PagedStatement(
+    select(*PERSON_COLUMNS).where(User.id.in_(IDS_BLOCKED_BY_CALLER)), [User.sort_name, User.id]
+)
 
-def select_ids_blocked_by(caller: Caller) -> Select[UUID]:
-    return select(MemberBlock.blocked_id).filter_by(org_id=caller.org_id, blocker_id=caller.user_id)
 
-
-def select_blocked_ids(caller: Caller) -> CompoundSelect[UUID]:
-    """User ids that `caller` blocks or is blocked by. A block applies in both directions."""
-    return union_all(
-        select_ids_blocked_by(caller),
-        select(MemberBlock.blocker_id).filter_by(org_id=caller.org_id, blocked_id=caller.user_id),
-    )
+def get_caller_parameters(caller: Caller) -> dict[str, object]:
+    return {"caller_id": caller.user_id, "org_id": caller.org_id}
 
 
 async def is_any_blocked(uow: UnitOfWork, caller: Caller, user_ids: Collection[UUID]) -> bool:
-    blocked_ids = await uow.session.scalars(select_blocked_ids(caller))
+    blocked_ids = await uow.session.scalars(BLOCKED_IDS, get_caller_parameters(caller))
     return not set(blocked_ids).isdisjoint(user_ids)
 
 
@@ -80,6 +85,7 @@ async def unblock_member(uow: UnitOfWork, caller: Caller, user_id: UUID) -> None
 
 
 async def list_blocked_members(uow: UnitOfWork, caller: Caller, query: PageQuery) -> Page[Person]:
-    statement = select(*PERSON_COLUMNS).where(User.id.in_(select_ids_blocked_by(caller)))
-    rows, next_cursor = await fetch_page(uow.session, statement, query, [User.sort_name, User.id])
+    rows, next_cursor = await BLOCKED_MEMBER_PAGES.fetch_page(
+        uow.session, query, **get_caller_parameters(caller)
+    )
     return Page(items=[build_person(caller, row) for row in rows], next_cursor=next_cursor)

@@ -1,11 +1,11 @@
 from dataclasses import asdict, dataclass
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, exists, select, update
+from sqlalchemy import ColumnElement, and_, bindparam, exists, select, update
 from sqlalchemy.dialects.postgresql import insert
 
 from rabiang.core.errors import ConflictError, NotFoundError
-from rabiang.core.pagination import Page, fetch_page
+from rabiang.core.pagination import Page, PagedStatement
 from rabiang.core.unit_of_work import UnitOfWork
 from rabiang.domains import import_domain_modules
 from rabiang.files.service import delete_files, load_file_refs, pick_file_refs
@@ -30,6 +30,15 @@ REPORT_NOTIFICATION = NotificationContent(
     title_en="A report is waiting for review",
     body="",
     path="moderation",
+)
+
+REPORT_PAGES = PagedStatement(
+    select(ModerationReport.__table__).where(
+        ModerationReport.org_id == bindparam("org_id"),
+        (ModerationReport.status == ModerationStatus.OPEN) == bindparam("is_open"),
+    ),
+    [ModerationReport.created_at, ModerationReport.id],
+    descending=True,
 )
 
 
@@ -148,13 +157,9 @@ async def list_reports(
     uow: UnitOfWork, caller: Caller, query: ModerationReportQuery
 ) -> Page[ModerationReportSummary]:
     caller.require_permission(Permission.MODERATE)
-    is_open = ModerationReport.status == ModerationStatus.OPEN
-    statement = select(ModerationReport).where(
-        ModerationReport.org_id == caller.org_id, is_open if query.is_open else ~is_open
+    reports, next_cursor = await REPORT_PAGES.fetch_page(
+        uow.session, query, org_id=caller.org_id, is_open=query.is_open
     )
-    sort_key = [ModerationReport.created_at, ModerationReport.id]
-    rows, next_cursor = await fetch_page(uow.session, statement, query, sort_key, descending=True)
-    reports: list[ModerationReport] = [row.ModerationReport for row in rows]
     user_ids = [user_id for report in reports for user_id in (report.author_id, report.reporter_id)]
     people = await load_people(uow, caller, user_ids)
     file_ids = [file_id for report in reports for file_id in report.file_ids]

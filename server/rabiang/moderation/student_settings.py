@@ -1,7 +1,7 @@
 from collections.abc import Collection
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import bindparam, func, select
 from sqlalchemy.dialects.postgresql import insert
 
 from rabiang.classes.models import ClassMember, SchoolClass
@@ -34,6 +34,11 @@ NEWEST_CLASS_LEVEL = (
     .limit(1)
     .scalar_subquery()
 )
+SELECT_STUDENT_LEVELS = select(func.coalesce(HOMEROOM_LEVEL, NEWEST_CLASS_LEVEL)).where(
+    Membership.org_id == bindparam("org_id"),
+    Membership.user_id.in_(bindparam("user_ids", expanding=True)),
+    Membership.role == Role.STUDENT,
+)
 
 
 async def load_student_settings(uow: UnitOfWork, org_id: UUID) -> StudentSocialSettings:
@@ -56,13 +61,8 @@ async def load_student_levels(
     uow: UnitOfWork, org_id: UUID, user_ids: Collection[UUID]
 ) -> set[Level]:
     """Return the levels of the students in `user_ids`. An unknown level counts as the youngest."""
-    levels = await uow.session.scalars(
-        select(func.coalesce(HOMEROOM_LEVEL, NEWEST_CLASS_LEVEL)).where(
-            Membership.org_id == org_id,
-            Membership.user_id.in_(user_ids),
-            Membership.role == Role.STUDENT,
-        )
-    )
+    parameters = {"org_id": org_id, "user_ids": list(user_ids)}
+    levels = await uow.session.scalars(SELECT_STUDENT_LEVELS, parameters)
     return {level or Level.P1 for level in levels}
 
 

@@ -8,6 +8,7 @@ from rabiang.organisations.models import MembershipStatus, Role
 from tests.support.chat import (
     create_conversation,
     emit_message,
+    list_messages,
     list_texts,
     request_conversation,
     send_message,
@@ -57,7 +58,7 @@ async def test_added_member_sees_the_history_as_read(company, mali, mali_socket,
 
     await mali.post(f"/conversations/{group_id}/members", json={"userIds": [newcomer.user_id]})
 
-    assert await list_texts(newcomer, group_id) == ["Earlier"]
+    assert await list_texts(newcomer, group_id) == ["Earlier", ""]
     assert (await newcomer.get("/unread-chats")).json()["count"] == 0
 
 
@@ -71,6 +72,55 @@ async def test_removed_member_receives_nothing_more(
     await send_message(mali_socket, await create_conversation(mali, [anan]), "Direct")
 
     assert (await anan_socket.wait_for_event("message:new"))["message"]["text"] == "Direct"
+
+
+async def test_rename_leaves_an_entry(anan, group_id):
+    await anan.put(f"/conversations/{group_id}/name", json={"name": "Sales"})
+
+    (entry,) = await list_messages(anan, group_id)
+
+    assert (entry["kind"], entry["senderName"], entry["text"]) == ("renamed", "Anan", "Sales")
+
+
+async def test_adding_several_members_leaves_one_entry(company, mali, mali_socket, group_id):
+    user_ids = [(await company.add_member(Role.MEMBER, "New")).user_id for _ in range(3)]
+
+    await mali.post(f"/conversations/{group_id}/members", json={"userIds": user_ids})
+
+    entry = (await mali_socket.wait_for_event("message:new"))["message"]
+    assert (entry["kind"], entry["subjectName"], entry["subjectCount"]) == ("added", "New", 3)
+
+
+async def test_removing_and_leaving_leave_entries(mali, anan, dao, group_id):
+    await mali.delete(f"/conversations/{group_id}/members/{anan.user_id}")
+    await dao.delete(f"/conversations/{group_id}/members/{dao.user_id}")
+
+    entries = await list_messages(mali, group_id)
+
+    assert [(each["kind"], each["subjectName"]) for each in entries] == [
+        ("left", "Dao"),
+        ("removed", "Anan"),
+    ]
+
+
+async def test_repeated_removal_leaves_one_entry(mali, anan, group_id):
+    for _ in range(2):
+        await mali.delete(f"/conversations/{group_id}/members/{anan.user_id}")
+
+    assert len(await list_messages(mali, group_id)) == 1
+
+
+async def test_group_change_is_not_unread(mali, anan, group_id):
+    await anan.put(f"/conversations/{group_id}/name", json={"name": "Sales"})
+
+    assert (await mali.get("/unread-chats")).json()["count"] == 0
+
+
+async def test_group_change_cannot_be_deleted(anan, group_id):
+    await anan.put(f"/conversations/{group_id}/name", json={"name": "Sales"})
+    (entry,) = await list_messages(anan, group_id)
+
+    assert (await anan.delete(f"/messages/{entry['id']}")).status_code == 409
 
 
 async def test_ordinary_member_cannot_remove_another(anan, dao, group_id):

@@ -7,7 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { Badge, Column, CountBadge, Icon, Row, Text, Touchable } from '@/components/ui';
 import { useDateFormatter } from '@/hooks/app/useDateFormatter';
 import { useMembership } from '@/hooks/app/useMembership';
-import { useMessagePreviewText } from '@/hooks/chat/useMessagePreviewText';
+import { hasContent, useMessagePreviewText } from '@/hooks/chat/useMessagePreviewText';
 import { useQueuedMessages } from '@/hooks/chat/useMessageQueue';
 import type { ConversationSummary } from '@/services/api/generated/types.gen';
 import { spacing } from '@/theme';
@@ -21,7 +21,7 @@ const usePreviewLine = ({ kind, lastMessage }: ConversationSummary) => {
   const getPreviewText = useMessagePreviewText();
   if (!lastMessage) return t('noMessages.title');
   const text = getPreviewText(lastMessage);
-  if (lastMessage.kind === 'deleted' || lastMessage.kind === 'call') return text;
+  if (!hasContent(lastMessage)) return text;
   if (lastMessage.senderId === userId) return `${t('you')}: ${text}`;
   return kind === 'group' ? `${getGivenName(lastMessage.senderName)}: ${text}` : text;
 };

@@ -21,11 +21,11 @@ import type {
 } from '@/services/api/generated/types.gen';
 import { askConfirmation } from '@/store/feedback';
 
-const toPreview = (message: ChatMessage): ChatMessagePreview => {
-  const { sequence, senderId, senderName, kind, text, file, isVideo, isMissed } = message;
-  const content = { text: file?.name ?? text, isImage: !!file?.thumbnailUrl };
-  return { sequence, senderId, senderName, kind, isVideo, isMissed, ...content };
-};
+const toPreview = ({ file, ...message }: ChatMessage): ChatMessagePreview => ({
+  ...message,
+  text: file?.name ?? message.text,
+  isImage: !!file?.thumbnailUrl,
+});
 
 interface MessageActionsProps {
   conversation: ConversationDetail;

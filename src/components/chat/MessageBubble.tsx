@@ -12,7 +12,7 @@ import { useTranslation } from 'react-i18next';
 import { getNameTone, Icon, IconTile, RemoteImage, Row, Text } from '@/components/ui';
 import { useDateFormatter } from '@/hooks/app/useDateFormatter';
 import { useMembership } from '@/hooks/app/useMembership';
-import { getCallLabelKey } from '@/hooks/chat/useMessagePreviewText';
+import { hasContent, useMessagePreviewText } from '@/hooks/chat/useMessagePreviewText';
 import type { ChatMessage, FileRef } from '@/services/api/generated/types.gen';
 import { radii, usePalette } from '@/theme';
 
@@ -45,7 +45,7 @@ const Attachment = ({ file }: { file: FileRef }) => {
 };
 
 const CallEntry = ({ message }: { message: ChatMessage }) => {
-  const { t } = useTranslation('chat');
+  const getPreviewText = useMessagePreviewText();
   const answeredIcon = message.isVideo ? Video : Phone;
 
   return (
@@ -55,7 +55,7 @@ const CallEntry = ({ message }: { message: ChatMessage }) => {
         tone={message.isMissed ? 'red' : 'green'}
         size={36}
       />
-      <Text variant="strong">{t(getCallLabelKey(message))}</Text>
+      <Text variant="strong">{getPreviewText(message)}</Text>
     </Row>
   );
 };
@@ -70,20 +70,21 @@ const DeletionMarker = () => (
 interface MessageBubbleProps {
   message: ChatMessage;
   isInGroup: boolean;
+  /** The message above has the same sender, who is then not named again. */
+  isContinuation: boolean;
   /** How many other members have read it. */
   readerCount: number;
   onShowActions?: (message: ChatMessage) => void;
 }
 
 const MessageBubbleView = (props: MessageBubbleProps) => {
-  const { message, isInGroup, readerCount, onShowActions } = props;
+  const { message, isInGroup, isContinuation, readerCount, onShowActions } = props;
   const { t } = useTranslation('chat');
   const navigation = useNavigation();
   const { formatTime } = useDateFormatter();
   const { conversationId, kind, text, file, replyTo, senderName } = message;
   const isOwn = message.senderId === useMembership().userId;
-  const hasContent = kind === 'text' || kind === 'file';
-  const hasSenderName = isInGroup && !isOwn;
+  const hasSenderName = isInGroup && !isOwn && !isContinuation;
   const isOnGradient = isOwn && kind === 'text';
   const isPhotoOnly = !!file?.thumbnailUrl && !hasSenderName && !replyTo && !text;
   const plainVariant = isPhotoOnly ? 'bare' : 'surface';
@@ -106,9 +107,11 @@ const MessageBubbleView = (props: MessageBubbleProps) => {
       isOwn={isOwn}
       variant={isOnGradient ? 'gradient' : plainVariant}
       time={formatTime(message.sentAt)}
-      status={isOwn && hasContent ? status : undefined}
+      status={isOwn && hasContent(message) ? status : undefined}
       onPress={getPressHandler()}
-      onShowActions={hasContent && onShowActions ? () => onShowActions(message) : undefined}
+      onShowActions={
+        hasContent(message) && onShowActions ? () => onShowActions(message) : undefined
+      }
     >
       {hasSenderName && (
         <Text variant="badge" color={getNameTone(senderName)} numberOfLines={1}>

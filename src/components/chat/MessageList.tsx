@@ -1,24 +1,40 @@
-import { useEffect, useRef } from 'react';
-import { ActivityIndicator, FlatList, View } from 'react-native';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import { useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  ActivityIndicator,
+  View,
+  type NativeScrollEvent,
+  type NativeSyntheticEvent,
+} from 'react-native';
 
-import { Badge, type ListQueryState } from '@/components/ui';
+import { IconButton, type ListQueryState } from '@/components/ui';
 import { useDateFormatter } from '@/hooks/app/useDateFormatter';
 import { useMembership } from '@/hooks/app/useMembership';
+import { isGroupChange } from '@/hooks/chat/useMessagePreviewText';
 import type { ChatMessage, ConversationDetail } from '@/services/api/generated/types.gen';
 import type { QueuedMessage } from '@/services/chat/messageQueue';
-import { createStylesHook, sizes, spacing, usePalette } from '@/theme';
+import { createStylesHook, radii, sizes, spacing, usePalette } from '@/theme';
 
 import { MessageBubble } from './MessageBubble';
+import { DaySeparator, GroupChangeEntry } from './MessageMarkers';
 import { QueuedBubble } from './QueuedBubble';
 
-// A new message scrolls into view only for a reader who is this near the newest one.
-const SCROLL_ANCHOR = { minIndexForVisible: 0, autoscrollToTopThreshold: 120 };
+// A reader within a fifth of a screen of the end follows new messages and the keyboard.
+const SCROLL_ANCHOR = {
+  startRenderingFromBottom: true,
+  autoscrollToBottomThreshold: 0.2,
+  animateAutoScrollToBottom: false,
+};
 
 type ListItem = ChatMessage | QueuedMessage;
 
 const isQueued = (item: ListItem) => 'clientId' in item;
 
 const getItemId = (item: ListItem) => (isQueued(item) ? item.clientId : item.id);
+
+const getItemType = (item: ListItem) => (isQueued(item) ? 'queued' : item.kind);
 
 interface MessageListProps {
   conversation: ConversationDetail;
@@ -29,27 +45,50 @@ interface MessageListProps {
   onShowQueuedActions?: (message: QueuedMessage) => void;
 }
 
-/** An inverted list stays at its newest message when the keyboard opens. FlashList has none. */
 export const MessageList = (props: MessageListProps) => {
   const { conversation, query, queuedMessages = [], highlightedSequence } = props;
+  const { t } = useTranslation('chat');
   const styles = useStyles();
   const palette = usePalette();
   const { userId } = useMembership();
-  const { formatDay, toCalendarDate } = useDateFormatter();
-  const listRef = useRef<FlatList<ListItem>>(null);
+  const { toCalendarDate } = useDateFormatter();
+  const listRef = useRef<FlashListRef<ListItem>>(null);
+  const [isFarFromEnd, setIsFarFromEnd] = useState(false);
+  const messages = [...query.items].reverse();
   const unsentMessages = queuedMessages.filter(
-    ({ clientId }) => !query.items.some(({ id }) => id === clientId)
+    ({ clientId }) => !messages.some(({ id }) => id === clientId)
   );
-  const items: ListItem[] = [...unsentMessages.reverse(), ...query.items];
   const otherMembers = conversation.members.filter(({ id }) => id !== userId);
   const newestQueuedId = queuedMessages.at(-1)?.clientId;
 
   useEffect(() => {
-    if (newestQueuedId) listRef.current?.scrollToOffset({ offset: 0 });
+    if (newestQueuedId) void listRef.current?.scrollToEnd({ animated: false });
   }, [newestQueuedId]);
 
-  const isFirstOfDay = (message: ChatMessage, older: ListItem | undefined) =>
-    !older || isQueued(older) || toCalendarDate(older.sentAt) !== toCalendarDate(message.sentAt);
+  const renderMessage = (message: ChatMessage, previous: ChatMessage | undefined) => {
+    const { sequence, sentAt, senderId } = message;
+    const isSameDay = !!previous && toCalendarDate(previous.sentAt) === toCalendarDate(sentAt);
+    const isContinuation = isSameDay && previous.senderId === senderId && !isGroupChange(previous);
+
+    return (
+      <View>
+        {!isSameDay && <DaySeparator sentAt={sentAt} />}
+        <View style={[styles.row, sequence === highlightedSequence && styles.highlighted]}>
+          {isGroupChange(message) ? (
+            <GroupChangeEntry message={message} />
+          ) : (
+            <MessageBubble
+              message={message}
+              isInGroup={conversation.kind === 'group'}
+              isContinuation={isContinuation}
+              readerCount={otherMembers.filter(member => member.readSequence >= sequence).length}
+              onShowActions={props.onShowActions}
+            />
+          )}
+        </View>
+      </View>
+    );
+  };
 
   const renderItem = ({ item, index }: { item: ListItem; index: number }) =>
     isQueued(item) ? (
@@ -57,54 +96,58 @@ export const MessageList = (props: MessageListProps) => {
         <QueuedBubble message={item} onShowActions={props.onShowQueuedActions} />
       </View>
     ) : (
-      <View>
-        {isFirstOfDay(item, items[index + 1]) && (
-          <View style={styles.day}>
-            <Badge label={formatDay(item.sentAt)} />
-          </View>
-        )}
-        <View style={[styles.row, item.sequence === highlightedSequence && styles.highlighted]}>
-          <MessageBubble
-            message={item}
-            isInGroup={conversation.kind === 'group'}
-            readerCount={otherMembers.filter(member => member.readSequence >= item.sequence).length}
-            onShowActions={props.onShowActions}
-          />
-        </View>
-      </View>
+      renderMessage(item, messages[index - 1])
     );
 
-  const loadOlderMessages = () => {
-    if (query.hasNextPage && !query.isFetching) void query.fetchNextPage?.();
+  const handleScroll = ({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) => {
+    const { contentOffset, contentSize, layoutMeasurement } = nativeEvent;
+    setIsFarFromEnd(contentSize.height - contentOffset.y > 2 * layoutMeasurement.height);
+    // Not `onStartReached`, which does not fire again after a failed or overlapping fetch.
+    const isNearStart = contentOffset.y < layoutMeasurement.height;
+    if (isNearStart && query.hasNextPage && !query.isFetching && !query.error)
+      void query.fetchNextPage?.();
   };
 
   return (
-    <FlatList
-      ref={listRef}
-      inverted
-      data={items}
-      keyExtractor={getItemId}
-      renderItem={renderItem}
-      initialNumToRender={15}
-      onEndReached={query.isFetching || query.error ? undefined : loadOlderMessages}
-      maintainVisibleContentPosition={SCROLL_ANCHOR}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.content}
-      ListFooterComponent={
-        query.isFetchingNextPage ? <ActivityIndicator color={palette.primary} /> : null
-      }
-    />
+    <View style={styles.container}>
+      <FlashList
+        ref={listRef}
+        data={[...messages, ...unsentMessages]}
+        keyExtractor={getItemId}
+        getItemType={getItemType}
+        renderItem={renderItem}
+        maintainVisibleContentPosition={SCROLL_ANCHOR}
+        onScroll={handleScroll}
+        keyboardShouldPersistTaps="handled"
+      />
+      {query.isFetchingNextPage && (
+        <ActivityIndicator color={palette.primary} style={styles.spinner} />
+      )}
+      {isFarFromEnd && (
+        <View style={styles.jumpButton}>
+          <IconButton
+            icon={ChevronDown}
+            label={t('jumpToLatest')}
+            onPress={() => listRef.current?.scrollToEnd({ animated: false })}
+          />
+        </View>
+      )}
+    </View>
   );
 };
 
 const useStyles = createStylesHook(palette => ({
-  content: {
-    width: '100%',
-    maxWidth: sizes.contentMaxWidth,
-    alignSelf: 'center',
-    paddingVertical: spacing.sm,
-  },
+  container: { flex: 1, width: '100%', maxWidth: sizes.contentMaxWidth, alignSelf: 'center' },
   row: { paddingHorizontal: spacing.gutter, paddingVertical: spacing.xs },
   highlighted: { backgroundColor: palette.tones.amber.tint },
-  day: { alignItems: 'center', paddingVertical: spacing.sm },
+  spinner: { position: 'absolute', top: spacing.sm, alignSelf: 'center' },
+  jumpButton: {
+    position: 'absolute',
+    right: spacing.gutter,
+    bottom: spacing.gap,
+    borderRadius: radii.pill,
+    borderWidth: 1,
+    borderColor: palette.border,
+    backgroundColor: palette.surface,
+  },
 }));

@@ -48,6 +48,7 @@ export const chat = {
   offlinePending_one: 'You’re offline. {{count}} message will send later.',
   offlinePending_other: 'You’re offline. {{count}} messages will send later.',
   earlierMessages: 'Earlier messages',
+  jumpToLatest: 'Go to the newest message',
   backToLatest: 'Back to the chat',
   status: {
     pending: 'Pending',
@@ -58,9 +59,17 @@ export const chat = {
     noLongerMember: 'You’re no longer in this chat',
   },
   call: {
+    unanswered: 'No answer',
     missed: 'Missed call',
     video: 'Video call',
     voice: 'Voice call',
+  },
+  groupChange: {
+    renamed: '{{name}} renamed the group to “{{groupName}}”',
+    added: '{{name}} added {{subject}}',
+    addedMany: '{{name}} added {{subject}} and {{otherCount}} more',
+    removed: '{{name}} removed {{subject}}',
+    left: '{{name}} left the group',
   },
   info: {
     title: 'Chat details',

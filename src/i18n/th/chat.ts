@@ -50,6 +50,7 @@ export const chat: typeof english = {
   offlinePending_one: 'ออฟไลน์อยู่ จะส่ง {{count}} ข้อความเมื่อเชื่อมต่อได้',
   offlinePending_other: 'ออฟไลน์อยู่ จะส่ง {{count}} ข้อความเมื่อเชื่อมต่อได้',
   earlierMessages: 'ข้อความก่อนหน้า',
+  jumpToLatest: 'ไปที่ข้อความล่าสุด',
   backToLatest: 'กลับไปที่แชต',
   status: {
     pending: 'รอส่ง',
@@ -60,9 +61,17 @@ export const chat: typeof english = {
     noLongerMember: 'คุณไม่ได้อยู่ในแชตนี้แล้ว',
   },
   call: {
+    unanswered: 'ไม่มีผู้รับสาย',
     missed: 'สายที่ไม่ได้รับ',
     video: 'วิดีโอคอล',
     voice: 'โทรด้วยเสียง',
+  },
+  groupChange: {
+    renamed: '{{name}} เปลี่ยนชื่อกลุ่มเป็น “{{groupName}}”',
+    added: '{{name}} เพิ่ม {{subject}} เข้ากลุ่ม',
+    addedMany: '{{name}} เพิ่ม {{subject}} และอีก {{otherCount}} คนเข้ากลุ่ม',
+    removed: '{{name}} นำ {{subject}} ออกจากกลุ่ม',
+    left: '{{name}} ออกจากกลุ่มแล้ว',
   },
   info: {
     title: 'ข้อมูลแชต',

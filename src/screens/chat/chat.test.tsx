@@ -122,6 +122,19 @@ test('own messages count their readers, and a missed call is named', async () =>
   expect(screen.getByText('Missed call')).toBeOnTheScreen();
 });
 
+test('people who were added together are named in one line', async () => {
+  const entry = buildMessage(1, { kind: 'added', subjectName: 'Anan Saijai', subjectCount: 3 });
+  await renderInGroup(MessageContextScreen, [entry]);
+
+  expect(await screen.findByText(/^Mali added Anan and 2 more/)).toBeOnTheScreen();
+});
+
+test('a sender is named once for consecutive messages', async () => {
+  await renderInGroup(MessageContextScreen, [buildMessage(2), buildMessage(1)]);
+
+  expect(await screen.findAllByText(mali.displayName)).toHaveLength(1);
+});
+
 test('a member who is not the owner can leave but not remove others', async () => {
   await renderInGroup(ConversationInfoScreen);
 
