@@ -94,6 +94,7 @@ class MeetingConnection:
 
     async def run_heartbeat(self) -> None:
         is_connected = self.runtime.socket_server.manager.is_connected
+        await asyncio.sleep(HEARTBEAT_INTERVAL_SECONDS)
         try:
             while is_connected(self.socket_id, "/") and await self.record_heartbeat():
                 await self.media.send_keepalive()
