@@ -16,13 +16,13 @@ from rabiang.core.clock import SystemClock
 from rabiang.exams.models import ExamAttempt
 from rabiang.organisations.models import OrganisationType, Role
 from tests.faults.load import ChatClient, ExamClient, Load
-from tests.faults.postgres import run_postgres_cluster
 from tests.support.adapters import create_memory_adapters, create_test_settings
 from tests.support.chat import create_conversation, list_texts
 from tests.support.classes import create_class
 from tests.support.database import build_alembic_config
 from tests.support.exams import build_questions, create_class_exam, start_attempt
 from tests.support.members import create_organisation
+from tests.support.postgres import run_postgres_cluster
 from tests.support.processes import (
     build_api,
     build_celery,
