@@ -12,6 +12,7 @@ import {
   createAssignment,
   createClass,
   createSchoolWithClass,
+  getYesterday,
   submitWork,
 } from './support/classes';
 import { expect, test } from './support/fixtures';
@@ -110,4 +111,112 @@ test('a colleague’s score is shown before it can be replaced', async ({ api, o
   await expect(findText(page, /^Saved\./)).toBeVisible();
   const { ownSubmission } = await nicha.callApi('GET', `/assignments/${assignmentId}`);
   expect(ownSubmission.score).toBe(8);
+});
+
+test('an edit reaches the copy in the other class', async ({ api, openApp }) => {
+  const { teacher, nicha, classId } = await createSchoolWithClass(api);
+  const otherClassIds = [await createClass(teacher, [nicha], 'Extra Maths')];
+  const assignmentId = await createAssignment(teacher, classId, { otherClassIds });
+  const page = await openApp(teacher);
+  await openLink(page, `assignments/${assignmentId}`);
+  await pressButton(page, 'More');
+  await pressButton(page, 'Edit');
+  await expect(page.getByRole('checkbox', { name: 'Extra Maths' })).toBeChecked();
+
+  await fillField(page, 'Title', 'Exercise 3.3');
+  await pressButton(page, 'Save');
+
+  await page.getByRole('heading', { name: 'Exercise 3.3' }).waitFor();
+  const { items } = await nicha.callApi('GET', '/to-do');
+  expect(items.map(item => item.title)).toEqual(['Exercise 3.3', 'Exercise 3.3']);
+});
+
+test('an extension takes one student off the missing list', async ({ api, openApp }) => {
+  const { teacher, classId } = await createSchoolWithClass(api);
+  const assignmentId = await createAssignment(teacher, classId, { dueAt: getYesterday() });
+  const page = await openApp(teacher);
+  await openLink(page, `assignments/${assignmentId}`);
+  await pressButton(page, /Nicha.*Missing/);
+
+  await pressButton(page, 'More');
+  await pressButton(page, 'Extend due time');
+  await pickWallClock(page, 'New due time (Date)', getBangkokDate(3));
+  await page.getByRole('dialog').getByRole('button', { name: 'Save' }).click();
+  await page.getByRole('dialog').waitFor({ state: 'hidden' });
+  await pressButton(page, 'Close');
+
+  await expect(
+    page.getByRole('button', { name: /Nicha.*Extended to.*Not submitted/ })
+  ).toBeVisible();
+  await expect(page.getByRole('button', { name: /Anan.*Missing/ })).toBeVisible();
+});
+
+test('a reminder reaches the student who has not submitted', async ({ api, openApp }) => {
+  const { teacher, anan, nicha, classId } = await createSchoolWithClass(api);
+  await submitWork(anan, await createAssignment(teacher, classId));
+  const page = await openApp(teacher);
+  await openLink(page, `classes/${classId}`);
+
+  await pressButton(page, /^Remind those/);
+
+  await expect(findText(page, 'Reminded 1 student')).toBeVisible();
+  const studentPage = await openApp(nicha);
+  await openLink(studentPage, 'notifications');
+  await pressButton(studentPage, /Reminder to submit/);
+  await expect(studentPage.getByRole('textbox', { name: 'Your answer' })).toBeVisible();
+});
+
+test('a private question and its deletion reach the teacher live', async ({ api, openApp }) => {
+  const { teacher, nicha, classId } = await createSchoolWithClass(api);
+  const path = `assignments/${await createAssignment(teacher, classId)}`;
+  const [teacherPage, page] = [await openApp(teacher), await openApp(nicha)];
+  await openLink(teacherPage, `${path}/comments/${nicha.userId}`);
+  await findText(teacherPage, 'No messages yet').waitFor();
+  await openLink(page, path);
+  await pressButton(page, /^Private comments/);
+
+  await fillField(page, 'Ask your teacher', 'Do I draw the triangle?');
+  await pressButton(page, 'Send');
+  await expect(findText(teacherPage, 'Do I draw the triangle?')).toBeVisible();
+
+  await pressButton(page, 'Delete comment');
+  await confirmDialog(page, 'Delete');
+  await expect(findText(teacherPage, 'No messages yet')).toBeVisible();
+});
+
+test('a student who is excused in the queue has nothing to submit', async ({ api, openApp }) => {
+  const { teacher, nicha, classId } = await createSchoolWithClass(api);
+  const path = `assignments/${await createAssignment(teacher, classId)}`;
+  const page = await openApp(teacher);
+  await openLink(page, `${path}/grades/${nicha.userId}`);
+
+  await pressButton(page, 'More');
+  await pressButton(page, /^Excuse from this work/);
+  await findText(page, 'Excused').waitFor();
+
+  const studentPage = await openApp(nicha);
+  await openLink(studentPage, path);
+  await expect(findText(studentPage, 'You don’t need to do this work')).toBeVisible();
+});
+
+test.describe(() => {
+  test.use({ hasOwnServer: true });
+
+  test('a scheduled assignment reaches students at its time', async ({ api, openApp }) => {
+    const { teacher, nicha, classId } = await createSchoolWithClass(api);
+    const page = await openApp(teacher);
+    await openLink(page, `classes/${classId}`);
+    await pressButton(page, 'Create work');
+    await pressButton(page, /^Assignment/);
+    await fillField(page, 'Title', 'Essay');
+    await pickWallClock(page, 'Due (Date)', getBangkokDate(5));
+    await pickWallClock(page, 'Post later (Date)', getBangkokDate(1));
+    await pressButton(page, 'Schedule');
+    await expect(page.getByRole('button', { name: /^Essay.*Scheduled/ })).toBeVisible();
+    expect((await nicha.callApi('GET', '/to-do')).items).toEqual([]);
+
+    await api.advanceClock(2 * 86_400);
+
+    expect((await nicha.callApi('GET', '/to-do')).items).toMatchObject([{ title: 'Essay' }]);
+  });
 });

@@ -1,4 +1,7 @@
+import { randomUUID } from 'node:crypto';
+
 import {
+  chooseOption,
   confirmDialog,
   fillField,
   findText,
@@ -68,4 +71,62 @@ test('an archived class is read-only until it is restored', async ({ api, openAp
   await pressButton(page, 'More');
   await pressButton(page, 'Restore class');
   await expect(createButton).toBeVisible();
+});
+
+test('a second roll call on one date asks first', async ({ api, openApp }) => {
+  const { teacher, classId } = await createSchoolWithClass(api);
+  const page = await openApp(teacher);
+  await openLink(page, `classes/${classId}`);
+  await pressTab(page, 'People');
+  await pressButton(page, 'Take roll');
+  await pressButton(page, 'Save roll call');
+
+  await pressButton(page, 'Take roll');
+  await pressButton(page, 'Save roll call');
+  await confirmDialog(page, 'Add another period');
+
+  await expect(page.getByRole('button', { name: /Anan.*2\/2 periods/ })).toBeVisible();
+});
+
+test('one form creates a class for each homeroom', async ({ api, openApp }) => {
+  const { admin } = await api.createOrganisation('school');
+  for (const roomNumber of [1, 2]) {
+    const homeroomId = randomUUID();
+    await admin.callApi('PUT', `/homerooms/${homeroomId}`, {
+      level: 'M2',
+      roomNumber,
+      teacherId: null,
+    });
+    const student = { displayName: 'Nicha', studentCode: `0420${roomNumber}`, rollNumber: 1 };
+    await admin.callApi('PUT', `/student-records/${randomUUID()}`, {
+      ...student,
+      homeroomId,
+      joinsClasses: true,
+    });
+  }
+  const page = await openApp(admin);
+  await openLink(page, 'classes/new');
+
+  await fillField(page, 'Class name', 'Maths 4');
+  await chooseOption(page, 'Level', 'M2');
+  await pressButton(page, 'M2/1');
+  await pressButton(page, 'M2/2');
+  await chooseOption(page, 'Learning area', 'Math');
+  await fillField(page, 'Subject', 'Maths');
+  await pressButton(page, 'Create 2 classes');
+
+  await page.getByRole('button', { name: 'Create 2 classes' }).waitFor({ state: 'hidden' });
+  await openLink(page, 'classes');
+  await expect(page.getByRole('button', { name: /Maths 4.*M2\/[12].*1 student/ })).toHaveCount(2);
+});
+
+test('the class chat opens from the class', async ({ api, openApp }) => {
+  const { nicha, classId } = await createSchoolWithClass(api);
+  const page = await openApp(nicha);
+  await openLink(page, `classes/${classId}`);
+
+  await pressButton(page, 'More');
+  await pressButton(page, 'Class chat');
+
+  await expect(page.getByRole('textbox', { name: 'Message' })).toBeVisible();
 });

@@ -11,6 +11,7 @@ import {
   renderPdf,
 } from './support/actions';
 import { generateEmail, PASSWORD, type Api, type Member } from './support/api';
+import { createAssignment, createSchoolWithClass, getYesterday } from './support/classes';
 import { expect, test } from './support/fixtures';
 
 const createSchool = async (api: Api) => {
@@ -145,4 +146,70 @@ test('graded work and a pasted column become a published card, and a correction 
   await pressButton(studentPage, 'Report card');
   await expect(studentPage.getByRole('img', { name: 'Maths: 80 of 100' })).toBeVisible();
   await expect(findText(studentPage, 'Explains her reasoning clearly')).toBeVisible();
+});
+
+test('a score typed in the gradebook marks the assignment', async ({ api, openApp }) => {
+  const { teacher, classId } = await createSchoolWithClass(api);
+  const assignmentId = await createAssignment(teacher, classId, { dueAt: getYesterday() });
+  const page = await openApp(teacher);
+  await openLink(page, `classes/${classId}/gradebook`);
+  await pressButton(page, 'Nicha Saengthong, Exercise 3.2: Missing');
+
+  await fillField(page, 'Score of Nicha Saengthong', '7');
+  await pressButton(page, 'Excuse Anan Boonma');
+  await pressButton(page, 'Save scores');
+
+  await findText(page, 'Scores saved').waitFor();
+  await openLink(page, `assignments/${assignmentId}`);
+  await expect(page.getByRole('button', { name: /Nicha.*7\/10/ })).toBeVisible();
+  await expect(page.getByRole('button', { name: /^A?Anan Boonma\s*Excused/ })).toBeVisible();
+});
+
+test('a colleague’s score shows up, and is typed over only after a question', async ({
+  api,
+  openApp,
+}) => {
+  const { school, teacher, anan, nicha, classId } = await createSchoolWithClass(api);
+  const assignmentId = await createAssignment(teacher, classId, { dueAt: getYesterday() });
+  const page = await openApp(teacher);
+  await openLink(page, `classes/${classId}/gradebook`);
+  await pressButton(page, 'Nicha Saengthong, Exercise 3.2: Missing');
+  await fillField(page, 'Score of Nicha Saengthong', '7');
+  for (const { userId } of [anan, nicha]) {
+    await school.admin.callApi('PUT', `/assignments/${assignmentId}/grades/${userId}`, {
+      score: 4,
+    });
+  }
+
+  await pressButton(page, 'Save scores');
+  await expect(page.getByRole('alertdialog')).toContainText('work of Nicha Saengthong changed');
+  await expect(page.getByLabel('Score of Anan Boonma')).toHaveValue('4');
+  await confirmDialog(page, 'Keep mine');
+
+  await expect(
+    page.getByRole('button', { name: 'Nicha Saengthong, Exercise 3.2: 7' })
+  ).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Anan Boonma, Exercise 3.2: 4' })).toBeVisible();
+});
+
+test('withdrawn results leave the card and are recorded', async ({ api, openApp }) => {
+  const { teacher, student } = await createSchool(api);
+  const path = `classes/${await createClass(teacher, [student])}/gradebook`;
+  const changes = [{ itemId: null, studentId: student.userId, score: 75 }];
+  await teacher.callApi('PATCH', `/${path}/scores`, { changes });
+  await teacher.callApi('POST', `/${path}/publication`, {});
+  const page = await openApp(teacher);
+  await openLink(page, path);
+  await pressButton(page, 'Published');
+
+  await pressButton(page, /^Withdraw results/);
+  await fillField(page, 'Reason for withdrawing', 'Published too early');
+  await pressButton(page, 'Withdraw');
+
+  await findText(page, 'Ready to publish').waitFor();
+  await pressButton(page, 'Back');
+  await pressButton(page, 'More');
+  await pressButton(page, 'Correction history');
+  await expect(page.getByLabel('75 → Withdrawn')).toBeVisible();
+  expect((await student.callApi('GET', `/reports/students/${student.userId}`)).terms).toEqual([]);
 });

@@ -4,6 +4,8 @@ import type { Api, Member } from './api';
 
 const DAY_MS = 86_400_000;
 
+export const getYesterday = () => new Date(Date.now() - DAY_MS).toISOString();
+
 export const createClass = async (teacher: Member, students: Member[], name = 'Maths 4') => {
   const id = randomUUID();
   const body = { id, name, level: 'M2', learningArea: 'mathematics', subject: 'Maths' };

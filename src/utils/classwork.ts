@@ -4,6 +4,12 @@ const PATH_PREFIXES = {
   lesson: 'lesson-assignments',
 };
 
-/** The deep-link path of an assignment, a class exam or an assigned lesson. */
-export const getClassworkPath = (work: { kind: keyof typeof PATH_PREFIXES; id: string }) =>
-  `${PATH_PREFIXES[work.kind]}/${work.id}`;
+interface Classwork {
+  kind: keyof typeof PATH_PREFIXES;
+  id: string;
+  lessonId: string | null;
+}
+
+/** The deep-link path of a piece of work. A student opens a lesson itself, and a teacher its tracker. */
+export const getClassworkPath = ({ kind, id, lessonId }: Classwork, { isTeacher = false } = {}) =>
+  lessonId && !isTeacher ? `lessons/${lessonId}` : `${PATH_PREFIXES[kind]}/${id}`;

@@ -1,6 +1,7 @@
 import { t } from 'i18next';
 
 import type {
+  Gradebook,
   GradebookCell,
   GradeCount,
   GradeOutcome,
@@ -41,6 +42,22 @@ export const formatMark = ({ score, flag, resitScore }: RecordedMark) =>
 /** "ม.2/1", or "ม.2" without a room. */
 export const formatLevelAndRoom = (room: { level: Level; roomNumber: number | null }) =>
   [t(`levels.${room.level}`), room.roomNumber].filter(Boolean).join('/');
+
+/** "คณิตศาสตร์ 4 · ม.2/1", which tells apart a teacher's rooms. */
+export const formatClassName = (schoolClass: {
+  name: string;
+  level: Level;
+  roomNumber: number | null;
+}) => joinDetails(schoolClass.name, formatLevelAndRoom(schoolClass));
+
+export const formatGradebookName = ({ className, level, roomNumber }: Gradebook) =>
+  formatClassName({ name: className, level, roomNumber });
+
+/** The mean of GPAs, cut to two decimals like each of them. */
+export const computeAverageGpa = (gpas: number[]) =>
+  gpas.length === 0
+    ? null
+    : Math.floor(gpas.reduce((sum, gpa) => sum + Math.round(gpa * 100), 0) / gpas.length) / 100;
 
 export const isScored = (
   cell: GradebookCell

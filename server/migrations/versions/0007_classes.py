@@ -70,7 +70,7 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(["term_id"], ["terms.id"], name=op.f("fk_classes_term_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_classes")),
     )
-    op.create_index(op.f("ix_classes_org_id"), "classes", ["org_id"], unique=False)
+    op.create_index(op.f("ix_classes_org_id_name"), "classes", ["org_id", "name"], unique=False)
     op.create_table(
         "announcements",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -91,9 +91,9 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_announcements")),
     )
     op.create_index(
-        op.f("ix_announcements_class_id_created_at_id"),
+        op.f("ix_announcements_class_id_is_pinned_created_at_id"),
         "announcements",
-        ["class_id", "created_at", "id"],
+        ["class_id", "is_pinned", "created_at", "id"],
         unique=False,
     )
     op.create_table(
@@ -198,9 +198,6 @@ def upgrade() -> None:
             ["student_id"], ["users.id"], name=op.f("fk_roll_call_marks_student_id")
         ),
         sa.PrimaryKeyConstraint("roll_call_id", "student_id", name=op.f("pk_roll_call_marks")),
-    )
-    op.create_index(
-        op.f("ix_roll_call_marks_student_id"), "roll_call_marks", ["student_id"], unique=False
     )
 
 

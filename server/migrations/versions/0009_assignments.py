@@ -24,6 +24,7 @@ def upgrade() -> None:
     op.create_table(
         "assignments",
         sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("group_id", sa.Uuid(), nullable=False),
         sa.Column("class_id", sa.Uuid(), nullable=False),
         sa.Column("title", sa.Text(), nullable=False),
         sa.Column("unit", sa.Text(), nullable=False),
@@ -69,6 +70,19 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(
+        op.f("ix_assignments_class_id_unit_created_at_id"),
+        "assignments",
+        ["class_id", "unit", "created_at", "id"],
+        unique=False,
+        postgresql_include=["posted_at"],
+    )
+    op.create_index(
+        op.f("ix_assignments_group_id_class_id"),
+        "assignments",
+        ["group_id", "class_id"],
+        unique=True,
+    )
+    op.create_index(
         op.f("ix_assignments_remind_at"),
         "assignments",
         ["remind_at"],
@@ -94,6 +108,7 @@ def upgrade() -> None:
                 "submitted",
                 "graded",
                 "returned",
+                "excused",
                 name="submissionstatus",
                 native_enum=False,
                 length=40,
@@ -104,6 +119,7 @@ def upgrade() -> None:
         sa.Column("first_submitted_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("score", sa.Integer(), nullable=True),
         sa.Column("comment", sa.Text(), nullable=False),
+        sa.Column("decided_by", sa.Uuid(), nullable=True),
         sa.Column("extended_due_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("remind_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("has_open_question", sa.Boolean(), nullable=False),
@@ -121,9 +137,15 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(
             ["student_id"], ["users.id"], name=op.f("fk_submissions_student_id")
         ),
+        sa.ForeignKeyConstraint(
+            ["decided_by"], ["users.id"], name=op.f("fk_submissions_decided_by")
+        ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_submissions")),
         sa.UniqueConstraint(
-            "assignment_id", "student_id", name=op.f("uq_submissions_assignment_id_student_id")
+            "assignment_id",
+            "student_id",
+            name=op.f("uq_submissions_assignment_id_student_id"),
+            postgresql_include=["status", "score"],
         ),
     )
     op.create_index(

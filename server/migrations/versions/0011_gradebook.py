@@ -193,7 +193,8 @@ def upgrade() -> None:
     op.create_table(
         "report_corrections",
         sa.Column("id", sa.Uuid(), nullable=False),
-        sa.Column("entry_id", sa.Uuid(), nullable=False),
+        sa.Column("class_id", sa.Uuid(), nullable=False),
+        sa.Column("student_id", sa.Uuid(), nullable=False),
         sa.Column("old_score", sa.Integer(), nullable=True),
         sa.Column(
             "old_flag",
@@ -215,15 +216,21 @@ def upgrade() -> None:
             ["corrected_by"], ["users.id"], name=op.f("fk_report_corrections_corrected_by")
         ),
         sa.ForeignKeyConstraint(
-            ["entry_id"],
-            ["report_entries.id"],
-            name=op.f("fk_report_corrections_entry_id"),
+            ["class_id"],
+            ["classes.id"],
+            name=op.f("fk_report_corrections_class_id"),
             ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["student_id"], ["users.id"], name=op.f("fk_report_corrections_student_id")
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_report_corrections")),
     )
     op.create_index(
-        op.f("ix_report_corrections_entry_id"), "report_corrections", ["entry_id"], unique=False
+        op.f("ix_report_corrections_class_id_corrected_at_id"),
+        "report_corrections",
+        ["class_id", "corrected_at", "id"],
+        unique=False,
     )
 
 

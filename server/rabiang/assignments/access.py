@@ -1,37 +1,60 @@
+from functools import cache
 from typing import Annotated
 from uuid import UUID
 
 from fastapi import Path
-from sqlalchemy import select
+from sqlalchemy import Select, Uuid, bindparam, select
 from sqlalchemy.dialects.postgresql import insert
 
 from rabiang.assignments.errors import AssignmentErrorCode
 from rabiang.assignments.models import Assignment, Submission, SubmissionStatus
-from rabiang.classes.access import ClassAccess, build_class_access, build_visible_class_filter
-from rabiang.classes.models import SchoolClass
+from rabiang.classes.access import (
+    ClassAccess,
+    build_class_access,
+    build_role_filter,
+    get_required_role,
+)
+from rabiang.classes.models import ClassRole, SchoolClass
+from rabiang.classes.parameters import STUDENT_ID, get_caller_parameters
 from rabiang.core.errors import ConflictError, NotFoundError
 from rabiang.core.unit_of_work import UnitOfWork
 from rabiang.organisations.caller import Caller
-from rabiang.organisations.permissions import Permission
 
 AssignmentId = Annotated[UUID, Path(alias="assignmentId")]
 StudentId = Annotated[UUID, Path(alias="studentId")]
+
+ASSIGNMENT_ID = bindparam("assignment_id", type_=Uuid)
+INSERT_EMPTY_SUBMISSION = (
+    insert(Submission).values(status=SubmissionStatus.UNSUBMITTED).on_conflict_do_nothing()
+)
+LOCK_SUBMISSION = (
+    select(Submission)
+    .where(Submission.assignment_id == ASSIGNMENT_ID, Submission.student_id == STUDENT_ID)
+    .with_for_update()
+)
+
+
+@cache
+def select_visible_assignment(
+    role: ClassRole | None, lock: bool
+) -> Select[Assignment, SchoolClass]:
+    statement = (
+        select(Assignment, SchoolClass)
+        .join(SchoolClass, SchoolClass.id == Assignment.class_id)
+        .where(Assignment.id == ASSIGNMENT_ID, build_role_filter(role))
+    )
+    if role is ClassRole.STUDENT:
+        statement = statement.where(Assignment.posted_at.is_not(None))
+    return statement.with_for_update(of=Assignment, key_share=True) if lock else statement
 
 
 async def get_visible_assignment(
     uow: UnitOfWork, caller: Caller, assignment_id: UUID, *, lock: bool = False
 ) -> tuple[Assignment, ClassAccess]:
     """`lock` holds off teachers' other writes to the assignment until the commit."""
-    statement = (
-        select(Assignment, SchoolClass)
-        .join(SchoolClass, SchoolClass.id == Assignment.class_id)
-        .where(Assignment.id == assignment_id, build_visible_class_filter(caller))
-    )
-    if not caller.has_permission(Permission.TEACH):
-        statement = statement.where(Assignment.posted_at.is_not(None))
-    if lock:
-        statement = statement.with_for_update(of=Assignment, key_share=True)
-    row = (await uow.session.execute(statement)).one_or_none()
+    statement = select_visible_assignment(get_required_role(caller), lock)
+    parameters = {**get_caller_parameters(caller), "assignment_id": assignment_id}
+    row = (await uow.session.execute(statement, parameters)).one_or_none()
     if row is None:
         raise NotFoundError(f"assignment_id={assignment_id} not found")
     return row.Assignment, build_class_access(caller, row.SchoolClass)
@@ -58,9 +81,5 @@ def require_posted(assignment: Assignment) -> None:
 async def lock_submission(uow: UnitOfWork, assignment_id: UUID, student_id: UUID) -> Submission:
     """Return the student's row, locked. It is created if needed, so that there is one to lock."""
     key = {"assignment_id": assignment_id, "student_id": student_id}
-    await uow.session.execute(
-        insert(Submission)
-        .values(**key, status=SubmissionStatus.UNSUBMITTED)
-        .on_conflict_do_nothing()
-    )
-    return (await uow.session.scalars(select(Submission).filter_by(**key).with_for_update())).one()
+    await uow.session.execute(INSERT_EMPTY_SUBMISSION, [key])
+    return (await uow.session.scalars(LOCK_SUBMISSION, key)).one()

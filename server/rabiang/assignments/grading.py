@@ -13,12 +13,15 @@ from rabiang.assignments.schemas import (
     SubmissionFeedback,
     SubmissionGrade,
 )
+from rabiang.assignments.status import SETTLED_STATUSES
 from rabiang.assignments.tracking import list_versions, load_student_submission
 from rabiang.classes.models import SchoolClass
 from rabiang.classes.roster import require_class_student
 from rabiang.core.errors import ConflictError, InvalidInputError
 from rabiang.core.unit_of_work import UnitOfWork
 from rabiang.organisations.caller import Caller
+
+DECIDED_STATUSES = (*SETTLED_STATUSES, SubmissionStatus.RETURNED)
 
 
 async def lock_student_submission(
@@ -30,22 +33,38 @@ async def lock_student_submission(
     return await lock_submission(uow, assignment_id, student_id), assignment, school_class
 
 
+def is_stale(submission: Submission, caller: Caller, revision: int | None) -> bool:
+    if revision is None:
+        return submission.decided_by not in (None, caller.user_id)
+    return revision != submission.revision
+
+
+def get_ungraded_status(submission: Submission) -> SubmissionStatus:
+    """Return the status that `submission` has without its score or excusal."""
+    if submission.status not in SETTLED_STATUSES:
+        return submission.status
+    has_work = submission.first_submitted_at is not None
+    return SubmissionStatus.SUBMITTED if has_work else SubmissionStatus.UNSUBMITTED
+
+
 def apply_feedback(
     submission: Submission,
+    caller: Caller,
     status: SubmissionStatus,
     score: int | None,
     feedback: SubmissionFeedback,
 ) -> bool:
     """Return False for a repeat, which changes nothing. Refuse a stale `feedback.revision`."""
-    outcome = (status, score, feedback.comment)
+    outcome = (status, score, submission.comment if feedback.comment is None else feedback.comment)
     if (submission.status, submission.score, submission.comment) == outcome:
         return False
-    if feedback.revision not in (None, submission.revision):
+    if is_stale(submission, caller, feedback.revision):
         raise ConflictError(
             AssignmentErrorCode.SUBMISSION_CHANGED,
             f"revision={feedback.revision} is not the current revision={submission.revision}",
         )
     submission.status, submission.score, submission.comment = outcome
+    submission.decided_by = caller.user_id if status in DECIDED_STATUSES else None
     submission.revision += 1
     return True
 
@@ -64,7 +83,7 @@ async def grade_submission(
             field="score",
             params={"maxScore": str(assignment.max_score)},
         )
-    if apply_feedback(submission, SubmissionStatus.GRADED, grade.score, grade):
+    if apply_feedback(submission, caller, SubmissionStatus.GRADED, grade.score, grade):
         await send_notice(uow, Notice.GRADED, assignment, school_class, [student_id])
     return await load_student_submission(uow, caller, school_class, assignment_id, student_id)
 
@@ -83,7 +102,7 @@ async def return_submission(
         raise InvalidInputError(
             AssignmentErrorCode.RETURN_COMMENT_REQUIRED, "comment is empty", field="comment"
         )
-    if apply_feedback(submission, SubmissionStatus.RETURNED, None, feedback):
+    if apply_feedback(submission, caller, SubmissionStatus.RETURNED, None, feedback):
         versions = await list_versions(uow, submission.id)
         if current := next((version for version in versions if not version.is_withdrawn), None):
             current.return_comment = feedback.comment
@@ -95,10 +114,9 @@ async def clear_grade(
     uow: UnitOfWork, caller: Caller, assignment_id: UUID, student_id: UUID, revision: int | None
 ) -> None:
     submission, _, _ = await lock_student_submission(uow, caller, assignment_id, student_id)
-    if submission.status is SubmissionStatus.GRADED:
-        has_work = submission.first_submitted_at is not None
-        status = SubmissionStatus.SUBMITTED if has_work else SubmissionStatus.UNSUBMITTED
-        apply_feedback(submission, status, None, SubmissionFeedback(revision=revision))
+    if submission.status in SETTLED_STATUSES:
+        feedback = SubmissionFeedback(comment="", revision=revision)
+        apply_feedback(submission, caller, get_ungraded_status(submission), None, feedback)
 
 
 async def extend_due_time(

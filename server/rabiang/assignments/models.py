@@ -1,6 +1,6 @@
 from datetime import datetime
 from enum import StrEnum
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint, text
 from sqlalchemy.orm import Mapped, mapped_column
@@ -16,6 +16,7 @@ class SubmissionStatus(StrEnum):
     SUBMITTED = "submitted"
     GRADED = "graded"
     RETURNED = "returned"
+    EXCUSED = "excused"
 
 
 class Assignment(Base):
@@ -23,11 +24,15 @@ class Assignment(Base):
     __table_args__ = (
         Index(None, "class_id", "due_at", "id"),
         Index(None, "class_id", "posted_at", "id"),
+        Index(None, "class_id", "unit", "created_at", "id", postgresql_include=["posted_at"]),
+        Index(None, "group_id", "class_id", unique=True),
         Index(None, "scheduled_at", postgresql_where=text("scheduled_at IS NOT NULL")),
         Index(None, "remind_at", postgresql_where=text("remind_at IS NOT NULL")),
     )
 
     id: Mapped[PrimaryKey]
+    # Shared by the copies of one assignment in several classes.
+    group_id: Mapped[UUID] = mapped_column(default=uuid4)
     class_id: Mapped[UUID] = mapped_column(ForeignKey(SchoolClass.id, ondelete="CASCADE"))
     title: Mapped[str]
     unit: Mapped[str] = mapped_column(default="")
@@ -54,7 +59,8 @@ class Submission(Base):
 
     __tablename__ = "submissions"
     __table_args__ = (
-        UniqueConstraint("assignment_id", "student_id"),
+        # The included columns let classwork count a page's work from the index alone.
+        UniqueConstraint("assignment_id", "student_id", postgresql_include=["status", "score"]),
         CheckConstraint("score >= 0", name="score_not_negative"),
         CheckConstraint("(status = 'graded') = (score IS NOT NULL)", name="scored_when_graded"),
         Index(None, "assignment_id", postgresql_where=text("status = 'submitted'")),
@@ -71,6 +77,8 @@ class Submission(Base):
     first_submitted_at: Mapped[datetime | None]
     score: Mapped[int | None]
     comment: Mapped[str] = mapped_column(default="")
+    # The teacher who graded, returned or excused the work. Null once the student changes it.
+    decided_by: Mapped[UUID | None] = mapped_column(ForeignKey(User.id))
     extended_due_at: Mapped[datetime | None]
     # When a sweep will send the due-soon notification for `extended_due_at`.
     remind_at: Mapped[datetime | None]

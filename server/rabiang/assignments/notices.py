@@ -20,6 +20,7 @@ class Notice(Enum):
     REMINDER = ("ครูเตือนให้ส่งงาน", "Reminder to submit")
     GRADED = ("ครูตรวจงานแล้ว", "Work graded")
     RETURNED = ("ครูส่งงานกลับให้แก้", "Returned for revision")
+    EXCUSED = ("ครูยกเว้นงานนี้ให้แล้ว", "Excused from an assignment")
     QUESTION = ("นักเรียนมีคำถาม", "Question from a student")
     REPLY = ("ข้อความส่วนตัวจากครู", "Private comment from your teacher")
 

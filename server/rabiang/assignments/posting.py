@@ -1,6 +1,6 @@
 """Creating, editing and posting assignments."""
 
-from uuid import UUID, uuid5
+from uuid import UUID, uuid4
 
 from sqlalchemy import func, select
 
@@ -14,7 +14,7 @@ from rabiang.classes.access import get_editable_class
 from rabiang.classes.models import ClassRole, SchoolClass
 from rabiang.classes.roster import list_member_ids
 from rabiang.content.summaries import require_available_lessons
-from rabiang.core.errors import ConflictError
+from rabiang.core.errors import ConflictError, NotFoundError
 from rabiang.core.unit_of_work import UnitOfWork
 from rabiang.files.service import require_attachable_files
 from rabiang.organisations.caller import Caller
@@ -58,47 +58,55 @@ async def apply_posting_choice(
         assignment.scheduled_at = None
     elif request.scheduled_at is None:
         await post_assignment(uow, assignment, school_class)
-    elif uow.now < request.scheduled_at < request.due_at:
+    elif uow.now < request.scheduled_at < assignment.due_at:
         assignment.scheduled_at = request.scheduled_at
     else:
         raise ConflictError(
             AssignmentErrorCode.ASSIGNMENT_SCHEDULE_INVALID,
-            f"scheduled_at={request.scheduled_at} is not between now and due_at={request.due_at}",
+            f"scheduled_at={request.scheduled_at} is not between now and {assignment.due_at}",
             field="scheduledAt",
         )
 
 
 async def insert_assignment(
-    uow: UnitOfWork, caller: Caller, class_id: UUID, assignment_id: UUID, request: AssignmentUpdate
+    uow: UnitOfWork,
+    school_class: SchoolClass,
+    assignment_id: UUID,
+    group_id: UUID,
+    request: AssignmentUpdate,
 ) -> None:
-    school_class = await get_editable_class(uow, caller, class_id)
-    if await uow.session.get(Assignment, assignment_id) is None:
-        assignment = Assignment(
-            **get_field_values(request), id=assignment_id, class_id=class_id, created_at=uow.now
-        )
-        uow.session.add(assignment)
-        await apply_posting_choice(uow, assignment, school_class, request)
+    assignment = Assignment(
+        **get_field_values(request),
+        id=assignment_id,
+        group_id=group_id,
+        class_id=school_class.id,
+        created_at=uow.now,
+    )
+    uow.session.add(assignment)
+    await apply_posting_choice(uow, assignment, school_class, request)
 
 
-async def insert_copies(
-    uow: UnitOfWork, caller: Caller, class_id: UUID, assignment_id: UUID, request: AssignmentUpdate
-) -> None:
-    """A copy's id derives from `assignment_id` and its class, so a retry adds no second copy."""
-    for other_class_id in set(request.other_class_ids) - {class_id}:
-        copy_id = uuid5(assignment_id, str(other_class_id))
-        await insert_assignment(uow, caller, other_class_id, copy_id, request)
+async def list_other_classes(
+    uow: UnitOfWork, caller: Caller, class_id: UUID, request: AssignmentUpdate
+) -> list[SchoolClass]:
+    other_ids = set(request.other_class_ids) - {class_id}
+    return [await get_editable_class(uow, caller, other_id) for other_id in other_ids]
 
 
 async def create_assignment(
     uow: UnitOfWork, caller: Caller, class_id: UUID, request: AssignmentCreate
 ) -> None:
-    await get_editable_class(uow, caller, class_id)
+    school_class = await get_editable_class(uow, caller, class_id)
+    if await uow.session.get(Assignment, request.id):
+        return
     source = None
     if request.source_assignment_id:
         source, _ = await get_visible_assignment(uow, caller, request.source_assignment_id)
     await require_attachable(uow, caller, request, source)
-    await insert_assignment(uow, caller, class_id, request.id, request)
-    await insert_copies(uow, caller, class_id, request.id, request)
+    group_id = uuid4()
+    await insert_assignment(uow, school_class, request.id, group_id, request)
+    for other_class in await list_other_classes(uow, caller, class_id, request):
+        await insert_assignment(uow, other_class, uuid4(), group_id, request)
 
 
 async def require_scores_within(uow: UnitOfWork, assignment_id: UUID, max_score: int) -> None:
@@ -114,20 +122,51 @@ async def require_scores_within(uow: UnitOfWork, assignment_id: UUID, max_score:
         )
 
 
+async def lock_group(uow: UnitOfWork, group_id: UUID) -> dict[UUID, Assignment]:
+    """Return the copies by class id. They lock in id order, so that two edits cannot deadlock."""
+    assignments = await uow.session.scalars(
+        select(Assignment)
+        .where(Assignment.group_id == group_id)
+        .order_by(Assignment.id)
+        .with_for_update(key_share=True)
+        .execution_options(populate_existing=True)
+    )
+    return {assignment.class_id: assignment for assignment in assignments}
+
+
+async def apply_changes(
+    uow: UnitOfWork, assignment: Assignment, school_class: SchoolClass, changes: dict[str, object]
+) -> None:
+    old_due_at = assignment.due_at
+    for name, value in changes.items():
+        setattr(assignment, name, value)
+    await require_scores_within(uow, assignment.id, assignment.max_score)
+    if assignment.posted_at and assignment.due_at != old_due_at:
+        await notify_class(uow, Notice.DUE_CHANGED, assignment, school_class)
+
+
 async def update_assignment(
     uow: UnitOfWork, caller: Caller, assignment_id: UUID, request: AssignmentUpdate
 ) -> None:
-    assignment, school_class = await get_editable_assignment(uow, caller, assignment_id)
-    await require_attachable(uow, caller, request, assignment)
-    await require_scores_within(uow, assignment_id, request.max_score)
-    is_due_changed = request.due_at != assignment.due_at
-    for name, value in get_field_values(request).items():
-        setattr(assignment, name, value)
-    if assignment.posted_at is None:
-        await apply_posting_choice(uow, assignment, school_class, request)
-    elif is_due_changed:
-        await notify_class(uow, Notice.DUE_CHANGED, assignment, school_class)
-    await insert_copies(uow, caller, school_class.id, assignment_id, request)
+    """A copy takes only the fields that changed, so it keeps its own due time, for example."""
+    edited, _ = await get_visible_assignment(uow, caller, assignment_id)
+    edited_class = await get_editable_class(uow, caller, edited.class_id)
+    copies = await lock_group(uow, edited.group_id)
+    if edited.class_id not in copies:
+        raise NotFoundError(f"assignment_id={assignment_id} was deleted")
+    await require_attachable(uow, caller, request, edited)
+    values = get_field_values(request)
+    changes = {name: value for name, value in values.items() if value != getattr(edited, name)}
+    was_posted = edited.posted_at is not None
+    other_classes = await list_other_classes(uow, caller, edited.class_id, request)
+    for school_class in [edited_class, *other_classes]:
+        copy = copies.get(school_class.id)
+        if copy is None:
+            await insert_assignment(uow, school_class, uuid4(), edited.group_id, request)
+            continue
+        await apply_changes(uow, copy, school_class, changes)
+        if not was_posted and copy.posted_at is None:
+            await apply_posting_choice(uow, copy, school_class, request)
 
 
 async def delete_assignment(uow: UnitOfWork, caller: Caller, assignment_id: UUID) -> None:

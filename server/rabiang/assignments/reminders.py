@@ -9,7 +9,7 @@ from rabiang.assignments.models import Assignment, Submission
 from rabiang.assignments.notices import Notice, send_notice
 from rabiang.assignments.schemas import AssignmentReminderResult
 from rabiang.assignments.status import IS_OUTSTANDING, IS_UNSUBMITTED, STUDENT_DUE_AT
-from rabiang.assignments.tracking import select_roster_ids
+from rabiang.assignments.tracking import list_student_ids
 from rabiang.classes.models import SchoolClass
 from rabiang.core.errors import ConflictError
 from rabiang.core.unit_of_work import UnitOfWork
@@ -37,8 +37,7 @@ async def remind_unsubmitted_students(
             f"reminded_at={assignment.reminded_at} is within {MIN_REMINDER_INTERVAL}",
         )
     assignment.reminded_at = uow.now
-    statement = select_roster_ids(school_class, assignment_id).where(IS_UNSUBMITTED)
-    student_ids = list(await uow.session.scalars(statement))
+    student_ids = await list_student_ids(uow, school_class, assignment_id, IS_UNSUBMITTED)
     await send_notice(uow, Notice.REMINDER, assignment, school_class, student_ids)
     return AssignmentReminderResult(reminded_count=len(student_ids))
 
@@ -55,10 +54,12 @@ async def send_due_soon_notices(uow: UnitOfWork) -> None:
     for assignment, school_class in rows.all():
         assignment.remind_at = None
         if school_class.archived_at is None and assignment.due_at > uow.now:
-            student_ids = await uow.session.scalars(
-                select_roster_ids(school_class, assignment.id).where(
-                    IS_OUTSTANDING, Assignment.due_at == STUDENT_DUE_AT
-                )
+            student_ids = await list_student_ids(
+                uow,
+                school_class,
+                assignment.id,
+                IS_OUTSTANDING,
+                Assignment.due_at == STUDENT_DUE_AT,
             )
             await send_notice(uow, Notice.DUE_SOON, assignment, school_class, student_ids)
 
@@ -75,11 +76,12 @@ async def send_extension_due_soon_notices(uow: UnitOfWork) -> None:
     for submission, assignment, school_class in rows.all():
         submission.remind_at = None
         if school_class.archived_at is None:
-            student_ids = await uow.session.scalars(
-                select_roster_ids(school_class, assignment.id).where(
-                    Submission.id == submission.id,
-                    IS_OUTSTANDING,
-                    Submission.extended_due_at > max(assignment.due_at, uow.now),
-                )
+            student_ids = await list_student_ids(
+                uow,
+                school_class,
+                assignment.id,
+                Submission.id == submission.id,
+                IS_OUTSTANDING,
+                Submission.extended_due_at > max(assignment.due_at, uow.now),
             )
             await send_notice(uow, Notice.DUE_SOON, assignment, school_class, student_ids)

@@ -37,6 +37,8 @@ from rabiang.core.pagination import Page, PageQuery
 from rabiang.core.unit_of_work import RequestUnitOfWork
 from rabiang.organisations.caller import RequestCaller
 
+CommentId = Annotated[UUID, Path(alias="commentId")]
+
 router = APIRouter(prefix="/orgs/{orgId}", tags=["assignments"])
 
 
@@ -205,6 +207,19 @@ async def create_private_comment(
     await private_comments.create_private_comment(uow, caller, assignment_id, student_id, body)
 
 
+@router.delete("/assignments/{assignmentId}/comments/{studentId}/{commentId}", status_code=204)
+async def delete_private_comment(
+    uow: RequestUnitOfWork,
+    caller: RequestCaller,
+    assignment_id: AssignmentId,
+    student_id: StudentId,
+    comment_id: CommentId,
+) -> None:
+    await private_comments.delete_private_comment(
+        uow, caller, assignment_id, student_id, comment_id
+    )
+
+
 @router.get("/saved-comments")
 async def list_saved_comments(
     uow: RequestUnitOfWork, caller: RequestCaller
@@ -221,8 +236,6 @@ async def create_saved_comment(
 
 @router.delete("/saved-comments/{commentId}", status_code=204)
 async def delete_saved_comment(
-    uow: RequestUnitOfWork,
-    caller: RequestCaller,
-    comment_id: Annotated[UUID, Path(alias="commentId")],
+    uow: RequestUnitOfWork, caller: RequestCaller, comment_id: CommentId
 ) -> None:
     await saved_comments.delete_saved_comment(uow, caller, comment_id)

@@ -47,7 +47,9 @@ class AssignmentFields(ApiModel):
 class AssignmentUpdate(AssignmentFields):
     is_draft: bool = Field(default=False, description="Ignored once the assignment is posted")
     scheduled_at: Instant | None = Field(default=None, description="Null posts it now")
-    other_class_ids: list[UUID] = Field(default=[], max_length=30, description="Each gets a copy")
+    other_class_ids: list[UUID] = Field(
+        default=[], max_length=30, description="Each gets a copy, or the same changes to its copy"
+    )
 
 
 class AssignmentCreate(AssignmentUpdate):
@@ -64,9 +66,10 @@ class SubmissionCreate(ApiModel):
 
 
 class SubmissionFeedback(ApiModel):
-    comment: ShortText = ""
+    comment: ShortText | None = Field(default=None, description="Null keeps the comment")
     revision: int | None = Field(
-        default=None, description="The revision that the teacher saw. Null skips the check"
+        default=None,
+        description="The revision that the teacher saw. Needed to replace another teacher's grade",
     )
 
 
@@ -87,7 +90,8 @@ class SubmissionVersionDetail(ApiModel):
     return_comment: str
 
 
-class SubmissionSummary(ApiModel):
+class TrackedSubmission(ApiModel):
+    student: ClassStudent
     status: WorkStatus
     due_at: datetime = Field(description="With this student's extension")
     is_extended: bool
@@ -95,10 +99,6 @@ class SubmissionSummary(ApiModel):
     late: bool
     score: int | None
     has_open_question: bool
-
-
-class TrackedSubmission(SubmissionSummary):
-    student: ClassStudent
 
 
 class StudentSubmission(TrackedSubmission):
@@ -127,6 +127,11 @@ class AttachedLesson(ApiModel):
     finished_student_ids: list[UUID] | None = Field(description="For a teacher")
 
 
+class AssignmentCopy(ApiModel):
+    class_id: UUID
+    class_name: str
+
+
 class AssignmentDetail(ApiModel):
     id: UUID
     class_id: UUID
@@ -145,6 +150,7 @@ class AssignmentDetail(ApiModel):
     scheduled_at: datetime | None
     own_submission: StudentSubmission | None = Field(description="For a student")
     progress: AssignmentProgress | None = Field(description="For a teacher")
+    copies: list[AssignmentCopy] = Field(description="In the teacher's other unarchived classes")
     allowed_actions: list[AssignmentAction]
 
 

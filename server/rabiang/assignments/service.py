@@ -1,21 +1,25 @@
+from functools import cache
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import Select, bindparam, select
 
 from rabiang.assignments.access import get_visible_assignment
 from rabiang.assignments.lessons import list_attached_lessons
 from rabiang.assignments.models import Assignment
 from rabiang.assignments.schemas import (
     AssignmentAction,
+    AssignmentCopy,
     AssignmentDetail,
     ReusableAssignment,
     StudentSubmission,
 )
 from rabiang.assignments.status import WorkStatus
+from rabiang.assignments.submissions import is_zero_for_missing_work
 from rabiang.assignments.tracking import load_progress, load_student_submission
-from rabiang.classes.access import ClassAccess, build_visible_class_filter
-from rabiang.classes.models import SchoolClass
-from rabiang.core.pagination import Page, PageQuery, fetch_page
+from rabiang.classes.access import ClassAccess, build_role_filter, get_required_role
+from rabiang.classes.models import ClassRole, SchoolClass
+from rabiang.classes.parameters import CLASS_ID, get_caller_parameters
+from rabiang.core.pagination import Page, PagedStatement, PageQuery
 from rabiang.core.unit_of_work import UnitOfWork
 from rabiang.files.service import load_file_refs, pick_file_refs
 from rabiang.organisations.caller import Caller
@@ -27,6 +31,7 @@ STUDENT_ACTIONS = {
     WorkStatus.RETURNED: [AssignmentAction.SUBMIT],
     WorkStatus.SUBMITTED: [AssignmentAction.WITHDRAW],
     WorkStatus.GRADED: [],
+    WorkStatus.EXCUSED: [],
 }
 
 
@@ -35,11 +40,37 @@ def list_allowed_actions(
 ) -> list[AssignmentAction]:
     if access.school_class.archived_at:
         return []
+    if own_submission and is_zero_for_missing_work(own_submission):
+        return [AssignmentAction.SUBMIT, AssignmentAction.ASK]
     if own_submission:
         return [*STUDENT_ACTIONS[own_submission.status], AssignmentAction.ASK]
     if assignment.posted_at:
         return [AssignmentAction.EDIT, AssignmentAction.GRADE, AssignmentAction.ASK]
     return [AssignmentAction.EDIT]
+
+
+@cache
+def select_copies(role: ClassRole | None) -> Select[UUID, str]:
+    return (
+        select(Assignment.class_id, SchoolClass.name_with_room.label("class_name"))
+        .join(SchoolClass, SchoolClass.id == Assignment.class_id)
+        .where(
+            Assignment.group_id == bindparam("group_id"),
+            Assignment.class_id != CLASS_ID,
+            SchoolClass.archived_at.is_(None),
+            build_role_filter(role),
+        )
+        .order_by("class_name")
+    )
+
+
+async def list_copies(
+    uow: UnitOfWork, caller: Caller, assignment: Assignment
+) -> list[AssignmentCopy]:
+    key = {"group_id": assignment.group_id, "class_id": assignment.class_id}
+    statement = select_copies(get_required_role(caller))
+    rows = await uow.session.execute(statement, {**get_caller_parameters(caller), **key})
+    return list(map(AssignmentCopy.model_validate, rows))
 
 
 async def get_assignment_detail(
@@ -73,15 +104,13 @@ async def get_assignment_detail(
         scheduled_at=assignment.scheduled_at,
         own_submission=own_submission,
         progress=progress,
+        copies=await list_copies(uow, caller, assignment) if access.is_teacher else [],
         allowed_actions=list_allowed_actions(assignment, access, own_submission),
     )
 
 
-async def list_reusable_assignments(
-    uow: UnitOfWork, caller: Caller, query: PageQuery
-) -> Page[ReusableAssignment]:
-    """The assignments of the caller's classes, archived ones included, newest first."""
-    caller.require_permission(Permission.TEACH)
+@cache
+def build_reusable_pages(role: ClassRole | None) -> PagedStatement:
     statement = (
         select(
             Assignment.id,
@@ -91,8 +120,16 @@ async def list_reusable_assignments(
             SchoolClass.learning_area,
         )
         .join(SchoolClass, SchoolClass.id == Assignment.class_id)
-        .where(build_visible_class_filter(caller))
+        .where(build_role_filter(role))
     )
-    sort_key = [Assignment.due_at, Assignment.id]
-    rows, next_cursor = await fetch_page(uow.session, statement, query, sort_key, descending=True)
+    return PagedStatement(statement, [Assignment.due_at, Assignment.id], descending=True)
+
+
+async def list_reusable_assignments(
+    uow: UnitOfWork, caller: Caller, query: PageQuery
+) -> Page[ReusableAssignment]:
+    """The assignments of the caller's classes, archived ones included, newest first."""
+    caller.require_permission(Permission.TEACH)
+    pages = build_reusable_pages(get_required_role(caller))
+    rows, next_cursor = await pages.fetch_page(uow.session, query, **get_caller_parameters(caller))
     return Page(items=list(map(ReusableAssignment.model_validate, rows)), next_cursor=next_cursor)

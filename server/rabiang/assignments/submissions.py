@@ -16,6 +16,11 @@ from rabiang.organisations.caller import Caller
 SUBMITTABLE_STATUSES = (SubmissionStatus.UNSUBMITTED, SubmissionStatus.RETURNED)
 
 
+def is_zero_for_missing_work(submission: Submission | StudentSubmission) -> bool:
+    """Such a zero does not close the assignment: late work replaces it."""
+    return submission.score == 0 and submission.first_submitted_at is None
+
+
 async def lock_own_submission(
     uow: UnitOfWork, caller: Caller, assignment_id: UUID
 ) -> tuple[Submission, SchoolClass]:
@@ -26,13 +31,13 @@ async def lock_own_submission(
 
 
 def add_version(uow: UnitOfWork, submission: Submission, request: SubmissionCreate) -> None:
-    if submission.status not in SUBMITTABLE_STATUSES:
+    if submission.status not in SUBMITTABLE_STATUSES and not is_zero_for_missing_work(submission):
         raise ConflictError(
             AssignmentErrorCode.ALREADY_SUBMITTED, f"the submission has status={submission.status}"
         )
     submission.status = SubmissionStatus.SUBMITTED
     submission.revision += 1
-    submission.comment = ""
+    submission.score, submission.comment, submission.decided_by = None, "", None
     submission.first_submitted_at = submission.first_submitted_at or uow.now
     uow.session.add(
         SubmissionVersion(

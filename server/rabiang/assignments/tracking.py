@@ -1,17 +1,15 @@
 """Reading where students stand in an assignment."""
 
-from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, func, select, true
+from sqlalchemy import ColumnElement, bindparam, func, select, true
 
 from rabiang.accounts.models import User
-from rabiang.assignments.access import get_visible_assignment
+from rabiang.assignments.access import ASSIGNMENT_ID, get_visible_assignment
 from rabiang.assignments.models import Assignment, Submission, SubmissionStatus, SubmissionVersion
 from rabiang.assignments.schemas import (
     AssignmentProgress,
     StudentSubmission,
-    SubmissionSummary,
     SubmissionVersionDetail,
     TrackedSubmission,
     TrackingFilter,
@@ -19,20 +17,22 @@ from rabiang.assignments.schemas import (
 )
 from rabiang.assignments.status import (
     IS_LATE,
+    IS_SETTLED,
     IS_UNSUBMITTED,
     STUDENT_DUE_AT,
     build_submission_join,
     build_work_status,
 )
 from rabiang.classes.models import ClassMember, ClassRole, SchoolClass
+from rabiang.classes.parameters import NOW, STUDENT_ID, Parameters, get_class_parameters
 from rabiang.classes.roster import (
     ROLL_ORDER,
+    SELECT_MEMBER_IDS,
+    SELECT_ROLL,
     build_class_student,
-    select_member_ids,
-    select_students,
 )
 from rabiang.core.errors import NotFoundError
-from rabiang.core.pagination import Page, fetch_page
+from rabiang.core.pagination import Page, PagedStatement
 from rabiang.core.unit_of_work import UnitOfWork
 from rabiang.files.service import load_file_refs, pick_file_refs
 from rabiang.organisations.caller import Caller
@@ -40,7 +40,7 @@ from rabiang.organisations.caller import Caller
 CONDITIONS: dict[TrackingFilter, ColumnElement[bool]] = {
     TrackingFilter.ALL: true(),
     TrackingFilter.WAITING: Submission.status == SubmissionStatus.SUBMITTED,
-    TrackingFilter.GRADED: Submission.status == SubmissionStatus.GRADED,
+    TrackingFilter.GRADED: IS_SETTLED,
     TrackingFilter.LATE: IS_LATE,
     TrackingFilter.UNSUBMITTED: IS_UNSUBMITTED,
     TrackingFilter.RETURNED: Submission.status == SubmissionStatus.RETURNED,
@@ -58,42 +58,68 @@ SUBMISSION_COLUMNS = (
     func.coalesce(Submission.comment, "").label("comment"),
 )
 
+# These statements are bound by `get_work_parameters`.
+SELECT_ROLL_SUBMISSIONS = (
+    SELECT_ROLL.add_columns(*SUBMISSION_COLUMNS, build_work_status(NOW).label("status"))
+    .join(Assignment, Assignment.id == ASSIGNMENT_ID)
+    .outerjoin(Submission, build_submission_join(User.id))
+)
+SELECT_STUDENT_SUBMISSION = SELECT_ROLL_SUBMISSIONS.where(User.id == STUDENT_ID)
+TRACKING_PAGES = {
+    name: PagedStatement(SELECT_ROLL_SUBMISSIONS.where(condition), ROLL_ORDER)
+    for name, condition in CONDITIONS.items()
+}
+SELECT_QUEUES = {
+    name: SELECT_ROLL_SUBMISSIONS.where(condition).with_only_columns(User.id).order_by(*ROLL_ORDER)
+    for name, condition in CONDITIONS.items()
+}
+# The class's student ids, joined so that `CONDITIONS` apply.
+SELECT_ROSTER_IDS = (
+    SELECT_MEMBER_IDS[ClassRole.STUDENT]
+    .join(Assignment, Assignment.id == ASSIGNMENT_ID)
+    .outerjoin(Submission, build_submission_join(ClassMember.user_id))
+)
+SELECT_PROGRESS = SELECT_ROSTER_IDS.with_only_columns(
+    func.count().label("student_count"),
+    func.count().filter(CONDITIONS[TrackingFilter.WAITING]).label("waiting_count"),
+    func.count().filter(CONDITIONS[TrackingFilter.GRADED]).label("graded_count"),
+    func.count().filter(CONDITIONS[TrackingFilter.LATE]).label("late_count"),
+    func.count().filter(CONDITIONS[TrackingFilter.UNSUBMITTED]).label("unsubmitted_count"),
+    func.count().filter(CONDITIONS[TrackingFilter.RETURNED]).label("returned_count"),
+    func.count().filter(CONDITIONS[TrackingFilter.QUESTIONS]).label("question_count"),
+    func.round(func.avg(Submission.score), 1).label("average_score"),
+)
+SELECT_VERSIONS = (
+    select(SubmissionVersion)
+    .where(SubmissionVersion.submission_id == bindparam("submission_id"))
+    .order_by(SubmissionVersion.revision.desc())
+)
 
-def select_roster_submissions(
+
+def get_work_parameters(
     uow: UnitOfWork, school_class: SchoolClass, assignment_id: UUID
-) -> Select[*tuple[Any, ...]]:
-    """Each student of the class, in roll order, with `SUBMISSION_COLUMNS` and `status`."""
-    return (
-        select_students(school_class)
-        .add_columns(*SUBMISSION_COLUMNS, build_work_status(uow.now).label("status"))
-        .join(Assignment, Assignment.id == assignment_id)
-        .outerjoin(Submission, build_submission_join(User.id))
-    )
+) -> Parameters:
+    return {**get_class_parameters(school_class), "assignment_id": assignment_id, "now": uow.now}
 
 
-def select_roster_ids(school_class: SchoolClass, assignment_id: UUID) -> Select[UUID]:
-    """The class's student ids, joined so that `CONDITIONS` apply. It has no order."""
-    return (
-        select_member_ids(school_class.org_id, school_class.id, ClassRole.STUDENT)
-        .join(Assignment, Assignment.id == assignment_id)
-        .outerjoin(Submission, build_submission_join(ClassMember.user_id))
-    )
+async def list_student_ids(
+    uow: UnitOfWork,
+    school_class: SchoolClass,
+    assignment_id: UUID,
+    *conditions: ColumnElement[bool],
+) -> list[UUID]:
+    """`conditions` are on `Assignment` and each student's outer-joined `Submission`."""
+    parameters = get_work_parameters(uow, school_class, assignment_id)
+    return list(await uow.session.scalars(SELECT_ROSTER_IDS.where(*conditions), parameters))
 
 
 async def load_progress(
     uow: UnitOfWork, school_class: SchoolClass, assignment_id: UUID
 ) -> AssignmentProgress:
-    statement = select_roster_ids(school_class, assignment_id).with_only_columns(
-        func.count().label("student_count"),
-        func.count().filter(CONDITIONS[TrackingFilter.WAITING]).label("waiting_count"),
-        func.count().filter(CONDITIONS[TrackingFilter.GRADED]).label("graded_count"),
-        func.count().filter(CONDITIONS[TrackingFilter.LATE]).label("late_count"),
-        func.count().filter(CONDITIONS[TrackingFilter.UNSUBMITTED]).label("unsubmitted_count"),
-        func.count().filter(CONDITIONS[TrackingFilter.RETURNED]).label("returned_count"),
-        func.count().filter(CONDITIONS[TrackingFilter.QUESTIONS]).label("question_count"),
-        func.round(func.avg(Submission.score), 1).label("average_score"),
+    parameters = get_work_parameters(uow, school_class, assignment_id)
+    return AssignmentProgress.model_validate(
+        (await uow.session.execute(SELECT_PROGRESS, parameters)).one()
     )
-    return AssignmentProgress.model_validate((await uow.session.execute(statement)).one())
 
 
 async def list_tracked_submissions(
@@ -101,14 +127,11 @@ async def list_tracked_submissions(
 ) -> Page[TrackedSubmission]:
     _, access = await get_visible_assignment(uow, caller, assignment_id)
     access.require_teacher()
-    statement = select_roster_submissions(uow, access.school_class, assignment_id)
-    statement = statement.where(CONDITIONS[query.filter]).order_by(None)
-    rows, next_cursor = await fetch_page(uow.session, statement, query, ROLL_ORDER)
+    parameters = get_work_parameters(uow, access.school_class, assignment_id)
+    pages = TRACKING_PAGES[query.filter]
+    rows, next_cursor = await pages.fetch_page(uow.session, query, **parameters)
     items = [
-        TrackedSubmission(
-            **dict(SubmissionSummary.model_validate(row)), student=build_class_student(caller, row)
-        )
-        for row in rows
+        TrackedSubmission(**row._asdict(), student=build_class_student(caller, row)) for row in rows
     ]
     return Page(items=items, next_cursor=next_cursor)
 
@@ -118,21 +141,15 @@ async def list_queue_student_ids(
 ) -> list[UUID]:
     _, access = await get_visible_assignment(uow, caller, assignment_id)
     access.require_teacher()
-    statement = select_roster_submissions(uow, access.school_class, assignment_id)
-    statement = statement.where(CONDITIONS[tracking_filter]).with_only_columns(User.id)
-    return list(await uow.session.scalars(statement))
+    parameters = get_work_parameters(uow, access.school_class, assignment_id)
+    return list(await uow.session.scalars(SELECT_QUEUES[tracking_filter], parameters))
 
 
 async def list_versions(uow: UnitOfWork, submission_id: UUID | None) -> list[SubmissionVersion]:
     """Newest first."""
     if submission_id is None:
         return []
-    versions = await uow.session.scalars(
-        select(SubmissionVersion)
-        .where(SubmissionVersion.submission_id == submission_id)
-        .order_by(SubmissionVersion.revision.desc())
-    )
-    return list(versions)
+    return list(await uow.session.scalars(SELECT_VERSIONS, {"submission_id": submission_id}))
 
 
 async def load_student_submission(
@@ -143,18 +160,16 @@ async def load_student_submission(
     student_id: UUID,
 ) -> StudentSubmission:
     """`caller` must be that student or a teacher of the class."""
-    statement = select_roster_submissions(uow, school_class, assignment_id)
-    row = (await uow.session.execute(statement.where(User.id == student_id))).one_or_none()
+    parameters = {**get_work_parameters(uow, school_class, assignment_id), "student_id": student_id}
+    row = (await uow.session.execute(SELECT_STUDENT_SUBMISSION, parameters)).one_or_none()
     if row is None:
         raise NotFoundError(f"student_id={student_id} is not in class_id={school_class.id}")
     versions = await list_versions(uow, row.submission_id)
     file_ids = [file_id for version in versions for file_id in version.file_ids]
     file_refs = await load_file_refs(uow, caller, file_ids)
     return StudentSubmission(
-        **dict(SubmissionSummary.model_validate(row)),
+        **row._asdict(),
         student=build_class_student(caller, row),
-        revision=row.revision,
-        comment=row.comment,
         versions=[
             SubmissionVersionDetail(
                 id=version.id,

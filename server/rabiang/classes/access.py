@@ -1,12 +1,14 @@
 from dataclasses import dataclass
+from functools import cache
 from typing import Annotated
 from uuid import UUID
 
 from fastapi import Path
-from sqlalchemy import ColumnElement, and_, exists, select
+from sqlalchemy import ColumnElement, Select, SQLColumnExpression, and_, exists, select
 
 from rabiang.classes.errors import ClassErrorCode
 from rabiang.classes.models import ClassMember, ClassRole, SchoolClass
+from rabiang.classes.parameters import CLASS_ID, ORG_ID, USER_ID, get_caller_parameters
 from rabiang.core.errors import ConflictError, ForbiddenError, NotFoundError
 from rabiang.core.unit_of_work import UnitOfWork
 from rabiang.organisations.caller import Caller
@@ -37,19 +39,41 @@ class ClassAccess:
             )
 
 
-def build_visible_class_filter(caller: Caller) -> ColumnElement[bool]:
-    """Condition on `SchoolClass` for the classes that `caller` may see."""
-    is_in_organisation = SchoolClass.org_id == caller.org_id
+def get_required_role(caller: Caller) -> ClassRole | None:
+    """Return the role that `caller` needs in a class to see it, or None if they see every class.
+
+    It must match the organisation role, so that a role change applies at once.
+    """
     if caller.has_permission(Permission.MANAGE_ALL_CLASSES):
+        return None
+    return ClassRole.TEACHER if caller.has_permission(Permission.TEACH) else ClassRole.STUDENT
+
+
+def build_role_filter(
+    role: ClassRole | None,
+    org_id: UUID | SQLColumnExpression[UUID] = ORG_ID,
+    user_id: UUID | SQLColumnExpression[UUID] = USER_ID,
+) -> ColumnElement[bool]:
+    """Condition on `SchoolClass`. By default it is bound by `get_caller_parameters`."""
+    is_in_organisation = SchoolClass.org_id == org_id
+    if role is None:
         return is_in_organisation
-    # The class role must match the organisation role, so that a role change applies at once.
-    role = ClassRole.TEACHER if caller.has_permission(Permission.TEACH) else ClassRole.STUDENT
     is_member = exists().where(
         ClassMember.class_id == SchoolClass.id,
-        ClassMember.user_id == caller.user_id,
+        ClassMember.user_id == user_id,
         ClassMember.role == role,
     )
     return and_(is_in_organisation, is_member.correlate(SchoolClass))
+
+
+def build_visible_class_filter(caller: Caller) -> ColumnElement[bool]:
+    """Condition on `SchoolClass` for the classes that `caller` may see."""
+    return build_role_filter(get_required_role(caller), caller.org_id, caller.user_id)
+
+
+@cache
+def select_visible_class(role: ClassRole | None) -> Select[SchoolClass]:
+    return select(SchoolClass).where(SchoolClass.id == CLASS_ID, build_role_filter(role))
 
 
 def build_class_access(caller: Caller, visible_class: SchoolClass) -> ClassAccess:
@@ -59,7 +83,8 @@ def build_class_access(caller: Caller, visible_class: SchoolClass) -> ClassAcces
 
 async def get_class_access(uow: UnitOfWork, caller: Caller, class_id: UUID) -> ClassAccess:
     school_class = await uow.session.scalar(
-        select(SchoolClass).where(SchoolClass.id == class_id, build_visible_class_filter(caller))
+        select_visible_class(get_required_role(caller)),
+        {**get_caller_parameters(caller), "class_id": class_id},
     )
     if school_class is None:
         raise NotFoundError(f"class_id={class_id} not found")
@@ -72,3 +97,10 @@ async def get_editable_class(uow: UnitOfWork, caller: Caller, class_id: UUID) ->
     access.require_teacher()
     access.require_unarchived()
     return access.school_class
+
+
+async def lock_class(uow: UnitOfWork, class_id: UUID) -> None:
+    """Serialise the writes that validate against the class's roster, roll calls or gradebook."""
+    await uow.session.execute(
+        select(SchoolClass.id).where(SchoolClass.id == class_id).with_for_update(key_share=True)
+    )

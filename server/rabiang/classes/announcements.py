@@ -1,7 +1,7 @@
 from collections.abc import Collection
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import ARRAY, Uuid, any_, bindparam, func, select
 
 from rabiang.accounts.models import User
 from rabiang.classes.access import (
@@ -28,6 +28,12 @@ from rabiang.organisations.caller import Caller
 from rabiang.organisations.people import PERSON_COLUMNS, build_person
 
 NOTIFICATION_BODY_LENGTH = 140
+COMMENT_COUNT = select(func.count()).where(AnnouncementComment.announcement_id == Announcement.id)
+SELECT_DETAILS = (
+    select(Announcement, COMMENT_COUNT.label("comment_count"), *PERSON_COLUMNS)
+    .join(User, User.id == Announcement.author_id)
+    .where(Announcement.id == any_(bindparam("announcement_ids", type_=ARRAY(Uuid))))
+)
 
 
 async def get_visible_announcement(
@@ -65,14 +71,7 @@ async def load_announcement_details(
     """Load announcements of `access.school_class`, in two statements."""
     if not announcement_ids:
         return {}
-    comment_count = select(func.count()).where(
-        AnnouncementComment.announcement_id == Announcement.id
-    )
-    result = await uow.session.execute(
-        select(Announcement, comment_count.label("comment_count"), *PERSON_COLUMNS)
-        .join(User, User.id == Announcement.author_id)
-        .where(Announcement.id.in_(announcement_ids))
-    )
+    result = await uow.session.execute(SELECT_DETAILS, {"announcement_ids": announcement_ids})
     rows = result.all()
     file_ids = [file_id for row in rows for file_id in row.Announcement.file_ids]
     file_refs = await load_file_refs(uow, caller, file_ids)

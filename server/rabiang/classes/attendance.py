@@ -1,20 +1,18 @@
 """Attendance figures from roll calls. The functions here do not check access."""
 
-from collections.abc import Collection
 from dataclasses import dataclass, field
 from datetime import date
 from enum import StrEnum
-from fractions import Fraction
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import ARRAY, Uuid, any_, bindparam, func, or_, select
 
 from rabiang.classes.models import RollCall, RollCallMark, RollCallStatus
 from rabiang.core.unit_of_work import UnitOfWork
 
 ATTENDED_STATUSES = (RollCallStatus.PRESENT, RollCallStatus.LATE)
-MIN_ATTENDANCE_RATE = Fraction(80, 100)
-WARNING_ATTENDANCE_RATE = Fraction(85, 100)
+MIN_ATTENDANCE_PERCENT = 80
+WARNING_ATTENDANCE_PERCENT = 85
 
 
 class AttendanceStanding(StrEnum):
@@ -37,9 +35,9 @@ class PeriodCounts:
 
     @property
     def standing(self) -> AttendanceStanding:
-        if self.attended < self.total * MIN_ATTENDANCE_RATE:
+        if self.attended * 100 < self.total * MIN_ATTENDANCE_PERCENT:
             return AttendanceStanding.BELOW_MINIMUM
-        if self.attended < self.total * WARNING_ATTENDANCE_RATE:
+        if self.attended * 100 < self.total * WARNING_ATTENDANCE_PERCENT:
             return AttendanceStanding.NEAR_MINIMUM
         return AttendanceStanding.SUFFICIENT
 
@@ -50,26 +48,31 @@ class PeriodMarks:
     status_by_student_id: dict[UUID, RollCallStatus] = field(default_factory=dict)
 
 
+SELECT_PERIOD_COUNTS = (
+    select(
+        RollCall.class_id,
+        RollCallMark.student_id,
+        func.count().filter(or_(*(RollCallMark.status == status for status in ATTENDED_STATUSES))),
+        func.count(),
+    )
+    .join(RollCallMark, RollCallMark.roll_call_id == RollCall.id)
+    .where(
+        RollCall.class_id == any_(bindparam("class_ids", type_=ARRAY(Uuid))),
+        RollCallMark.student_id == any_(bindparam("student_ids", type_=ARRAY(Uuid))),
+    )
+    .group_by(RollCall.class_id, RollCallMark.student_id)
+)
+
+
 async def count_attended_periods(
-    uow: UnitOfWork, class_ids: Collection[UUID], student_id: UUID | None = None
+    uow: UnitOfWork, class_ids: list[UUID], student_ids: list[UUID]
 ) -> dict[tuple[UUID, UUID], PeriodCounts]:
     """Return counts by (class_id, student_id), in one statement. No marks means no entry."""
-    statement = (
-        select(
-            RollCall.class_id,
-            RollCallMark.student_id,
-            func.count().filter(RollCallMark.status.in_(ATTENDED_STATUSES)).label("attended"),
-            func.count().label("total"),
-        )
-        .join(RollCallMark, RollCallMark.roll_call_id == RollCall.id)
-        .where(RollCall.class_id.in_(class_ids))
-        .group_by(RollCall.class_id, RollCallMark.student_id)
-    )
-    if student_id:
-        statement = statement.where(RollCallMark.student_id == student_id)
+    parameters = {"class_ids": class_ids, "student_ids": student_ids}
+    rows = await uow.session.execute(SELECT_PERIOD_COUNTS, parameters)
     return {
-        (row.class_id, row.student_id): PeriodCounts(row.attended, row.total)
-        for row in await uow.session.execute(statement)
+        (class_id, student_id): PeriodCounts(attended, total)
+        for class_id, student_id, attended, total in rows
     }
 
 

@@ -8,3 +8,4 @@ class ClassErrorCode(StrEnum):
     CLASS_RESOURCE_LIMIT = "class_resource_limit"
     ANNOUNCEMENT_EMPTY = "announcement_empty"
     ROLL_CALL_IN_FUTURE = "roll_call_in_future"
+    ROLL_CALL_DATE_TAKEN = "roll_call_date_taken"

@@ -31,9 +31,10 @@ class RollCallStatus(StrEnum):
 
 class SchoolClass(Base):
     __tablename__ = "classes"
+    __table_args__ = (Index(None, "org_id", "name"),)
 
     id: Mapped[PrimaryKey]
-    org_id: Mapped[UUID] = mapped_column(ForeignKey(Organisation.id), index=True)
+    org_id: Mapped[UUID] = mapped_column(ForeignKey(Organisation.id))
     term_id: Mapped[UUID] = mapped_column(ForeignKey(Term.id))
     homeroom_id: Mapped[UUID | None] = mapped_column(ForeignKey(Homeroom.id, ondelete="SET NULL"))
     # The numbered title, such as "คณิตศาสตร์ 4". `subject` is the same across terms.
@@ -84,13 +85,13 @@ class RollCallMark(Base):
     roll_call_id: Mapped[UUID] = mapped_column(
         ForeignKey(RollCall.id, ondelete="CASCADE"), primary_key=True
     )
-    student_id: Mapped[UUID] = mapped_column(ForeignKey(User.id), primary_key=True, index=True)
+    student_id: Mapped[UUID] = mapped_column(ForeignKey(User.id), primary_key=True)
     status: Mapped[RollCallStatus]
 
 
 class Announcement(Base):
     __tablename__ = "announcements"
-    __table_args__ = (Index(None, "class_id", "created_at", "id"),)
+    __table_args__ = (Index(None, "class_id", "is_pinned", "created_at", "id"),)
 
     id: Mapped[PrimaryKey]
     class_id: Mapped[UUID] = mapped_column(ForeignKey(SchoolClass.id, ondelete="CASCADE"))

@@ -1,17 +1,19 @@
+from datetime import date
 from uuid import UUID
 
-from sqlalchemy import Label, and_, delete, func, select
+from sqlalchemy import Label, and_, delete, exists, func, select
 from sqlalchemy.dialects.postgresql import insert
 
 from rabiang.accounts.models import User
-from rabiang.classes.access import get_class_access, get_editable_class
+from rabiang.classes.access import get_class_access, get_editable_class, lock_class
 from rabiang.classes.errors import ClassErrorCode
 from rabiang.classes.models import ClassRole, RollCall, RollCallMark, RollCallStatus
+from rabiang.classes.parameters import CLASS_ID
 from rabiang.classes.roster import build_class_student, list_member_ids, select_students
 from rabiang.classes.schemas import RollCallDetail, RollCallEntry, RollCallSave, RollCallSummary
 from rabiang.core.clock import get_local_date
 from rabiang.core.errors import ConflictError, NotFoundError
-from rabiang.core.pagination import Page, PageQuery, fetch_page
+from rabiang.core.pagination import Page, PagedStatement, PageQuery
 from rabiang.core.unit_of_work import UnitOfWork
 from rabiang.organisations.caller import Caller
 
@@ -24,15 +26,20 @@ def select_mark_count(status: RollCallStatus) -> Label[int]:
     )
 
 
+ROLL_CALL_PAGES = PagedStatement(
+    select(RollCall.id, RollCall.held_on, *map(select_mark_count, RollCallStatus)).where(
+        RollCall.class_id == CLASS_ID
+    ),
+    [RollCall.held_on, RollCall.created_at, RollCall.id],
+    descending=True,
+)
+
+
 async def list_roll_calls(
     uow: UnitOfWork, caller: Caller, class_id: UUID, query: PageQuery
 ) -> Page[RollCallSummary]:
     (await get_class_access(uow, caller, class_id)).require_teacher()
-    statement = select(
-        RollCall.id, RollCall.held_on, *map(select_mark_count, RollCallStatus)
-    ).where(RollCall.class_id == class_id)
-    sort_key = [RollCall.held_on, RollCall.created_at, RollCall.id]
-    rows, next_cursor = await fetch_page(uow.session, statement, query, sort_key, descending=True)
+    rows, next_cursor = await ROLL_CALL_PAGES.fetch_page(uow.session, query, class_id=class_id)
     return Page(items=list(map(RollCallSummary.model_validate, rows)), next_cursor=next_cursor)
 
 
@@ -58,6 +65,15 @@ async def get_roll_call_detail(
     return RollCallDetail(id=roll_call.id, held_on=roll_call.held_on, entries=entries)
 
 
+async def require_free_date(uow: UnitOfWork, class_id: UUID, held_on: date) -> None:
+    is_taken = exists().where(RollCall.class_id == class_id, RollCall.held_on == held_on)
+    if await uow.session.scalar(select(is_taken)):
+        raise ConflictError(
+            ClassErrorCode.ROLL_CALL_DATE_TAKEN,
+            f"held_on={held_on} has a roll call, and is_extra_period is false",
+        )
+
+
 async def save_roll_call(
     uow: UnitOfWork, caller: Caller, class_id: UUID, roll_call_id: UUID, request: RollCallSave
 ) -> None:
@@ -71,7 +87,10 @@ async def save_roll_call(
         )
     student_ids = set(await list_member_ids(uow, school_class, ClassRole.STUDENT))
     statuses: dict[UUID, RollCallStatus] = {}
+    await lock_class(uow, class_id)
     roll_call = await uow.session.get(RollCall, roll_call_id)
+    if not request.is_extra_period and (roll_call is None or roll_call.held_on != request.held_on):
+        await require_free_date(uow, class_id, request.held_on)
     if roll_call is None:
         roll_call = RollCall(id=roll_call_id, class_id=class_id, created_at=uow.now)
         uow.session.add(roll_call)

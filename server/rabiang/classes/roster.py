@@ -6,17 +6,18 @@ from sqlalchemy import Select, SQLColumnExpression, and_, delete, func, literal,
 from sqlalchemy.dialects.postgresql import insert
 
 from rabiang.accounts.models import User
-from rabiang.classes.access import get_class_access, get_editable_class
+from rabiang.classes.access import get_class_access, get_editable_class, lock_class
 from rabiang.classes.attendance import PeriodCounts, count_attended_periods
 from rabiang.classes.errors import ClassErrorCode
 from rabiang.classes.models import ClassMember, ClassRole, SchoolClass
+from rabiang.classes.parameters import CLASS_ID, ORG_ID, STUDENT_ID, TERM_ID, get_class_parameters
 from rabiang.classes.schemas import (
-    ClassAttendanceSummary,
     ClassRoster,
     ClassRosterStudent,
     ClassStudent,
 )
 from rabiang.core.errors import ConflictError, NotFoundError
+from rabiang.core.pagination import AnySelect, PagedStatement, PageQuery
 from rabiang.core.unit_of_work import UnitOfWork
 from rabiang.organisations.caller import Caller
 from rabiang.organisations.models import Membership, MembershipStatus, Role
@@ -51,71 +52,84 @@ def select_member_ids(
     )
 
 
-def select_students(school_class: SchoolClass) -> Select[*tuple[Any, ...]]:
-    """`PERSON_COLUMNS` and `roll_number` of the class's students, in roll order."""
-    academic_year = select(Term.academic_year).where(Term.id == school_class.term_id)
+def select_roll(
+    org_id: UUID | SQLColumnExpression[UUID],
+    class_id: UUID | SQLColumnExpression[UUID],
+    term_id: UUID | SQLColumnExpression[UUID],
+) -> AnySelect:
+    """`PERSON_COLUMNS` and `roll_number` of the class's students, in no order."""
+    academic_year = select(Term.academic_year).where(Term.id == term_id)
     is_enrolled_that_year = and_(
-        Enrolment.org_id == school_class.org_id,
+        Enrolment.org_id == org_id,
         Enrolment.student_id == User.id,
         Enrolment.academic_year == academic_year.scalar_subquery(),
     )
-    student_ids = select_member_ids(school_class.org_id, school_class.id, ClassRole.STUDENT)
     return (
         select(*PERSON_COLUMNS, Enrolment.roll_number)
         .select_from(User)
         .outerjoin(Enrolment, is_enrolled_that_year)
         .outerjoin(Homeroom, Homeroom.id == Enrolment.homeroom_id)
-        .where(User.id.in_(student_ids))
-        .order_by(*ROLL_ORDER)
+        .where(User.id.in_(select_member_ids(org_id, class_id, ClassRole.STUDENT)))
     )
+
+
+def select_students(school_class: SchoolClass) -> AnySelect:
+    """`select_roll` in roll order."""
+    roll = select_roll(school_class.org_id, school_class.id, school_class.term_id)
+    return roll.order_by(*ROLL_ORDER)
+
+
+# These are bound by `get_class_parameters`.
+SELECT_ROLL = select_roll(ORG_ID, CLASS_ID, TERM_ID)
+SELECT_MEMBER_IDS = {role: select_member_ids(ORG_ID, CLASS_ID, role) for role in ClassRole}
+SELECT_STUDENT_ID = SELECT_MEMBER_IDS[ClassRole.STUDENT].where(ClassMember.user_id == STUDENT_ID)
+SELECT_TEACHERS = (
+    select(*PERSON_COLUMNS)
+    .where(User.id.in_(SELECT_MEMBER_IDS[ClassRole.TEACHER]))
+    .order_by(User.sort_name)
+)
+ROLL_PAGES = PagedStatement(SELECT_ROLL, ROLL_ORDER)
 
 
 def build_class_student(caller: Caller, row: Any) -> ClassStudent:
     """`row` comes from `select_students`."""
-    return ClassStudent(**dict(build_person(caller, row)), roll_number=row.roll_number)
+    return ClassStudent(**vars(build_person(caller, row)), roll_number=row.roll_number)
 
 
 async def list_member_ids(
     uow: UnitOfWork, school_class: SchoolClass, role: ClassRole
 ) -> list[UUID]:
-    statement = select_member_ids(school_class.org_id, school_class.id, role)
-    return list(await uow.session.scalars(statement))
+    parameters = get_class_parameters(school_class)
+    return list(await uow.session.scalars(SELECT_MEMBER_IDS[role], parameters))
 
 
 async def require_class_student(
     uow: UnitOfWork, school_class: SchoolClass, student_id: UUID
 ) -> None:
-    student_ids = select_member_ids(school_class.org_id, school_class.id, ClassRole.STUDENT)
-    if await uow.session.scalar(student_ids.where(ClassMember.user_id == student_id)) is None:
+    parameters = {**get_class_parameters(school_class), "student_id": student_id}
+    if await uow.session.scalar(SELECT_STUDENT_ID, parameters) is None:
         raise NotFoundError(f"student_id={student_id} is not in class_id={school_class.id}")
 
 
-async def get_roster(uow: UnitOfWork, caller: Caller, class_id: UUID) -> ClassRoster:
+async def get_roster(
+    uow: UnitOfWork, caller: Caller, class_id: UUID, query: PageQuery
+) -> ClassRoster:
     access = await get_class_access(uow, caller, class_id)
-    teacher_rows = await uow.session.execute(
-        select(*PERSON_COLUMNS)
-        .where(User.id.in_(select_member_ids(caller.org_id, class_id, ClassRole.TEACHER)))
-        .order_by(User.sort_name)
-    )
-    student_rows = await uow.session.execute(select_students(access.school_class))
-    period_counts = await count_attended_periods(
-        uow, [class_id], None if access.is_teacher else caller.user_id
-    )
-
-    def build_attendance(student_id: UUID) -> ClassAttendanceSummary | None:
-        if not access.is_teacher and student_id != caller.user_id:
-            return None
-        counts = period_counts.get((class_id, student_id), PeriodCounts())
-        return ClassAttendanceSummary.model_validate(counts)
-
+    parameters = get_class_parameters(access.school_class)
+    teacher_rows = await uow.session.execute(SELECT_TEACHERS, parameters)
+    rows, next_cursor = await ROLL_PAGES.fetch_page(uow.session, query, **parameters)
+    shown_ids = [row.person_id for row in rows] if access.is_teacher else [caller.user_id]
+    period_counts = await count_attended_periods(uow, [class_id], shown_ids)
+    attendance = {key: period_counts.get((class_id, key), PeriodCounts()) for key in shown_ids}
     return ClassRoster(
         teachers=[build_person(caller, row) for row in teacher_rows],
-        students=[
+        items=[
             ClassRosterStudent(
-                **dict(build_class_student(caller, row)), attendance=build_attendance(row.person_id)
+                **vars(build_class_student(caller, row)), attendance=attendance.get(row.person_id)
             )
-            for row in student_rows
+            for row in rows
         ],
+        next_cursor=next_cursor,
     )
 
 
@@ -168,7 +182,7 @@ async def remove_member(uow: UnitOfWork, caller: Caller, class_id: UUID, user_id
     """A removed student's work and marks are kept, and return if the student is added again."""
     school_class = await get_editable_class(uow, caller, class_id)
     # The lock stops two co-teachers from removing each other at once.
-    await uow.session.refresh(school_class, with_for_update={"key_share": True})
+    await lock_class(uow, class_id)
     if await list_member_ids(uow, school_class, ClassRole.TEACHER) == [user_id]:
         raise ConflictError(
             ClassErrorCode.CLASS_NEEDS_TEACHER, f"user_id={user_id} is the only teacher"

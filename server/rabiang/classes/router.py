@@ -78,9 +78,12 @@ async def restore_class(uow: RequestUnitOfWork, caller: RequestCaller, class_id:
 
 @router.get("/classes/{classId}/members")
 async def get_class_roster(
-    uow: RequestUnitOfWork, caller: RequestCaller, class_id: ClassId
+    uow: RequestUnitOfWork,
+    caller: RequestCaller,
+    class_id: ClassId,
+    query: Annotated[PageQuery, Query()],
 ) -> ClassRoster:
-    return await roster.get_roster(uow, caller, class_id)
+    return await roster.get_roster(uow, caller, class_id, query)
 
 
 @router.post("/classes/{classId}/students", status_code=204)

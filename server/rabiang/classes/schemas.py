@@ -9,7 +9,7 @@ from rabiang.classes.attendance import AttendanceStanding
 from rabiang.classes.models import RollCallStatus
 from rabiang.core.curriculum import LearningArea, Level
 from rabiang.core.links import WebLink
-from rabiang.core.pagination import PageQuery
+from rabiang.core.pagination import Page, PageQuery
 from rabiang.core.schemas import ApiModel, LongText, Title
 from rabiang.files.schemas import FileIds, FileRef
 from rabiang.organisations.schemas import Person
@@ -85,9 +85,10 @@ class ClassRosterStudent(ClassStudent):
     )
 
 
-class ClassRoster(ApiModel):
+class ClassRoster(Page[ClassRosterStudent]):
+    """A page of students in roll order, with all the teachers."""
+
     teachers: list[Person]
-    students: list[ClassRosterStudent]
 
 
 class ClassMemberAddition(ApiModel):
@@ -108,6 +109,7 @@ class RollCallSave(ApiModel):
     marks: list[RollCallMarkInput] = Field(
         default=[], max_length=1_000, description="In a new roll call, the others are present"
     )
+    is_extra_period: bool = Field(default=False, description="Allows a date that has a roll call")
 
 
 class RollCallSummary(ApiModel):

@@ -1,17 +1,20 @@
+from functools import cache
 from typing import Any
 from uuid import UUID, uuid5
 
-from sqlalchemy import Row, Select, func, select
+from sqlalchemy import Row, func, select
 
 from rabiang.classes.access import (
     build_class_access,
-    build_visible_class_filter,
+    build_role_filter,
     get_class_access,
     get_editable_class,
+    get_required_role,
 )
 from rabiang.classes.errors import ClassErrorCode
 from rabiang.classes.models import ClassMember, ClassRole, SchoolClass
-from rabiang.classes.roster import insert_homeroom_students, select_member_ids
+from rabiang.classes.parameters import CLASS_ID, ORG_ID, get_caller_parameters
+from rabiang.classes.roster import insert_homeroom_students
 from rabiang.classes.schemas import (
     ClassAction,
     ClassCreate,
@@ -21,26 +24,46 @@ from rabiang.classes.schemas import (
     ClassUpdate,
 )
 from rabiang.core.errors import ConflictError, NotFoundError
-from rabiang.core.pagination import Page, fetch_page
+from rabiang.core.pagination import AnySelect, Page, PagedStatement
 from rabiang.core.unit_of_work import UnitOfWork
 from rabiang.organisations.caller import Caller
+from rabiang.organisations.models import Membership, MembershipStatus
 from rabiang.organisations.permissions import Permission
 from rabiang.schools.models import Homeroom, Term
 from rabiang.schools.terms import get_current_term
 
+# A join would read all of the school's memberships for each class. This subquery uses the index.
+MEMBER_STATUS = select(Membership.status).where(
+    Membership.org_id == ORG_ID, Membership.user_id == ClassMember.user_id
+)
+STUDENT_COUNT = select(func.count()).where(
+    ClassMember.class_id == SchoolClass.id,
+    ClassMember.role == ClassRole.STUDENT,
+    MEMBER_STATUS.scalar_subquery() == MembershipStatus.ACTIVE,
+)
 
-def select_visible_classes(caller: Caller) -> Select[*tuple[Any, ...]]:
-    student_count = (
-        select_member_ids(caller.org_id, SchoolClass.id, ClassRole.STUDENT)
-        .with_only_columns(func.count())
-        .scalar_subquery()
-    )
+
+def select_visible_classes(role: ClassRole | None) -> AnySelect:
     return (
-        select(SchoolClass, Term, student_count.label("student_count"), Homeroom.room_number)
+        select(SchoolClass, Term, STUDENT_COUNT.label("student_count"), Homeroom.room_number)
         .join(Term, Term.id == SchoolClass.term_id)
         .outerjoin(Homeroom, Homeroom.id == SchoolClass.homeroom_id)
-        .where(build_visible_class_filter(caller))
+        .where(build_role_filter(role))
     )
+
+
+@cache
+def build_class_pages(role: ClassRole | None, is_archived: bool) -> PagedStatement:
+    has_archive_time = SchoolClass.archived_at.is_not(None)
+    return PagedStatement(
+        select_visible_classes(role).where(has_archive_time if is_archived else ~has_archive_time),
+        [SchoolClass.name, func.coalesce(Homeroom.room_number, 0), SchoolClass.id],
+    )
+
+
+@cache
+def select_class_detail(role: ClassRole | None) -> AnySelect:
+    return select_visible_classes(role).where(SchoolClass.id == CLASS_ID)
 
 
 def build_class_summary(row: Row[*tuple[Any, ...]]) -> ClassSummary:
@@ -62,20 +85,15 @@ def build_class_summary(row: Row[*tuple[Any, ...]]) -> ClassSummary:
 async def list_classes(
     uow: UnitOfWork, caller: Caller, query: ClassListQuery
 ) -> Page[ClassSummary]:
-    is_archived = SchoolClass.archived_at.is_not(None)
-    statement = select_visible_classes(caller).where(
-        is_archived if query.archived else ~is_archived
-    )
-    room_number = func.coalesce(Homeroom.room_number, 0)
-    rows, next_cursor = await fetch_page(
-        uow.session, statement, query, [SchoolClass.name, room_number, SchoolClass.id]
-    )
+    pages = build_class_pages(get_required_role(caller), query.archived)
+    rows, next_cursor = await pages.fetch_page(uow.session, query, **get_caller_parameters(caller))
     return Page(items=[build_class_summary(row) for row in rows], next_cursor=next_cursor)
 
 
 async def get_class_detail(uow: UnitOfWork, caller: Caller, class_id: UUID) -> ClassDetail:
-    statement = select_visible_classes(caller).where(SchoolClass.id == class_id)
-    row = (await uow.session.execute(statement)).one_or_none()
+    statement = select_class_detail(get_required_role(caller))
+    parameters = {**get_caller_parameters(caller), "class_id": class_id}
+    row = (await uow.session.execute(statement, parameters)).one_or_none()
     if row is None:
         raise NotFoundError(f"class_id={class_id} not found")
     school_class = row.SchoolClass

@@ -1,68 +1,109 @@
 """A class's work by unit: the newest unit first, and the newest work first within it."""
 
-from typing import Any
+from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import Subquery, bindparam, func, select
+from sqlalchemy import Subquery, func, select, true, tuple_, union_all
 
 from rabiang.classes.access import get_class_access
+from rabiang.classes.parameters import CLASS_ID
+from rabiang.classwork.paging import (
+    AFTER_ALL_TIMES,
+    ANY_ID,
+    ROW_LIMIT,
+    bind_first_boundary,
+    build_boundary,
+    limit_to_page,
+)
 from rabiang.classwork.progress import load_classwork_progress
-from rabiang.classwork.schemas import ClassworkItem, ClassworkStanding, ClassworkSummary
-from rabiang.classwork.sources import STUDENT_WORK, WORK
-from rabiang.core.pagination import Page, PageQuery, fetch_page
+from rabiang.classwork.schemas import ClassworkItem
+from rabiang.classwork.sources import STUDENT_SOURCES, TEACHER_SOURCES
+from rabiang.core.pagination import AnySelect, Page, PagedStatement, PageQuery
 from rabiang.core.unit_of_work import UnitOfWork
 from rabiang.organisations.caller import Caller
 
 MAX_UNIT_COUNT = 30
+FIRST_BOUNDARY = bind_first_boundary(AFTER_ALL_TIMES, "", AFTER_ALL_TIMES, ANY_ID)
 
 
-def select_with_unit_start(work: Subquery) -> Subquery:
-    unit_started_at = func.min(work.c.created_at).over(partition_by=work.c.unit)
+def select_unit_times(sources: Sequence[AnySelect]) -> Subquery:
+    """The `unit` and `created_at` of all of the class's work."""
+    return union_all(
+        *(
+            source.with_only_columns(
+                source.selected_columns.unit, source.selected_columns.created_at
+            ).where(source.selected_columns.class_id == CLASS_ID)
+            for source in sources
+        )
+    ).subquery()
+
+
+def select_page_units(sources: Sequence[AnySelect]) -> Subquery:
+    """The cursor's unit, which may have no work left, and enough older ones to fill a page."""
+    work = select_unit_times(sources)
+    started_at = func.min(work.c.created_at)
     return (
-        select(work, unit_started_at.label("unit_started_at"))
-        .where(work.c.class_id == bindparam("class_id"))
-        .subquery()
+        select(work.c.unit, started_at.label("started_at"))
+        .group_by(work.c.unit)
+        .having(tuple_(started_at, work.c.unit) <= build_boundary(started_at, work.c.unit))
+        .order_by(started_at.desc(), work.c.unit.desc())
+        .limit(ROW_LIMIT + 1)
+        .subquery("units")
     )
 
 
-TEACHER_CLASSWORK = select_with_unit_start(WORK)
-STUDENT_CLASSWORK = select_with_unit_start(STUDENT_WORK)
+def select_unit_work(source: AnySelect, units: Subquery) -> AnySelect:
+    work = source.selected_columns
+    in_unit = source.where(work.class_id == CLASS_ID, work.unit == units.c.unit).correlate(units)
+    sort_key = (units.c.started_at, units.c.unit, work.created_at, work.id)
+    return limit_to_page(in_unit, *sort_key, constant_count=2)
 
 
-def get_summary_values(row: Any) -> dict[str, Any]:
-    return {name: getattr(row, name) for name in ClassworkSummary.model_fields}
+def build_classwork_pages(sources: Sequence[AnySelect]) -> PagedStatement:
+    units = select_page_units(sources)
+    work = union_all(*(select_unit_work(source, units) for source in sources)).lateral("work")
+    return PagedStatement(
+        select(work).join_from(units, work, true()),
+        [units.c.started_at, units.c.unit, work.c.created_at, work.c.id],
+        descending=True,
+    )
+
+
+TEACHER_PAGES = build_classwork_pages(TEACHER_SOURCES)
+STUDENT_PAGES = build_classwork_pages(STUDENT_SOURCES)
+UNIT_TIMES = select_unit_times(TEACHER_SOURCES)
+SELECT_UNIT_NAMES = (
+    select(UNIT_TIMES.c.unit)
+    .where(UNIT_TIMES.c.unit != "")
+    .group_by(UNIT_TIMES.c.unit)
+    .order_by(func.max(UNIT_TIMES.c.created_at).desc())
+    .limit(MAX_UNIT_COUNT)
+)
 
 
 async def list_classwork(
     uow: UnitOfWork, caller: Caller, class_id: UUID, query: PageQuery
 ) -> Page[ClassworkItem]:
     access = await get_class_access(uow, caller, class_id)
-    work = TEACHER_CLASSWORK if access.is_teacher else STUDENT_CLASSWORK
-    statement = select(work).params(class_id=class_id, student_id=caller.user_id, now=uow.now)
-    sort_key = [work.c.unit_started_at, work.c.unit, work.c.created_at, work.c.id]
-    rows, next_cursor = await fetch_page(uow.session, statement, query, sort_key, descending=True)
-    progress = {}
+    pages = TEACHER_PAGES if access.is_teacher else STUDENT_PAGES
+    rows, next_cursor = await pages.fetch_page(
+        uow.session,
+        query,
+        class_id=class_id,
+        student_id=caller.user_id,
+        now=uow.now,
+        **FIRST_BOUNDARY,
+    )
+    works = [row._asdict() for row in rows]
     if access.is_teacher:
         progress = await load_classwork_progress(uow, access.school_class, [row.id for row in rows])
-    items = [
-        ClassworkItem(
-            **get_summary_values(row),
-            standing=None if access.is_teacher else ClassworkStanding.model_validate(row),
-            progress=progress.get(row.id),
-        )
-        for row in rows
-    ]
+        items = [ClassworkItem(**work, progress=progress[work["id"]]) for work in works]
+    else:
+        items = [ClassworkItem(**work, standing=work) for work in works]
     return Page(items=items, next_cursor=next_cursor)
 
 
 async def list_units(uow: UnitOfWork, caller: Caller, class_id: UUID) -> list[str]:
     """The unit names in use, most recently used first."""
     (await get_class_access(uow, caller, class_id)).require_teacher()
-    units = await uow.session.scalars(
-        select(WORK.c.unit)
-        .where(WORK.c.class_id == class_id, WORK.c.unit != "")
-        .group_by(WORK.c.unit)
-        .order_by(func.max(WORK.c.created_at).desc())
-        .limit(MAX_UNIT_COUNT)
-    )
-    return list(units)
+    return list(await uow.session.scalars(SELECT_UNIT_NAMES, {"class_id": class_id}))

@@ -21,10 +21,11 @@ class ClassworkReference(ApiModel):
     id: UUID
     kind: ClassworkKind
     title: str
-    due_at: datetime | None
+    lesson_id: UUID | None = Field(description="The catalogue item of an assigned lesson")
 
 
 class ClassworkSummary(ClassworkReference):
+    due_at: datetime | None
     unit: str
     posted_at: datetime | None = Field(description="Null for a draft or a scheduled assignment")
     opens_at: datetime | None = Field(description="Of an exam or a scheduled assignment")
@@ -42,7 +43,7 @@ class ClassworkStanding(ApiModel):
 
 class ClassworkProgress(ApiModel):
     student_count: int
-    done_count: int = Field(description="Graded assignments, or finished exams and lessons")
+    done_count: int = Field(description="Graded or excused work, or finished exams and lessons")
     waiting_count: int
     returned_count: int
     unsubmitted_count: int
@@ -50,8 +51,8 @@ class ClassworkProgress(ApiModel):
 
 
 class ClassworkItem(ClassworkSummary):
-    standing: ClassworkStanding | None = Field(description="For a student")
-    progress: ClassworkProgress | None = Field(description="For a teacher")
+    standing: ClassworkStanding | None = Field(default=None, description="For a student")
+    progress: ClassworkProgress | None = Field(default=None, description="For a teacher")
 
 
 class ClassStreamEntry(ApiModel):

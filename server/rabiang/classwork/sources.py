@@ -1,7 +1,4 @@
-"""Assignments, class exams and assigned lessons as one relation.
-
-The unions are built once, because building one costs more than running it.
-"""
+"""Assignments, class exams and assigned lessons, as statements with the same columns."""
 
 from datetime import datetime
 
@@ -12,7 +9,6 @@ from sqlalchemy import (
     SQLColumnExpression,
     Uuid,
     and_,
-    bindparam,
     case,
     cast,
     false,
@@ -20,7 +16,6 @@ from sqlalchemy import (
     literal,
     null,
     select,
-    union_all,
 )
 
 from rabiang.assignments.models import Assignment, Submission
@@ -32,14 +27,14 @@ from rabiang.assignments.status import (
     build_submission_join,
     build_work_status,
 )
+from rabiang.classes.parameters import NOW, STUDENT_ID
 from rabiang.classwork.schemas import ClassworkKind
 from rabiang.content.models import ContentItem, ContentProgress, LessonAssignment
 from rabiang.exams.models import ClassExam, ExamAllowance
 from rabiang.exams.scores import build_finished_filter
 
-STUDENT_ID = bindparam("student_id", type_=Uuid)
-NOW = bindparam("now", type_=DateTime(timezone=True))
 NULL_INTEGER = cast(null(), Integer)
+NO_LESSON_ID = cast(null(), Uuid).label("lesson_id")
 
 ASSIGNMENTS = select(
     literal(ClassworkKind.ASSIGNMENT.value).label("kind"),
@@ -52,9 +47,10 @@ ASSIGNMENTS = select(
     Assignment.scheduled_at.label("opens_at"),
     Assignment.max_score,
     NULL_INTEGER.label("duration_minutes"),
+    NO_LESSON_ID,
 )
 EXAMS = select(
-    literal(ClassworkKind.EXAM.value),
+    literal(ClassworkKind.EXAM.value).label("kind"),
     ClassExam.id,
     ClassExam.class_id,
     ClassExam.title,
@@ -64,26 +60,28 @@ EXAMS = select(
     ClassExam.opens_at,
     ClassExam.question_count,
     ClassExam.duration_minutes,
+    NO_LESSON_ID,
 )
 LESSONS = select(
-    literal(ClassworkKind.LESSON.value),
+    literal(ClassworkKind.LESSON.value).label("kind"),
     LessonAssignment.id,
     LessonAssignment.class_id,
     ContentItem.title,
     LessonAssignment.unit,
     LessonAssignment.created_at,
     LessonAssignment.created_at.label("posted_at"),
-    cast(null(), DateTime(timezone=True)),
-    NULL_INTEGER,
+    cast(null(), DateTime(timezone=True)).label("opens_at"),
+    NULL_INTEGER.label("max_score"),
     ContentItem.duration_min,
+    LessonAssignment.item_id.label("lesson_id"),
 ).join_from(LessonAssignment, ContentItem, ContentItem.id == LessonAssignment.item_id)
 
 # Everything that a teacher sees, drafts included.
-WORK = union_all(
+TEACHER_SOURCES = (
     ASSIGNMENTS.add_columns(Assignment.due_at),
     EXAMS.add_columns(ClassExam.closes_at),
     LESSONS.add_columns(LessonAssignment.due_at),
-).subquery("work")
+)
 
 
 def build_completion_status(
@@ -93,15 +91,15 @@ def build_completion_status(
         (is_finished, WorkStatus.SUBMITTED.value),
         (build_overdue_filter(due_at, NOW), WorkStatus.MISSING.value),
         else_=WorkStatus.ASSIGNED.value,
-    )
+    ).label("status")
 
 
 EXAM_CLOSES_AT = func.greatest(
     ClassExam.closes_at, ExamAllowance.retake_closes_at, type_=DateTime(timezone=True)
 )
 
-# Posted work with one student's due time and standing. It takes `student_id` and `now`.
-STUDENT_WORK = union_all(
+# Posted work with one student's due time and standing. They take `student_id` and `now`.
+STUDENT_SOURCES = (
     ASSIGNMENTS.add_columns(
         STUDENT_DUE_AT.label("due_at"),
         build_work_status(NOW).label("status"),
@@ -111,10 +109,10 @@ STUDENT_WORK = union_all(
     .outerjoin_from(Assignment, Submission, build_submission_join(STUDENT_ID))
     .where(Assignment.posted_at.is_not(None)),
     EXAMS.add_columns(
-        EXAM_CLOSES_AT,
+        EXAM_CLOSES_AT.label("due_at"),
         build_completion_status(build_finished_filter(STUDENT_ID), EXAM_CLOSES_AT),
-        false(),
-        NULL_INTEGER,
+        false().label("late"),
+        NULL_INTEGER.label("score"),
     ).outerjoin_from(
         ClassExam,
         ExamAllowance,
@@ -123,10 +121,10 @@ STUDENT_WORK = union_all(
     LESSONS.add_columns(
         LessonAssignment.due_at,
         build_completion_status(ContentProgress.finished_at.is_not(None), LessonAssignment.due_at),
-        false(),
+        false().label("late"),
         NULL_INTEGER.label("score"),
     ).outerjoin(
         ContentProgress,
         and_(ContentProgress.item_id == ContentItem.id, ContentProgress.user_id == STUDENT_ID),
     ),
-).subquery("student_work")
+)

@@ -2,57 +2,48 @@
 
 from uuid import UUID
 
-from sqlalchemy import Subquery, false, null, select, union_all
+from sqlalchemy import false, null, select, union_all
 
 from rabiang.classes.access import get_class_access
 from rabiang.classes.announcements import load_announcement_details
 from rabiang.classes.models import Announcement
-from rabiang.classwork.schemas import ClassStreamEntry, ClassworkReference
-from rabiang.classwork.sources import STUDENT_WORK, WORK
-from rabiang.core.pagination import Page, PageQuery, fetch_page
+from rabiang.classes.parameters import CLASS_ID
+from rabiang.classwork.paging import AFTER_ALL_TIMES, ANY_ID, bind_first_boundary, limit_to_page
+from rabiang.classwork.schemas import ClassStreamEntry
+from rabiang.classwork.sources import NO_LESSON_ID, TEACHER_SOURCES
+from rabiang.core.pagination import AnySelect, Page, PagedStatement, PageQuery
 from rabiang.core.unit_of_work import UnitOfWork
 from rabiang.organisations.caller import Caller
 
 
-def select_entries(work: Subquery) -> Subquery:
-    return union_all(
-        select(
-            work.c.id,
-            work.c.class_id,
-            work.c.posted_at,
-            false().label("is_pinned"),
-            work.c.kind,
-            work.c.title,
-            work.c.due_at,
-        ).where(work.c.posted_at.is_not(None)),
-        select(
-            Announcement.id,
-            Announcement.class_id,
-            Announcement.created_at,
-            Announcement.is_pinned,
-            null(),
-            null(),
-            null(),
-        ),
-    ).subquery()
+def select_work_entries(source: AnySelect) -> AnySelect:
+    work = source.selected_columns
+    entries = source.with_only_columns(
+        false().label("is_pinned"), work.posted_at, work.id, work.kind, work.title, work.lesson_id
+    ).where(work.class_id == CLASS_ID, work.posted_at.is_not(None))
+    return limit_to_page(entries, false(), work.posted_at, work.id, constant_count=1)
 
 
-TEACHER_ENTRIES = select_entries(WORK)
-STUDENT_ENTRIES = select_entries(STUDENT_WORK)
+ANNOUNCEMENT_KEY = (Announcement.is_pinned, Announcement.created_at, Announcement.id)
+ANNOUNCEMENTS = select(*ANNOUNCEMENT_KEY, null(), null(), NO_LESSON_ID).where(
+    Announcement.class_id == CLASS_ID
+)
+ENTRIES = union_all(
+    *map(select_work_entries, TEACHER_SOURCES), limit_to_page(ANNOUNCEMENTS, *ANNOUNCEMENT_KEY)
+).subquery()
+STREAM_PAGES = PagedStatement(
+    select(ENTRIES), [ENTRIES.c.is_pinned, ENTRIES.c.posted_at, ENTRIES.c.id], descending=True
+)
+FIRST_BOUNDARY = bind_first_boundary(True, AFTER_ALL_TIMES, ANY_ID)
 
 
 async def list_stream(
     uow: UnitOfWork, caller: Caller, class_id: UUID, query: PageQuery
 ) -> Page[ClassStreamEntry]:
     access = await get_class_access(uow, caller, class_id)
-    entries = TEACHER_ENTRIES if access.is_teacher else STUDENT_ENTRIES
-    statement = (
-        select(entries)
-        .where(entries.c.class_id == class_id)
-        .params(student_id=caller.user_id, now=uow.now)
+    rows, next_cursor = await STREAM_PAGES.fetch_page(
+        uow.session, query, class_id=class_id, **FIRST_BOUNDARY
     )
-    sort_key = [entries.c.is_pinned, entries.c.posted_at, entries.c.id]
-    rows, next_cursor = await fetch_page(uow.session, statement, query, sort_key, descending=True)
     announcement_ids = [row.id for row in rows if row.kind is None]
     announcements = await load_announcement_details(uow, caller, access, announcement_ids)
     items = [
@@ -60,7 +51,7 @@ async def list_stream(
             id=row.id,
             posted_at=row.posted_at,
             announcement=announcements.get(row.id),
-            work=ClassworkReference.model_validate(row) if row.kind else None,
+            work=row._asdict() if row.kind else None,
         )
         for row in rows
     ]

@@ -1,7 +1,5 @@
 from uuid import UUID
 
-from sqlalchemy import select
-
 from rabiang.classes.access import get_class_access
 from rabiang.classes.models import SchoolClass
 from rabiang.core.unit_of_work import UnitOfWork
@@ -13,10 +11,3 @@ async def get_taught_class(uow: UnitOfWork, caller: Caller, class_id: UUID) -> S
     access = await get_class_access(uow, caller, class_id)
     access.require_teacher()
     return access.school_class
-
-
-async def lock_gradebook(uow: UnitOfWork, class_id: UUID) -> None:
-    """Serialise the gradebook's writes, each of which validates against the whole sheet."""
-    await uow.session.execute(
-        select(SchoolClass.id).where(SchoolClass.id == class_id).with_for_update(key_share=True)
-    )

@@ -5,7 +5,7 @@ from dataclasses import dataclass
 from decimal import Decimal
 from enum import StrEnum
 from fractions import Fraction
-from math import floor
+from typing import NamedTuple
 
 from rabiang.classes.attendance import AttendanceStanding, PeriodCounts
 from rabiang.core.curriculum import GradePart
@@ -32,8 +32,7 @@ class ResultFlag(StrEnum):
     LOW_ATTENDANCE = "lowAttendance"
 
 
-@dataclass(frozen=True, slots=True)
-class CountedScore:
+class CountedScore(NamedTuple):
     part: GradePart
     score: Decimal
     max_score: int
@@ -65,15 +64,16 @@ class Outcome:
 
 
 def round_half_up(value: Fraction | Decimal) -> int:
-    return floor(Fraction(value) + Fraction(1, 2))
+    numerator, denominator = value.as_integer_ratio()
+    return (2 * numerator + denominator) // (2 * denominator)
 
 
 def truncate_decimals(value: Fraction, digit_count: int) -> Decimal:
-    return Decimal(floor(value * 10**digit_count)).scaleb(-digit_count)
+    return Decimal(value.numerator * 10**digit_count // value.denominator).scaleb(-digit_count)
 
 
-def compute_mean(values: Sequence[int | Decimal]) -> Fraction:
-    return Fraction(sum(values)) / len(values)
+def compute_mean(values: Sequence[int]) -> Fraction:
+    return Fraction(sum(values), len(values))
 
 
 def get_grade(score: int) -> Decimal:
@@ -84,14 +84,15 @@ def compute_part_points(
     weights: Mapping[GradePart, int], scores: Iterable[CountedScore]
 ) -> dict[GradePart, Fraction]:
     """Return the points earned out of each part's weight. A part with no score is absent."""
-    sums: dict[GradePart, tuple[Decimal, int]] = {}
-    for counted in scores:
-        earned, possible = sums.get(counted.part, (Decimal(0), 0))
-        sums[counted.part] = (earned + counted.score, possible + counted.max_score)
+    earned = dict.fromkeys(weights, Decimal(0))
+    possible = dict.fromkeys(weights, 0)
+    for part, score, max_score in scores:
+        earned[part] += score
+        possible[part] += max_score
     return {
-        part: Fraction(earned) * weights[part] / possible
-        for part, (earned, possible) in sums.items()
-        if possible and weights[part]
+        part: Fraction(earned[part] * weight) / possible[part]
+        for part, weight in weights.items()
+        if possible[part] and weight
     }
 
 

@@ -8,7 +8,8 @@ from sqlalchemy import and_, select
 
 from rabiang.accounts.models import User
 from rabiang.classes.models import SchoolClass
-from rabiang.classes.roster import select_students
+from rabiang.classes.parameters import CLASS_ID, ORG_ID, get_class_parameters
+from rabiang.classes.roster import ROLL_ORDER, SELECT_ROLL
 from rabiang.core.unit_of_work import UnitOfWork
 from rabiang.gradebook.arithmetic import Outcome, TermMark, evaluate_term, evaluate_year
 from rabiang.gradebook.entries import find_first_term_entry, get_entry_mark
@@ -19,6 +20,17 @@ from rabiang.organisations.caller import Caller
 from rabiang.organisations.people import build_person
 from rabiang.organisations.schemas import Person
 from rabiang.schools.models import StudentRecord, Term
+
+SELECT_STUDENTS = (
+    SELECT_ROLL.add_columns(StudentRecord.student_code, ReportEntry)
+    .outerjoin(
+        StudentRecord, and_(StudentRecord.org_id == ORG_ID, StudentRecord.student_id == User.id)
+    )
+    .outerjoin(
+        ReportEntry, and_(ReportEntry.class_id == CLASS_ID, ReportEntry.student_id == User.id)
+    )
+    .order_by(*ROLL_ORDER)
+)
 
 
 @dataclass(frozen=True, slots=True)
@@ -75,21 +87,10 @@ async def load_first_term_marks(
 async def load_class_results(
     uow: UnitOfWork, caller: Caller, school_class: SchoolClass
 ) -> ClassResults:
-    sheet = await load_sheet(uow, caller, school_class)
-    result = await uow.session.execute(
-        select_students(school_class)
-        .add_columns(StudentRecord.student_code, ReportEntry)
-        .outerjoin(
-            StudentRecord,
-            and_(StudentRecord.org_id == caller.org_id, StudentRecord.student_id == User.id),
-        )
-        .outerjoin(
-            ReportEntry,
-            and_(ReportEntry.class_id == school_class.id, ReportEntry.student_id == User.id),
-        )
-    )
-    rows = result.all()
-    first_term_marks = await load_first_term_marks(uow, sheet, [row.person_id for row in rows])
+    rows = (await uow.session.execute(SELECT_STUDENTS, get_class_parameters(school_class))).all()
+    student_ids = [row.person_id for row in rows]
+    sheet = await load_sheet(uow, caller, school_class, student_ids)
+    first_term_marks = await load_first_term_marks(uow, sheet, student_ids)
     students = [
         StudentResult(
             student=build_person(caller, row),

@@ -4,10 +4,9 @@ from uuid import UUID
 
 from sqlalchemy import delete, func, select
 
-from rabiang.classes.access import get_editable_class
+from rabiang.classes.access import get_editable_class, lock_class
 from rabiang.core.errors import ConflictError, InvalidInputError, NotFoundError
 from rabiang.core.unit_of_work import UnitOfWork
-from rabiang.gradebook.access import lock_gradebook
 from rabiang.gradebook.arithmetic import FULL_SCORE
 from rabiang.gradebook.errors import GradebookErrorCode
 from rabiang.gradebook.models import EnteredScore, GradeWeighting, ScoreColumn
@@ -28,7 +27,7 @@ async def save_weights(
             f"the weights total {total}, expected {FULL_SCORE}",
             params={"total": str(total)},
         )
-    await lock_gradebook(uow, class_id)
+    await lock_class(uow, class_id)
     await uow.session.merge(GradeWeighting(class_id=class_id, **dict(weights)))
 
 
@@ -62,7 +61,7 @@ async def save_column(
 ) -> None:
     """Create the column with the app's `column_id`, or update it."""
     await get_editable_class(uow, caller, class_id)
-    await lock_gradebook(uow, class_id)
+    await lock_class(uow, class_id)
     column = await uow.session.get(ScoreColumn, column_id)
     if column is None:
         await require_column_capacity(uow, class_id)
@@ -78,7 +77,7 @@ async def save_column(
 
 async def delete_column(uow: UnitOfWork, caller: Caller, class_id: UUID, column_id: UUID) -> None:
     await get_editable_class(uow, caller, class_id)
-    await lock_gradebook(uow, class_id)
+    await lock_class(uow, class_id)
     column = await uow.session.get(ScoreColumn, column_id)
     if column is None or column.class_id != class_id:
         raise NotFoundError(f"column_id={column_id} not found")

@@ -1,12 +1,16 @@
 """Published entries: pairing the terms of a primary year, and the values that publishing copies."""
 
 from collections.abc import Iterable
+from functools import lru_cache
 from typing import Any
 
 from rabiang.core.text import fold_for_search
 from rabiang.gradebook.arithmetic import TermMark
 from rabiang.gradebook.models import ReportEntry
 from rabiang.gradebook.sheet import ClassSheet, StudentTotals
+
+# A room's cards compare the same few subject names thousands of times.
+fold_subject = lru_cache(maxsize=1_024)(fold_for_search)
 
 
 def get_entry_mark(entry: ReportEntry) -> TermMark:
@@ -20,7 +24,7 @@ def find_first_term_entry(
     matches = [
         entry
         for entry in first_term_entries
-        if fold_for_search(entry.subject) == fold_for_search(subject)
+        if fold_subject(entry.subject) == fold_subject(subject)
         and (entry.subject_code == subject_code or not entry.subject_code or not subject_code)
     ]
     return min(

@@ -28,7 +28,7 @@ from rabiang.gradebook.schemas import (
     ScoreImportTarget,
 )
 from rabiang.gradebook.scoring import convert_score
-from rabiang.gradebook.sheet import Cell, GradebookCellState
+from rabiang.gradebook.sheet import Cell, GradebookCellState, Item, build_term_score_item
 from rabiang.gradebook.workbook import LABELS
 
 MAX_ROW_COUNT = 2_000
@@ -58,15 +58,18 @@ class PreviewBuilder:
         self.student_index = StudentIndex(results.students)
         self.imported_keys: set[tuple[UUID | None, UUID]] = set()
         items = results.sheet.items
-        self.item_indexes = {item.id: index for index, item in enumerate(items)}
+        self.items: dict[UUID | None, Item] = {item.id: item for item in items}
+        self.items[None] = build_term_score_item(results.sheet)
         self.columns = [ImportColumn(item.id, item.title, item.max_score) for item in items]
         self.target: ImportColumn | None = None
         if target.is_term_score:
             self.target = ImportColumn(None, "", FULL_SCORE)
-        elif target.item_id in self.item_indexes:
-            self.target = self.columns[self.item_indexes[target.item_id]]
         elif target.item_id:
-            raise NotFoundError(f"item_id={target.item_id} not found")
+            if target.item_id not in self.items:
+                raise NotFoundError(f"item_id={target.item_id} not found")
+            self.target = next(
+                column for column in self.columns if column.item_id == target.item_id
+            )
 
     def add_problem(
         self, kind: ScoreImportProblemKind, line_number: int | None = None, **params: object
@@ -76,16 +79,12 @@ class PreviewBuilder:
             problem = ScoreImportProblem(kind=kind, line_number=line_number, params=texts)
             self.preview.problems.append(problem)
 
-    def get_current_cell(self, student: StudentResult, column: ImportColumn) -> Cell:
-        if column.item_id is None:
-            return Cell(GradebookCellState.ENTERED, student.totals.term_score)
-        return student.totals.cells[self.item_indexes[column.item_id]]
-
     def add_score(
         self, student: StudentResult, column: ImportColumn, text: str, line_number: int
     ) -> None:
         name, key = student.student.display_name, (column.item_id, student.student.id)
-        cell, current = parse_cell(text), self.get_current_cell(student, column)
+        item = self.items[column.item_id]
+        cell, current = parse_cell(text), item.get_cell(student.student.id)
         if cell and cell.state is GradebookCellState.MISSING:
             return
         is_excused = cell is not None and cell.state is GradebookCellState.EXCUSED
@@ -99,7 +98,9 @@ class PreviewBuilder:
             problem = ScoreImportProblemKind.SCORE_OUT_OF_RANGE
         elif is_excused == was_excused and (is_excused or cell.score == current.score):
             self.preview.unchanged_count += 1
-        elif not is_excused and key in self.results.sheet.marked_scores:
+        elif cell.score is not None and not item.accepts_score(cell.score):
+            problem = ScoreImportProblemKind.SCORE_NOT_WHOLE
+        elif not is_excused and item.is_locked(student.student.id):
             problem = ScoreImportProblemKind.SCORE_LOCKED
         else:
             self.preview.changes.append(
@@ -107,7 +108,7 @@ class PreviewBuilder:
                     item_id=column.item_id,
                     student_id=student.student.id,
                     student_name=name,
-                    old_score=current.score,
+                    seen_cell=current,
                     score=cell.score,
                     is_excused=is_excused,
                 )

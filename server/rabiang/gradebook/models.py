@@ -47,7 +47,7 @@ class ScoreColumn(Base):
 
 
 class EnteredScore(Base):
-    """A cell that the teacher filled in. A score from the assignment or exam takes precedence."""
+    """A typed cell of a `ScoreColumn`, or of an exam that the student did not sit in the app."""
 
     __tablename__ = "entered_scores"
     __table_args__ = (CheckConstraint("score >= 0", name="score_not_negative"),)
@@ -55,7 +55,7 @@ class EnteredScore(Base):
     class_id: Mapped[UUID] = mapped_column(
         ForeignKey(SchoolClass.id, ondelete="CASCADE"), primary_key=True
     )
-    # The id of an assignment, an exam or a `ScoreColumn`.
+    # The id of an exam or a `ScoreColumn`. An assignment's scores are in its submissions.
     item_id: Mapped[UUID] = mapped_column(primary_key=True)
     student_id: Mapped[UUID] = mapped_column(ForeignKey(User.id), primary_key=True)
     score: Mapped[Decimal | None] = mapped_column(Numeric(6, 2))
@@ -113,14 +113,14 @@ class ReportEntry(Base):
 
 
 class ReportCorrection(Base):
-    """One change to a published result."""
+    """One change to a published result. A withdrawal has neither `new_score` nor `new_flag`."""
 
     __tablename__ = "report_corrections"
+    __table_args__ = (Index(None, "class_id", "corrected_at", "id"),)
 
     id: Mapped[PrimaryKey]
-    entry_id: Mapped[UUID] = mapped_column(
-        ForeignKey(ReportEntry.id, ondelete="CASCADE"), index=True
-    )
+    class_id: Mapped[UUID] = mapped_column(ForeignKey(SchoolClass.id, ondelete="CASCADE"))
+    student_id: Mapped[UUID] = mapped_column(ForeignKey(User.id))
     old_score: Mapped[int | None]
     old_flag: Mapped[ResultFlag | None]
     old_resit_score: Mapped[int | None]

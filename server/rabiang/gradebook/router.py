@@ -17,6 +17,7 @@ from rabiang.gradebook.schemas import (
     Gradebook,
     GradebookPeriod,
     GradebookPublication,
+    GradebookWithdrawal,
     GradeWeights,
     PastedScores,
     ReportCorrectionItem,
@@ -98,6 +99,13 @@ async def publish_gradebook(
     uow: RequestUnitOfWork, caller: RequestCaller, class_id: ClassId, body: GradebookPublication
 ) -> None:
     await publishing.publish_results(uow, caller, class_id, body.reason)
+
+
+@router.post("/withdrawal", status_code=204)
+async def withdraw_gradebook(
+    uow: RequestUnitOfWork, caller: RequestCaller, class_id: ClassId, body: GradebookWithdrawal
+) -> None:
+    await publishing.withdraw_results(uow, caller, class_id, body)
 
 
 @router.get("/corrections")

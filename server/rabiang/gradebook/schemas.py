@@ -34,6 +34,11 @@ class ScoreColumnInput(ApiModel):
     part: GradePart
 
 
+class GradebookCell(ApiModel):
+    state: GradebookCellState
+    score: float | None
+
+
 class ScoreChange(ApiModel):
     """A null `item_id` sets the term score. A null `score` clears the cell."""
 
@@ -41,6 +46,9 @@ class ScoreChange(ApiModel):
     student_id: UUID
     score: float | None
     is_excused: bool = False
+    seen_cell: GradebookCell | None = Field(
+        default=None, description="The cell that the teacher saw. The save fails if it has changed"
+    )
 
 
 class ScoreChangeBatch(ApiModel):
@@ -57,6 +65,11 @@ class TermResultInput(ApiModel):
 class GradebookPublication(ApiModel):
     # Recorded with each correction.
     reason: ShortText = ""
+
+
+class GradebookWithdrawal(ApiModel):
+    reason: Title
+    student_id: UUID | None = Field(default=None, description="Null withdraws the whole class")
 
 
 class GradeOutcome(ApiModel):
@@ -83,11 +96,6 @@ class GradebookItem(ApiModel):
     part: GradePart
     max_score: int
     is_released: bool
-
-
-class GradebookCell(ApiModel):
-    state: GradebookCellState
-    score: float | None
 
 
 class GradebookPartPoints(ApiModel):
@@ -158,6 +166,8 @@ class Gradebook(ApiModel):
     empty_parts: list[GradePart]
     blocking_exam: GradebookItem | None
     published_at: datetime | None
+    # Students who have left the class, but still have its result on their report card.
+    former_students: list[Person]
     allowed_actions: list[GradebookAction]
 
 
@@ -178,7 +188,7 @@ class ReportCorrectionItem(ApiModel):
     id: UUID
     student: Person
     old_mark: RecordedMark
-    new_mark: RecordedMark
+    new_mark: RecordedMark | None = Field(description="Null for a withdrawal")
     reason: str
     corrected_by: Person
     corrected_at: datetime
@@ -204,6 +214,7 @@ class ScoreImportProblemKind(StrEnum):
     DUPLICATE_STUDENT = "duplicateStudent"
     INVALID_SCORE = "invalidScore"
     SCORE_OUT_OF_RANGE = "scoreOutOfRange"
+    SCORE_NOT_WHOLE = "scoreNotWhole"
     SCORE_LOCKED = "scoreLocked"
 
 
@@ -215,7 +226,6 @@ class ScoreImportProblem(ApiModel):
 
 class ScoreImportChange(ScoreChange):
     student_name: str
-    old_score: float | None
 
 
 class ScoreImportPreview(ApiModel):

@@ -5,12 +5,13 @@ from fractions import Fraction
 from uuid import UUID
 
 from pydantic.alias_generators import to_snake
-from sqlalchemy import exists, select
+from sqlalchemy import bindparam, exists, select
 
 from rabiang.accounts.models import User
 from rabiang.classes.access import get_class_access
 from rabiang.classes.models import ClassRole
-from rabiang.classes.roster import select_member_ids
+from rabiang.classes.parameters import CLASS_ID, get_class_parameters
+from rabiang.classes.roster import SELECT_MEMBER_IDS, SELECT_TEACHERS
 from rabiang.core.curriculum import GradePart
 from rabiang.core.unit_of_work import UnitOfWork
 from rabiang.gradebook.access import get_taught_class
@@ -42,11 +43,20 @@ from rabiang.gradebook.sheet import (
     ClassSheet,
     GradebookCellState,
     find_revealed_exam,
-    get_cell,
     list_counted_scores,
 )
 from rabiang.organisations.caller import Caller
+from rabiang.organisations.people import PERSON_COLUMNS, build_person
+from rabiang.organisations.schemas import Person
 from rabiang.schools.models import Homeroom
+
+SELECT_ROOM_NUMBER = select(Homeroom.room_number).where(Homeroom.id == bindparam("homeroom_id"))
+SELECT_FORMER_STUDENTS = (
+    select(*PERSON_COLUMNS)
+    .join(ReportEntry, ReportEntry.student_id == User.id)
+    .where(ReportEntry.class_id == CLASS_ID, User.id.not_in(SELECT_MEMBER_IDS[ClassRole.STUDENT]))
+    .order_by(User.sort_name)
+)
 
 
 def build_parts(sheet: ClassSheet, points: dict[GradePart, Fraction]) -> list[GradebookPartPoints]:
@@ -94,7 +104,10 @@ def count_grades(outcomes: list[Outcome]) -> list[GradeCount]:
 
 
 def build_gradebook(
-    results: ClassResults, teacher_names: list[str], room_number: int | None
+    results: ClassResults,
+    teacher_names: list[str],
+    room_number: int | None,
+    former_students: list[Person],
 ) -> Gradebook:
     sheet, students = results.sheet, results.students
     school_class = sheet.school_class
@@ -126,6 +139,7 @@ def build_gradebook(
         published_at=max(
             (student.entry.published_at for student in students if student.entry), default=None
         ),
+        former_students=former_students,
         allowed_actions=[] if school_class.archived_at else [GradebookAction.EDIT_SCORES],
     )
 
@@ -133,24 +147,24 @@ def build_gradebook(
 async def get_gradebook(uow: UnitOfWork, caller: Caller, class_id: UUID) -> Gradebook:
     school_class = await get_taught_class(uow, caller, class_id)
     results = await load_class_results(uow, caller, school_class)
-    teacher_names = await uow.session.scalars(
-        select(User.display_name)
-        .where(User.id.in_(select_member_ids(caller.org_id, class_id, ClassRole.TEACHER)))
-        .order_by(User.sort_name)
+    parameters = {**get_class_parameters(school_class), "homeroom_id": school_class.homeroom_id}
+    teacher_rows = await uow.session.execute(SELECT_TEACHERS, parameters)
+    former_rows = await uow.session.execute(SELECT_FORMER_STUDENTS, parameters)
+    return build_gradebook(
+        results,
+        teacher_names=[row.display_name for row in teacher_rows],
+        room_number=await uow.session.scalar(SELECT_ROOM_NUMBER, parameters),
+        former_students=[build_person(caller, row) for row in former_rows],
     )
-    room_number = await uow.session.scalar(
-        select(Homeroom.room_number).where(Homeroom.id == school_class.homeroom_id)
-    )
-    return build_gradebook(results, list(teacher_names), room_number)
 
 
 async def get_running_scores(uow: UnitOfWork, caller: Caller, class_id: UUID) -> RunningScores:
     """Return the caller's own scores, without unreleased exams or the `TermResult`."""
     access = await get_class_access(uow, caller, class_id)
     access.require_student()
-    sheet = await load_sheet(uow, caller, access.school_class, caller.user_id)
+    sheet = await load_sheet(uow, caller, access.school_class, [caller.user_id])
     released_items = [item for item in sheet.items if item.is_released]
-    cells = {item.id: get_cell(sheet, item, caller.user_id) for item in released_items}
+    cells = {item.id: item.get_cell(caller.user_id) for item in released_items}
     counted_scores = list_counted_scores(released_items, list(cells.values()))
     part_points = compute_part_points(sheet.weights, counted_scores)
     has_entry = exists().where(

@@ -11,6 +11,7 @@ from rabiang.classes.attendance import PeriodCounts
 from rabiang.classes.models import SchoolClass
 from rabiang.core.curriculum import GradePart
 from rabiang.gradebook.arithmetic import (
+    FULL_SCORE,
     CountedScore,
     ResultFlag,
     TermMark,
@@ -29,9 +30,6 @@ DEFAULT_WEIGHTS = {
     GradePart.FINAL: 30,
 }
 
-# (item_id, student_id)
-CellKey = tuple[UUID, UUID]
-
 
 class GradebookItemKind(StrEnum):
     ASSIGNMENT = "assignment"
@@ -40,7 +38,7 @@ class GradebookItemKind(StrEnum):
 
 
 class GradebookCellState(StrEnum):
-    # `MARKED` comes from the assignment or exam. `ENTERED` was typed into the gradebook.
+    # `MARKED` comes from an exam attempt, and is locked. `ENTERED` was given by a teacher.
     MARKED = "marked"
     ENTERED = "entered"
     EXCUSED = "excused"
@@ -55,6 +53,18 @@ SETTLED_STATES = SCORED_STATES | {GradebookCellState.EXCUSED}
 
 
 @dataclass(frozen=True, slots=True)
+class Cell:
+    """An `EXCUSED` cell keeps its exam's marked `score`, which does not count."""
+
+    state: GradebookCellState
+    score: Decimal | None = None
+
+
+MISSING_CELL = Cell(GradebookCellState.MISSING)
+NOT_DUE_CELL = Cell(GradebookCellState.NOT_DUE)
+
+
+@dataclass(frozen=True, slots=True)
 class Item:
     id: UUID
     kind: GradebookItemKind
@@ -64,14 +74,20 @@ class Item:
     dated_at: datetime
     is_due: bool
     is_released: bool = True
+    # By student id. A student without one is missing once the item is due.
+    cells: dict[UUID, Cell] = field(default_factory=dict)
 
+    def get_cell(self, student_id: UUID) -> Cell:
+        return self.cells.get(student_id) or (MISSING_CELL if self.is_due else NOT_DUE_CELL)
 
-@dataclass(frozen=True, slots=True)
-class Cell:
-    """An `EXCUSED` cell keeps its marked `score`, which does not count."""
+    def is_locked(self, student_id: UUID) -> bool:
+        """An attempt's score cannot be typed over."""
+        cell = self.get_cell(student_id)
+        return cell.score is not None and cell.state is not GradebookCellState.ENTERED
 
-    state: GradebookCellState
-    score: Decimal | None = None
+    def accepts_score(self, score: Decimal) -> bool:
+        """An assignment's score is a whole number."""
+        return self.kind is not GradebookItemKind.ASSIGNMENT or score == int(score)
 
 
 @dataclass
@@ -80,11 +96,6 @@ class ClassSheet:
     term: Term
     weights: dict[GradePart, int]
     items: list[Item] = field(default_factory=list)
-    marked_scores: dict[CellKey, Decimal] = field(default_factory=dict)
-    entered_scores: dict[CellKey, Decimal] = field(default_factory=dict)
-    excused_keys: set[CellKey] = field(default_factory=set)
-    # Work that is handed in, or whose due time is extended.
-    pending_states: dict[CellKey, GradebookCellState] = field(default_factory=dict)
     results: dict[UUID, TermResult] = field(default_factory=dict)
     attendance: dict[UUID, PeriodCounts] = field(default_factory=dict)
 
@@ -103,23 +114,22 @@ class StudentTotals:
     is_settled: bool
 
 
-def get_cell(sheet: ClassSheet, item: Item, student_id: UUID) -> Cell:
-    key = (item.id, student_id)
-    marked_score = sheet.marked_scores.get(key)
-    if key in sheet.excused_keys:
-        return Cell(GradebookCellState.EXCUSED, marked_score)
-    if marked_score is not None:
-        return Cell(GradebookCellState.MARKED, marked_score)
-    entered_score = sheet.entered_scores.get(key)
-    # A zero that was filled in for missing work must not hide the work once it arrives.
-    if entered_score == 0 and sheet.pending_states.get(key) is GradebookCellState.UNMARKED:
-        return Cell(GradebookCellState.UNMARKED)
-    # The assignment's or exam's `max_score` may have been lowered since the score was entered.
-    if entered_score is not None and entered_score <= item.max_score:
-        return Cell(GradebookCellState.ENTERED, entered_score)
-    if key in sheet.pending_states:
-        return Cell(sheet.pending_states[key])
-    return Cell(GradebookCellState.MISSING if item.is_due else GradebookCellState.NOT_DUE)
+def build_term_score_item(sheet: ClassSheet) -> Item:
+    """Return the term scores as an item, so that they are validated like any other column."""
+    return Item(
+        id=sheet.school_class.id,
+        kind=GradebookItemKind.COLUMN,
+        title="",
+        part=GradePart.FINAL,
+        max_score=FULL_SCORE,
+        dated_at=sheet.school_class.created_at,
+        is_due=False,
+        cells={
+            student_id: Cell(GradebookCellState.ENTERED, result.term_score)
+            for student_id, result in sheet.results.items()
+            if result.term_score is not None
+        },
+    )
 
 
 def list_counted_scores(items: list[Item], cells: list[Cell]) -> list[CountedScore]:
@@ -131,7 +141,7 @@ def list_counted_scores(items: list[Item], cells: list[Cell]) -> list[CountedSco
 
 
 def compute_student_totals(sheet: ClassSheet, student_id: UUID) -> StudentTotals:
-    cells = [get_cell(sheet, item, student_id) for item in sheet.items]
+    cells = [item.get_cell(student_id) for item in sheet.items]
     part_points = compute_part_points(sheet.weights, list_counted_scores(sheet.items, cells))
     computed_total = compute_total(sheet.weights, part_points)
     result = sheet.results.get(student_id)

@@ -17,21 +17,22 @@ class SubjectStanding(StrEnum):
     WEAKNESS = "weakness"
 
 
-def get_credit_weight(credit_count: Decimal | None, hours: int | None) -> Fraction:
+def get_credit_weight(credit_count: Decimal | None, hours: int | None) -> Decimal:
     """A class that states neither `credit_count` nor `hours` weighs one credit."""
     if credit_count is not None:
-        return Fraction(credit_count)
-    return Fraction(1) if hours is None else Fraction(hours, HOURS_PER_CREDIT)
+        return credit_count
+    # The division is exact, because one hour is 0.025 credits.
+    return Decimal(1) if hours is None else Decimal(hours) / HOURS_PER_CREDIT
 
 
-def compute_gpa(weighted_grades: Iterable[tuple[Decimal, Fraction]]) -> Decimal | None:
+def compute_gpa(weighted_grades: Iterable[tuple[Decimal, Decimal]]) -> Decimal | None:
     """Return the mean of (grade, credit weight) pairs, truncated to two decimals."""
     pairs = list(weighted_grades)
     total_weight = sum(weight for _, weight in pairs)
     if not total_weight:
         return None
-    grade_points = sum((Fraction(grade) * weight for grade, weight in pairs), Fraction())
-    return truncate_decimals(grade_points / total_weight, 2)
+    grade_points = sum(grade * weight for grade, weight in pairs)
+    return truncate_decimals(Fraction(grade_points) / Fraction(total_weight), 2)
 
 
 def classify_average(average: Fraction) -> SubjectStanding:

@@ -5,9 +5,9 @@ from collections.abc import Iterable, Sequence
 from dataclasses import dataclass
 from decimal import Decimal
 from fractions import Fraction
+from functools import cached_property
 
 from rabiang.core.curriculum import LearningArea, Level
-from rabiang.core.text import fold_for_search
 from rabiang.gradebook.arithmetic import (
     Outcome,
     compute_mean,
@@ -15,7 +15,7 @@ from rabiang.gradebook.arithmetic import (
     evaluate_year,
     truncate_decimals,
 )
-from rabiang.gradebook.entries import find_first_term_entry, get_entry_mark
+from rabiang.gradebook.entries import find_first_term_entry, fold_subject, get_entry_mark
 from rabiang.gradebook.models import ReportEntry
 from rabiang.reports.averages import classify_average, compute_gpa, get_credit_weight
 from rabiang.reports.schemas import GradeAverage, SubjectAverage
@@ -45,15 +45,15 @@ class GradedLine:
     second_term_score: int | None = None
 
 
-@dataclass(frozen=True, slots=True)
+@dataclass(frozen=True)
 class GradedTerm:
     term: Term
     entries: list[ReportEntry]
     lines: list[GradedLine]
 
-    @property
+    @cached_property
     def level(self) -> Level:
-        return max((entry.level for entry in self.entries), key=list(Level).index)
+        return max({entry.level for entry in self.entries}, key=list(Level).index)
 
     @property
     def is_graded(self) -> bool:
@@ -140,7 +140,7 @@ def compute_subject_means(entries: Iterable[ReportEntry]) -> dict[str, Fraction]
     scores_by_subject = defaultdict(list)
     for entry in entries:
         if entry.score is not None:
-            scores_by_subject[fold_for_search(entry.subject)].append(entry.score)
+            scores_by_subject[fold_subject(entry.subject)].append(entry.score)
     return {subject: compute_mean(scores) for subject, scores in scores_by_subject.items()}
 
 
@@ -149,7 +149,7 @@ def list_subject_averages(
 ) -> list[SubjectAverage]:
     """Highest first. `change` compares with `earlier_entries`."""
     means, earlier_means = compute_subject_means(entries), compute_subject_means(earlier_entries)
-    latest_entries = {fold_for_search(entry.subject): entry for entry in entries}
+    latest_entries = {fold_subject(entry.subject): entry for entry in entries}
     return [
         SubjectAverage(
             subject=latest_entries[key].subject,
@@ -160,5 +160,5 @@ def list_subject_averages(
             if key in earlier_means
             else None,
         )
-        for key, mean in sorted(means.items(), key=lambda pair: -pair[1])
+        for key, mean in sorted(means.items(), key=lambda pair: -float(pair[1]))
     ]

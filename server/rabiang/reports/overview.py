@@ -2,22 +2,19 @@
 
 from collections import defaultdict
 from collections.abc import Sequence
-from decimal import Decimal
+from itertools import chain
 from typing import Any
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, Row, exists, func, select
 
 from rabiang.classes.models import ClassMember, ClassRole, SchoolClass
-from rabiang.core.curriculum import Level
 from rabiang.core.unit_of_work import UnitOfWork
 from rabiang.gradebook.arithmetic import (
     PASS_SCORE,
     Outcome,
     ResultFlag,
-    compute_mean,
     evaluate_term,
-    truncate_decimals,
 )
 from rabiang.gradebook.loading import load_sheets
 from rabiang.gradebook.models import ReportEntry
@@ -113,17 +110,15 @@ def list_running_risks(totals: StudentTotals) -> list[StudentRiskKind]:
 def build_overview_student(
     student: ReportStudent, graded: GradedTerm | None, sheets: list[ClassSheet]
 ) -> OverviewStudent:
-    """A class's risks come from its published entry, or else from its running scores."""
+    """Risks come from the published entries, and from the `sheets` of the other classes."""
     class_names = defaultdict(list)
     lines = graded.lines if graded else []
     for line in lines:
         for kind in list_outcome_risks(line.outcome):
             class_names[kind].append(line.entry.class_name)
-    published_class_ids = {line.entry.class_id for line in lines}
     for sheet in sheets:
-        if sheet.school_class.id not in published_class_ids:
-            for kind in list_running_risks(compute_student_totals(sheet, student.id)):
-                class_names[kind].append(sheet.school_class.name)
+        for kind in list_running_risks(compute_student_totals(sheet, student.id)):
+            class_names[kind].append(sheet.school_class.name)
     return OverviewStudent(
         student=student,
         gpa=compute_grade_average([graded]) if graded else None,
@@ -136,13 +131,10 @@ def build_overview_student(
     )
 
 
-async def build_overview(
-    uow: UnitOfWork, caller: Caller, term: Term, level: Level, homerooms: list[Homeroom]
-) -> ReportOverview:
-    homeroom_ids = [room.id for room in homerooms]
-    students = await list_room_students(uow, caller, term.academic_year, homeroom_ids)
-    student_ids = [student.id for student in students]
-    memberships = await uow.session.execute(
+async def list_member_ids_by_class(
+    uow: UnitOfWork, term: Term, student_ids: list[UUID]
+) -> dict[UUID, list[UUID]]:
+    rows = await uow.session.execute(
         select(ClassMember.class_id, func.array_agg(ClassMember.user_id).label("member_ids"))
         .join(SchoolClass, SchoolClass.id == ClassMember.class_id)
         .where(
@@ -152,50 +144,48 @@ async def build_overview(
         )
         .group_by(ClassMember.class_id)
     )
-    member_ids_by_class_id = {row.class_id: row.member_ids for row in memberships}
-    class_rows = await list_class_rows(uow, term, SchoolClass.id.in_(member_ids_by_class_id))
-    sheets = await load_sheets(uow, caller, [row.SchoolClass for row in class_rows])
-    sheets_by_student_id = defaultdict(list)
-    for row in class_rows:
-        for student_id in member_ids_by_class_id[row.SchoolClass.id]:
-            sheets_by_student_id[student_id].append(sheets[row.SchoolClass.id])
-    terms_by_student_id = await load_graded_terms(
-        uow, caller.org_id, student_ids, Term.academic_year == term.academic_year
-    )
-    rows = [
-        build_overview_student(
-            student,
-            next(
-                (graded for graded in terms_by_student_id[student.id] if graded.term is term), None
-            ),
-            sheets_by_student_id[student.id],
-        )
-        for student in students
-    ]
-    gpas = [Decimal(str(row.gpa.value)) for row in rows if row.gpa and row.gpa.value is not None]
-    return ReportOverview(
-        term=term,
-        level=level,
-        homerooms=homerooms,
-        classes=[build_report_class(row) for row in class_rows],
-        students=rows,
-        average_gpa=truncate_decimals(compute_mean(gpas), 2) if gpas else None,
-    )
+    return {row.class_id: row.member_ids for row in rows}
 
 
 async def get_room_overview(
     uow: UnitOfWork, caller: Caller, homeroom_id: UUID, term_id: UUID
 ) -> ReportOverview:
     homeroom, term = await get_homeroom_term(uow, caller, homeroom_id, term_id)
-    return await build_overview(uow, caller, term, homeroom.level, [homeroom])
-
-
-async def get_level_overview(
-    uow: UnitOfWork, caller: Caller, level: Level, term_id: UUID
-) -> ReportOverview:
-    caller.require_permission(Permission.MANAGE_ALL_CLASSES)
-    term = await get_term(uow, caller, term_id)
-    homerooms = [
-        room for room in await list_term_homerooms(uow, caller, term) if room.level is level
-    ]
-    return await build_overview(uow, caller, term, level, homerooms)
+    students = await list_room_students(uow, caller, term.academic_year, [homeroom.id])
+    student_ids = [student.id for student in students]
+    member_ids = await list_member_ids_by_class(uow, term, student_ids)
+    class_rows = await list_class_rows(uow, term, SchoolClass.id.in_(member_ids))
+    terms_by_student_id = await load_graded_terms(
+        uow, caller.org_id, student_ids, Term.academic_year == term.academic_year
+    )
+    graded_by_student_id = {
+        student_id: graded
+        for student_id, graded_terms in terms_by_student_id.items()
+        for graded in graded_terms
+        if graded.term.id == term.id
+    }
+    published_keys = {
+        (entry.class_id, student_id)
+        for student_id, graded in graded_by_student_id.items()
+        for entry in graded.entries
+    }
+    running_classes = defaultdict(list)
+    for row in class_rows:
+        for student_id in member_ids[row.SchoolClass.id]:
+            if (row.SchoolClass.id, student_id) not in published_keys:
+                running_classes[student_id].append(row.SchoolClass)
+    distinct_classes = list(set(chain.from_iterable(running_classes.values())))
+    sheets = await load_sheets(uow, caller, distinct_classes, student_ids)
+    return ReportOverview(
+        term=term,
+        homeroom=homeroom,
+        classes=[build_report_class(row) for row in class_rows],
+        students=[
+            build_overview_student(
+                student,
+                graded_by_student_id.get(student.id),
+                [sheets[school_class.id] for school_class in running_classes[student.id]],
+            )
+            for student in students
+        ],
+    )

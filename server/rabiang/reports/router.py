@@ -3,7 +3,6 @@ from uuid import UUID
 
 from fastapi import APIRouter, Path, Query
 
-from rabiang.core.curriculum import Level
 from rabiang.core.pagination import Page
 from rabiang.core.unit_of_work import RequestUnitOfWork
 from rabiang.organisations.caller import RequestCaller
@@ -54,13 +53,6 @@ async def get_report_mastery(
     uow: RequestUnitOfWork, caller: RequestCaller, student_id: StudentId, term_id: TermFilter = None
 ) -> ReportMastery:
     return await mastery.get_mastery(uow, caller, student_id, term_id)
-
-
-@router.get("/terms/{termId}/levels/{level}")
-async def get_level_overview(
-    uow: RequestUnitOfWork, caller: RequestCaller, term_id: TermId, level: Level
-) -> ReportOverview:
-    return await overview.get_level_overview(uow, caller, level, term_id)
 
 
 @router.get("/terms/{termId}/homerooms/{homeroomId}")

@@ -152,11 +152,9 @@ class OverviewStudent(ApiModel):
 
 class ReportOverview(ApiModel):
     term: TermSummary
-    level: Level
-    homerooms: list[HomeroomSummary]
+    homeroom: HomeroomSummary
     classes: list[ReportClass]
     students: list[OverviewStudent]
-    average_gpa: float | None
 
 
 class AssessedStudent(ApiModel):

@@ -50,6 +50,22 @@ async def test_retried_grade_succeeds_and_notifies_once(student, teacher, assign
     assert (response.status_code, len(pushes)) == (200, 1)
 
 
+async def test_grade_without_a_revision_cannot_replace_a_colleagues(
+    student, teacher, admin, assignment
+):
+    await grade_work(admin, assignment, student, 5)
+
+    response = await grade_work(teacher, assignment, student, 8)
+
+    assert response.json()["code"] == "submission_changed"
+
+
+async def test_grade_without_a_comment_keeps_the_comment(student, teacher, assignment):
+    await grade_work(teacher, assignment, student, 5, comment="ดีมาก")
+
+    assert (await grade_work(teacher, assignment, student, 8)).json()["comment"] == "ดีมาก"
+
+
 async def test_return_needs_a_comment(student, teacher, assignment):
     await submit_work(student, assignment)
 

@@ -35,3 +35,21 @@ async def test_retried_comment_is_stored_once(student, teacher, assignment):
         await send_comment(student, assignment, student, id=comment_id)
 
     assert len((await teacher.get(build_thread_url(assignment, student))).json()["items"]) == 1
+
+
+async def test_deleted_question_is_no_longer_open(student, assignment):
+    comment_id = str(uuid4())
+    await send_comment(student, assignment, student, id=comment_id)
+
+    await student.delete(f"{build_thread_url(assignment, student)}/{comment_id}")
+
+    assert not (await get_own_submission(student, assignment))["hasOpenQuestion"]
+
+
+async def test_student_cannot_delete_the_teachers_comment(student, teacher, assignment):
+    comment_id = str(uuid4())
+    await send_comment(teacher, assignment, student, id=comment_id)
+
+    response = await student.delete(f"{build_thread_url(assignment, student)}/{comment_id}")
+
+    assert response.status_code == 404

@@ -50,7 +50,7 @@ async def test_person_from_another_school_cannot_be_added(teacher, outsider, sch
 async def test_removed_student_leaves_the_roster(school, teacher, student, school_class):
     await school.update_membership(student, status=MembershipStatus.REMOVED)
 
-    assert (await teacher.get(f"/classes/{school_class['id']}/members")).json()["students"] == []
+    assert (await teacher.get(f"/classes/{school_class['id']}/members")).json()["items"] == []
 
 
 async def test_list_uses_two_statements(teacher, school_class, record_statements):

@@ -9,7 +9,7 @@ from tests.support.classes import create_class, save_roll_call
 
 async def list_attendance(member, school_class):
     roster = (await member.get(f"/classes/{school_class['id']}/members")).json()
-    return {student["id"]: student["attendance"] for student in roster["students"]}
+    return {student["id"]: student["attendance"] for student in roster["items"]}
 
 
 @pytest.mark.parametrize(
@@ -37,7 +37,7 @@ async def test_everyone_is_present_by_default(teacher, school_class):
 
 async def test_present_and_late_count_as_attended(teacher, student, school_class):
     for status in ("present", "late", "excused", "absent"):
-        await save_roll_call(teacher, school_class, {student: status})
+        await save_roll_call(teacher, school_class, {student: status}, isExtraPeriod=True)
 
     assert (await list_attendance(teacher, school_class))[student.user_id]["percent"] == 50
 
@@ -62,6 +62,14 @@ async def test_student_sees_only_their_own_attendance(school, teacher, student):
     attendance = await list_attendance(student, school_class)
 
     assert (attendance[student.user_id]["total"], attendance[classmate.user_id]) == (1, None)
+
+
+async def test_second_roll_call_on_a_date_needs_confirming(teacher, school_class):
+    await save_roll_call(teacher, school_class)
+
+    response = await save_roll_call(teacher, school_class)
+
+    assert response.json()["code"] == "roll_call_date_taken"
 
 
 async def test_future_date_is_refused(teacher, school_class):

@@ -24,6 +24,22 @@ async def test_work_is_grouped_by_unit_across_pages(teacher, school_class, clock
 
 
 @pytest.mark.parametrize("path", ["/classes/{id}/classwork", "/classes/{id}/stream", "/to-do"])
+async def test_pages_of_one_equal_the_whole_list(teacher, student, school_class, clock, path):
+    for unit in ["One", "Two", "One", "", "Three", "Two"]:
+        clock.time += timedelta(minutes=1)
+        await create_assignment(teacher, school_class, unit=unit)
+        await create_announcement(teacher, school_class, isPinned=unit == "Two")
+    url, paged_items, params = path.format(**school_class), [], {"limit": 1}
+
+    while params.get("cursor", True):
+        page = (await student.get(url, params=params)).json()
+        paged_items += page["items"]
+        params["cursor"] = page["nextCursor"]
+
+    assert paged_items == await list_items(student, url)
+
+
+@pytest.mark.parametrize("path", ["/classes/{id}/classwork", "/classes/{id}/stream", "/to-do"])
 async def test_student_sees_no_draft(teacher, student, school_class, path):
     await create_assignment(teacher, school_class, isDraft=True)
 

@@ -17,6 +17,12 @@ async def test_exam_fills_the_teachers_cell_before_release(student, gradebook, u
     assert (await gradebook.load_row(student))["cells"] == [{"state": "marked", "score": 3}]
 
 
+async def test_attempt_score_cannot_be_typed_over(student, gradebook, unreleased_exam_id):
+    response = await gradebook.save_scores(unreleased_exam_id, {student: 9})
+
+    assert response.json()["code"] == "gradebook_score_locked"
+
+
 async def test_unreleased_exam_is_in_no_running_score(student, gradebook, unreleased_exam_id):
     await gradebook.save_scores(await gradebook.add_column(), {student: 9})
 

@@ -9,7 +9,7 @@ from rabiang.gradebook.arithmetic import GRADES_BY_MIN_SCORE, truncate_decimals
 from rabiang.reports.averages import classify_average, compute_gpa, get_credit_weight
 
 grades = st.sampled_from(list(GRADES_BY_MIN_SCORE.values()))
-credit_weights = st.integers(1, 8).map(lambda halves: Fraction(halves, 2))
+credit_weights = st.integers(1, 8).map(lambda halves: Decimal(halves) / 2)
 
 
 @pytest.mark.parametrize(
@@ -21,15 +21,15 @@ credit_weights = st.integers(1, 8).map(lambda halves: Fraction(halves, 2))
     ],
 )
 def test_gpa_is_truncated_to_two_decimals(pairs, expected):
-    gpa = compute_gpa((Decimal(grade), Fraction(weight)) for grade, weight in pairs)
+    gpa = compute_gpa((Decimal(grade), Decimal(weight)) for grade, weight in pairs)
 
     assert str(gpa) == expected
 
 
 @given(st.lists(st.tuples(grades, credit_weights), min_size=1, max_size=20))
 def test_gpa_is_less_than_a_hundredth_below_the_exact_mean(pairs):
-    grade_points = sum(Fraction(grade) * weight for grade, weight in pairs)
-    exact_mean = grade_points / sum(weight for _, weight in pairs)
+    grade_points = sum(Fraction(grade) * Fraction(weight) for grade, weight in pairs)
+    exact_mean = grade_points / sum(Fraction(weight) for _, weight in pairs)
 
     assert 0 <= exact_mean - Fraction(compute_gpa(pairs)) < Fraction(1, 100)
 

@@ -29,13 +29,14 @@ class GradebookClient:
         (await self.member.put(f"{self.url}/columns/{column_id}", json=body)).raise_for_status()
         return column_id
 
-    async def save_scores(self, item_id, scores_by_student, is_excused=False):
+    async def save_scores(self, item_id, scores_by_student, is_excused=False, seen_cell=None):
         changes = [
             {
                 "itemId": item_id,
                 "studentId": student.user_id,
                 "score": score,
                 "isExcused": is_excused,
+                "seenCell": seen_cell,
             }
             for student, score in scores_by_student.items()
         ]
@@ -47,6 +48,10 @@ class GradebookClient:
 
     async def publish(self, reason=""):
         return await self.member.post(f"{self.url}/publication", json={"reason": reason})
+
+    async def withdraw(self, student=None):
+        body = {"reason": "Wrong class", "studentId": student.user_id if student else None}
+        return await self.member.post(f"{self.url}/withdrawal", json=body)
 
 
 async def publish_scores(teacher, scores_by_student, **class_values):

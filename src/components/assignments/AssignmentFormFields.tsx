@@ -1,11 +1,12 @@
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { useClassLevelFormatter } from '@/components/classes/useClassLevelFormatter';
 import { Button, Chip, ChoiceRow, Column, Field, FormTextField, Row } from '@/components/ui';
 import type { AssignmentForm } from '@/hooks/assignments/useAssignmentForm';
 import { useClassListQuery, useClassUnitsQuery } from '@/hooks/classes/useClassQueries';
+import type { AssignmentCopy } from '@/services/api/generated/types.gen';
 import { toggleItem } from '@/utils/collections';
+import { formatLevelAndRoom } from '@/utils/grades';
 
 const SUGGESTED_UNIT_COUNT = 4;
 
@@ -42,9 +43,36 @@ export const UnitField = ({ form: { control }, classId }: AssignmentFieldProps) 
   );
 };
 
+/** The classes that already have a copy of a posted assignment. */
+export const CopiesField = ({
+  form: { control },
+  copies,
+}: {
+  form: AssignmentForm;
+  copies: AssignmentCopy[];
+}) => {
+  const { t } = useTranslation('assignments');
+  const { field } = useController({ control, name: 'otherClassIds' });
+
+  return (
+    <Field label={t('form.copies')} hint={t('form.copiesHint')}>
+      <Column gap="none">
+        {copies.map(({ classId, className }) => (
+          <ChoiceRow
+            key={classId}
+            role="checkbox"
+            title={className}
+            isChecked={field.value.includes(classId)}
+            onPress={() => field.onChange(toggleItem(field.value, classId))}
+          />
+        ))}
+      </Column>
+    </Field>
+  );
+};
+
 export const OtherClassesField = ({ form: { control }, classId }: AssignmentFieldProps) => {
   const { t } = useTranslation(['assignments', 'common']);
-  const formatClassLevel = useClassLevelFormatter();
   const { field, fieldState } = useController({ control, name: 'otherClassIds' });
   const query = useClassListQuery();
   const otherClasses = query.items.filter(schoolClass => schoolClass.id !== classId);
@@ -57,7 +85,7 @@ export const OtherClassesField = ({ form: { control }, classId }: AssignmentFiel
           <ChoiceRow
             key={schoolClass.id}
             role="checkbox"
-            title={`${schoolClass.name} · ${formatClassLevel(schoolClass)}`}
+            title={`${schoolClass.name} · ${formatLevelAndRoom(schoolClass)}`}
             isChecked={field.value.includes(schoolClass.id)}
             onPress={() => field.onChange(toggleItem(field.value, schoolClass.id))}
           />

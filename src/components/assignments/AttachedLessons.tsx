@@ -13,7 +13,7 @@ import {
   RowGroup,
   Sheet,
 } from '@/components/ui';
-import { useClassRosterQuery } from '@/hooks/classes/useClassQueries';
+import { useWholeRosterQuery } from '@/hooks/classes/useClassQueries';
 import type { AssignmentDetail } from '@/services/api/generated/types.gen';
 import { openPath } from '@/store/pendingLink';
 
@@ -31,7 +31,7 @@ const FinishedStudentsButton = ({
   studentCount,
 }: FinishedStudentsButtonProps) => {
   const { t } = useTranslation('assignments');
-  const rosterQuery = useClassRosterQuery(classId);
+  const rosterQuery = useWholeRosterQuery(classId);
   const [isOpen, setIsOpen] = useState(false);
 
   return (
@@ -44,7 +44,7 @@ const FinishedStudentsButton = ({
       />
       <Sheet title={title} isOpen={isOpen} onClose={() => setIsOpen(false)}>
         <QueryView query={rosterQuery}>
-          {({ students }) => (
+          {students => (
             <Column gap="none">
               {students.map(student => (
                 <ListRow

@@ -28,52 +28,58 @@ export const ScoreInput = ({ value, maxScore, error, onChange }: ScoreInputProps
   };
 
   return (
-    <>
-      <Field label={t('grading.score')} isLabelHidden error={error}>
-        <Row gap="sm">
-          <Column fill>
-            <Text variant="strong">{t('grading.score')}</Text>
-          </Column>
-          <IconButton
-            icon={Minus}
-            label={t('grading.decrease')}
-            variant="tinted"
-            onPress={() => stepScore(-1)}
-          />
-          <Row gap="xs">
-            <TextInput
-              aria-label={t('grading.score')}
-              keyboardType="number-pad"
-              selectTextOnFocus
-              maxLength={5}
-              maxFontSizeMultiplier={MAX_FONT_SCALE}
-              placeholder="–"
-              placeholderTextColor={palette.mutedText}
-              value={value}
-              onChangeText={onChange}
-              style={[styles.input, !!error && styles.invalidInput]}
-            />
-            <Text variant="strong" color="mutedText">{`/${maxScore}`}</Text>
-          </Row>
-          <IconButton
-            icon={Plus}
-            label={t('grading.increase')}
-            variant="tinted"
-            onPress={() => stepScore(1)}
-          />
-        </Row>
-      </Field>
+    <Row gap="sm">
+      <Column fill>
+        <Text variant="strong">{t('grading.score')}</Text>
+      </Column>
+      <IconButton
+        icon={Minus}
+        label={t('grading.decrease')}
+        variant="tinted"
+        onPress={() => stepScore(-1)}
+      />
+      <Row gap="xs">
+        <TextInput
+          aria-label={t('grading.score')}
+          keyboardType="number-pad"
+          selectTextOnFocus
+          maxLength={5}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          placeholder="–"
+          placeholderTextColor={palette.mutedText}
+          value={value}
+          onChangeText={onChange}
+          style={[styles.input, !!error && styles.invalidInput]}
+        />
+        <Text variant="strong" color="mutedText">{`/${maxScore}`}</Text>
+      </Row>
+      <IconButton
+        icon={Plus}
+        label={t('grading.increase')}
+        variant="tinted"
+        onPress={() => stepScore(1)}
+      />
+    </Row>
+  );
+};
+
+/** One tap gives a score. It is pinned in the footer, so it also carries the field's error. */
+export const QuickScores = ({ value, maxScore, error, onChange }: ScoreInputProps) => {
+  const { t } = useTranslation('assignments');
+
+  return (
+    <Field label={t('grading.score')} isLabelHidden error={error}>
       <ChipRow>
         {listQuickScores(maxScore).map(quickScore => (
           <Chip
             key={quickScore}
             label={String(quickScore)}
-            isSelected={quickScore === score}
+            isSelected={quickScore === parseTypedNumber(value)}
             onPress={() => onChange(String(quickScore))}
           />
         ))}
       </ChipRow>
-    </>
+    </Field>
   );
 };
 

@@ -1,4 +1,5 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import CircleSlash from 'lucide-react-native/icons/circle-slash';
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import FilePen from 'lucide-react-native/icons/file-pen';
 import Send from 'lucide-react-native/icons/send';
@@ -89,6 +90,12 @@ const WorkLayout = ({
             title={t('work.returned')}
             message={submission.comment}
           />
+        )}
+        {submission.status === 'graded' && isEditing && (
+          <Banner tone="blue" icon={Send} title={t('work.zeroForMissing')} />
+        )}
+        {submission.status === 'excused' && (
+          <Banner tone="gray" icon={CircleSlash} title={t('work.excused')} />
         )}
         {notice}
         <AssignmentBrief assignment={assignment} />

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
+import CircleSlash from 'lucide-react-native/icons/circle-slash';
 import Eraser from 'lucide-react-native/icons/eraser';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { useState } from 'react';
@@ -12,6 +13,7 @@ import { useValidatedForm } from '@/hooks/forms/useValidatedForm';
 import {
   clearSubmissionGradeMutation,
   extendDueTimeMutation,
+  saveGradebookScoresMutation,
 } from '@/services/api/generated/@tanstack/react-query.gen';
 import type { StudentSubmission } from '@/services/api/generated/types.gen';
 import { zDueExtension } from '@/services/api/generated/zod.gen';
@@ -56,14 +58,31 @@ const ExtensionForm = ({
   );
 };
 
-export const StudentWorkMenu = ({ assignmentId, submission }: StudentWorkMenuProps) => {
+export const StudentWorkMenu = ({
+  classId,
+  assignmentId,
+  submission,
+}: StudentWorkMenuProps & { classId: string }) => {
   const { t } = useTranslation('assignments');
   const navigation = useNavigation();
   const { orgId } = useMembership();
   const { student, revision, status } = submission;
   const [isExtending, setIsExtending] = useState(false);
   const clearing = useApiMutation(clearSubmissionGradeMutation());
+  const excusal = useApiMutation(saveGradebookScoresMutation());
   const closeSheet = () => setIsExtending(false);
+
+  const clearGrade = () =>
+    clearing.mutate({ path: { orgId, assignmentId, studentId: student.id }, query: { revision } });
+
+  const excuseStudent = () => {
+    const seenCell = {
+      state: status === 'submitted' ? 'unmarked' : 'missing',
+      score: null,
+    } as const;
+    const change = { itemId: assignmentId, studentId: student.id, score: null, isExcused: true };
+    excusal.mutate({ path: { orgId, classId }, body: { changes: [{ ...change, seenCell }] } });
+  };
 
   const confirmClearing = async () => {
     const isConfirmed = await askConfirmation({
@@ -71,11 +90,7 @@ export const StudentWorkMenu = ({ assignmentId, submission }: StudentWorkMenuPro
       confirmLabel: t('grading.clear'),
       isDestructive: true,
     });
-    if (isConfirmed)
-      clearing.mutate({
-        path: { orgId, assignmentId, studentId: student.id },
-        query: { revision },
-      });
+    if (isConfirmed) clearGrade();
   };
 
   return (
@@ -89,6 +104,18 @@ export const StudentWorkMenu = ({ assignmentId, submission }: StudentWorkMenuPro
             icon: MessageCircle,
             onPress: () =>
               navigation.navigate('PrivateComments', { assignmentId, studentId: student.id }),
+          },
+          status !== 'graded' &&
+            status !== 'excused' && {
+              label: t('grading.excuse'),
+              description: t('grading.excuseHint'),
+              icon: CircleSlash,
+              onPress: excuseStudent,
+            },
+          status === 'excused' && {
+            label: t('grading.unexcuse'),
+            icon: Eraser,
+            onPress: clearGrade,
           },
           status === 'graded' && {
             label: t('grading.clear'),

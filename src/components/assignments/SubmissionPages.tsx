@@ -14,8 +14,8 @@ import type { FileRef } from '@/services/api/generated/types.gen';
 import { createStylesHook, fixedColors, radii, spacing } from '@/theme';
 import { MEGABYTE } from '@/utils/files';
 
-const FRAME_HEIGHT_FRACTION = 0.38;
-const MIN_FRAME_HEIGHT = 240;
+const FRAME_HEIGHT_FRACTION = 0.56;
+const MAX_FRAME_HEIGHT = 400;
 const MAX_PREFETCH_BYTES = 10 * MEGABYTE;
 
 const isPage = ({ mime }: FileRef) => mime.startsWith('image/') || mime === 'application/pdf';
@@ -35,7 +35,7 @@ const PageFrame = ({ pages }: { pages: FileRef[] }) => {
   const { t } = useTranslation('assignments');
   const styles = useStyles();
   const navigation = useNavigation();
-  const height = Math.max(MIN_FRAME_HEIGHT, useWindowDimensions().height * FRAME_HEIGHT_FRACTION);
+  const height = Math.min(MAX_FRAME_HEIGHT, useWindowDimensions().height * FRAME_HEIGHT_FRACTION);
   const [index, setIndex] = useState(0);
   const page = pages[index];
   if (!page) return null;

@@ -1,4 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
+import CircleSlash from 'lucide-react-native/icons/circle-slash';
 import Clock from 'lucide-react-native/icons/clock';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useTranslation } from 'react-i18next';
@@ -23,6 +24,8 @@ export const WorkStatusBadge = ({
   switch (status) {
     case 'graded':
       return <Badge tone="green" icon={Check} label={`${score}/${maxScore}`} />;
+    case 'excused':
+      return <Badge icon={CircleSlash} label={t('status.excused')} />;
     case 'returned':
       return <Badge tone="amber" icon={Undo2} label={t('status.returned')} />;
     case 'missing':

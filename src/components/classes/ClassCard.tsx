@@ -7,14 +7,12 @@ import { LEARNING_AREA_STYLES } from '@/components/curriculum/learningAreas';
 import { Badge, Gradient, Icon, Row, Text, Touchable } from '@/components/ui';
 import type { ClassSummary } from '@/services/api/generated/types.gen';
 import { radii, spacing } from '@/theme';
+import { formatLevelAndRoom } from '@/utils/grades';
 import { joinDetails } from '@/utils/text';
-
-import { useClassLevelFormatter } from './useClassLevelFormatter';
 
 export const ClassCard = ({ schoolClass }: { schoolClass: ClassSummary }) => {
   const { t } = useTranslation(['classes', 'common']);
   const navigation = useNavigation();
-  const formatClassLevel = useClassLevelFormatter();
   const { id, name, subjectCode, termLabel, studentCount, isArchived } = schoolClass;
   const { icon, tone } = LEARNING_AREA_STYLES[schoolClass.learningArea];
 
@@ -31,7 +29,7 @@ export const ClassCard = ({ schoolClass }: { schoolClass: ClassSummary }) => {
           {joinDetails(subjectCode, t('common:term', { label: termLabel }))}
         </Text>
         <Row gap="sm" wrap style={styles.badges}>
-          <Badge tone="onGradient" label={formatClassLevel(schoolClass)} />
+          <Badge tone="onGradient" label={formatLevelAndRoom(schoolClass)} />
           <Badge
             tone="onGradient"
             icon={Users}

@@ -8,14 +8,13 @@ import { ClassLessonButton } from '@/components/meetings/ClassLessonButton';
 import { BackButton, Column, Gradient, Icon, Row, Text } from '@/components/ui';
 import type { ClassDetail } from '@/services/api/generated/types.gen';
 import { sizes, spacing } from '@/theme';
+import { formatLevelAndRoom } from '@/utils/grades';
 import { joinDetails } from '@/utils/text';
 
 import { ClassMenu } from './ClassMenu';
-import { useClassLevelFormatter } from './useClassLevelFormatter';
 
 export const ClassHeader = ({ schoolClass }: { schoolClass: ClassDetail }) => {
   const { t } = useTranslation(['classes', 'common']);
-  const formatClassLevel = useClassLevelFormatter();
   const { name, subjectCode, termLabel, studentCount, isArchived } = schoolClass;
   const { icon, tone } = LEARNING_AREA_STYLES[schoolClass.learningArea];
 
@@ -40,7 +39,7 @@ export const ClassHeader = ({ schoolClass }: { schoolClass: ClassDetail }) => {
           <Column fill>
             <Text color="onGradient">
               {joinDetails(
-                formatClassLevel(schoolClass),
+                formatLevelAndRoom(schoolClass),
                 t('studentCount', { count: studentCount })
               )}
             </Text>

@@ -62,7 +62,7 @@ export const ClassRosterList = ({ schoolClass }: { schoolClass: ClassDetail }) =
   const [selected, setSelected] = useState<RosterItem>();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const canManage = schoolClass.allowedActions.includes('manage');
-  const { teachers = [], students = [] } = query.data ?? {};
+  const { teachers, items: students } = query;
   const items: RosterItem[] = [
     ...teachers.map(person => ({
       ...person,

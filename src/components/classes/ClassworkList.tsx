@@ -86,7 +86,7 @@ const ClassworkRow = ({ item, canRemind }: { item: ClassworkItem; canRemind: boo
             standing && <WorkStatusBadge {...standing} kind={kind} maxScore={maxScore} />
           )
         }
-        onPress={() => openPath(getClassworkPath(item))}
+        onPress={() => openPath(getClassworkPath(item, { isTeacher: !!progress }))}
       />
       {isInProgress && (
         <>

@@ -20,7 +20,7 @@ import {
 } from '@/components/ui';
 import { useApiMutation } from '@/hooks/api/useApiMutation';
 import { useMembership } from '@/hooks/app/useMembership';
-import { useClassRosterQuery } from '@/hooks/classes/useClassQueries';
+import { useClassQuery, useWholeRosterQuery } from '@/hooks/classes/useClassQueries';
 import { useDiscardGuard } from '@/hooks/forms/useDiscardGuard';
 import { useLessonAttendanceQuery } from '@/hooks/meetings/useMeetingQueries';
 import {
@@ -34,6 +34,7 @@ import type {
 } from '@/services/api/generated/types.gen';
 import { zRollCallStatus } from '@/services/api/generated/zod.gen';
 import { askConfirmation, showToast } from '@/store/feedback';
+import { formatClassName } from '@/utils/grades';
 import { playLightHaptic } from '@/utils/haptics';
 
 import { ROLL_CALL_TONES, RollCallRow } from './RollCallRow';
@@ -50,7 +51,8 @@ export const RollCallEditor = ({ classId, rollCall, query, isNew }: RollCallEdit
   const { t } = useTranslation(['classes', 'common']);
   const navigation = useNavigation();
   const path = { orgId: useMembership().orgId, classId, rollCallId: rollCall.id };
-  const students = useClassRosterQuery(classId).data?.students ?? [];
+  const schoolClass = useClassQuery(classId).data;
+  const students = useWholeRosterQuery(classId).items;
   const attendanceById = new Map(students.map(student => [student.id, student.attendance]));
   const [pickedDate, setPickedDate] = useState<string>();
   const [dateError, setDateError] = useState<string>();
@@ -67,7 +69,11 @@ export const RollCallEditor = ({ classId, rollCall, query, isNew }: RollCallEdit
   const deletion = useApiMutation({ ...deleteRollCallMutation(), onSuccess: leaveScreen });
   const saving = useApiMutation({
     ...saveRollCallMutation(),
-    showRefusal: ({ field }, message) => {
+    showRefusal: ({ code, field }, message): boolean => {
+      if (code === 'roll_call_date_taken') {
+        void confirmExtraPeriod(message);
+        return true;
+      }
       setDateError(field === 'heldOn' ? message : undefined);
       return field === 'heldOn';
     },
@@ -86,12 +92,21 @@ export const RollCallEditor = ({ classId, rollCall, query, isNew }: RollCallEdit
   };
 
   // An edit sends only its changes, so that it keeps those of a co-teacher.
-  const saveRollCall = () => {
+  const saveRollCall = (isExtraPeriod: boolean) => {
     const marks = rollCall.entries.flatMap(entry => {
       const status = isNew ? getStatus(entry) : changes[entry.student.id];
       return status ? [{ studentId: entry.student.id, status }] : [];
     });
-    saving.mutate({ path, body: { heldOn, marks } });
+    saving.mutate({ path, body: { heldOn, marks, isExtraPeriod } });
+  };
+
+  const confirmExtraPeriod = async (title: string) => {
+    const isConfirmed = await askConfirmation({
+      title,
+      message: t('rollCall.extraPeriodMessage'),
+      confirmLabel: t('rollCall.extraPeriod'),
+    });
+    if (isConfirmed) saveRollCall(true);
   };
 
   const confirmDeletion = async () => {
@@ -137,6 +152,7 @@ export const RollCallEditor = ({ classId, rollCall, query, isNew }: RollCallEdit
     <Screen
       variant="modal"
       title={t('rollCall.title')}
+      subtitle={schoolClass && formatClassName(schoolClass)}
       actions={
         !isNew && <IconButton icon={Trash} label={t('common:delete')} onPress={confirmDeletion} />
       }
@@ -146,7 +162,7 @@ export const RollCallEditor = ({ classId, rollCall, query, isNew }: RollCallEdit
           label={t('rollCall.save')}
           isDisabled={rollCall.entries.length === 0}
           isBusy={saving.isPending}
-          onPress={saveRollCall}
+          onPress={() => saveRollCall(false)}
         />
       }
     >

@@ -10,7 +10,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ActionSheet, IconButton, type SheetAction } from '@/components/ui';
-import type { ScoreInput } from '@/hooks/gradebook/useScoreEntryForm';
+import type { TypedScore } from '@/hooks/gradebook/useScoreEntryForm';
 import { TERM_SCORE_TARGET } from '@/hooks/gradebook/useScoreImport';
 import type { ScreenProps } from '@/routes';
 import type { GradebookItem } from '@/services/api/generated/types.gen';
@@ -21,7 +21,7 @@ interface ScoreEntryMenuProps {
   classId: string;
   /** Undefined for the term score. */
   item: GradebookItem | undefined;
-  onFillBlanks: (input: ScoreInput) => void;
+  onFillBlanks: (input: TypedScore) => void;
 }
 
 export const ScoreEntryMenu = ({ classId, item, onFillBlanks }: ScoreEntryMenuProps) => {

@@ -9,6 +9,7 @@ import { StyleSheet, View } from 'react-native';
 import { Badge, Column, Icon, IconButton, Row, Text, TextField } from '@/components/ui';
 import {
   getMarkedScore,
+  getSavedInput,
   parseScore,
   type ScoreInput,
   type ScoreInputs,
@@ -17,14 +18,13 @@ import type { GradebookRow } from '@/services/api/generated/types.gen';
 import { fonts, sizes, spacing } from '@/theme';
 import { NO_VALUE } from '@/utils/grades';
 
-const BLANK_INPUT: ScoreInput = { text: '', isExcused: false };
-
 interface ScoreEntryRowProps {
   control: Control<ScoreInputs>;
   row: GradebookRow;
   /** Negative for the term score. */
   itemIndex: number;
   maxScore: number;
+  isWholeNumber: boolean;
   isEditable: boolean;
   hasAutoFocus: boolean;
   onFocus: (studentId: string) => void;
@@ -33,18 +33,24 @@ interface ScoreEntryRowProps {
 
 /** Subscribes to its own field, so that typing renders this row alone. */
 export const ScoreEntryRow = memo(function ScoreEntryRow(props: ScoreEntryRowProps) {
-  const { control, row, itemIndex, maxScore, isEditable } = props;
+  const { control, row, itemIndex, maxScore, isWholeNumber, isEditable } = props;
   const { id, displayName: name } = row.student;
   const { t } = useTranslation('gradebook');
   const validate = ({ text, isExcused }: ScoreInput) => {
     const score = parseScore(text);
-    const isValid = isExcused || !text.trim() || (score >= 0 && score <= maxScore);
-    return isValid || t('entry.range', { maxScore });
+    if (isExcused || !text.trim()) return true;
+    if (!(score >= 0 && score <= maxScore)) return t('entry.range', { maxScore });
+    return !isWholeNumber || Number.isInteger(score) || t('entry.wholeNumber');
   };
   const {
     field: { ref, value: input, onChange, onBlur },
     fieldState: { error },
-  } = useController({ control, name: id, defaultValue: BLANK_INPUT, rules: { validate } });
+  } = useController({
+    control,
+    name: id,
+    defaultValue: getSavedInput(row, itemIndex),
+    rules: { validate },
+  });
   const cell = row.cells[itemIndex];
   const markedScore = getMarkedScore(row, itemIndex);
   const isBlank = !input.text && !input.isExcused;
@@ -66,13 +72,13 @@ export const ScoreEntryRow = memo(function ScoreEntryRow(props: ScoreEntryRowPro
         label={t('entry.scoreOf', { name })}
         isLabelHidden
         value={input.text}
-        onChangeText={text => onChange({ text, isExcused: false })}
+        onChangeText={text => onChange({ ...input, text })}
         onBlur={onBlur}
         onFocus={() => props.onFocus(id)}
         onSubmitEditing={props.onSubmit}
         autoFocus={props.hasAutoFocus}
         placeholder={NO_VALUE}
-        keyboardType="decimal-pad"
+        keyboardType={isWholeNumber ? 'number-pad' : 'decimal-pad'}
         returnKeyType="next"
         submitBehavior="submit"
         selectTextOnFocus

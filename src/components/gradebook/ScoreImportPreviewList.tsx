@@ -70,7 +70,7 @@ export const ScoreImportPreviewList = ({ preview, items }: ScoreImportPreviewLis
               subtitle={items.find(item => item.id === change.itemId)?.title ?? t('termScore')}
               trailing={
                 <ValueChange
-                  oldText={formatScore(change.oldScore)}
+                  oldText={formatScore(change.seenCell?.score)}
                   newText={change.isExcused ? t('states.excused') : formatScore(change.score)}
                 />
               }

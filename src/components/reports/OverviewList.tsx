@@ -14,7 +14,7 @@ import type {
   ReportClass,
   ReportOverview,
 } from '@/services/api/generated/types.gen';
-import { formatGpa } from '@/utils/grades';
+import { computeAverageGpa, formatGpa } from '@/utils/grades';
 
 import { OverviewStudentRow } from './OverviewStudentRow';
 import { ReportClassRow } from './ReportClassRow';
@@ -28,16 +28,20 @@ const EMPTY_STATES = {
 
 interface OverviewListProps {
   query: QueryState;
-  overview: ReportOverview;
+  termId: string;
+  overviews: ReportOverview[];
 }
 
 /** The overview of a room or of a level. */
-export const OverviewList = ({ query, overview }: OverviewListProps) => {
+export const OverviewList = ({ query, termId, overviews }: OverviewListProps) => {
   const { t } = useTranslation(['reports', 'gradebook']);
   const navigation = useNavigation();
   const canOpenGradebooks = useMembership().hasPermission('manageAllClasses');
   const [tab, setTab] = useState<(typeof TAB_NAMES)[number]>('students');
-  const { students, classes } = overview;
+  const students = overviews.flatMap(room => room.students);
+  // An elective has students in several rooms.
+  const classesById = new Map(overviews.flatMap(room => room.classes).map(row => [row.id, row]));
+  const classes = [...classesById.values()];
   const atRisk = students.filter(({ risks }) => risks.length > 0);
   const items: (OverviewStudent | ReportClass)[] = { students, atRisk, subjects: classes }[tab];
   const { name: emptyName, ...emptyStyle } = EMPTY_STATES[tab];
@@ -46,7 +50,7 @@ export const OverviewList = ({ query, overview }: OverviewListProps) => {
     <>
       <ScoreHero
         label={t('overview.averageGpa')}
-        value={formatGpa(overview.averageGpa)}
+        value={formatGpa(computeAverageGpa(students.flatMap(({ gpa }) => gpa?.value ?? [])))}
         badge={
           atRisk.length > 0 && (
             <Badge
@@ -80,7 +84,7 @@ export const OverviewList = ({ query, overview }: OverviewListProps) => {
         onPress={() =>
           navigation.navigate('StudentReportCard', {
             studentId: item.student.id,
-            termId: overview.term.id,
+            termId,
           })
         }
       />

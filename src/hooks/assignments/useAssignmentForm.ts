@@ -60,7 +60,7 @@ export const useAssignmentForm = ({ classId, source, isReuse }: AssignmentFormOp
     gradePart: source?.gradePart ?? null,
     dueAt: edited?.dueAt,
     scheduledAt: edited?.scheduledAt ?? null,
-    otherClassIds: [],
+    otherClassIds: edited?.copies.map(copy => copy.classId) ?? [],
   });
   const hasMaterialChanges =
     joinIds([...files.attachments, ...lessons]) !== joinIds([...sourceFiles, ...sourceLessons]);

@@ -28,12 +28,16 @@ export const useReusableAssignmentsQuery = () => {
 };
 
 export const useTrackingQuery = (assignmentId: string, filter: TrackingFilter) => {
-  const { orgId } = useMembership();
+  const { orgId, hasPermission } = useMembership();
   const options = listSubmissionsInfiniteOptions({
     path: { orgId, assignmentId },
     query: { filter, limit: TRACKING_PAGE_SIZE },
   });
-  return usePagedQuery({ ...options, ...(filter === 'all' && PERSISTED) });
+  return usePagedQuery({
+    ...options,
+    enabled: hasPermission('teach'),
+    ...(filter === 'all' && PERSISTED),
+  });
 };
 
 /** Fetched once for each visit, so that the queue keeps its order while it is being graded. */

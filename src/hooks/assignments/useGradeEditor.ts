@@ -60,6 +60,8 @@ export const useGradeEditor = (
   const returning = useApiMutation({ ...returnSubmissionMutation(), ...behaviour });
 
   const changeInput = (changes: Partial<GradeInput>) => {
+    // Input before the work has loaded would start from a wrong revision and an empty comment.
+    if (!submission) return;
     setFieldError(undefined);
     queue.setInput({ ...input, ...changes });
   };

@@ -1,9 +1,11 @@
+import { useEffect } from 'react';
+
 import { PERSISTED, useApiQuery, usePagedQuery } from '@/hooks/api/useApiQuery';
 import { useMembership } from '@/hooks/app/useMembership';
 import {
   getAnnouncementOptions,
   getClassOptions,
-  getClassRosterOptions,
+  getClassRosterInfiniteOptions,
   getRollCallOptions,
   listAnnouncementCommentsInfiniteOptions,
   listClassesInfiniteOptions,
@@ -15,6 +17,7 @@ import {
 } from '@/services/api/generated/@tanstack/react-query.gen';
 
 export const COMMENT_PAGE_SIZE = 100;
+const ROSTER_PAGE_SIZE = 100;
 
 const useClassPath = (classId: string) => ({ path: { orgId: useMembership().orgId, classId } });
 
@@ -27,8 +30,24 @@ export const useClassListQuery = ({ archived = false } = {}) => {
 export const useClassQuery = (classId: string) =>
   useApiQuery({ ...getClassOptions(useClassPath(classId)), ...PERSISTED });
 
-export const useClassRosterQuery = (classId: string) =>
-  useApiQuery({ ...getClassRosterOptions(useClassPath(classId)), ...PERSISTED });
+/** `items` are the students, in roll order. */
+export const useClassRosterQuery = (classId: string) => {
+  const request = { ...useClassPath(classId), query: { limit: ROSTER_PAGE_SIZE } };
+  const query = usePagedQuery({ ...getClassRosterInfiniteOptions(request), ...PERSISTED });
+  return { ...query, teachers: query.data?.pages[0]?.teachers ?? [] };
+};
+
+/** Fetches every page. `data` is the students, once they have all arrived. */
+export const useWholeRosterQuery = (classId: string) => {
+  const query = useClassRosterQuery(classId);
+  const { hasNextPage, isFetching, isError, fetchNextPage } = query;
+
+  useEffect(() => {
+    if (hasNextPage && !isFetching && !isError) void fetchNextPage();
+  }, [fetchNextPage, hasNextPage, isError, isFetching]);
+
+  return { ...query, data: query.data && !hasNextPage ? query.items : undefined };
+};
 
 export const useClassStreamQuery = (classId: string) =>
   usePagedQuery({ ...listClassStreamInfiniteOptions(useClassPath(classId)), ...PERSISTED });

@@ -2,12 +2,22 @@ import { useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { useDraft } from '@/hooks/forms/useDraft';
-import type { Gradebook, GradebookRow, ScoreChange } from '@/services/api/generated/types.gen';
+import type {
+  Gradebook,
+  GradebookCell,
+  GradebookRow,
+  ScoreChange,
+} from '@/services/api/generated/types.gen';
 import { parseTypedNumber } from '@/utils/text';
 
-export interface ScoreInput {
+export interface TypedScore {
   text: string;
   isExcused: boolean;
+}
+
+export interface ScoreInput extends TypedScore {
+  /** The saved cell that the input started from. The server refuses an edit if it has changed. */
+  seenCell: GradebookCell;
 }
 
 /** By student id. */
@@ -17,44 +27,51 @@ export type ScoreInputs = Record<string, ScoreInput>;
 export const parseScore = (text: string) =>
   parseTypedNumber(text.replace(/,(?=\d{0,2}$)/, '.').replace(/\.$/, ''));
 
-/** A negative `itemIndex` selects the term score. */
-const getSavedInput = (row: GradebookRow, itemIndex: number): ScoreInput => {
-  const cell = row.cells[itemIndex];
-  if (!cell) return { text: String(row.termScore ?? ''), isExcused: false };
-  const text = cell.state === 'entered' ? String(cell.score) : '';
-  return { text, isExcused: cell.state === 'excused' };
-};
+const buildInput = (seenCell: GradebookCell): ScoreInput => ({
+  text: seenCell.state === 'entered' ? String(seenCell.score) : '',
+  isExcused: seenCell.state === 'excused',
+  seenCell,
+});
 
+/** A negative `itemIndex` selects the term score. */
+export const getSavedInput = ({ cells, termScore }: GradebookRow, itemIndex: number) =>
+  buildInput(
+    cells[itemIndex] ?? { state: termScore === null ? 'notDue' : 'entered', score: termScore }
+  );
+
+/** The score of an exam attempt, which cannot be typed over. */
 export const getMarkedScore = (row: GradebookRow, itemIndex: number) => {
   const cell = row.cells[itemIndex];
   return cell && cell.state !== 'entered' ? cell.score : null;
 };
 
-const listEdits = (inputs: ScoreInputs, savedInputs: ScoreInputs) =>
-  Object.entries(inputs).filter(([studentId, { text, isExcused }]) => {
-    const saved = savedInputs[studentId];
-    return text.trim() !== (saved?.text ?? '') || isExcused !== !!saved?.isExcused;
-  });
+const isEdited = ({ text, isExcused, seenCell }: ScoreInput) => {
+  const saved = buildInput(seenCell);
+  return text.trim() !== saved.text || isExcused !== saved.isExcused;
+};
+
+const listEdits = (inputs: ScoreInputs) =>
+  Object.entries(inputs).filter(([, input]) => isEdited(input));
 
 /** One column's inputs. Edits are stored until the screen closes, so they survive a restart. */
-export const useScoreEntryForm = (classId: string, gradebook: Gradebook, itemId?: string) => {
-  const itemIndex = gradebook.items.findIndex(item => item.id === itemId);
-  const [savedInputs] = useState<ScoreInputs>(() =>
-    Object.fromEntries(gradebook.rows.map(row => [row.student.id, getSavedInput(row, itemIndex)]))
+export const useScoreEntryForm = (classId: string, { items, rows }: Gradebook, itemId?: string) => {
+  const itemIndex = items.findIndex(item => item.id === itemId);
+  const [defaultValues] = useState<ScoreInputs>(() =>
+    Object.fromEntries(rows.map(row => [row.student.id, getSavedInput(row, itemIndex)]))
   );
-  const form = useForm<ScoreInputs>({ defaultValues: savedInputs, mode: 'onChange' });
-  const { subscribe, setValue, getValues } = form;
+  const form = useForm<ScoreInputs>({ defaultValues, mode: 'onChange' });
+  const { subscribe, setValue, getValues, resetField } = form;
   const { storedDraft, saveDraft } = useDraft<ScoreInputs>(`scores:${classId}:${itemId ?? 'term'}`);
 
   useEffect(() => {
     if (storedDraft === undefined) return;
     for (const [studentId, input] of Object.entries(storedDraft ?? {})) {
-      if (studentId in savedInputs) setValue(studentId, input, { shouldDirty: true });
+      if (studentId in defaultValues) setValue(studentId, input, { shouldDirty: true });
     }
     const unsubscribe = subscribe({
       formState: { values: true },
       callback: ({ values }) => {
-        const edits = listEdits(values, savedInputs);
+        const edits = listEdits(values);
         void saveDraft(edits.length > 0 ? Object.fromEntries(edits) : null);
       },
     });
@@ -62,25 +79,37 @@ export const useScoreEntryForm = (classId: string, gradebook: Gradebook, itemId?
       unsubscribe();
       void saveDraft(null);
     };
-  }, [saveDraft, savedInputs, setValue, storedDraft, subscribe]);
+  }, [saveDraft, defaultValues, setValue, storedDraft, subscribe]);
 
-  const fillBlanks = (input: ScoreInput) => {
-    for (const row of gradebook.rows) {
-      const current = getValues(row.student.id);
-      const isBlank = !current.text.trim() && !current.isExcused;
+  // An input that has not been edited follows the server, such as after marking in the queue.
+  useEffect(() => {
+    for (const row of rows) {
+      const input = getValues(row.student.id);
+      const saved = getSavedInput(row, itemIndex);
+      const { state, score } = saved.seenCell;
+      const hasChanged = state !== input.seenCell.state || score !== input.seenCell.score;
+      if (hasChanged && !isEdited(input)) resetField(row.student.id, { defaultValue: saved });
+    }
+  }, [getValues, itemIndex, resetField, rows]);
+
+  const fillBlanks = (typed: TypedScore) => {
+    for (const row of rows) {
+      const input = getValues(row.student.id);
+      const isBlank = !input.text.trim() && !input.isExcused;
       const isAwaitingMark = row.cells[itemIndex]?.state === 'unmarked';
       if (isBlank && !isAwaitingMark && getMarkedScore(row, itemIndex) === null) {
-        setValue(row.student.id, input, { shouldDirty: true });
+        setValue(row.student.id, { ...input, ...typed }, { shouldDirty: true });
       }
     }
   };
 
-  const listChanges = (inputs: ScoreInputs): ScoreChange[] =>
-    listEdits(inputs, savedInputs).map(([studentId, { text, isExcused }]) => ({
+  const listChanges = (): ScoreChange[] =>
+    listEdits(getValues()).map(([studentId, { text, isExcused, seenCell }]) => ({
       itemId: itemId ?? null,
       studentId,
       score: isExcused || !text.trim() ? null : parseScore(text),
       isExcused,
+      seenCell,
     }));
 
   return { form, itemIndex, fillBlanks, listChanges };

@@ -1,9 +1,9 @@
-import { keepPreviousData } from '@tanstack/react-query';
+import { useIsFocused } from '@react-navigation/native';
+import { keepPreviousData, useQueries } from '@tanstack/react-query';
 
 import { PERSISTED, useApiQuery, usePagedQuery } from '@/hooks/api/useApiQuery';
 import { useMembership } from '@/hooks/app/useMembership';
 import {
-  getLevelOverviewOptions,
   getReportCardOptions,
   getReportDirectoryOptions,
   getReportMasteryOptions,
@@ -11,7 +11,6 @@ import {
   listHomeroomAssessmentsOptions,
   listReportStudentsInfiniteOptions,
 } from '@/services/api/generated/@tanstack/react-query.gen';
-import type { Level } from '@/services/api/generated/types.gen';
 
 export interface RoomTerm {
   termId: string;
@@ -59,9 +58,26 @@ export const useRoomOverviewQuery = ({ termId, homeroomId }: RoomTerm) => {
   });
 };
 
-export const useLevelOverviewQuery = (termId: string, level: Level) => {
+/** One request for each room, so that none is large and each room's own screen opens at once. */
+export const useRoomOverviewsQuery = (termId: string, homeroomIds: string[]) => {
   const { orgId } = useMembership();
-  return useApiQuery(getLevelOverviewOptions({ path: { orgId, termId, level } }));
+  return useQueries({
+    queries: homeroomIds.map(homeroomId =>
+      getRoomOverviewOptions({ path: { orgId, termId, homeroomId } })
+    ),
+    subscribed: useIsFocused(),
+    combine: queries => {
+      const overviews = queries.flatMap(query => query.data ?? []);
+      return {
+        data: overviews.length === queries.length ? overviews : undefined,
+        dataUpdatedAt: Math.min(...queries.map(query => query.dataUpdatedAt)),
+        error: queries.find(query => query.error)?.error,
+        isPaused: queries.some(query => query.isPaused),
+        isFetching: queries.some(query => query.isFetching),
+        refetch: () => Promise.all(queries.map(query => query.refetch())),
+      };
+    },
+  });
 };
 
 export const useAssessmentListQuery = ({ termId, homeroomId }: RoomTerm) => {

@@ -152,6 +152,8 @@ export const classes = {
     save: 'Save roll call',
     saved: 'Roll call saved',
     attended: '{{attended}}/{{total}} periods',
+    extraPeriodMessage: 'Saving this one counts it as another period of that day.',
+    extraPeriod: 'Add another period',
     fillFromLesson_one: 'Fill from the live lesson ({{count}} joined)',
     fillFromLesson_other: 'Fill from the live lesson ({{count}} joined)',
     allPresent: 'Everyone present',
@@ -184,6 +186,7 @@ export const classes = {
     class_homeroom_unavailable: 'Choose homerooms of this level and school year',
     class_resource_limit: 'A class can have up to {{limit}} links',
     announcement_empty: 'Write something, or add a file or link',
+    roll_call_date_taken: 'This date already has a roll call',
     roll_call_in_future: 'Choose today or an earlier date',
   },
 };

@@ -70,8 +70,11 @@ export const gradebook = {
     excuse: 'Excuse {{name}}',
     unexcuse: 'Count {{name}} again',
     range: 'Enter a score from 0 to {{maxScore}}',
+    wholeNumber: 'An assignment’s score is a whole number',
+    replaceQuestion: 'Replace what changed?',
+    replace: 'Keep mine',
     termScoreHint: 'A term score replaces the computed total. Leave it blank to use the total.',
-    assignmentHint: 'Locked scores come from marking the assignment. Fill in the rest here.',
+    assignmentHint: 'A score here marks the work, and the student is notified.',
     examHint: 'Locked scores come from the exam. Fill in the rest here.',
     computed: 'Computed: {{total}}',
     fillZero: 'Give 0 to the blanks',
@@ -148,6 +151,17 @@ export const gradebook = {
     confirmMessage: 'Students are notified. Later corrections are recorded.',
     done: 'Results published',
   },
+  withdrawal: {
+    action: 'Withdraw results',
+    hint: 'Takes them off report cards. The scores stay in the gradebook.',
+    titleFor: 'Withdraw the result of {{name}}',
+    reason: 'Reason for withdrawing',
+    confirm: 'Withdraw',
+    done: 'Withdrawn from report cards',
+    mark: 'Withdrawn',
+    formerStudents: 'No longer in this class',
+    formerStudentHint: 'Still has this result on the report card',
+  },
   corrections: {
     empty: 'No corrections',
     emptyMessage: 'A change to a published result is recorded here, with who made it and when.',
@@ -186,7 +200,8 @@ export const gradebook = {
       duplicateStudent: '{{name}} appears more than once',
       invalidScore: '{{name}}: “{{value}}” isn’t a score',
       scoreOutOfRange: '{{name}}: {{value}} isn’t between 0 and {{maxScore}}',
-      scoreLocked: '{{name}} has a different score from the assignment or exam. Change it there.',
+      scoreNotWhole: '{{name}}: {{value}} isn’t a whole number, as an assignment needs',
+      scoreLocked: '{{name}} has a different score from sitting the exam',
     },
   },
   record: {
@@ -221,8 +236,10 @@ export const gradebook = {
   errors: {
     gradebook_weights_total: 'The weights total {{total}}. They must total 100.',
     gradebook_score_out_of_range: '{{name}}: {{score}} isn’t between 0 and {{maxScore}}',
-    gradebook_score_locked:
-      '{{name}} now has a score from the assignment or exam. Change it there.',
+    gradebook_score_locked: '{{name}} now has a score from sitting the exam',
+    gradebook_score_not_whole: '{{name}}: {{score}} isn’t a whole number, as an assignment needs',
+    gradebook_score_changed:
+      'The score or work of {{names}} changed in the meantime. Nothing was saved.',
     gradebook_entry_unavailable:
       'A student or column is no longer in this class. Nothing was saved.',
     gradebook_max_score_too_low: 'A student already has {{score}}',

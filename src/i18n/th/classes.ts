@@ -154,6 +154,8 @@ export const classes: typeof english = {
     save: 'บันทึกการเช็กชื่อ',
     saved: 'บันทึกการเช็กชื่อแล้ว',
     attended: 'มา {{attended}}/{{total}} คาบ',
+    extraPeriodMessage: 'หากบันทึก จะนับเป็นอีกหนึ่งคาบของวันเดียวกัน',
+    extraPeriod: 'บันทึกเป็นอีกคาบ',
     fillFromLesson_one: 'เช็กตามคาบออนไลน์ (เข้าเรียน {{count}} คน)',
     fillFromLesson_other: 'เช็กตามคาบออนไลน์ (เข้าเรียน {{count}} คน)',
     allPresent: 'มาครบทุกคน',
@@ -186,6 +188,7 @@ export const classes: typeof english = {
     class_homeroom_unavailable: 'กรุณาเลือกห้องที่ตรงกับระดับชั้นและปีการศึกษา',
     class_resource_limit: 'เพิ่มลิงก์ได้ไม่เกิน {{limit}} รายการ',
     announcement_empty: 'พิมพ์ข้อความ หรือแนบไฟล์หรือลิงก์ก่อน',
+    roll_call_date_taken: 'วันที่นี้เช็กชื่อไปแล้ว',
     roll_call_in_future: 'เลือกได้เฉพาะวันนี้หรือวันที่ผ่านมาแล้ว',
   },
 };

@@ -1,7 +1,11 @@
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { OtherClassesField, UnitField } from '@/components/assignments/AssignmentFormFields';
+import {
+  CopiesField,
+  OtherClassesField,
+  UnitField,
+} from '@/components/assignments/AssignmentFormFields';
 import { FormLinkListField } from '@/components/classes/WebLinks';
 import { LessonPicker } from '@/components/content/LessonPicker';
 import { AttachmentField } from '@/components/files/AttachmentField';
@@ -24,6 +28,7 @@ import { useAssignmentQuery } from '@/hooks/assignments/useAssignmentQueries';
 import { useClassQuery } from '@/hooks/classes/useClassQueries';
 import type { ScreenProps } from '@/routes';
 import { zGradePart } from '@/services/api/generated/zod.gen';
+import { formatClassName } from '@/utils/grades';
 
 const AssignmentEditor = (props: AssignmentFormOptions) => {
   const { classId } = props;
@@ -50,7 +55,7 @@ const AssignmentEditor = (props: AssignmentFormOptions) => {
     <Screen
       variant="modal"
       title={edited ? t('form.edit') : t('form.new')}
-      subtitle={schoolClass?.name}
+      subtitle={schoolClass && formatClassName(schoolClass)}
       footer={
         <>
           {!isPosted && (
@@ -61,6 +66,11 @@ const AssignmentEditor = (props: AssignmentFormOptions) => {
       }
     >
       <ScrollContent>
+        {isPosted && edited.copies.length > 0 && (
+          <Card>
+            <CopiesField form={form} copies={edited.copies} />
+          </Card>
+        )}
         <Card>
           <FormTextField control={control} name="title" label={t('form.title')} />
           <FormTextField control={control} name="brief" label={t('form.brief')} multiline />

@@ -5,11 +5,13 @@ import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import { useTranslation } from 'react-i18next';
 
 import { GradingPanel } from '@/components/assignments/GradingPanel';
+import { QuickScores } from '@/components/assignments/ScoreInput';
 import { StudentWorkMenu } from '@/components/assignments/StudentWorkMenu';
 import { PagePrefetch } from '@/components/assignments/SubmissionPages';
 import { getCurrentVersion } from '@/components/assignments/SubmissionVersions';
 import {
   Button,
+  Column,
   EmptyState,
   IconButton,
   QueryScreen,
@@ -79,29 +81,42 @@ const GradingSession = ({ assignment, filter, queuedIds, firstStudentId }: Gradi
             {...getStepProps(studentIds[index + 1])}
           />
           {canGrade && submission && (
-            <StudentWorkMenu key={studentId} assignmentId={assignment.id} submission={submission} />
+            <StudentWorkMenu
+              key={studentId}
+              classId={assignment.classId}
+              assignmentId={assignment.id}
+              submission={submission}
+            />
           )}
         </Row>
       }
       footer={
         canGrade && (
-          <>
-            <Button
-              variant="secondary"
-              label={t('grading.return')}
-              isDisabled={!submission}
-              isBusy={editor.isReturning}
-              onPress={editor.returnWork}
+          <Column fill gap="sm">
+            <QuickScores
+              value={editor.input.scoreText}
+              maxScore={assignment.maxScore}
+              error={editor.getError('score')}
+              onChange={scoreText => editor.changeInput({ scoreText })}
             />
-            <Button
-              fill
-              icon={nextStudentId ? ArrowRight : undefined}
-              label={nextStudentId ? t('grading.saveAndNext') : t('common:save')}
-              isDisabled={!submission}
-              isBusy={editor.isGrading}
-              onPress={editor.saveGrade}
-            />
-          </>
+            <Row>
+              <Button
+                variant="secondary"
+                label={t('grading.return')}
+                isDisabled={!submission}
+                isBusy={editor.isReturning}
+                onPress={editor.returnWork}
+              />
+              <Button
+                fill
+                icon={nextStudentId ? ArrowRight : undefined}
+                label={nextStudentId ? t('grading.saveAndNext') : t('common:save')}
+                isDisabled={!submission}
+                isBusy={editor.isGrading}
+                onPress={editor.saveGrade}
+              />
+            </Row>
+          </Column>
         )
       }
     >

@@ -6,12 +6,15 @@ import { useTranslation } from 'react-i18next';
 import { CommentComposer } from '@/components/classes/CommentComposer';
 import { CommentRow } from '@/components/classes/CommentRow';
 import { Banner, EmptyState, PaginatedList, Screen } from '@/components/ui';
+import { useApiMutation } from '@/hooks/api/useApiMutation';
 import { useMembership } from '@/hooks/app/useMembership';
+import { useSocketEvent } from '@/hooks/app/useSocketEvent';
 import {
   useAssignmentQuery,
   usePrivateCommentsQuery,
 } from '@/hooks/assignments/useAssignmentQueries';
 import type { ScreenProps } from '@/routes';
+import { deletePrivateCommentMutation } from '@/services/api/generated/@tanstack/react-query.gen';
 import { createPrivateComment } from '@/services/api/generated/sdk.gen';
 
 export const PrivateCommentsScreen = ({ route }: ScreenProps<'PrivateComments'>) => {
@@ -21,6 +24,14 @@ export const PrivateCommentsScreen = ({ route }: ScreenProps<'PrivateComments'>)
   const assignment = useAssignmentQuery(assignmentId).data;
   const query = usePrivateCommentsQuery(assignmentId, studentId);
   const role = userId === studentId ? 'student' : 'teacher';
+  const path = { orgId, assignmentId, studentId };
+  const deletion = useApiMutation(deletePrivateCommentMutation());
+
+  useSocketEvent('connect', () => void query.refetch());
+  useSocketEvent('assignment:commentsChanged', thread => {
+    if (thread.assignmentId === assignmentId && thread.studentId === studentId)
+      void query.refetch();
+  });
 
   return (
     <Screen
@@ -30,13 +41,7 @@ export const PrivateCommentsScreen = ({ route }: ScreenProps<'PrivateComments'>)
         assignment?.allowedActions.includes('ask') && (
           <CommentComposer
             placeholder={t(`questions.placeholder.${role}`)}
-            sendComment={body =>
-              createPrivateComment({
-                path: { orgId, assignmentId, studentId },
-                body,
-                throwOnError: true,
-              })
-            }
+            sendComment={body => createPrivateComment({ path, body, throwOnError: true })}
           />
         )
       }
@@ -54,7 +59,12 @@ export const PrivateCommentsScreen = ({ route }: ScreenProps<'PrivateComments'>)
             title={t('questions.empty')}
           />
         }
-        renderItem={comment => <CommentRow comment={comment} />}
+        renderItem={comment => (
+          <CommentRow
+            comment={comment}
+            onDelete={() => deletion.mutate({ path: { ...path, commentId: comment.id } })}
+          />
+        )}
       />
     </Screen>
   );

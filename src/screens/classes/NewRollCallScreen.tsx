@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { RollCallEditor } from '@/components/classes/RollCallEditor';
 import { QueryScreen } from '@/components/ui';
 import { useDateFormatter } from '@/hooks/app/useDateFormatter';
-import { useClassRosterQuery } from '@/hooks/classes/useClassQueries';
+import { useWholeRosterQuery } from '@/hooks/classes/useClassQueries';
 import { useClientId } from '@/hooks/forms/useClientId';
 import type { ScreenProps } from '@/routes';
 
@@ -14,11 +14,11 @@ export const NewRollCallScreen = ({ route }: ScreenProps<'NewRollCall'>) => {
   const id = useClientId();
   const { toCalendarDate } = useDateFormatter();
   const [heldOn] = useState(() => toCalendarDate(Date.now()));
-  const query = useClassRosterQuery(classId);
+  const query = useWholeRosterQuery(classId);
 
   return (
     <QueryScreen variant="modal" title={t('rollCall.title')} query={query}>
-      {({ students }) => (
+      {students => (
         <RollCallEditor
           classId={classId}
           rollCall={{

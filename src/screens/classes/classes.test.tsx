@@ -118,6 +118,18 @@ test('a new roll call starts with everyone present', async () => {
   expect(await screen.findByRole('radio', { name: 'Present' })).toBeChecked();
 });
 
+test('a new roll call has the students of every page', async () => {
+  const pages = [
+    { ...classRoster, nextCursor: 'next' },
+    { ...classRoster, items: [{ ...classStudent, id: buildId(113), attendance: null }] },
+  ];
+  await renderAsTeacher(NewRollCallScreen, {
+    'GET /classes/:classId/members': () => pages.shift(),
+  });
+
+  expect(await screen.findByText('Present 2')).toBeOnTheScreen();
+});
+
 test('a saved roll call shows its marks', async () => {
   const entries = [{ student: classStudent, status: 'late' }];
   const rollCall = { id: buildId(112), heldOn: '2027-01-11', entries };

@@ -41,7 +41,10 @@ export const GradeCorrectionsScreen = ({ route }: ScreenProps<'GradeCorrections'
               <Avatar person={student} size={40} />
               <Column fill gap="xs">
                 <Text variant="strong">{student.displayName}</Text>
-                <ValueChange oldText={formatMark(oldMark)} newText={formatMark(newMark)} />
+                <ValueChange
+                  oldText={formatMark(oldMark)}
+                  newText={newMark ? formatMark(newMark) : t('withdrawal.mark')}
+                />
                 {!!reason && <Text>{reason}</Text>}
                 <Text variant="secondary">
                   {joinDetails(correctedBy.displayName, formatDayAndTime(correctedAt))}

@@ -7,6 +7,7 @@ import { GradebookQueryScreen } from '@/components/gradebook/GradebookQueryScree
 import { GradeDistributionCard } from '@/components/gradebook/GradeDistributionCard';
 import { PublishingChecks } from '@/components/gradebook/PublishingChecks';
 import { ValueChange } from '@/components/gradebook/ValueChange';
+import { WithdrawalSection } from '@/components/gradebook/WithdrawalSection';
 import {
   Avatar,
   Banner,
@@ -27,7 +28,7 @@ import type { ScreenProps } from '@/routes';
 import { publishGradebookMutation } from '@/services/api/generated/@tanstack/react-query.gen';
 import type { Gradebook, GradebookRow } from '@/services/api/generated/types.gen';
 import { askConfirmation, showToast } from '@/store/feedback';
-import { formatMark } from '@/utils/grades';
+import { formatGradebookName, formatMark } from '@/utils/grades';
 
 const MAX_REASON_LENGTH = 2_000;
 
@@ -81,7 +82,7 @@ const GradePublishingForm = ({ navigation, route, gradebook }: GradePublishingFo
   return (
     <Screen
       title={t('publishing.title')}
-      subtitle={gradebook.className}
+      subtitle={formatGradebookName(gradebook)}
       footer={
         hasChanges && (
           <Button
@@ -133,6 +134,7 @@ const GradePublishingForm = ({ navigation, route, gradebook }: GradePublishingFo
           </>
         )}
         {gradebook.isGraded && <GradeDistributionCard gradeCounts={gradebook.gradeCounts} />}
+        <WithdrawalSection classId={classId} gradebook={gradebook} />
       </ScrollContent>
     </Screen>
   );

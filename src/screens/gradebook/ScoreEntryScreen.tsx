@@ -15,9 +15,9 @@ import { getMarkedScore, useScoreEntryForm } from '@/hooks/gradebook/useScoreEnt
 import type { ScreenProps } from '@/routes';
 import { saveGradebookScoresMutation } from '@/services/api/generated/@tanstack/react-query.gen';
 import type { Gradebook } from '@/services/api/generated/types.gen';
-import { showToast } from '@/store/feedback';
+import { askConfirmation, showToast } from '@/store/feedback';
 import { sizes } from '@/theme';
-import { FULL_SCORE } from '@/utils/grades';
+import { formatLevelAndRoom, FULL_SCORE } from '@/utils/grades';
 import { joinDetails } from '@/utils/text';
 
 type ScoreEntryFormProps = ScreenProps<'ScoreEntry'> & { gradebook: Gradebook };
@@ -47,14 +47,25 @@ const ScoreEntryForm = ({ navigation, route, gradebook }: ScoreEntryFormProps) =
   };
   const save = useApiMutation({
     ...saveGradebookScoresMutation(),
+    showRefusal: ({ code }, message): boolean => {
+      void refreshGradebook();
+      if (code === 'gradebook_score_changed') void confirmReplacement(message);
+      return code === 'gradebook_score_changed';
+    },
     onSuccess: async () => {
       await refreshGradebook();
       showToast({ kind: 'success', message: t('entry.saved') });
       closeScreen();
     },
   });
-  const submit = form.handleSubmit(inputs => {
-    const changes = listChanges(inputs);
+  const confirmReplacement = async (message: string) => {
+    const title = t('entry.replaceQuestion');
+    if (!(await askConfirmation({ title, message, confirmLabel: t('entry.replace') }))) return;
+    const changes = listChanges().map(change => ({ ...change, seenCell: null }));
+    save.mutate({ path: { orgId, classId }, body: { changes } });
+  };
+  const submit = form.handleSubmit(() => {
+    const changes = listChanges();
     if (changes.length === 0) closeScreen();
     else save.mutate({ path: { orgId, classId }, body: { changes } });
   });
@@ -77,7 +88,11 @@ const ScoreEntryForm = ({ navigation, route, gradebook }: ScoreEntryFormProps) =
   return (
     <Screen
       title={item?.title ?? t('termScore')}
-      subtitle={joinDetails(item && t(`common:gradeParts.${item.part}`), t('outOf', { maxScore }))}
+      subtitle={joinDetails(
+        formatLevelAndRoom(gradebook),
+        item && t(`common:gradeParts.${item.part}`),
+        t('outOf', { maxScore })
+      )}
       actions={
         isEditable && <ScoreEntryMenu classId={classId} item={item} onFillBlanks={fillBlanks} />
       }
@@ -108,6 +123,7 @@ const ScoreEntryForm = ({ navigation, route, gradebook }: ScoreEntryFormProps) =
               row={row}
               itemIndex={itemIndex}
               maxScore={maxScore}
+              isWholeNumber={item?.kind === 'assignment'}
               isEditable={isEditable}
               hasAutoFocus={row.student.id === focusedStudent}
               onFocus={trackFocus}

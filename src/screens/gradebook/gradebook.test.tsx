@@ -56,6 +56,15 @@ test('a score above the maximum is refused at its row', async () => {
   expect(await screen.findByText('Enter a score from 0 to 10')).toBeOnTheScreen();
 });
 
+test('a half mark for an assignment is refused at its row', async () => {
+  const routes = { [`GET ${ROUTE}`]: { ...gradebook, items: [{ ...quiz, kind: 'assignment' }] } };
+  await renderGradebookScreen(ScoreEntryScreen, { itemId: quiz.id }, routes);
+
+  fireEvent.changeText(await screen.findByLabelText('Score of Pun'), '7.5');
+
+  expect(await screen.findByText('An assignment’s score is a whole number')).toBeOnTheScreen();
+});
+
 test('saving sends only the changed cells', async () => {
   const saveScores = jest.fn(() => new Promise(() => undefined));
   const routes = { [`PATCH ${ROUTE}/scores`]: saveScores };
@@ -69,6 +78,7 @@ test('saving sends only the changed cells', async () => {
     studentId: missingRow.student.id,
     score: 7.5,
     isExcused: false,
+    seenCell: missingRow.cells[0],
   };
   await waitFor(() => expect(saveScores).toHaveBeenCalledWith({ changes: [change] }));
 });

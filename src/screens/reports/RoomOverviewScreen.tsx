@@ -27,7 +27,7 @@ export const RoomOverviewScreen = ({ navigation, route }: ScreenProps<'RoomOverv
 
   const renderOverview = (overview: ReportOverview) => {
     const { term, students } = overview;
-    const name = overview.homerooms.map(formatLevelAndRoom).join();
+    const name = formatLevelAndRoom(overview.homeroom);
     return (
       <Screen
         title={t('directory.room', { name })}
@@ -55,7 +55,7 @@ export const RoomOverviewScreen = ({ navigation, route }: ScreenProps<'RoomOverv
           )
         }
       >
-        <OverviewList query={query} overview={overview} />
+        <OverviewList query={query} termId={term.id} overviews={[overview]} />
       </Screen>
     );
   };

@@ -1,0 +1,43 @@
+"""Keyset pages over a union, in which each source stops after one page of its own rows.
+
+PostgreSQL does not push a limit into a union, so it would read and sort all of a class's work.
+"""
+
+from datetime import UTC, datetime
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import Integer, SQLColumnExpression, Tuple, bindparam, tuple_
+
+from rabiang.classes.parameters import Parameters
+from rabiang.core.pagination import AnySelect
+from rabiang.core.schemas import MAX_YEAR
+
+AFTER_ALL_TIMES = datetime(MAX_YEAR + 1, 1, 1, tzinfo=UTC)
+ANY_ID = UUID(int=0)
+# `PagedStatement` binds this and the `sort_key_<index>` parameters.
+ROW_LIMIT = bindparam("row_limit", type_=Integer)
+
+
+def build_boundary(*sort_key: SQLColumnExpression[Any]) -> Tuple:
+    """The cursor's values for the first columns of the page's sort key."""
+    types = (column.type for column in tuple_(*sort_key))
+    return tuple_(
+        *(bindparam(f"sort_key_{index}", type_=type_) for index, type_ in enumerate(types))
+    )
+
+
+def bind_first_boundary(*values: object) -> Parameters:
+    """The boundary of the first page, which sorts before every row. A cursor replaces it."""
+    return {f"sort_key_{index}": value for index, value in enumerate(values)}
+
+
+def limit_to_page(
+    source: AnySelect, *sort_key: SQLColumnExpression[Any], constant_count: int = 0
+) -> AnySelect:
+    """Keep one descending page. The first `constant_count` key columns are equal in all rows."""
+    return (
+        source.where(tuple_(*sort_key) < build_boundary(*sort_key))
+        .order_by(*(column.desc() for column in sort_key[constant_count:]))
+        .limit(ROW_LIMIT)
+    )
