@@ -42,6 +42,7 @@ const buildToDoItem = (id, dueAt) => ({
   opensAt: null,
   maxScore: 10,
   durationMinutes: null,
+  lessonId: null,
   className: 'Maths 4',
   learningArea: 'mathematics',
   section: 'today',
