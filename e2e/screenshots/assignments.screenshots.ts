@@ -2,7 +2,12 @@ import type { Page } from '@playwright/test';
 
 import { test } from './fixtures';
 import { attachFile, fillField, openLink, pressButton, pressTab } from '../support/actions';
-import { createAssignment, createSchoolWithClass, submitWork } from '../support/classes';
+import {
+  createAssignment,
+  createClass,
+  createSchoolWithClass,
+  submitWork,
+} from '../support/classes';
 
 const HOMEWORK_PHOTO = 'dev/server/seed/homework/page-1.webp';
 
@@ -107,4 +112,28 @@ test('submitted, returned and changed', async ({
   await page.getByRole('button').last().click();
   await page.getByRole('button', { name: assignments.grading.continue }).waitFor();
   await capture(page, 'grading-conflict');
+});
+
+test('excused, zero and copies', async ({ api, openApp, capture, text: { common } }) => {
+  const { teacher, anan, nicha, classId } = await createSchoolWithClass(api);
+  const otherClassIds = [await createClass(teacher, [], 'คณิตศาสตร์เพิ่มเติม 4')];
+  const itemId = await createAssignment(teacher, classId, { title: 'แบบฝึกหัด 3.2', otherClassIds });
+  const changes = [
+    { itemId, studentId: anan.userId, score: 0 },
+    { itemId, studentId: nicha.userId, score: null, isExcused: true },
+  ];
+  await teacher.callApi('PATCH', `/classes/${classId}/gradebook/scores`, { changes });
+  for (const [student, name] of [
+    [nicha, 'excused'],
+    [anan, 'zero-for-missing'],
+  ] as const) {
+    const page = await openApp(student);
+    await openLink(page, `assignments/${itemId}`);
+    await capture(page, name);
+  }
+  const page = await openApp(teacher);
+  await openLink(page, `assignments/${itemId}`);
+  await pressButton(page, common.more);
+  await pressButton(page, common.edit);
+  await capture(page, 'form-copies');
 });

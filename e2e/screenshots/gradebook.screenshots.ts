@@ -1,5 +1,6 @@
 import { test } from './fixtures';
 import {
+  confirmDialog,
   fillField,
   openLink,
   pressButton,
@@ -7,6 +8,12 @@ import {
   receiveSharedFile,
   renderPdf,
 } from '../support/actions';
+import {
+  createAssignment,
+  createClass,
+  createSchoolWithClass,
+  getYesterday,
+} from '../support/classes';
 
 test('teacher', async ({ openApp, signInDemo, capture, text }) => {
   const { gradebook, common } = text;
@@ -56,6 +63,9 @@ test('published class', async ({ openApp, signInDemo, capture, text: { gradebook
   await pressButton(page, /^ภาษาไทย 4/);
   await pressButton(page, gradebook.status.published);
   await capture(page, 'publishing-done');
+  await pressButton(page, new RegExp(`^${gradebook.withdrawal.action}`));
+  await capture(page, 'withdrawal');
+  await pressButton(page, common.close);
   await pressButton(page, common.back);
   await pressButton(page, common.more);
   await pressButton(page, gradebook.menu.corrections);
@@ -95,3 +105,44 @@ for (const login of ['teacher', 'student']) {
     await capture(page, `tab-${login}`);
   });
 }
+
+test('empty, loading and failed', async ({ api, openApp, capture, text }) => {
+  const { teacher, nicha, classId } = await createSchoolWithClass(api);
+  const page = await openApp(teacher);
+  await openLink(page, `classes/${classId}/gradebook`);
+  await capture(page, 'empty');
+  await openLink(page, `classes/${await createClass(teacher, [])}/gradebook`);
+  await capture(page, 'empty-no-students');
+  await page.route('**/gradebook', () => undefined);
+  await openLink(page, `classes/${await createClass(teacher, [])}/gradebook`);
+  await capture(page, 'loading', { isLoading: true });
+  await page.route('**/gradebook', route => route.fulfill({ status: 500 }));
+  await openLink(page, `classes/${await createClass(teacher, [])}/gradebook`);
+  await page.getByRole('button', { name: text.common.retry }).first().waitFor();
+  await capture(page, 'failed');
+  const studentPage = await openApp(nicha);
+  await openLink(studentPage, `classes/${classId}`);
+  await pressTab(studentPage, text.classes.tabs.scores);
+  await capture(studentPage, 'tab-student-empty');
+});
+
+test('changed score and former student', async ({ api, openApp, capture, text: { gradebook } }) => {
+  const { school, teacher, anan, nicha, classId } = await createSchoolWithClass(api);
+  const itemId = await createAssignment(teacher, classId, { dueAt: getYesterday() });
+  const page = await openApp(teacher);
+  await openLink(page, `classes/${classId}/gradebook`);
+  await pressButton(page, /^Nicha Saengthong, Exercise/);
+  await page.getByRole('textbox').last().fill('7');
+  await capture(page, 'entry-assignment');
+  for (const { userId } of [anan, nicha]) {
+    await school.admin.callApi('PUT', `/assignments/${itemId}/grades/${userId}`, { score: 4 });
+  }
+  await pressButton(page, gradebook.entry.save);
+  await capture(page, 'entry-conflict');
+  await teacher.callApi('POST', `/classes/${classId}/gradebook/publication`, {});
+  await teacher.callApi('DELETE', `/classes/${classId}/members/${anan.userId}`);
+  await confirmDialog(page, gradebook.entry.replace);
+  await pressButton(page, gradebook.publishing.action);
+  await page.getByText(gradebook.withdrawal.formerStudentHint).scrollIntoViewIfNeeded();
+  await capture(page, 'former-student');
+});

@@ -12,6 +12,8 @@ test('student', async ({ openApp, signInDemo, capture, text: { reports } }, { pr
   await capture(page, 'card-latest');
   await scrollToTop(page.getByText(reports.trend.gpa));
   await capture(page, 'card-trend');
+  await scrollToTop(page.getByText(reports.mastery.title));
+  await capture(page, 'card-mastery');
   await scrollToTop(page.getByText(reports.assessment.comment));
   await capture(page, 'card-ratings');
   await page
