@@ -90,10 +90,7 @@ test('a primary room of 45, with a logo', async ({ openApp, signInDemo, capture,
   await pressButton(page, common.more);
   await savePdf(gradebook.menu.exportPdf, 'class-record');
   await openLink(page, 'report-card');
-  await page
-    .getByRole('button', { name: `${common.levels.P4}/1` })
-    .first()
-    .click();
+  await pressButton(page, `${common.levels.P4}/1`);
   await capture(page, 'room');
   await savePdf(reports.overview.printRoom, 'room');
   await page.getByRole('button', { name: NAMES[2] }).first().click();

@@ -82,8 +82,9 @@ def validate_changes(sheet: ClassSheet, names: dict[UUID, str], changes: list[Sc
             )
         item, name = items[change.item_id], names[change.student_id]
         validate_change(item, change, name)
-        if is_stale(item.get_cell(change.student_id), change):
-            stale_names.append(name)
+        cell = item.get_cell(change.student_id)
+        if is_stale(cell, change):
+            stale_names.append(name if cell.score is None else f"{name} ({float(cell.score):g})")
     if stale_names:
         raise ConflictError(
             GradebookErrorCode.SCORE_CHANGED,

@@ -15,7 +15,7 @@ import { createStylesHook, fixedColors, radii, spacing } from '@/theme';
 import { MEGABYTE } from '@/utils/files';
 
 const FRAME_HEIGHT_FRACTION = 0.56;
-const MAX_FRAME_HEIGHT = 400;
+const MAX_FRAME_HEIGHT = 368;
 const MAX_PREFETCH_BYTES = 10 * MEGABYTE;
 
 const isPage = ({ mime }: FileRef) => mime.startsWith('image/') || mime === 'application/pdf';

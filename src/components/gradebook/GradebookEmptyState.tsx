@@ -19,7 +19,7 @@ interface GradebookEmptyStateProps {
 }
 
 export const GradebookEmptyState = ({ classId, gradebook }: GradebookEmptyStateProps) => {
-  const { t } = useTranslation('gradebook');
+  const { t } = useTranslation(['gradebook', 'classes']);
   const navigation = useNavigation();
   const canEdit = gradebook.allowedActions.includes('editScores');
 
@@ -29,6 +29,13 @@ export const GradebookEmptyState = ({ classId, gradebook }: GradebookEmptyStateP
         icon={Users}
         title={t('empty.noStudents')}
         message={t('empty.noStudentsMessage')}
+        action={
+          canEdit && {
+            label: t('classes:people.addRole.student'),
+            icon: Plus,
+            onPress: () => navigation.navigate('AddClassMembers', { classId, role: 'student' }),
+          }
+        }
       />
     );
   }

@@ -32,8 +32,9 @@ export const GradebookGridRow = memo(function GradebookGridRow(props: GradebookG
   const { tones } = usePalette();
   const width = useGridWidths().cellWidth;
   const suggestedFlag = mark.flag ? null : row.suggestedFlag;
+  // A primary grade comes from the year's score, which differs from this term's total.
   const resultText = joinDetails(
-    formatScore(mark.score),
+    formatScore(outcome.score ?? mark.score),
     outcome.grade === null
       ? outcome.flag && formatGradeOrFlag(outcome)
       : t('gradeValue', { grade: outcome.grade })
@@ -83,7 +84,7 @@ export const GradebookGridRow = memo(function GradebookGridRow(props: GradebookG
           )}
           <Column fill gap="none">
             <Text variant="label" numberOfLines={1}>
-              {getGivenName(student.displayName)}
+              {items.length === 0 ? student.displayName : getGivenName(student.displayName)}
             </Text>
             <Text variant="caption" color={isAtRisk ? 'red' : 'mutedText'} numberOfLines={1}>
               {resultText}

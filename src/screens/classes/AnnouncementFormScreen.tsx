@@ -20,7 +20,7 @@ import {
 import { useApiMutation } from '@/hooks/api/useApiMutation';
 import { useMembership } from '@/hooks/app/useMembership';
 import { linkListSchema } from '@/hooks/classes/linkListSchema';
-import { useAnnouncementQuery } from '@/hooks/classes/useClassQueries';
+import { useAnnouncementQuery, useClassQuery } from '@/hooks/classes/useClassQueries';
 import { useAttachments } from '@/hooks/files/useAttachments';
 import { useClientId } from '@/hooks/forms/useClientId';
 import { useDiscardGuard } from '@/hooks/forms/useDiscardGuard';
@@ -30,6 +30,7 @@ import { createAnnouncement, updateAnnouncement } from '@/services/api/generated
 import type { AnnouncementDetail, AnnouncementUpdate } from '@/services/api/generated/types.gen';
 import { zAnnouncementUpdate } from '@/services/api/generated/zod.gen';
 import { toAttachment } from '@/services/attachmentUploads';
+import { formatClassName } from '@/utils/grades';
 
 const formSchema = z.object({ text: zAnnouncementUpdate.shape.text, links: linkListSchema });
 
@@ -42,6 +43,7 @@ const AnnouncementEditor = ({ classId, announcement }: AnnouncementEditorProps) 
   const { t } = useTranslation(['classes', 'common']);
   const navigation = useNavigation();
   const { orgId } = useMembership();
+  const schoolClass = useClassQuery(classId).data;
   const id = useClientId();
   const { text = '', links = [], files: savedFiles = [] } = announcement ?? {};
   const [isPinned, setIsPinned] = useState(false);
@@ -73,6 +75,7 @@ const AnnouncementEditor = ({ classId, announcement }: AnnouncementEditorProps) 
     <Screen
       variant="modal"
       title={announcement ? t('announcement.edit') : t('announcement.new')}
+      subtitle={schoolClass && formatClassName(schoolClass)}
       footer={
         <Button
           fill

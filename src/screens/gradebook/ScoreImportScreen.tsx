@@ -22,14 +22,16 @@ import { useRefreshGradebook } from '@/hooks/gradebook/useRefreshGradebook';
 import { HEADER_TARGET, TERM_SCORE_TARGET, useScoreImport } from '@/hooks/gradebook/useScoreImport';
 import type { ScreenProps } from '@/routes';
 import { saveGradebookScoresMutation } from '@/services/api/generated/@tanstack/react-query.gen';
-import type { GradebookItem } from '@/services/api/generated/types.gen';
+import type { Gradebook } from '@/services/api/generated/types.gen';
 import { showToast } from '@/store/feedback';
+import { formatGradebookName } from '@/utils/grades';
 
 const SOURCES = ['paste', 'file'] as const;
 
-type ScoreImportFormProps = ScreenProps<'ScoreImport'> & { items: GradebookItem[] };
+type ScoreImportFormProps = ScreenProps<'ScoreImport'> & { gradebook: Gradebook };
 
-const ScoreImportForm = ({ navigation, route, items }: ScoreImportFormProps) => {
+const ScoreImportForm = ({ navigation, route, gradebook }: ScoreImportFormProps) => {
+  const { items } = gradebook;
   const { t } = useTranslation('gradebook');
   const { orgId } = useMembership();
   const { classId, target = items.length > 0 ? HEADER_TARGET : TERM_SCORE_TARGET } = route.params;
@@ -41,6 +43,11 @@ const ScoreImportForm = ({ navigation, route, items }: ScoreImportFormProps) => 
   const refreshGradebook = useRefreshGradebook(classId);
   const save = useApiMutation({
     ...saveGradebookScoresMutation(),
+    // The gradebook changed after the preview, so the teacher needs a new one.
+    showRefusal: () => {
+      requestPreview();
+      return false;
+    },
     onSuccess: async () => {
       await refreshGradebook();
       showToast({ kind: 'success', message: t('importing.done') });
@@ -82,7 +89,12 @@ const ScoreImportForm = ({ navigation, route, items }: ScoreImportFormProps) => 
         };
 
   return (
-    <Screen variant="modal" title={t('menu.import')} footer={<Button fill {...mainAction} />}>
+    <Screen
+      variant="modal"
+      title={t('menu.import')}
+      subtitle={formatGradebookName(gradebook)}
+      footer={<Button fill {...mainAction} />}
+    >
       <ScrollContent>
         <Card>
           <SelectField
@@ -132,7 +144,7 @@ const ScoreImportForm = ({ navigation, route, items }: ScoreImportFormProps) => 
 
 export const ScoreImportScreen = (props: ScreenProps<'ScoreImport'>) => (
   <GradebookQueryScreen variant="modal" classId={props.route.params.classId}>
-    {({ items }) => <ScoreImportForm {...props} items={items} />}
+    {gradebook => <ScoreImportForm {...props} gradebook={gradebook} />}
   </GradebookQueryScreen>
 );
 

@@ -214,7 +214,7 @@ const renderResultPage = (gradebook: Gradebook) => {
     title: t('gradebook:record.results'),
     legend: rows.some(row => row.termScore !== null) ? t('gradebook:record.overridden') : '',
     columns: [
-      ...partColumns,
+      ...(gradebook.items.length > 0 ? partColumns : []),
       totalColumn,
       ...(rows.some(row => row.firstTermScore !== null) ? yearColumns : []),
       ...(isGraded ? gradeColumns : []),

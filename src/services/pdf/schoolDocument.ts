@@ -12,6 +12,7 @@ export const SCHOOL_DOCUMENT_CSS = `
   h1 { margin-bottom: 3pt; font-size: 14pt; }
   h2 { margin: 9pt 0 3pt; font-size: 10.5pt; break-after: avoid; }
   p { margin: 0; }
+  table { width: calc(100% - 1pt); }
   th, td { padding: 1pt 4pt; text-align: center; }
   .left { text-align: left; }
   .muted { color: #4b5563; font-size: 9pt; font-weight: 400; }
