@@ -52,6 +52,7 @@ export const FixedColumnGrid = <Item,>(props: FixedColumnGridProps<Item>) => {
   const { rows, scrollingWidth, getKey, renderHeader, renderRow, onRefresh } = props;
   const styles = useGridStyles();
   const { nameWidth } = useGridWidths();
+  const windowWidth = useWindowDimensions().width;
   const [height, setHeight] = useState<number>();
   const scrollX = useSharedValue(0);
   const handleScroll = useAnimatedScrollHandler(event => scrollX.set(event.contentOffset.x));
@@ -65,7 +66,7 @@ export const FixedColumnGrid = <Item,>(props: FixedColumnGridProps<Item>) => {
         onScroll={handleScroll}
         style={StyleSheet.absoluteFill}
       >
-        <View style={{ width: nameWidth + scrollingWidth, height }}>
+        <View style={{ width: Math.max(nameWidth + scrollingWidth, windowWidth), height }}>
           {renderHeader(scrollX)}
           <FlashList
             data={rows}
@@ -90,6 +91,7 @@ export const useGridStyles = createStylesHook(palette => ({
     backgroundColor: palette.surface,
   },
   fixedCell: {
+    flexGrow: 1,
     zIndex: 1,
     borderRightWidth: 1,
     borderColor: palette.border,
