@@ -50,6 +50,8 @@ def build_query_filters(query: CatalogueQuery) -> list[ColumnElement[bool]]:
 async def list_lessons(
     uow: UnitOfWork, caller: Caller, query: CatalogueQuery
 ) -> Page[LessonSummary]:
+    if query.uses_own_level:
+        query = query.model_copy(update={"level": await find_own_level(uow, caller)})
     statement = select_lesson_summaries(caller).where(
         build_catalogue_filter(caller), *build_query_filters(query)
     )

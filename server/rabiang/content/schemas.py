@@ -37,6 +37,9 @@ class LessonSummary(ApiModel):
 
 class CatalogueQuery(PageQuery):
     level: Level | None = None
+    uses_own_level: bool = Field(
+        default=False, description="Replaces `level` with the overview's `ownLevel`"
+    )
     learning_area: LearningArea | None = None
     subject: SearchText | None = None
     kind: ContentKind | None = None

@@ -99,6 +99,13 @@ async def test_overview_names_the_level_of_the_students_class(student, school_cl
     assert (await student.get("/lesson-catalogue")).json()["ownLevel"] == "M2"
 
 
+async def test_list_can_use_the_level_of_the_caller(student, school_class, editor):
+    await create_lesson(editor, title="own", level="M2")
+    await create_lesson(editor, title="other", level="M3")
+
+    assert await list_titles(student, usesOwnLevel=True) == ["own"]
+
+
 async def test_subjects_are_listed_once(editor, student, lesson):
     await create_lesson(editor)
 

@@ -18,9 +18,11 @@ export type LessonFilters = Omit<NonNullable<ListLessonsData['query']>, 'cursor'
 export const useLessonListQuery = (filters: LessonFilters, isEnabled = true) => {
   const { orgId } = useMembership();
   const search = useSettledValue(filters.search?.trim() ?? '');
+  // The server resolves the caller's own level, so the list need not wait for the overview.
+  const level = filters.usesOwnLevel ? undefined : filters.level;
 
   return usePagedQuery({
-    ...listLessonsInfiniteOptions({ path: { orgId }, query: { ...filters, search } }),
+    ...listLessonsInfiniteOptions({ path: { orgId }, query: { ...filters, level, search } }),
     ...(search ? { placeholderData: keepPreviousData } : PERSISTED),
     enabled: isEnabled,
   });

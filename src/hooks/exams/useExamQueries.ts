@@ -45,12 +45,13 @@ export const useExamResultQuery = (attemptId: string) => {
   });
 };
 
-export const useExamProgressQuery = (classExamId: string) => {
+export const useExamProgressQuery = (classExamId: string, isEnabled = true) => {
   const { orgId } = useMembership();
   return useApiQuery({
     ...getExamProgressOptions({ path: { orgId, classExamId } }),
     staleTime: 0,
     refetchInterval: LIVE_INTERVAL_MS,
+    enabled: isEnabled,
   });
 };
 

@@ -3,12 +3,16 @@ import { useTranslation } from 'react-i18next';
 import { StudentExamIntro } from '@/components/exams/sitting/StudentExamIntro';
 import { TeacherExamView } from '@/components/exams/teaching/TeacherExamView';
 import { QueryScreen } from '@/components/ui';
-import { useClassExamQuery } from '@/hooks/exams/useExamQueries';
+import { useMembership } from '@/hooks/app/useMembership';
+import { useClassExamQuery, useExamProgressQuery } from '@/hooks/exams/useExamQueries';
 import type { ScreenProps } from '@/routes';
 
 export const ClassExamScreen = ({ route }: ScreenProps<'ClassExam'>) => {
   const { t } = useTranslation('exams');
-  const query = useClassExamQuery(route.params.classExamId);
+  const { classExamId } = route.params;
+  const query = useClassExamQuery(classExamId);
+  // Starts the request of a teacher's first tab without waiting for the exam.
+  useExamProgressQuery(classExamId, useMembership().hasPermission('teach') && query.isLoading);
 
   return (
     <QueryScreen query={query} title={t('exam')}>
