@@ -11,9 +11,10 @@ from rabiang.classes.models import ClassMember, ClassRole
 from rabiang.core.errors import ConflictError, NotFoundError
 from rabiang.core.events import get_member_room
 from rabiang.core.unit_of_work import UnitOfWork
-from rabiang.moderation.blocks import CALLER_ID, ORG_ID, get_caller_parameters, is_any_blocked
+from rabiang.moderation.blocks import is_any_blocked
 from rabiang.moderation.errors import ModerationErrorCode
 from rabiang.moderation.student_settings import can_students_chat
+from rabiang.organisations.bound_caller import BoundCaller, get_caller_parameters
 from rabiang.organisations.caller import Caller
 from rabiang.organisations.models import Membership, MembershipStatus, Role
 
@@ -45,9 +46,11 @@ IS_ACTIVE_PARTICIPANT = and_(
 OWN_CONVERSATION_IDS = (
     select(PARTICIPANTS.c.conversation_id)
     .join(Membership, IS_ACTIVE_PARTICIPANT)
-    .where(Membership.org_id == ORG_ID, PARTICIPANTS.c.user_id == CALLER_ID)
+    .where(Membership.org_id == BoundCaller.org_id, PARTICIPANTS.c.user_id == BoundCaller.user_id)
 )
-IS_OWN_CONVERSATION = and_(Conversation.org_id == ORG_ID, Conversation.id.in_(OWN_CONVERSATION_IDS))
+IS_OWN_CONVERSATION = and_(
+    Conversation.org_id == BoundCaller.org_id, Conversation.id.in_(OWN_CONVERSATION_IDS)
+)
 SELECT_OWN_CONVERSATION_ID = select(Conversation.id).where(
     Conversation.id == bindparam("conversation_id"), IS_OWN_CONVERSATION
 )
@@ -60,7 +63,7 @@ MEMBER_SUMMARY = (
     .join_from(PARTICIPANTS, Membership, IS_ACTIVE_PARTICIPANT)
     .where(
         PARTICIPANTS.c.conversation_id == bindparam("conversation_id"),
-        Membership.org_id == ORG_ID,
+        Membership.org_id == BoundCaller.org_id,
     )
     .subquery("member_summary")
 )
@@ -68,7 +71,9 @@ MEMBER_SUMMARY = (
 SELECT_CONVERSATION = (
     select(Conversation, MEMBER_SUMMARY)
     .join(MEMBER_SUMMARY, MEMBER_SUMMARY.c.member_ids.is_not(None))
-    .where(Conversation.id == bindparam("conversation_id"), Conversation.org_id == ORG_ID)
+    .where(
+        Conversation.id == bindparam("conversation_id"), Conversation.org_id == BoundCaller.org_id
+    )
 )
 LOCK_CONVERSATION = SELECT_CONVERSATION.with_for_update(of=Conversation, key_share=True)
 
@@ -92,7 +97,7 @@ async def find_conversation(
     uow: UnitOfWork, org_id: UUID, conversation_id: UUID, *, lock: bool = False
 ) -> ConversationAccess | None:
     """Load a conversation that has an active member, without checking who asks."""
-    parameters = {"conversation_id": conversation_id, "org_id": org_id}
+    parameters = {"conversation_id": conversation_id, "caller_org_id": org_id}
     result = await uow.session.execute(
         LOCK_CONVERSATION if lock else SELECT_CONVERSATION,
         parameters,

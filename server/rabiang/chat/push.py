@@ -11,9 +11,10 @@ from rabiang.chat.models import ConversationState
 from rabiang.chat.schemas import ChatMessage
 from rabiang.core.runtime import Runtime
 from rabiang.core.unit_of_work import UnitOfWork, open_unit_of_work
-from rabiang.moderation.blocks import BLOCKED_IDS, get_caller_parameters
+from rabiang.moderation.blocks import BLOCKED_IDS
 from rabiang.notifications.delivery import NotificationContent, push_to_members
 from rabiang.notifications.models import NotificationCategory
+from rabiang.organisations.bound_caller import get_caller_parameters
 from rabiang.organisations.caller import Caller
 
 SELECT_EXCLUDED_IDS = union_all(
@@ -41,16 +42,22 @@ def build_push_content(access: ConversationAccess, message: ChatMessage) -> Noti
     )
 
 
+async def push_to_conversation(
+    uow: UnitOfWork, sender: Caller, access: ConversationAccess, content: NotificationContent
+) -> None:
+    """Leave out the members who muted the conversation, or have a block with `sender`."""
+    parameters = {**get_caller_parameters(sender), "conversation_id": access.conversation.id}
+    excluded_ids = await uow.session.scalars(SELECT_EXCLUDED_IDS, parameters)
+    recipient_ids = set(access.list_other_ids(sender.user_id)) - set(excluded_ids)
+    await push_to_members(uow, sender.org_id, recipient_ids, content)
+
+
 async def push_message(
     runtime: Runtime, sender: Caller, access: ConversationAccess, message: ChatMessage
 ) -> None:
-    parameters = {**get_caller_parameters(sender), "conversation_id": message.conversation_id}
     try:
         async with open_unit_of_work(runtime) as uow:
-            excluded_ids = await uow.session.scalars(SELECT_EXCLUDED_IDS, parameters)
-            recipient_ids = set(access.list_other_ids(sender.user_id)) - set(excluded_ids)
-            content = build_push_content(access, message)
-            await push_to_members(uow, sender.org_id, recipient_ids, content)
+            await push_to_conversation(uow, sender, access, build_push_content(access, message))
     except Exception:
         logger.exception("message_push_failed")
 

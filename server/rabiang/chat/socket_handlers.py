@@ -20,7 +20,8 @@ from rabiang.chat.schemas import (
 )
 from rabiang.chat.sending import send_message
 from rabiang.core.events import get_member_room
-from rabiang.moderation.blocks import BLOCKED_IDS, CALLER_ID, ORG_ID, get_caller_parameters
+from rabiang.moderation.blocks import BLOCKED_IDS
+from rabiang.organisations.bound_caller import BoundCaller, get_caller_parameters
 from rabiang.organisations.client_events import ClientEvent, SocketRequest
 
 # The app sends `presence` every 30 seconds while it is in the foreground.
@@ -32,7 +33,7 @@ PARTNER_IDS = (
     .where(
         IS_OWN_CONVERSATION,
         Conversation.kind == ConversationKind.DIRECT,
-        ConversationMember.user_id != CALLER_ID,
+        ConversationMember.user_id != BoundCaller.user_id,
         ConversationMember.user_id.not_in(BLOCKED_IDS),
     )
 )
@@ -40,7 +41,7 @@ SELECT_ONLINE_PARTNER_IDS = (
     select(SocketConnection.user_id)
     .where(
         SocketConnection.user_id.in_(PARTNER_IDS),
-        SocketConnection.org_id == ORG_ID,
+        SocketConnection.org_id == BoundCaller.org_id,
         SocketConnection.last_seen_at > bindparam("cutoff"),
     )
     .distinct()

@@ -35,13 +35,8 @@ from rabiang.classes.models import SchoolClass
 from rabiang.core.pagination import AnyRow, Page, PagedStatement
 from rabiang.core.text import fold_for_search
 from rabiang.core.unit_of_work import UnitOfWork
-from rabiang.moderation.blocks import (
-    CALLER_ID,
-    ORG_ID,
-    can_block_role,
-    get_caller_parameters,
-    has_caller_blocked,
-)
+from rabiang.moderation.blocks import can_block_role, has_caller_blocked
+from rabiang.organisations.bound_caller import BoundCaller, get_caller_parameters
 from rabiang.organisations.caller import Caller
 from rabiang.organisations.models import Membership
 from rabiang.organisations.people import PERSON_COLUMNS, build_person
@@ -57,7 +52,7 @@ UNREAD_MESSAGES = (
     .where(
         Message.conversation_id == Conversation.id,
         Message.sequence > READ_SEQUENCE,
-        Message.sender_id != CALLER_ID,
+        Message.sender_id != BoundCaller.user_id,
         or_(
             Message.kind.in_(CONTENT_KINDS),
             and_(Message.kind == ChatMessageKind.CALL, Message.is_missed),
@@ -69,12 +64,13 @@ UNREAD_MESSAGES = (
     .subquery()
 )
 IS_OWN_STATE = and_(
-    ConversationState.conversation_id == Conversation.id, ConversationState.user_id == CALLER_ID
+    ConversationState.conversation_id == Conversation.id,
+    ConversationState.user_id == BoundCaller.user_id,
 )
 IS_PARTNER = and_(
     Conversation.kind == ConversationKind.DIRECT,
     ConversationMember.conversation_id == Conversation.id,
-    ConversationMember.user_id != CALLER_ID,
+    ConversationMember.user_id != BoundCaller.user_id,
 )
 SELECT_SUMMARIES = (
     select(
@@ -114,7 +110,7 @@ IS_MEMBER_STATE = and_(
 )
 SELECT_PARTICIPANTS = (
     select(*PERSON_COLUMNS, Membership.role, READ_SEQUENCE.label("read_sequence"))
-    .join(Membership, and_(Membership.user_id == User.id, Membership.org_id == ORG_ID))
+    .join(Membership, and_(Membership.user_id == User.id, Membership.org_id == BoundCaller.org_id))
     .outerjoin(ConversationState, IS_MEMBER_STATE)
     .where(User.id.in_(bindparam("member_ids", expanding=True)))
     .order_by(User.sort_name, User.id)
@@ -165,7 +161,7 @@ async def list_participants(
     uow: UnitOfWork, caller: Caller, access: ConversationAccess
 ) -> list[ConversationParticipant]:
     parameters = {
-        "org_id": caller.org_id,
+        **get_caller_parameters(caller),
         "conversation_id": access.conversation.id,
         "member_ids": access.member_ids,
     }

@@ -10,14 +10,9 @@ from rabiang.core.unit_of_work import UnitOfWork
 from rabiang.discover.errors import DiscoverErrorCode
 from rabiang.discover.models import Thread, ThreadComment
 from rabiang.discover.schemas import DiscoverPostAction
-from rabiang.moderation.blocks import (
-    IDS_BLOCKED_BY_CALLER,
-    IDS_BLOCKING_CALLER,
-    ORG_ID,
-    can_block_role,
-    get_caller_parameters,
-)
+from rabiang.moderation.blocks import IDS_BLOCKED_BY_CALLER, IDS_BLOCKING_CALLER, can_block_role
 from rabiang.moderation.student_settings import can_caller_post
+from rabiang.organisations.bound_caller import BoundCaller, get_caller_parameters
 from rabiang.organisations.caller import Caller
 from rabiang.organisations.models import Membership
 from rabiang.organisations.people import PERSON_COLUMNS, build_person
@@ -28,7 +23,9 @@ from rabiang.organisations.schemas import Member
 HIDDEN_AUTHOR_IDS = union_all(
     IDS_BLOCKED_BY_CALLER, IDS_BLOCKING_CALLER.where(~bindparam("is_moderator", type_=Boolean))
 )
-IS_VISIBLE_THREAD = and_(Thread.org_id == ORG_ID, Thread.author_id.not_in(HIDDEN_AUTHOR_IDS))
+IS_VISIBLE_THREAD = and_(
+    Thread.org_id == BoundCaller.org_id, Thread.author_id.not_in(HIDDEN_AUTHOR_IDS)
+)
 SELECT_VISIBLE_THREAD = select(Thread).where(Thread.id == bindparam("thread_id"), IS_VISIBLE_THREAD)
 SELECT_VISIBLE_COMMENT = (
     select(ThreadComment)
@@ -77,7 +74,9 @@ def select_posts(model: type[Thread] | type[ThreadComment]) -> AnySelect:
     return (
         select(model.id, model.text, model.created_at, *PERSON_COLUMNS, Membership.role)
         .join_from(model, User, User.id == model.author_id)
-        .join(Membership, and_(Membership.user_id == User.id, Membership.org_id == ORG_ID))
+        .join(
+            Membership, and_(Membership.user_id == User.id, Membership.org_id == BoundCaller.org_id)
+        )
     )
 
 

@@ -10,18 +10,13 @@ from rabiang.discover.access import IS_VISIBLE_THREAD, get_reader_parameters
 from rabiang.discover.errors import DiscoverErrorCode
 from rabiang.discover.models import Follow, Thread
 from rabiang.discover.schemas import DiscoverProfile, DiscoverProfileAction
-from rabiang.moderation.blocks import (
-    CALLER_ID,
-    ORG_ID,
-    can_block_role,
-    has_caller_blocked,
-    require_unblocked,
-)
+from rabiang.moderation.blocks import can_block_role, has_caller_blocked, require_unblocked
+from rabiang.organisations.bound_caller import BoundCaller
 from rabiang.organisations.caller import Caller
 from rabiang.organisations.models import Membership, MembershipStatus, Role
 from rabiang.organisations.people import PERSON_COLUMNS, build_person, require_active_members
 
-COUNT_FOLLOWS = select(func.count()).where(Follow.org_id == ORG_ID)
+COUNT_FOLLOWS = select(func.count()).where(Follow.org_id == BoundCaller.org_id)
 SELECT_PROFILE = (
     select(
         *PERSON_COLUMNS,
@@ -33,14 +28,16 @@ SELECT_PROFILE = (
         COUNT_FOLLOWS.where(Follow.follower_id == User.id).label("following_count"),
         exists()
         .where(
-            Follow.org_id == ORG_ID, Follow.follower_id == CALLER_ID, Follow.followee_id == User.id
+            Follow.org_id == BoundCaller.org_id,
+            Follow.follower_id == BoundCaller.user_id,
+            Follow.followee_id == User.id,
         )
         .label("is_followed"),
     )
     .join_from(User, Membership, Membership.user_id == User.id)
     .where(
         User.id == bindparam("user_id"),
-        Membership.org_id == ORG_ID,
+        Membership.org_id == BoundCaller.org_id,
         Membership.status == MembershipStatus.ACTIVE,
     )
 )

@@ -26,7 +26,7 @@ from rabiang.discover.schemas import (
     DiscoverThreadSave,
 )
 from rabiang.files.service import load_file_refs, pick_file_refs, require_attachable_files
-from rabiang.moderation.blocks import CALLER_ID, ORG_ID
+from rabiang.organisations.bound_caller import BoundCaller
 from rabiang.organisations.caller import Caller
 
 IS_LIKE_OF_THREAD = ThreadLike.thread_id == Thread.id
@@ -40,13 +40,18 @@ SELECT_THREADS = (
             ThreadComment.thread_id == Thread.id, ThreadComment.author_id.not_in(HIDDEN_AUTHOR_IDS)
         )
         .label("comment_count"),
-        exists().where(IS_LIKE_OF_THREAD, ThreadLike.user_id == CALLER_ID).label("is_liked"),
+        exists()
+        .where(IS_LIKE_OF_THREAD, ThreadLike.user_id == BoundCaller.user_id)
+        .label("is_liked"),
     )
     .where(IS_VISIBLE_THREAD)
 )
 SELECT_THREAD = SELECT_THREADS.where(Thread.id == bindparam("thread_id"))
 FOLLOWED_AUTHOR_IDS = union_all(
-    select(Follow.followee_id).filter_by(org_id=ORG_ID, follower_id=CALLER_ID), select(CALLER_ID)
+    select(Follow.followee_id).filter_by(
+        org_id=BoundCaller.org_id, follower_id=BoundCaller.user_id
+    ),
+    select(BoundCaller.user_id),
 )
 
 

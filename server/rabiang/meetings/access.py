@@ -2,7 +2,7 @@ from typing import Annotated
 from uuid import UUID
 
 from fastapi import Path
-from sqlalchemy import ColumnElement, and_, exists, or_, select
+from sqlalchemy import ColumnElement, and_, exists, or_
 
 from rabiang.chat.errors import ChatErrorCode
 from rabiang.classes.access import build_visible_class_filter
@@ -28,10 +28,14 @@ def build_visible_meeting_filter(caller: Caller) -> ColumnElement[bool]:
         .where(Participant.meeting_id == Meeting.id, Participant.user_id == caller.user_id)
         .correlate(Meeting)
     )
-    visible_class_ids = select(SchoolClass.id).where(build_visible_class_filter(caller))
+    is_class_visible = (
+        exists()
+        .where(SchoolClass.id == Meeting.class_id, build_visible_class_filter(caller))
+        .correlate(Meeting)
+    )
     return and_(
         Meeting.org_id == caller.org_id,
-        or_(and_(Meeting.class_id.is_(None), has_row), Meeting.class_id.in_(visible_class_ids)),
+        or_(and_(Meeting.class_id.is_(None), has_row), is_class_visible),
         ~has_row.where(Participant.is_removed),
     )
 

@@ -1,5 +1,6 @@
 """Calls from a conversation: ringing, busy and decline. The room itself is an ordinary meeting."""
 
+from dataclasses import replace
 from datetime import timedelta
 from uuid import UUID
 
@@ -7,12 +8,14 @@ from sqlalchemy import select
 
 from rabiang.chat.access import get_conversation_access, require_contact_allowed
 from rabiang.chat.models import Conversation, ConversationKind
+from rabiang.chat.push import push_to_conversation
 from rabiang.chat.sending import post_call_entry
 from rabiang.core.events import get_member_room
 from rabiang.core.unit_of_work import UnitOfWork
 from rabiang.meetings.access import lock_visible_room
 from rabiang.meetings.events import CallRinging, CallRingingStopped
 from rabiang.meetings.models import Meeting, MeetingKind, MeetingStatus, Participant
+from rabiang.meetings.notices import build_call_notice
 from rabiang.meetings.schemas import CallOutcome
 from rabiang.meetings.service import add_meeting
 from rabiang.organisations.caller import Caller
@@ -82,6 +85,8 @@ async def start_call(
         ring_seconds=RING_DURATION.seconds,
     )
     uow.emit_event(ringing, (get_member_room(caller.org_id, user_id) for user_id in free_ids))
+    notice = build_call_notice(meeting, caller.display_name)
+    await push_to_conversation(uow, caller, replace(access, member_ids=list(free_ids)), notice)
     return CallOutcome(meeting_id=meeting.id)
 
 

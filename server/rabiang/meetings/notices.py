@@ -22,6 +22,17 @@ def get_meeting_path(meeting: Meeting) -> str:
     return f"meetings/{meeting.id}"
 
 
+def build_call_notice(meeting: Meeting, caller_name: str) -> NotificationContent:
+    """For an app in the background, where the ringing screen cannot be seen."""
+    return NotificationContent(
+        category=NotificationCategory.CHAT,
+        title_th=f"{caller_name} กำลังโทรหาคุณ",
+        title_en=f"{caller_name} is calling",
+        body=meeting.title,
+        path=get_meeting_path(meeting),
+    )
+
+
 async def notify_about_meeting(
     uow: UnitOfWork, meeting: Meeting, user_ids: Iterable[UUID], notice: Notice
 ) -> None:

@@ -4,7 +4,7 @@ from datetime import datetime, timedelta
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Row, Select, and_, bindparam, func, or_, select
+from sqlalchemy import ColumnElement, Row, Select, and_, bindparam, func, or_, select, union
 
 from rabiang.accounts.models import User
 from rabiang.core.errors import ConflictError, NotFoundError
@@ -17,7 +17,14 @@ from rabiang.meetings.access import (
     require_invitable,
 )
 from rabiang.meetings.errors import MeetingErrorCode
-from rabiang.meetings.models import CALL_KINDS, Meeting, MeetingKind, MeetingStatus, Participant
+from rabiang.meetings.models import (
+    CALL_KINDS,
+    IS_LIVE,
+    Meeting,
+    MeetingKind,
+    MeetingStatus,
+    Participant,
+)
 from rabiang.meetings.notices import notify_about_meeting
 from rabiang.meetings.room import Room
 from rabiang.meetings.schemas import MeetingAction, MeetingDetail, MeetingDraft, MeetingSummary
@@ -28,6 +35,7 @@ EARLY_JOIN_WINDOW = timedelta(minutes=15)
 # A meeting that nobody opened leaves the list this long after its start time.
 UNOPENED_MEETING_LIFETIME = timedelta(hours=12)
 
+LIVE_LESSON_IDS = select(Meeting.id).where(IS_LIVE, Meeting.class_id.is_not(None)).correlate(None)
 SELECT_PARTICIPANT_IDS = select(Participant.user_id).where(
     Participant.meeting_id == bindparam("meeting_id")
 )
@@ -85,7 +93,14 @@ def build_meeting_summary(
 
 
 async def list_meetings(uow: UnitOfWork, caller: Caller, query: PageQuery) -> Page[MeetingSummary]:
-    statement = select_visible_meetings(caller).where(build_upcoming_filter(uow.now))
+    # Narrows the search to the caller's own rows, so that other people's meetings are not read.
+    candidate_ids = union(
+        select(Participant.meeting_id).where(Participant.user_id == caller.user_id),
+        LIVE_LESSON_IDS,
+    )
+    statement = select_visible_meetings(caller).where(
+        Meeting.id.in_(candidate_ids), build_upcoming_filter(uow.now)
+    )
     # "live" sorts before "scheduled".
     sort_key = [Meeting.status, Meeting.start_at, Meeting.id]
     rows, next_cursor = await fetch_page(uow.session, statement, query, sort_key)

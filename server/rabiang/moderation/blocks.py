@@ -4,6 +4,7 @@ from uuid import UUID
 from sqlalchemy import Uuid, bindparam, delete, select, union_all
 from sqlalchemy.dialects.postgresql import insert
 
+from rabiang.organisations.bound_caller import BoundCaller, get_caller_parameters
 from rabiang.accounts.models import User
 from rabiang.core.errors import ConflictError, NotFoundError
 from rabiang.core.pagination import Page, PagedStatement, PageQuery
@@ -16,22 +17,15 @@ from rabiang.organisations.people import PERSON_COLUMNS, build_person
 from rabiang.organisations.permissions import Permission
 from rabiang.organisations.schemas import Person
 
-# These statements take the parameters of `get_caller_parameters`.
-CALLER_ID = bindparam("caller_id", type_=Uuid)
-ORG_ID = bindparam("org_id", type_=Uuid)
 IDS_BLOCKED_BY_CALLER = select(MemberBlock.blocked_id).filter_by(
-    org_id=ORG_ID, blocker_id=CALLER_ID
+    org_id=BoundCaller.org_id, blocker_id=BoundCaller.user_id
 )
-IDS_BLOCKING_CALLER = select(MemberBlock.blocker_id).filter_by(org_id=ORG_ID, blocked_id=CALLER_ID)
+IDS_BLOCKING_CALLER = select(MemberBlock.blocker_id).filter_by(org_id=BoundCaller.org_id, blocked_id=BoundCaller.user_id)
 # A block applies in both directions.
 BLOCKED_IDS = union_all(IDS_BLOCKED_BY_CALLER, IDS_BLOCKING_CALLER)
 BLOCKED_MEMBER_PAGES = PagedStatement(
     select(*PERSON_COLUMNS).where(User.id.in_(IDS_BLOCKED_BY_CALLER)), [User.sort_name, User.id]
 )
-
-
-def get_caller_parameters(caller: Caller) -> dict[str, object]:
-    return {"caller_id": caller.user_id, "org_id": caller.org_id}
 
 
 async def is_any_blocked(uow: UnitOfWork, caller: Caller, user_ids: Collection[UUID]) -> bool:

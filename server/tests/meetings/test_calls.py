@@ -38,6 +38,14 @@ async def test_callee_hears_the_ring(admin, student, conversation_url, connect_s
     assert (await socket.wait_for_event("call:ringing"))["meetingId"] == meeting_id
 
 
+async def test_callee_gets_a_push_that_opens_the_call(pushes, admin, student, conversation_url):
+    meeting_id = await start_call(admin, conversation_url)
+
+    assert [(str(user_id), push.path) for user_id, push in pushes] == [
+        (student.user_id, f"meetings/{meeting_id}")
+    ]
+
+
 async def test_call_is_named_after_the_other_person(admin, student, conversation_url):
     meeting_url = f"/meetings/{await start_call(admin, conversation_url)}"
 

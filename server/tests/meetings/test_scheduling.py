@@ -12,6 +12,21 @@ from tests.support.meetings import join_meeting, schedule_meeting
 TOMORROW = "2027-01-12T09:00:00+07:00"
 
 
+async def test_student_who_joins_the_class_during_a_lesson_finds_it_listed(
+    school, teacher, school_class
+):
+    await teacher.post(f"/classes/{school_class['id']}/live-lesson")
+    newcomer = await school.add_member("student")
+
+    await teacher.post(
+        f"/classes/{school_class['id']}/students", json={"userIds": [newcomer.user_id]}
+    )
+
+    assert [each["kind"] for each in (await newcomer.get("/meetings")).json()["items"]] == [
+        "lesson"
+    ]
+
+
 async def test_repeated_save_makes_one_meeting(teacher, student, meeting):
     await schedule_meeting(teacher, [student], meeting_id=meeting["id"])
 
