@@ -172,9 +172,12 @@ test('a short reading exam', async ({ api, openApp, capture, text: { exams, comm
   await pressButton(page, exams.nextQuestion);
   await page.getByRole('radio').last().click();
   await page.getByText(exams.sitting.saved).waitFor();
+  // A reply would set the countdown back to the server's clock, which has not moved.
+  await page.route('**/exam-attempts/**', route => route.abort());
   await page.clock.fastForward('01:05');
   await capture(page, 'time-warning');
   await page.clock.fastForward('00:05');
+  await page.unrouteAll();
   await pressButton(page, exams.nextQuestion);
   await pressButton(page, exams.submit.action);
   await confirmDialog(page, exams.submit.action);

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import type { RichTextParagraph } from '@/services/api/generated/types.gen';
 import { createStylesHook, fonts, radii, spacing } from '@/theme';
 
+import { useFontScale } from './FormulaView';
 import { useRichTextAppearance } from './RichTextContext';
 import { SpanText } from './SpanText';
 
@@ -12,7 +13,7 @@ const MAX_INDENT = 4;
 
 export const ParagraphBlock = ({ block }: { block: RichTextParagraph }) => {
   const styles = useStyles();
-  const indentWidth = useRichTextAppearance().fontSize * INDENT_EM;
+  const indentWidth = useRichTextAppearance().fontSize * useFontScale() * INDENT_EM;
   const isHeading = block.style === 'heading' || block.style === 'subheading';
   const text = (
     <SpanText

@@ -21,7 +21,7 @@ export interface SheetEntry {
   isUnsent: boolean;
 }
 
-const joinNumbers = (entries: SheetEntry[]) => {
+const formatQuestionNumbers = (entries: SheetEntry[]) => {
   const numbers = entries.slice(0, MAX_NAMED_QUESTIONS).map(entry => entry.number);
   return formatNumberRanges(numbers) + (entries.length > MAX_NAMED_QUESTIONS ? ', …' : '');
 };
@@ -53,9 +53,9 @@ export const useAnswerSheet = ({ attemptId, questionOrder }: ExamSitting) => {
   const confirmSubmit = async () => {
     const lines = [
       unanswered.length > 0
-        ? t('submit.unanswered', { count: unanswered.length, numbers: joinNumbers(unanswered) })
+        ? t('submit.unanswered', { count: unanswered.length, numbers: formatQuestionNumbers(unanswered) })
         : t('submit.allAnswered'),
-      flagged.length > 0 && t('submit.flagged', { numbers: joinNumbers(flagged) }),
+      flagged.length > 0 && t('submit.flagged', { numbers: formatQuestionNumbers(flagged) }),
       t('submit.final'),
     ];
     const isConfirmed = await askConfirmation({

@@ -83,7 +83,7 @@ export const content: typeof english = {
     },
   },
   suggestions: {
-    title: 'ทบทวนจากผลสอบของฉัน',
+    title: 'ทบทวนจากผลสอบ',
     message: 'บทเรียนสำหรับเรื่องที่ตอบถูกไม่ถึงครึ่ง',
     result: '{{standard}} · ถูก {{correctCount}}/{{questionCount}}',
     emptyTitle: 'ยังไม่มีเรื่องที่ต้องทบทวน',

@@ -55,7 +55,7 @@ export const exams: typeof english = {
     saving: 'กำลังบันทึก…',
     unsentCount_one: 'ยังไม่ได้ส่ง {{count}} ข้อ',
     unsentCount_other: 'ยังไม่ได้ส่ง {{count}} ข้อ',
-    offline: 'ออฟไลน์อยู่ ทำต่อได้เลย คำตอบเก็บไว้ในเครื่อง',
+    offline: 'ออฟไลน์อยู่ ทำต่อได้ คำตอบไม่หาย',
     timeLeft: 'เหลือเวลา {{time}}',
     timeWarning_one: 'เหลือเวลาอีก {{count}} นาที',
     timeWarning_other: 'เหลือเวลาอีก {{count}} นาที',
@@ -263,7 +263,7 @@ export const exams: typeof english = {
   },
   source: {
     label: 'ชุดข้อสอบ',
-    placeholder: 'เลือกจากของฉันหรือคลังข้อสอบ',
+    placeholder: 'เลือกชุดข้อสอบ',
     required: 'เลือกชุดข้อสอบ หรือสร้างชุดใหม่',
     newPaper: 'สร้างชุดข้อสอบใหม่',
     incomplete: 'ยังไม่สมบูรณ์',
