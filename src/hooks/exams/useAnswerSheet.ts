@@ -53,7 +53,10 @@ export const useAnswerSheet = ({ attemptId, questionOrder }: ExamSitting) => {
   const confirmSubmit = async () => {
     const lines = [
       unanswered.length > 0
-        ? t('submit.unanswered', { count: unanswered.length, numbers: formatQuestionNumbers(unanswered) })
+        ? t('submit.unanswered', {
+            count: unanswered.length,
+            numbers: formatQuestionNumbers(unanswered),
+          })
         : t('submit.allAnswered'),
       flagged.length > 0 && t('submit.flagged', { numbers: formatQuestionNumbers(flagged) }),
       t('submit.final'),
