@@ -30,7 +30,7 @@ const RowContent = ({ title, titleColor, subtitle, leading, trailing }: RowConte
         {title}
       </Text>
       {!!subtitle && (
-        <Text variant="secondary" numberOfLines={2}>
+        <Text variant="secondary" numberOfLines={subtitle.includes('\n') ? 3 : 2}>
           {subtitle}
         </Text>
       )}
