@@ -119,6 +119,23 @@ def compute_gpa_change(gpa: GradeAverage | None, earlier_terms: list[GradedTerm]
     return round(gpa.value - earlier_gpa.value, 2)
 
 
+def split_periods(terms: list[GradedTerm]) -> tuple[list[ReportEntry], list[ReportEntry]]:
+    """Return the entries of the last term's period, and of the period before it.
+
+    A primary year is graded as a whole, so the period of its term 2 includes its term 1.
+    """
+    last = terms[-1]
+    if last.level.is_primary and last.is_graded:
+        year = last.term.academic_year
+        return list_year_entries(terms, year), list_year_entries(terms, year - 1)
+    return last.entries, terms[-2].entries if len(terms) > 1 else []
+
+
+def list_year_entries(terms: list[GradedTerm], academic_year: int) -> list[ReportEntry]:
+    year_terms = (graded for graded in terms if graded.term.academic_year == academic_year)
+    return [entry for graded in year_terms for entry in graded.entries]
+
+
 def build_term_report(records: CardRecords, student_id: UUID, index: int) -> TermReport:
     terms = records.terms_by_student_id[student_id]
     graded, earlier_terms = terms[index], terms[:index]
@@ -127,8 +144,10 @@ def build_term_report(records: CardRecords, student_id: UUID, index: int) -> Ter
     enrolment = records.enrolments.get((student_id, graded.term.academic_year))
     gpa = compute_grade_average([graded]) if is_whole else None
     stage_terms = [term for term in terms[: index + 1] if get_stage(term.level) == get_stage(level)]
+    period_entries, earlier_entries = split_periods(terms[: index + 1])
     attendance = PeriodCounts(
-        sum(entry.attended_count for entry in entries), sum(entry.period_count for entry in entries)
+        sum(entry.attended_count for entry in period_entries),
+        sum(entry.period_count for entry in period_entries),
     )
     return TermReport(
         term=graded.term,
@@ -142,11 +161,9 @@ def build_term_report(records: CardRecords, student_id: UUID, index: int) -> Ter
         gpa=gpa,
         gpax=compute_grade_average(stage_terms) if is_whole else None,
         gpa_change=compute_gpa_change(gpa, earlier_terms),
-        average_score=compute_average_score(entries),
+        average_score=compute_average_score(period_entries),
         attendance_percent=attendance.percent,
-        subject_averages=list_subject_averages(
-            entries, earlier_terms[-1].entries if earlier_terms else []
-        ),
+        subject_averages=list_subject_averages(period_entries, earlier_entries),
         aptitude_notes=[
             AptitudeNote(
                 id=entry.id,

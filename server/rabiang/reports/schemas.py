@@ -53,7 +53,7 @@ class SubjectAverage(ApiModel):
     learning_area: LearningArea
     average: float
     standing: SubjectStanding
-    # Since the term before. Null across terms, or without an earlier score.
+    # Since the term, or the primary year, before. Null across terms, or without an earlier score.
     change: float | None
 
 

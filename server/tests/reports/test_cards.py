@@ -100,6 +100,15 @@ async def test_primary_card_grades_the_year_only(teacher, student, first_term_id
     assert (second["gpa"]["value"], first["gpa"]) == (4, None)
 
 
+async def test_primary_chart_of_term_2_covers_the_year(teacher, student, first_term_id):
+    await publish_scores(teacher, {student: 72}, level="P4", termId=first_term_id)
+    await publish_scores(teacher, {student: 75}, level="P4")
+
+    [subject] = (await load_latest_term(student, student))["subjectAverages"]
+
+    assert (subject["average"], subject["standing"]) == (73.5, "neutral")
+
+
 async def test_primary_terms_pair_by_subject_code(teacher, student, first_term_id):
     for code, score in [("ค14101", 60), ("ค14201", 90)]:
         await publish_scores(
