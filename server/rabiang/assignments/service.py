@@ -109,27 +109,26 @@ async def get_assignment_detail(
     )
 
 
-@cache
-def build_reusable_pages(role: ClassRole | None) -> PagedStatement:
-    statement = (
-        select(
-            Assignment.id,
-            Assignment.title,
-            Assignment.due_at,
-            SchoolClass.name_with_room.label("class_name"),
-            SchoolClass.learning_area,
-        )
-        .join(SchoolClass, SchoolClass.id == Assignment.class_id)
-        .where(build_role_filter(role))
+REUSABLE_PAGES = PagedStatement(
+    select(
+        Assignment.id,
+        Assignment.title,
+        Assignment.due_at,
+        SchoolClass.name_with_room.label("class_name"),
+        SchoolClass.learning_area,
     )
-    return PagedStatement(statement, [Assignment.due_at, Assignment.id], descending=True)
+    .join(SchoolClass, SchoolClass.id == Assignment.class_id)
+    .where(build_role_filter(ClassRole.TEACHER)),
+    [Assignment.due_at, Assignment.id],
+    descending=True,
+)
 
 
 async def list_reusable_assignments(
     uow: UnitOfWork, caller: Caller, query: PageQuery
 ) -> Page[ReusableAssignment]:
-    """The assignments of the caller's classes, archived ones included, newest first."""
+    """The assignments of the classes that the caller teaches or taught, newest first."""
     caller.require_permission(Permission.TEACH)
-    pages = build_reusable_pages(get_required_role(caller))
-    rows, next_cursor = await pages.fetch_page(uow.session, query, **get_caller_parameters(caller))
+    parameters = get_caller_parameters(caller)
+    rows, next_cursor = await REUSABLE_PAGES.fetch_page(uow.session, query, **parameters)
     return Page(items=list(map(ReusableAssignment.model_validate, rows)), next_cursor=next_cursor)

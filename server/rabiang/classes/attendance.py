@@ -5,7 +5,7 @@ from datetime import date
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Uuid, any_, bindparam, func, or_, select
+from sqlalchemy import ARRAY, Uuid, any_, bindparam, func, or_, select, true
 
 from rabiang.classes.models import RollCall, RollCallMark, RollCallStatus
 from rabiang.core.unit_of_work import UnitOfWork
@@ -48,19 +48,23 @@ class PeriodMarks:
     status_by_student_id: dict[UUID, RollCallStatus] = field(default_factory=dict)
 
 
-SELECT_PERIOD_COUNTS = (
-    select(
-        RollCall.class_id,
-        RollCallMark.student_id,
-        func.count().filter(or_(*(RollCallMark.status == status for status in ATTENDED_STATUSES))),
-        func.count(),
-    )
-    .join(RollCallMark, RollCallMark.roll_call_id == RollCall.id)
+# `OFFSET 0` makes PostgreSQL look up each period's marks, instead of scanning the whole school's.
+PERIOD_MARKS = (
+    select(RollCallMark.student_id, RollCallMark.status)
     .where(
-        RollCall.class_id == any_(bindparam("class_ids", type_=ARRAY(Uuid))),
+        RollCallMark.roll_call_id == RollCall.id,
         RollCallMark.student_id == any_(bindparam("student_ids", type_=ARRAY(Uuid))),
     )
-    .group_by(RollCall.class_id, RollCallMark.student_id)
+    .offset(0)
+    .correlate(RollCall)
+    .lateral()
+)
+IS_ATTENDED = or_(*(PERIOD_MARKS.c.status == status for status in ATTENDED_STATUSES))
+SELECT_PERIOD_COUNTS = (
+    select(RollCall.class_id, PERIOD_MARKS.c.student_id, func.count().filter(IS_ATTENDED), func.count())
+    .join_from(RollCall, PERIOD_MARKS, true())
+    .where(RollCall.class_id == any_(bindparam("class_ids", type_=ARRAY(Uuid))))
+    .group_by(RollCall.class_id, PERIOD_MARKS.c.student_id)
 )
 
 

@@ -19,6 +19,8 @@ from sqlalchemy import (
     select,
 )
 
+from sqlalchemy import true
+
 from rabiang.assignments.models import Assignment, Submission
 from rabiang.assignments.status import WorkStatus, build_overdue_filter, build_work_status
 from rabiang.classes.attendance import count_attended_periods
@@ -88,11 +90,17 @@ SELECT_COLUMNS = select(
 ).where(ScoreColumn.class_id == CLASS_IDS)
 # Cells are read as one row for each distinct value of an item, which has the students' ids.
 WORK_STATUS = build_work_status(NOW).label("work_status")
+SUBMISSION_CELLS = (
+    select(WORK_STATUS, Submission.score, func.array_agg(Submission.student_id).label("student_ids"))
+    .where(Submission.assignment_id == Assignment.id, build_student_filter(Submission.student_id))
+    .group_by(WORK_STATUS, Submission.score)
+    .correlate(Assignment)
+    .lateral()
+)
 SELECT_SUBMISSION_CELLS = (
-    select(Assignment.id, WORK_STATUS, Submission.score, func.array_agg(Submission.student_id))
-    .join_from(Submission, Assignment, Assignment.id == Submission.assignment_id)
-    .where(Assignment.class_id == CLASS_IDS, build_student_filter(Submission.student_id))
-    .group_by(Assignment.id, WORK_STATUS, Submission.score)
+    select(Assignment.id, SUBMISSION_CELLS)
+    .join_from(Assignment, SUBMISSION_CELLS, true())
+    .where(Assignment.class_id == CLASS_IDS)
 )
 ENTERED_VALUE = (EnteredScore.item_id, EnteredScore.is_excused, EnteredScore.score)
 SELECT_ENTERED_CELLS = (
