@@ -16,7 +16,7 @@ export const ScoreCard = ({
   const { t } = useTranslation('assignments');
 
   return (
-    <Gradient tone="green" hasRings style={styles.card}>
+    <Gradient tone={submission.score === 0 ? 'gray' : 'green'} hasRings style={styles.card}>
       <Row justify="space-between">
         <Text variant="label" color="onGradient">
           {t('work.yourScore')}

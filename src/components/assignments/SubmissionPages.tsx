@@ -14,7 +14,7 @@ import type { FileRef } from '@/services/api/generated/types.gen';
 import { createStylesHook, fixedColors, radii, spacing } from '@/theme';
 import { MEGABYTE } from '@/utils/files';
 
-const FRAME_HEIGHT_FRACTION = 0.56;
+const FRAME_HEIGHT_FRACTION = 0.53;
 const MAX_FRAME_HEIGHT = 368;
 const MAX_PREFETCH_BYTES = 10 * MEGABYTE;
 

@@ -69,7 +69,7 @@ export const SubjectChartCard = ({ averages }: { averages: SubjectAverage[] }) =
 };
 
 const useStyles = createStylesHook(palette => ({
-  subject: { width: '29%', fontSize: 14 },
+  subject: { width: '38%', fontSize: 14 },
   average: { minWidth: 32 },
   track: {
     flex: 1,

@@ -48,6 +48,7 @@ export const gradebook = {
   },
   menu: {
     addColumn: 'Add column',
+    addColumnShort: 'Column',
     addColumnHint: 'For a paper test or other work outside the app',
     termScores: 'Enter term scores',
     termScoresHint: 'One score out of 100 for each student',

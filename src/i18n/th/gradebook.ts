@@ -49,6 +49,7 @@ export const gradebook: typeof english = {
   },
   menu: {
     addColumn: 'เพิ่มช่องคะแนน',
+    addColumnShort: 'เพิ่มช่อง',
     addColumnHint: 'สำหรับการสอบบนกระดาษหรืองานนอกแอป',
     termScores: 'กรอกคะแนนทั้งภาค',
     termScoresHint: 'คนละหนึ่งคะแนน เต็ม 100',

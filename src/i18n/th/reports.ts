@@ -74,7 +74,7 @@ export const reports: typeof english = {
   },
   overview: {
     averageGpa: 'ผลการเรียนเฉลี่ย',
-    publishedCount: 'ประกาศผลแล้ว {{publishedCount}} จาก {{classCount}} วิชา',
+    publishedCount: 'ประกาศแล้ว {{publishedCount}}/{{classCount}} วิชา',
     atRisk_one: 'กลุ่มเสี่ยง {{count}} คน',
     atRisk_other: 'กลุ่มเสี่ยง {{count}} คน',
     tabs: { students: 'นักเรียน', atRisk: 'กลุ่มเสี่ยง', subjects: 'รายวิชา' },

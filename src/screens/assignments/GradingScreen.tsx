@@ -1,4 +1,3 @@
-import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
@@ -109,7 +108,7 @@ const GradingSession = ({ assignment, filter, queuedIds, firstStudentId }: Gradi
               />
               <Button
                 fill
-                icon={nextStudentId ? ArrowRight : undefined}
+                
                 label={nextStudentId ? t('grading.saveAndNext') : t('common:save')}
                 isDisabled={!submission}
                 isBusy={editor.isGrading}

@@ -26,7 +26,8 @@ export const GradebookScreen = ({ navigation, route }: ScreenProps<'Gradebook'>)
           <Button
             variant="secondary"
             icon={Plus}
-            label={t('menu.addColumn')}
+            label={t('menu.addColumnShort')}
+            accessibilityLabel={t('menu.addColumn')}
             onPress={() => navigation.navigate('ScoreColumnForm', { classId })}
           />
         )}
