@@ -61,7 +61,9 @@ PERIOD_MARKS = (
 )
 IS_ATTENDED = or_(*(PERIOD_MARKS.c.status == status for status in ATTENDED_STATUSES))
 SELECT_PERIOD_COUNTS = (
-    select(RollCall.class_id, PERIOD_MARKS.c.student_id, func.count().filter(IS_ATTENDED), func.count())
+    select(
+        RollCall.class_id, PERIOD_MARKS.c.student_id, func.count().filter(IS_ATTENDED), func.count()
+    )
     .join_from(RollCall, PERIOD_MARKS, true())
     .where(RollCall.class_id == any_(bindparam("class_ids", type_=ARRAY(Uuid))))
     .group_by(RollCall.class_id, PERIOD_MARKS.c.student_id)

@@ -17,9 +17,8 @@ from sqlalchemy import (
     exists,
     func,
     select,
+    true,
 )
-
-from sqlalchemy import true
 
 from rabiang.assignments.models import Assignment, Submission
 from rabiang.assignments.status import WorkStatus, build_overdue_filter, build_work_status
@@ -91,7 +90,9 @@ SELECT_COLUMNS = select(
 # Cells are read as one row for each distinct value of an item, which has the students' ids.
 WORK_STATUS = build_work_status(NOW).label("work_status")
 SUBMISSION_CELLS = (
-    select(WORK_STATUS, Submission.score, func.array_agg(Submission.student_id).label("student_ids"))
+    select(
+        WORK_STATUS, Submission.score, func.array_agg(Submission.student_id).label("student_ids")
+    )
     .where(Submission.assignment_id == Assignment.id, build_student_filter(Submission.student_id))
     .group_by(WORK_STATUS, Submission.score)
     .correlate(Assignment)

@@ -108,7 +108,7 @@ const GradingSession = ({ assignment, filter, queuedIds, firstStudentId }: Gradi
               />
               <Button
                 fill
-                
+
                 label={nextStudentId ? t('grading.saveAndNext') : t('common:save')}
                 isDisabled={!submission}
                 isBusy={editor.isGrading}
