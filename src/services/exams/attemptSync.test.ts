@@ -79,12 +79,48 @@ test('resuming keeps unsent answers and adds those of another device', async () 
   expect(getAttempt().answers.slice(0, 2)).toEqual([1, 0]);
 });
 
-test('a timeout reopens when the teacher has added time', async () => {
-  installFakeApi({ [FINISH]: { ...openState, deadlineAt: '2027-01-11T02:45:00Z' } });
+describe('at the timeout', () => {
+  beforeEach(() => {
+    jest.useFakeTimers();
+    jest.spyOn(Math, 'random').mockReturnValue(0.5);
+  });
 
-  await endAttempt(adapters, attemptId, 'timeout');
+  afterEach(() => {
+    jest.useRealTimers();
+    Math.random.mockRestore();
+  });
 
-  expect(getAttempt()).toMatchObject({ ending: null, isSettled: false });
+  test('an unsent answer is sent at once', async () => {
+    installFakeApi({});
+    await answerQuestions(0, 1);
+    const calls = installFakeApi({ [FINISH]: finishedState });
+
+    void endAttempt(adapters, attemptId, 'timeout');
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect(calls).toHaveLength(1);
+  });
+
+  test('a fully sent attempt delays its request', async () => {
+    const calls = installFakeApi({ [FINISH]: finishedState });
+
+    void endAttempt(adapters, attemptId, 'timeout');
+    await jest.advanceTimersByTimeAsync(4_000);
+
+    expect(calls).toEqual([]);
+  });
+
+  test('the attempt reopens when the teacher has added time', async () => {
+    installFakeApi({ [FINISH]: { ...openState, deadlineAt: '2027-01-11T02:45:00Z' } });
+
+    void endAttempt(adapters, attemptId, 'timeout');
+    await jest.advanceTimersByTimeAsync(5_000);
+
+    expect(getAttempt()).toMatchObject({
+      ending: null,
+      deadlineMs: Date.parse('2027-01-11T02:45:00Z'),
+    });
+  });
 });
 
 test('an attempt of a deleted exam is erased from the device', async () => {

@@ -14,6 +14,8 @@ import {
   type AttemptOwner,
 } from './attemptStorage';
 
+const MAX_TIMEOUT_JITTER_MS = 10_000;
+
 const syncingIds = new Set<string>();
 
 const readTiming = (state: ExamAttemptState, latencyMs = 0) => ({
@@ -124,7 +126,14 @@ export const recordAnswer = async (
   await stored.finally(() => syncAttempt(adapters, attemptId));
 };
 
+/** The phones of an exam time out together, so those with nothing unsent spread their requests. */
+const waitForJitter = async (attemptId: string) => {
+  const attempt = findUnsettledAttempt(attemptId);
+  if (attempt?.ending !== 'timeout' || listUnsentChanges(attempt).length > 0) return;
+  await new Promise(resolve => setTimeout(resolve, Math.random() * MAX_TIMEOUT_JITTER_MS));
+};
+
 export const endAttempt = (adapters: Adapters, attemptId: string, ending: LocalAttempt['ending']) =>
-  updateAttempt(attemptId, attempt => ({ ending: attempt.ending ?? ending })).finally(() =>
-    syncAttempt(adapters, attemptId)
-  );
+  updateAttempt(attemptId, attempt => ({ ending: attempt.ending ?? ending }))
+    .then(() => waitForJitter(attemptId))
+    .finally(() => syncAttempt(adapters, attemptId));
