@@ -1,11 +1,18 @@
+from functools import cache
 from typing import Annotated
 from uuid import UUID
 
 from fastapi import Path
-from sqlalchemy import select
+from sqlalchemy import Select, bindparam, select
 
-from rabiang.classes.access import ClassAccess, build_class_access, build_visible_class_filter
-from rabiang.classes.models import SchoolClass
+from rabiang.classes.access import (
+    ClassAccess,
+    build_class_access,
+    build_role_filter,
+    get_required_role,
+)
+from rabiang.classes.models import ClassRole, SchoolClass
+from rabiang.classes.parameters import get_caller_parameters
 from rabiang.core.errors import NotFoundError
 from rabiang.core.unit_of_work import UnitOfWork
 from rabiang.exams.models import ClassExam, ExamPaper
@@ -19,13 +26,21 @@ PastExamId = Annotated[UUID, Path(alias="itemId")]
 StudentId = Annotated[UUID, Path(alias="studentId")]
 
 
+@cache
+def select_visible_exam(role: ClassRole | None) -> Select[ClassExam, SchoolClass]:
+    return (
+        select(ClassExam, SchoolClass)
+        .join(SchoolClass, SchoolClass.id == ClassExam.class_id)
+        .where(ClassExam.id == bindparam("class_exam_id"), build_role_filter(role))
+    )
+
+
 async def get_visible_exam(
     uow: UnitOfWork, caller: Caller, class_exam_id: UUID
 ) -> tuple[ClassExam, ClassAccess]:
     result = await uow.session.execute(
-        select(ClassExam, SchoolClass)
-        .join(SchoolClass, SchoolClass.id == ClassExam.class_id)
-        .where(ClassExam.id == class_exam_id, build_visible_class_filter(caller))
+        select_visible_exam(get_required_role(caller)),
+        {**get_caller_parameters(caller), "class_exam_id": class_exam_id},
     )
     row = result.one_or_none()
     if row is None:
