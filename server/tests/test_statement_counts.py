@@ -5,6 +5,8 @@ import pytest
 from benchmarks.harness import Benchmark, open_benchmark
 from benchmarks.report import MAX_PAGE_STATEMENT_COUNT
 from benchmarks.runner import import_suite_modules, measure_school
+from rabiang.app import create_api
+from rabiang.sockets import list_client_events
 
 
 class UntimedBenchmark(Benchmark):
@@ -23,12 +25,22 @@ async def measure_all_operations(room_count):
 
 @pytest.fixture(scope="module")
 async def small_school_measurements():
-    return await measure_all_operations(room_count=1)
+    return await measure_all_operations(room_count=2)
 
 
 @pytest.fixture(scope="module")
 async def large_school_measurements():
-    return await measure_all_operations(room_count=3)
+    return await measure_all_operations(room_count=4)
+
+
+def test_every_operation_is_measured(small_school_measurements):
+    paths = create_api().openapi()["paths"].values()
+    expected_names = {operation["operationId"] for path in paths for operation in path.values()}
+    expected_names |= {event.name for event in list_client_events()}
+
+    measured_names = {item.operation_name for item in small_school_measurements.values()}
+
+    assert expected_names - measured_names == set()
 
 
 def test_statement_counts_do_not_grow_with_the_school(
