@@ -66,7 +66,7 @@ export const MonthHoursTable = ({ report, rows, onOpenDay, onRefresh }: MonthHou
       <View testID={`month-row-${person.id}`} style={gridStyles.row}>
         <FixedCell scrollX={scrollX}>
           <Column fill gap="none" justify="center" style={styles.name}>
-            <Text variant="label" numberOfLines={1}>
+            <Text variant="label" numberOfLines={2}>
               {person.displayName}
             </Text>
             <Row gap="xs">

@@ -34,8 +34,8 @@ export const InviteCodeCard = () => {
 
   return (
     <Gradient hasRings style={styles.card}>
-      <Row>
-        <Column fill gap="none">
+      <Row wrap justify="space-between">
+        <Column gap="none">
           <Text variant="secondary" color="onGradient">
             {t('inviteCode')}
           </Text>
@@ -49,21 +49,23 @@ export const InviteCodeCard = () => {
             {inviteCode}
           </Text>
         </Column>
-        {hasPermission('manageOrganisation') && (
+        <Row gap="sm">
+          {hasPermission('manageOrganisation') && (
+            <IconButton
+              icon={RefreshCw}
+              label={t('rotate.action')}
+              variant="onGradient"
+              isDisabled={rotation.isPending}
+              onPress={rotateCode}
+            />
+          )}
           <IconButton
-            icon={RefreshCw}
-            label={t('rotate.action')}
+            icon={Share}
+            label={t('shareInvite')}
             variant="onGradient"
-            isDisabled={rotation.isPending}
-            onPress={rotateCode}
+            onPress={() => system.shareText(t('inviteText', { name, inviteCode }))}
           />
-        )}
-        <IconButton
-          icon={Share}
-          label={t('shareInvite')}
-          variant="onGradient"
-          onPress={() => system.shareText(t('inviteText', { name, inviteCode }))}
-        />
+        </Row>
       </Row>
     </Gradient>
   );
@@ -71,5 +73,5 @@ export const InviteCodeCard = () => {
 
 const styles = StyleSheet.create({
   card: { padding: spacing.gutter, borderRadius: radii.card },
-  code: { letterSpacing: 3 },
+  code: { letterSpacing: 2 },
 });

@@ -22,7 +22,7 @@ export const TermDatesCard = ({ term }: { term: TermSummary }) => {
   return (
     <Card>
       <Row justify="space-between">
-        <Text variant="title">{t('common:term', { label: term.label })}</Text>
+        <Text variant="header">{t('common:term', { label: term.label })}</Text>
         <Badge tone="green" label={t('terms.current')} />
       </Row>
       <Field label={t('terms.startsOn')}>
