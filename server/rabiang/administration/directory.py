@@ -39,6 +39,7 @@ def build_directory_entry(caller: Caller, row: Any) -> DirectoryEntry:
 
 @cache
 def build_directory_list(role: Role | None, has_search: bool, has_homeroom: bool) -> PagedStatement:
+    """One homeroom is in roll-number order, and any other list in name order."""
     statement = select_member_records(bindparam("org_id", type_=Uuid))
     if has_search:
         search = bindparam("search", type_=Text)
@@ -48,6 +49,7 @@ def build_directory_list(role: Role | None, has_search: bool, has_homeroom: bool
         statement = statement.where(Membership.role == role)
     if has_homeroom:
         statement = statement.where(Enrolment.homeroom_id == bindparam("homeroom_id"))
+        return PagedStatement(statement, [func.coalesce(Enrolment.roll_number, 0), User.id])
     return PagedStatement(statement, [User.sort_name, User.id])
 
 
