@@ -3,6 +3,7 @@
 import asyncio
 import json
 import os
+import re
 import secrets
 import shutil
 import signal
@@ -76,8 +77,6 @@ class ServiceProcess:
         return f"http://127.0.0.1:{self.port}"
 
     async def is_ready(self):
-        if self.port is None:
-            return True
         with suppress(OSError), socket.create_connection(("127.0.0.1", self.port)):
             return True
         return False
@@ -88,7 +87,7 @@ class ServiceProcess:
         return await self.is_ready()
 
     async def start_process(self):
-        with self.log_path.open("ab") as log:
+        with self.log_path.open("wb") as log:
             self.process = await asyncio.create_subprocess_exec(
                 *self.command,
                 stdin=asyncio.subprocess.DEVNULL,
@@ -114,6 +113,11 @@ class ServiceProcess:
 
     async def __aexit__(self, *_):
         await self.kill_process()
+
+
+class CeleryProcess(ServiceProcess):
+    async def is_ready(self):
+        return bool(re.search(r"ready\.$|beat: Starting", self.log_path.read_text(), re.MULTILINE))
 
 
 def build_redis(directory):
@@ -160,7 +164,6 @@ def build_celery(directory, env, command_name, module="rabiang.worker"):
         "worker": ["--concurrency", 1, "--hostname", name],
         "beat": ["--schedule", directory / name],
     }
-    command = [sys.executable, "-m", "celery", "--app", module, command_name]
-    return ServiceProcess(
-        command + arguments[command_name], directory / f"{name}.log", env=env, cwd=SERVER_DIRECTORY
-    )
+    command = [sys.executable, "-m", "celery", "--app", f"{module}:celery", command_name]
+    command += ["--loglevel", "INFO", *arguments[command_name]]
+    return CeleryProcess(command, directory / f"{name}.log", env=env, cwd=SERVER_DIRECTORY)
