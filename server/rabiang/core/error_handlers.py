@@ -1,5 +1,6 @@
 """Conversion of exceptions to the `{code, detail}` body, for HTTP and Socket.IO alike."""
 
+import decimal
 import errno
 
 import redis
@@ -31,6 +32,8 @@ SQLSTATE_DISK_FULL = "53100"
 SQLSTATE_TRANSIENT_CLASSES = ("08", "40", "53", "57")
 DISK_FULL_ERRNOS = (errno.ENOSPC, errno.EDQUOT)
 REQUEST_LOCATIONS = ("body", "query", "path", "header")
+# Raised by arithmetic on a date such as 9999-12-31, and by rounding a number such as 1e200.
+OUT_OF_RANGE_ERRORS = (OverflowError, decimal.InvalidOperation)
 TRANSIENT_ERRORS = (ConnectionError, PoolTimeoutError, redis.ConnectionError, redis.TimeoutError)
 CONVERTIBLE_ERRORS = (
     ApiError,
@@ -38,7 +41,7 @@ CONVERTIBLE_ERRORS = (
     DBAPIError,
     HTTPException,
     OSError,
-    OverflowError,
+    *OUT_OF_RANGE_ERRORS,
     *TRANSIENT_ERRORS,
 )
 
@@ -81,8 +84,7 @@ def convert_to_api_error(error: Exception) -> ApiError:
         return InvalidInputError(CoreErrorCode.INVALID_INPUT, error.detail)
     if isinstance(error, DBAPIError):
         return convert_database_error(error)
-    # Arithmetic on a date such as 9999-12-31.
-    if isinstance(error, OverflowError):
+    if isinstance(error, OUT_OF_RANGE_ERRORS):
         return InvalidInputError(CoreErrorCode.INVALID_INPUT, f"a value is out of range: {error}")
     if isinstance(error, OSError) and error.errno in DISK_FULL_ERRNOS:
         return StorageFullError("the server's disk is full")
