@@ -2,6 +2,7 @@
 
 import asyncio
 import os
+import re
 import sys
 from contextlib import AsyncExitStack, asynccontextmanager
 from dataclasses import replace
@@ -23,6 +24,7 @@ from tests.support.processes import (
 from tests.support.seaweedfs import SeaweedProcess
 
 ENTRY_MODULE = "cluster_entry"
+UNHANDLED_ERROR = re.compile("Exception in ASGI application|never retrieved|raised unexpected")
 IMPORT_PATH = os.pathsep.join(map(str, [Path(__file__).parent, SERVER_DIRECTORY.parent]))
 
 
@@ -37,8 +39,8 @@ async def seed_cluster(settings):
 def print_unhandled_errors(processes):
     for process in processes:
         log = process.log_path.read_text()
-        if "\nTraceback" in log:
-            print(process.log_path.name, log[log.index("\nTraceback") :][:8_000], file=sys.stderr)
+        if match := UNHANDLED_ERROR.search(log):
+            print(process.log_path.name, log[match.start() :][:8_000], file=sys.stderr)
 
 
 @asynccontextmanager
