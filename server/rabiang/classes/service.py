@@ -32,14 +32,14 @@ from rabiang.organisations.permissions import Permission
 from rabiang.schools.models import Homeroom, Term
 from rabiang.schools.terms import get_current_term
 
-# A join would read all of the school's memberships for each class. This subquery uses the index.
-MEMBER_STATUS = select(Membership.status).where(
-    Membership.org_id == ORG_ID, Membership.user_id == ClassMember.user_id
+# Read once for the page. A join would read the school's memberships again for each class.
+INACTIVE_USER_IDS = select(Membership.user_id).where(
+    Membership.org_id == ORG_ID, Membership.status != MembershipStatus.ACTIVE
 )
 STUDENT_COUNT = select(func.count()).where(
     ClassMember.class_id == SchoolClass.id,
     ClassMember.role == ClassRole.STUDENT,
-    MEMBER_STATUS.scalar_subquery() == MembershipStatus.ACTIVE,
+    ClassMember.user_id.not_in(INACTIVE_USER_IDS),
 )
 
 
