@@ -11,6 +11,7 @@ from rabiang.classes.models import ClassMember, ClassRole, SchoolClass
 from rabiang.classes.parameters import CLASS_ID, ORG_ID, USER_ID, get_caller_parameters
 from rabiang.core.errors import ConflictError, ForbiddenError, NotFoundError
 from rabiang.core.unit_of_work import UnitOfWork
+from rabiang.organisations.bound_caller import AnyCaller
 from rabiang.organisations.caller import Caller
 from rabiang.organisations.permissions import Permission
 
@@ -39,7 +40,7 @@ class ClassAccess:
             )
 
 
-def get_required_role(caller: Caller) -> ClassRole | None:
+def get_required_role(caller: AnyCaller) -> ClassRole | None:
     """Return the role that `caller` needs in a class to see it, or None if they see every class.
 
     It must match the organisation role, so that a role change applies at once.
@@ -66,7 +67,7 @@ def build_role_filter(
     return and_(is_in_organisation, is_member.correlate(SchoolClass))
 
 
-def build_visible_class_filter(caller: Caller) -> ColumnElement[bool]:
+def build_visible_class_filter(caller: AnyCaller) -> ColumnElement[bool]:
     """Condition on `SchoolClass` for the classes that `caller` may see."""
     return build_role_filter(get_required_role(caller), caller.org_id, caller.user_id)
 
