@@ -14,6 +14,7 @@ from rabiang.meetings.models import Meeting, Participant
 from rabiang.meetings.room import Room, lock_room
 from rabiang.moderation.blocks import require_unblocked
 from rabiang.moderation.student_settings import can_students_chat
+from rabiang.organisations.bound_caller import AnyCaller
 from rabiang.organisations.caller import Caller
 from rabiang.organisations.models import Role
 from rabiang.organisations.people import require_active_members
@@ -21,7 +22,7 @@ from rabiang.organisations.people import require_active_members
 MeetingId = Annotated[UUID, Path(alias="meetingId")]
 
 
-def build_visible_meeting_filter(caller: Caller) -> ColumnElement[bool]:
+def build_visible_meeting_filter(caller: AnyCaller) -> ColumnElement[bool]:
     """A lesson is open to its class, and any other meeting to its invitees, until removed."""
     has_row = (
         exists()

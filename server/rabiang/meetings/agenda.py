@@ -5,7 +5,11 @@ from rabiang.core.clock import get_day_bounds, get_local_date
 from rabiang.core.unit_of_work import UnitOfWork
 from rabiang.meetings.models import Meeting, MeetingStatus, Participant
 from rabiang.meetings.notices import get_meeting_path
-from rabiang.meetings.service import build_upcoming_filter, select_visible_meetings
+from rabiang.meetings.service import (
+    UNOPENED_MEETING_LIFETIME,
+    build_upcoming_filter,
+    select_visible_meetings,
+)
 from rabiang.organisations.caller import Caller
 
 
@@ -15,7 +19,7 @@ async def list_agenda_items(uow: UnitOfWork, caller: Caller) -> list[AgendaItem]
     invited_ids = select(Participant.meeting_id).where(Participant.user_id == caller.user_id)
     rows = await uow.session.execute(
         select_visible_meetings(caller).where(
-            build_upcoming_filter(uow.now),
+            build_upcoming_filter(uow.now - UNOPENED_MEETING_LIFETIME),
             Meeting.id.in_(invited_ids),
             or_(Meeting.status == MeetingStatus.LIVE, Meeting.start_at < day_end),
         )

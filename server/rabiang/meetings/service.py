@@ -1,14 +1,26 @@
 """Listing, scheduling and editing meetings."""
 
 from datetime import datetime, timedelta
+from functools import cache
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Row, Select, and_, bindparam, func, or_, select, union
+from sqlalchemy import (
+    BindParameter,
+    ColumnElement,
+    Row,
+    Select,
+    and_,
+    bindparam,
+    func,
+    or_,
+    select,
+    union,
+)
 
 from rabiang.accounts.models import User
 from rabiang.core.errors import ConflictError, NotFoundError
-from rabiang.core.pagination import Page, PageQuery, fetch_page
+from rabiang.core.pagination import Page, PagedStatement, PageQuery
 from rabiang.core.unit_of_work import UnitOfWork
 from rabiang.meetings.access import (
     build_visible_meeting_filter,
@@ -28,6 +40,7 @@ from rabiang.meetings.models import (
 from rabiang.meetings.notices import notify_about_meeting
 from rabiang.meetings.room import Room
 from rabiang.meetings.schemas import MeetingAction, MeetingDetail, MeetingDraft, MeetingSummary
+from rabiang.organisations.bound_caller import AnyCaller, BoundCaller, get_caller_parameters
 from rabiang.organisations.caller import Caller
 from rabiang.organisations.people import PERSON_COLUMNS, build_person, load_people
 
@@ -47,18 +60,20 @@ def is_joinable(meeting: Meeting, caller: Caller, now: datetime) -> bool:
     return meeting.status is MeetingStatus.LIVE
 
 
-def build_upcoming_filter(now: datetime) -> ColumnElement[bool]:
+def build_upcoming_filter(
+    earliest_start: datetime | BindParameter[datetime],
+) -> ColumnElement[bool]:
     """Live and scheduled meetings and lessons. Calls belong to their conversations."""
     is_scheduled = and_(
         Meeting.status == MeetingStatus.SCHEDULED,
-        Meeting.start_at > now - UNOPENED_MEETING_LIFETIME,
+        Meeting.start_at > earliest_start,
     )
     return and_(
         Meeting.kind.not_in(CALL_KINDS), or_(Meeting.status == MeetingStatus.LIVE, is_scheduled)
     )
 
 
-def select_visible_meetings(caller: Caller) -> Select[*tuple[Any, ...]]:
+def select_visible_meetings(caller: AnyCaller) -> Select[*tuple[Any, ...]]:
     present_count = (
         select(func.count(Participant.media_session_id))
         .where(Participant.meeting_id == Meeting.id)
@@ -92,18 +107,26 @@ def build_meeting_summary(
     )
 
 
-async def list_meetings(uow: UnitOfWork, caller: Caller, query: PageQuery) -> Page[MeetingSummary]:
+@cache
+def build_meeting_pages(caller: BoundCaller) -> PagedStatement:
     # Narrows the search to the caller's own rows, so that other people's meetings are not read.
     candidate_ids = union(
-        select(Participant.meeting_id).where(Participant.user_id == caller.user_id),
-        LIVE_LESSON_IDS,
+        select(Participant.meeting_id).where(Participant.user_id == caller.user_id), LIVE_LESSON_IDS
     )
     statement = select_visible_meetings(caller).where(
-        Meeting.id.in_(candidate_ids), build_upcoming_filter(uow.now)
+        Meeting.id.in_(candidate_ids), build_upcoming_filter(bindparam("earliest_start"))
     )
     # "live" sorts before "scheduled".
-    sort_key = [Meeting.status, Meeting.start_at, Meeting.id]
-    rows, next_cursor = await fetch_page(uow.session, statement, query, sort_key)
+    return PagedStatement(statement, [Meeting.status, Meeting.start_at, Meeting.id])
+
+
+async def list_meetings(uow: UnitOfWork, caller: Caller, query: PageQuery) -> Page[MeetingSummary]:
+    rows, next_cursor = await build_meeting_pages(BoundCaller.for_role_of(caller)).fetch_page(
+        uow.session,
+        query,
+        **get_caller_parameters(caller),
+        earliest_start=uow.now - UNOPENED_MEETING_LIFETIME,
+    )
     return Page(
         items=[build_meeting_summary(caller, row, uow.now) for row in rows], next_cursor=next_cursor
     )
