@@ -94,6 +94,23 @@ test('the queue grades one student and returns the next, who revises', async ({ 
   await expect(findText(studentPage, 'x = 12')).toBeVisible();
 });
 
+test('a score reaches the student who has the assignment open', async ({ api, openApp }) => {
+  const { teacher, nicha, classId } = await createSchoolWithClass(api);
+  const assignmentId = await createAssignment(teacher, classId);
+  await submitWork(nicha, assignmentId);
+  const studentPage = await openApp(nicha);
+  await openLink(studentPage, `assignments/${assignmentId}`);
+  await studentPage.getByRole('button', { name: 'Withdraw' }).waitFor();
+  const teacherPage = await openApp(teacher);
+  await openLink(teacherPage, `assignments/${assignmentId}/grades/${nicha.userId}`);
+
+  await fillField(teacherPage, 'Score', '9');
+  await fillField(teacherPage, 'Comment', 'Neat working');
+  await pressButton(teacherPage, /^Save( and next)?$/);
+
+  await expect(findText(studentPage, 'Neat working')).toBeVisible();
+});
+
 test('a colleague’s score is shown before it can be replaced', async ({ api, openApp }) => {
   const { school, teacher, nicha, classId } = await createSchoolWithClass(api);
   const assignmentId = await createAssignment(teacher, classId);

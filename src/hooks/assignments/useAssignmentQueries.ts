@@ -2,6 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 
 import { PERSISTED, useApiQuery, usePagedQuery } from '@/hooks/api/useApiQuery';
 import { useMembership } from '@/hooks/app/useMembership';
+import { useRefreshOnNotification } from '@/hooks/approvals/useRefreshOnNotification';
 import { COMMENT_PAGE_SIZE } from '@/hooks/classes/useClassQueries';
 import {
   getAssignmentOptions,
@@ -19,7 +20,9 @@ const TRACKING_PAGE_SIZE = 50;
 
 export const useAssignmentQuery = (assignmentId: string) => {
   const { orgId } = useMembership();
-  return useApiQuery({ ...getAssignmentOptions({ path: { orgId, assignmentId } }), ...PERSISTED });
+  const options = getAssignmentOptions({ path: { orgId, assignmentId } });
+  useRefreshOnNotification(options.queryKey);
+  return useApiQuery({ ...options, ...PERSISTED });
 };
 
 export const useReusableAssignmentsQuery = () => {
@@ -70,8 +73,7 @@ export const useSavedCommentsQuery = () => {
 export const useToDoQuery = (section?: ToDoSection) => {
   const { orgId } = useMembership();
   const query = { sections: section ? [section] : [] };
-  return usePagedQuery({
-    ...listToDoItemsInfiniteOptions({ path: { orgId }, query }),
-    ...PERSISTED,
-  });
+  const options = listToDoItemsInfiniteOptions({ path: { orgId }, query });
+  useRefreshOnNotification(options.queryKey);
+  return usePagedQuery({ ...options, ...PERSISTED });
 };

@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 
 import { PERSISTED, useApiQuery, usePagedQuery } from '@/hooks/api/useApiQuery';
 import { useMembership } from '@/hooks/app/useMembership';
+import { useRefreshOnNotification } from '@/hooks/approvals/useRefreshOnNotification';
 import {
   getAnnouncementOptions,
   getClassOptions,
@@ -49,11 +50,17 @@ export const useWholeRosterQuery = (classId: string) => {
   return { ...query, data: query.data && !hasNextPage ? query.items : undefined };
 };
 
-export const useClassStreamQuery = (classId: string) =>
-  usePagedQuery({ ...listClassStreamInfiniteOptions(useClassPath(classId)), ...PERSISTED });
+export const useClassStreamQuery = (classId: string) => {
+  const options = listClassStreamInfiniteOptions(useClassPath(classId));
+  useRefreshOnNotification(options.queryKey);
+  return usePagedQuery({ ...options, ...PERSISTED });
+};
 
-export const useClassworkQuery = (classId: string) =>
-  usePagedQuery({ ...listClassworkInfiniteOptions(useClassPath(classId)), ...PERSISTED });
+export const useClassworkQuery = (classId: string) => {
+  const options = listClassworkInfiniteOptions(useClassPath(classId));
+  useRefreshOnNotification(options.queryKey);
+  return usePagedQuery({ ...options, ...PERSISTED });
+};
 
 export const useClassUnitsQuery = (classId: string) =>
   useApiQuery(listClassUnitsOptions(useClassPath(classId)));

@@ -45,6 +45,8 @@ export const useIncomingNotifications = (wasScheduled: (reminder: ReminderIdenti
   });
 
   useSocketEvent('notification:new', () => {
+    // A tap on the notification must not open a cached copy from before the change.
+    void queryClient.invalidateQueries({ refetchType: 'none' });
     const request = { path: { orgId } };
     void queryClient.invalidateQueries({ queryKey: getHomeQueryKey(request) });
     void queryClient.invalidateQueries({ queryKey: listNotificationsInfiniteQueryKey(request) });
