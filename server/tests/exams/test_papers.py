@@ -145,6 +145,10 @@ async def test_deleted_exam_is_gone_with_its_attempts(student, teacher, exam_id)
     assert (await student.get(f"/exam-attempts/{attempt_id}/result")).status_code == 404
 
 
+async def test_admins_agenda_omits_the_exams_of_other_teachers(admin, exam_id):
+    assert exam_id not in (await admin.get("/home")).raise_for_status().text
+
+
 async def test_todays_exam_leaves_the_agenda_when_finished(student, exam_id):
     assert exam_id in (await student.get("/home")).text
 
