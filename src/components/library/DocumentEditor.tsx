@@ -23,7 +23,9 @@ export const DocumentEditor = (options: LibraryDocumentFormOptions) => {
   const { kind, document } = options;
   const { t } = useTranslation(['library', 'common']);
   const categories = useLibraryCategoriesQuery().data ?? [];
-  const { form, pdf, submit, isSaving } = useLibraryDocumentForm(options);
+  const onlyCategoryId = categories.length === 1 ? categories[0]?.id : undefined;
+  const categoryId = options.categoryId ?? onlyCategoryId;
+  const { form, pdf, submit, isSaving } = useLibraryDocumentForm({ ...options, categoryId });
   const { control } = form;
   const { errors } = useFormState({ control });
 
