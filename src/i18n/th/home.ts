@@ -38,7 +38,7 @@ export const home: typeof english = {
     cards: 'การ์ด',
     attendance: 'การลงเวลา',
     approvals: 'การอนุมัติ',
-    contentWorkspace: 'จัดการเนื้อหา',
+    contentWorkspace: 'จัดทำเนื้อหา',
     people: 'สมาชิก',
     organisationSettings: 'ตั้งค่าองค์กร',
   },
