@@ -9,7 +9,7 @@ import {
   pressButton,
   pressTab,
 } from './support/actions';
-import { createSchoolWithClass } from './support/classes';
+import { createClass, createSchoolWithClass } from './support/classes';
 import { expect, test } from './support/fixtures';
 
 test('a student reads an announcement and comments on it', async ({ api, openApp }) => {
@@ -37,6 +37,25 @@ test('a student reads an announcement and comments on it', async ({ api, openApp
   await expect(studentPage.getByRole('button', { name: 'Delete comment' })).toBeVisible();
   await pressButton(studentPage, 'Back');
   await expect(findText(studentPage, '1 comment')).toBeVisible();
+});
+
+test('an announcement is also posted in another class', async ({ api, openApp }) => {
+  const { teacher, classId } = await createSchoolWithClass(api);
+  const otherClassId = await createClass(teacher, [], 'Science 4');
+  const page = await openApp(teacher);
+  await openLink(page, `classes/${classId}`);
+  await pressTab(page, 'Stream');
+  await pressButton(page, 'Announce');
+  await fillField(page, 'Message', 'No lesson on Friday');
+
+  await pressButton(page, /^Also post in:/);
+  await page.getByRole('checkbox', { name: 'Science 4' }).click();
+  await pressButton(page, 'Done');
+  await pressButton(page, 'Post');
+
+  await page.getByRole('button', { name: 'Announce', exact: true }).waitFor();
+  const stream = await teacher.callApi('GET', `/classes/${otherClassId}/stream`);
+  expect(JSON.stringify(stream)).toContain('No lesson on Friday');
 });
 
 test('a roll call warns about the absent student', async ({ api, openApp }) => {
@@ -71,6 +90,17 @@ test('an archived class is read-only until it is restored', async ({ api, openAp
   await pressButton(page, 'More');
   await pressButton(page, 'Restore class');
   await expect(createButton).toBeVisible();
+});
+
+test('an empty class list links to the archived classes', async ({ api, openApp }) => {
+  const { teacher, nicha, classId } = await createSchoolWithClass(api);
+  await teacher.callApi('POST', `/classes/${classId}/archive`);
+  const page = await openApp(nicha);
+  await pressTab(page, 'Classes');
+
+  await pressButton(page, 'See earlier classes');
+
+  await expect(page.getByRole('button', { name: /Maths 4/ })).toBeVisible();
 });
 
 test('a second roll call on one date asks first', async ({ api, openApp }) => {

@@ -24,3 +24,6 @@ export const suggestSubjectCode = (
     year > LOWER_SECONDARY_YEAR_COUNT ? `3${year - LOWER_SECONDARY_YEAR_COUNT}` : `2${year}`;
   return `${letter}${stageAndYear}${BASIC_SUBJECT_DIGIT}0${termNumber}`;
 };
+
+/** `className` without its course number, such as "คณิตศาสตร์" for "คณิตศาสตร์ 4". */
+export const suggestSubject = (className: string) => className.replace(/\s+[0-9๐-๙]+\s*$/, '');

@@ -1,5 +1,5 @@
 from collections.abc import Collection
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from sqlalchemy import ARRAY, Uuid, any_, bindparam, func, select
 
@@ -108,27 +108,48 @@ def require_content(request: AnnouncementUpdate) -> None:
         )
 
 
+async def post_announcement(
+    uow: UnitOfWork,
+    caller: Caller,
+    school_class: SchoolClass,
+    announcement_id: UUID,
+    request: AnnouncementCreate,
+) -> None:
+    uow.session.add(
+        Announcement(
+            id=announcement_id,
+            text=request.text,
+            links=request.links,
+            file_ids=request.file_ids,
+            is_pinned=request.is_pinned,
+            class_id=school_class.id,
+            author_id=caller.user_id,
+            created_at=uow.now,
+        )
+    )
+    content = NotificationContent(
+        category=NotificationCategory.CLASSES,
+        title_th=f"ประกาศใหม่ใน {school_class.name}",
+        title_en=f"New announcement in {school_class.name}",
+        body=request.text[:NOTIFICATION_BODY_LENGTH],
+        path=f"announcements/{announcement_id}",
+    )
+    student_ids = await list_member_ids(uow, school_class, ClassRole.STUDENT)
+    await notify_members(uow, caller.org_id, student_ids, content)
+
+
 async def create_announcement(
     uow: UnitOfWork, caller: Caller, class_id: UUID, request: AnnouncementCreate
 ) -> AnnouncementDetail:
+    """Post in `class_id`, and post an independent copy in each of `request.other_class_ids`."""
     school_class = await get_editable_class(uow, caller, class_id)
     if await uow.session.get(Announcement, request.id) is None:
         require_content(request)
         await require_attachable_files(uow, caller, request.file_ids)
-        uow.session.add(
-            Announcement(
-                **dict(request), class_id=class_id, author_id=caller.user_id, created_at=uow.now
-            )
-        )
-        content = NotificationContent(
-            category=NotificationCategory.CLASSES,
-            title_th=f"ประกาศใหม่ใน {school_class.name}",
-            title_en=f"New announcement in {school_class.name}",
-            body=request.text[:NOTIFICATION_BODY_LENGTH],
-            path=f"announcements/{request.id}",
-        )
-        student_ids = await list_member_ids(uow, school_class, ClassRole.STUDENT)
-        await notify_members(uow, caller.org_id, student_ids, content)
+        await post_announcement(uow, caller, school_class, request.id, request)
+        for other_id in set(request.other_class_ids) - {class_id}:
+            other_class = await get_editable_class(uow, caller, other_id)
+            await post_announcement(uow, caller, other_class, uuid4(), request)
     return await get_announcement_detail(uow, caller, request.id)
 
 

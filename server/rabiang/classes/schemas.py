@@ -141,6 +141,7 @@ class AnnouncementUpdate(ApiModel):
 class AnnouncementCreate(AnnouncementUpdate):
     id: UUID
     is_pinned: bool = False
+    other_class_ids: list[UUID] = Field(default=[], max_length=30, description="Each gets a copy")
 
 
 class AnnouncementPin(ApiModel):

@@ -2,7 +2,7 @@ from uuid import uuid4
 
 import pytest
 
-from tests.support.classes import create_announcement
+from tests.support.classes import create_announcement, create_class
 
 
 @pytest.fixture
@@ -30,6 +30,27 @@ async def test_retry_notifies_once(teacher, school_class, announcement, pushes):
     await create_announcement(teacher, school_class, id=announcement["id"])
 
     assert len(pushes) == 1
+
+
+async def test_copy_is_posted_in_each_other_class(teacher, school_class):
+    other_class = await create_class(teacher)
+
+    await create_announcement(
+        teacher, school_class, text="Bring a ruler", otherClassIds=[other_class["id"]]
+    )
+
+    assert "Bring a ruler" in (await teacher.get(f"/classes/{other_class['id']}/stream")).text
+
+
+async def test_other_class_of_a_colleague_posts_nothing(admin, teacher, school_class):
+    url = f"/classes/{school_class['id']}"
+    other_class = await create_class(admin)
+    body = {"id": str(uuid4()), "text": "Bring a ruler", "otherClassIds": [other_class["id"]]}
+
+    response = await teacher.post(f"{url}/announcements", json=body)
+
+    assert response.status_code == 404
+    assert (await teacher.get(f"{url}/stream")).json()["items"] == []
 
 
 async def test_student_cannot_delete_the_comment_of_another(teacher, student, announcement):

@@ -3,6 +3,7 @@ import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
 import { useTranslation } from 'react-i18next';
 
+import { LinkedText } from '@/components/chat/LinkedText';
 import { AttachedMaterials } from '@/components/classes/AttachedMaterials';
 import { LEARNING_AREA_STYLES } from '@/components/curriculum/learningAreas';
 import { Badge, Card, Column, IconTile, Row, Text } from '@/components/ui';
@@ -41,7 +42,7 @@ export const AssignmentBrief = ({ assignment }: { assignment: AssignmentDetail }
           />
           <Badge icon={Award} label={t('points', { count: maxScore })} />
         </Row>
-        {!!brief && <Text selectable>{brief}</Text>}
+        {!!brief && <LinkedText selectable text={brief} />}
         <AttachedMaterials files={files} links={links} />
       </Card>
       {assignment.lessons.length > 0 && <AttachedLessons assignment={assignment} />}

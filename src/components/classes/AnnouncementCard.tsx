@@ -7,6 +7,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { LinkedText } from '@/components/chat/LinkedText';
 import { Avatar, Badge, Button, Card, Column, Divider, MoreMenu, Row, Text } from '@/components/ui';
 import { useApiMutation } from '@/hooks/api/useApiMutation';
 import { useDateFormatter } from '@/hooks/app/useDateFormatter';
@@ -96,9 +97,11 @@ export const AnnouncementCard = (props: AnnouncementCardProps) => {
         {announcement.allowedActions.includes('manage') && <AnnouncementMenu {...props} />}
       </Row>
       {!!text && (
-        <Text selectable={!isPreview} numberOfLines={isPreview ? PREVIEW_LINE_COUNT : undefined}>
-          {text}
-        </Text>
+        <LinkedText
+          text={text}
+          selectable={!isPreview}
+          numberOfLines={isPreview ? PREVIEW_LINE_COUNT : undefined}
+        />
       )}
       <AttachedMaterials files={files} links={links} />
       {isPreview && (

@@ -2,6 +2,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { LinkedText } from '@/components/chat/LinkedText';
 import { Avatar, Column, IconButton, Row, Text } from '@/components/ui';
 import { useDateFormatter } from '@/hooks/app/useDateFormatter';
 import type { ClassComment } from '@/services/api/generated/types.gen';
@@ -32,7 +33,7 @@ export const CommentRow = ({ comment, onDelete }: CommentRowProps) => {
       <Avatar person={comment.author} size={36} />
       <Column fill gap="none">
         <Text variant="label">{comment.author.displayName}</Text>
-        <Text selectable>{comment.text}</Text>
+        <LinkedText selectable text={comment.text} />
         <Text variant="caption" color="mutedText">
           {formatDayAndTime(comment.createdAt)}
         </Text>

@@ -1,4 +1,6 @@
 import { useNavigation, StackActions } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
 
 import { useApiMutation } from '@/hooks/api/useApiMutation';
@@ -9,6 +11,7 @@ import { useValidatedForm } from '@/hooks/forms/useValidatedForm';
 import { createClass, updateClass } from '@/services/api/generated/sdk.gen';
 import type { ClassDetail } from '@/services/api/generated/types.gen';
 import { zClassCreate } from '@/services/api/generated/zod.gen';
+import { suggestSubject } from '@/utils/subjectCodes';
 import { parseTypedNumber } from '@/utils/text';
 import { fromTrimmedText } from '@/utils/validation';
 
@@ -45,6 +48,15 @@ export const useClassForm = (schoolClass: ClassDetail | undefined) => {
     termId: null,
     homeroomIds: [],
   });
+  const className = useWatch({ control: form.control, name: 'name' });
+
+  // A new class's subject follows its name until the teacher has visited the subject field.
+  useEffect(() => {
+    const { isTouched, invalid } = form.getFieldState('subject');
+    if (schoolClass || isTouched) return;
+    form.setValue('subject', suggestSubject(className), { shouldValidate: invalid });
+  }, [className, form, schoolClass]);
+
   const allowLeave = useDiscardGuard(form.formState.isDirty);
   const saving = useApiMutation({
     mutationFn: (values: z.output<typeof formSchema>) =>

@@ -6,6 +6,7 @@ export const classes = {
   reuse: 'Reuse an assignment',
   files: 'Files',
   chat: 'Class chat',
+  thisClassOnly: 'This class only',
   studentCount_one: '{{count}} student',
   studentCount_other: '{{count}} students',
   tabs: {
@@ -16,7 +17,9 @@ export const classes = {
   },
   empty: {
     title: 'No classes yet',
-    teacher: 'Create your first class to set work and teach online',
+    allArchived: 'No classes this term yet',
+    openArchive: 'See earlier classes',
+    teacher: 'Create a class to set work and teach online',
     student: 'Your classes appear here when a teacher adds you',
   },
   form: {
@@ -87,6 +90,7 @@ export const classes = {
     text: 'Message',
     placeholder: 'What should the class know?',
     post: 'Post',
+    otherClasses: 'Also post in',
     pin: 'Pin to the top',
     unpin: 'Unpin',
     pinned: 'Pinned',

@@ -238,7 +238,6 @@ export const exams = {
     create: 'Set exam',
     otherClasses: 'Also set for',
     keyBetweenAttempts: 'Students will see the answers before their next attempt',
-    thisClassOnly: 'This class only',
     title: 'Title',
     unit: 'Unit (optional)',
     instructions: 'Instructions',

@@ -8,6 +8,7 @@ export const classes: typeof english = {
   reuse: 'ใช้งานเดิมซ้ำ',
   files: 'ไฟล์แนบ',
   chat: 'แชตของห้องเรียน',
+  thisClassOnly: 'เฉพาะห้องเรียนนี้',
   studentCount_one: '{{count}} คน',
   studentCount_other: '{{count}} คน',
   tabs: {
@@ -18,7 +19,9 @@ export const classes: typeof english = {
   },
   empty: {
     title: 'ยังไม่มีห้องเรียน',
-    teacher: 'สร้างห้องเรียนแรกเพื่อมอบหมายงานและสอนออนไลน์',
+    allArchived: 'ภาคเรียนนี้ยังไม่มีห้องเรียน',
+    openArchive: 'ดูห้องเรียนเดิม',
+    teacher: 'สร้างห้องเรียนเพื่อมอบหมายงานและสอนออนไลน์',
     student: 'เมื่อครูเพิ่มชื่อคุณแล้ว ห้องเรียนจะแสดงที่นี่',
   },
   form: {
@@ -89,6 +92,7 @@ export const classes: typeof english = {
     text: 'ข้อความ',
     placeholder: 'มีอะไรจะแจ้งนักเรียน',
     post: 'โพสต์',
+    otherClasses: 'โพสต์ในห้องอื่นด้วย',
     pin: 'ปักหมุดไว้บนสุด',
     unpin: 'เลิกปักหมุด',
     pinned: 'ปักหมุด',

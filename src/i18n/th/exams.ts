@@ -236,7 +236,6 @@ export const exams: typeof english = {
     create: 'มอบหมายการสอบ',
     otherClasses: 'มอบหมายให้ห้องอื่นด้วย',
     keyBetweenAttempts: 'นักเรียนจะเห็นเฉลยก่อนทำครั้งถัดไป',
-    thisClassOnly: 'เฉพาะห้องเรียนนี้',
     title: 'ชื่อการสอบ',
     unit: 'หน่วยการเรียนรู้ (ไม่บังคับ)',
     instructions: 'คำชี้แจง',

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
+import { OtherClassesPicker } from '@/components/classes/OtherClassesPicker';
 import { FormLinkListField } from '@/components/classes/WebLinks';
 import { AttachmentField } from '@/components/files/AttachmentField';
 import {
@@ -47,6 +48,7 @@ const AnnouncementEditor = ({ classId, announcement }: AnnouncementEditorProps) 
   const id = useClientId();
   const { text = '', links = [], files: savedFiles = [] } = announcement ?? {};
   const [isPinned, setIsPinned] = useState(false);
+  const [otherClassIds, setOtherClassIds] = useState<string[]>([]);
   const files = useAttachments(savedFiles.map(toAttachment));
   const { form, showRefusal } = useValidatedForm(formSchema, { text, links });
   const hasFileChanges = files.fileIds.join() !== savedFiles.map(file => file.id).join();
@@ -61,7 +63,7 @@ const AnnouncementEditor = ({ classId, announcement }: AnnouncementEditorProps) 
           })
         : createAnnouncement({
             path: { orgId, classId },
-            body: { ...body, id, isPinned },
+            body: { ...body, id, isPinned, otherClassIds },
             throwOnError: true,
           }),
     showRefusal,
@@ -99,6 +101,14 @@ const AnnouncementEditor = ({ classId, announcement }: AnnouncementEditorProps) 
           />
           <AttachmentField label={t('files')} controls={files} />
           <FormLinkListField control={form.control} name="links" saveError={saving.error} />
+          {!announcement && (
+            <OtherClassesPicker
+              label={t('announcement.otherClasses')}
+              classId={classId}
+              value={otherClassIds}
+              onChange={setOtherClassIds}
+            />
+          )}
         </Card>
         {!announcement && (
           <RowGroup>

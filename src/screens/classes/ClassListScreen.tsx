@@ -1,14 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import Archive from 'lucide-react-native/icons/archive';
-import BookOpen from 'lucide-react-native/icons/book-open';
-import GraduationCap from 'lucide-react-native/icons/graduation-cap';
-import PencilLine from 'lucide-react-native/icons/pencil-line';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 
 import { ToDoSummaryRow } from '@/components/assignments/ToDoSummaryRow';
 import { ClassCard } from '@/components/classes/ClassCard';
-import { EmptyState, FloatingButton, IconButton, PaginatedList, Screen } from '@/components/ui';
+import { EmptyClassList } from '@/components/classes/EmptyClassList';
+import { FloatingButton, IconButton, PaginatedList, Screen } from '@/components/ui';
 import { useMembership } from '@/hooks/app/useMembership';
 import { useClassListQuery } from '@/hooks/classes/useClassQueries';
 
@@ -42,15 +40,7 @@ export const ClassListScreen = () => {
         query={query}
         getKey={schoolClass => schoolClass.id}
         header={organisation.role === 'student' && hasClasses && <ToDoSummaryRow />}
-        emptyState={
-          <EmptyState
-            icon={GraduationCap}
-            accentIcons={[PencilLine, BookOpen]}
-            title={t('empty.title')}
-            message={canCreate ? t('empty.teacher') : t('empty.student')}
-            action={canCreate && createAction}
-          />
-        }
+        emptyState={<EmptyClassList createAction={canCreate && createAction} />}
         renderItem={schoolClass => <ClassCard schoolClass={schoolClass} />}
       />
     </Screen>

@@ -79,6 +79,32 @@ test('the class form refuses credits that are not a number', async () => {
   expect(await screen.findByText('Enter a number')).toBeOnTheScreen();
 });
 
+test('a new class suggests its subject from its name', async () => {
+  await renderAsTeacher(
+    ClassFormScreen,
+    { 'GET /terms': [], 'GET /homerooms': [] },
+    { classId: undefined }
+  );
+
+  fireEvent.changeText(await screen.findByLabelText('Class name'), 'Physics 2');
+
+  expect(await screen.findByDisplayValue('Physics')).toBeOnTheScreen();
+});
+
+test('a typed subject survives a change of the class name', async () => {
+  await renderAsTeacher(
+    ClassFormScreen,
+    { 'GET /terms': [], 'GET /homerooms': [] },
+    { classId: undefined }
+  );
+  fireEvent.changeText(await screen.findByLabelText('Subject'), 'Science');
+  fireEvent(screen.getByLabelText('Subject'), 'blur');
+
+  fireEvent.changeText(screen.getByLabelText('Class name'), 'Physics 2');
+
+  expect(await screen.findByDisplayValue('Science')).toBeOnTheScreen();
+});
+
 test('nobody can be added until someone is chosen', async () => {
   await renderAsTeacher(AddClassMembersScreen, {}, { role: 'teacher' });
 
@@ -96,6 +122,15 @@ test('editing an announcement starts from its text', async () => {
   await renderAsTeacher(AnnouncementFormScreen, {}, { announcementId: announcement.id });
 
   expect(await screen.findByDisplayValue('Bring a ruler')).toBeOnTheScreen();
+});
+
+test('a web address in an announcement is a link', async () => {
+  const routes = {
+    'GET /announcements/:announcementId': { ...announcement, text: 'See https://example.com/a' },
+  };
+  await renderAsTeacher(AnnouncementScreen, routes, { announcementId: announcement.id });
+
+  expect(await screen.findByRole('link', { name: 'https://example.com/a' })).toBeOnTheScreen();
 });
 
 test('a read-only announcement has no comment field', async () => {

@@ -1,12 +1,12 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { OtherClassesPicker } from '@/components/classes/OtherClassesPicker';
 import { ExamSettingsFields } from '@/components/exams/teaching/ExamSettingsFields';
 import {
   ExamSourceField,
   type ExamSourceChoice,
 } from '@/components/exams/teaching/ExamSourceField';
-import { OtherClassesField } from '@/components/exams/teaching/OtherClassesField';
 import { Button, Card, Screen, ScrollContent } from '@/components/ui';
 import { useApiMutation } from '@/hooks/api/useApiMutation';
 import { useMembership } from '@/hooks/app/useMembership';
@@ -72,7 +72,12 @@ export const ClassExamCreateScreen = ({ navigation, route }: ScreenProps<'ClassE
             error={isIncomplete ? t('errors.exam_paper_incomplete') : missingError}
             onChange={setChoice}
           />
-          <OtherClassesField classId={classId} value={otherClassIds} onChange={setOtherClassIds} />
+          <OtherClassesPicker
+            label={t('form.otherClasses')}
+            classId={classId}
+            value={otherClassIds}
+            onChange={setOtherClassIds}
+          />
         </Card>
         <ExamSettingsFields form={form} />
       </ScrollContent>

@@ -6,15 +6,21 @@ import { useClassListQuery } from '@/hooks/classes/useClassQueries';
 import type { ClassSummary } from '@/services/api/generated/types.gen';
 import { toggleItem } from '@/utils/collections';
 
-interface OtherClassesFieldProps {
+interface OtherClassesPickerProps {
+  label: string;
   classId: string;
   value: string[];
   onChange: (classIds: string[]) => void;
 }
 
-/** The teacher's other classes that sit the same exam. Draws nothing when there is none. */
-export const OtherClassesField = ({ classId, value, onChange }: OtherClassesFieldProps) => {
-  const { t } = useTranslation(['exams', 'common']);
+/** Chooses among the teacher's classes other than `classId`. Draws nothing when there is none. */
+export const OtherClassesPicker = ({
+  label,
+  classId,
+  value,
+  onChange,
+}: OtherClassesPickerProps) => {
+  const { t } = useTranslation(['classes', 'common']);
   const query = useClassListQuery();
   const [isOpen, setIsOpen] = useState(false);
   const otherClasses = query.items.filter(({ id }) => id !== classId);
@@ -25,14 +31,14 @@ export const OtherClassesField = ({ classId, value, onChange }: OtherClassesFiel
   const chosenNames = otherClasses.filter(({ id }) => value.includes(id)).map(describeClass);
 
   return (
-    <Field label={t('form.otherClasses')}>
+    <Field label={label}>
       <PickerButton
-        label={t('form.otherClasses')}
-        placeholder={t('form.thisClassOnly')}
+        label={label}
+        placeholder={t('thisClassOnly')}
         valueText={chosenNames.join(', ') || undefined}
         onPress={() => setIsOpen(true)}
       />
-      <Sheet title={t('form.otherClasses')} isOpen={isOpen} onClose={() => setIsOpen(false)}>
+      <Sheet title={label} isOpen={isOpen} onClose={() => setIsOpen(false)}>
         <Column gap="none">
           {otherClasses.map(schoolClass => (
             <ChoiceRow
