@@ -1,4 +1,5 @@
-import { useImperativeHandle, useRef } from 'react';
+import { requireOptionalNativeModule } from 'expo';
+import { useImperativeHandle, useLayoutEffect, useRef } from 'react';
 import { Platform } from 'react-native';
 import { WebView } from 'react-native-webview';
 
@@ -6,6 +7,10 @@ import type { WebPage, WebViewProps } from '@/adapters/portal';
 
 // The library hands a URL outside its whitelist to Linking, without asking `shouldLoad`.
 const EVERY_ORIGIN = ['*'];
+
+/** modules/web-storage. It exists only on Android, where `incognito` keeps local storage. */
+const deleteSiteStorage = () =>
+  void requireOptionalNativeModule<{ deleteAllData(): Promise<void> }>('WebStorage')?.deleteAllData();
 
 const toWebPage = ({ url, canGoBack, canGoForward }: WebPage): WebPage => ({
   url,
@@ -32,6 +37,8 @@ export const NativeWebView = ({ ref, ...props }: WebViewProps) => {
     hasUncommittedFailure.current = false;
     if (loadedPage.current) onNavigate(loadedPage.current);
   };
+
+  useLayoutEffect(deleteSiteStorage, []);
 
   useImperativeHandle(ref, () => ({
     goBack: () =>

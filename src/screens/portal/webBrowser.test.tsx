@@ -29,6 +29,13 @@ jest.mock('react-native-webview/lib/RNCWebViewNativeComponent', () => {
   };
 });
 
+const mockDeleteAllData = jest.fn();
+jest.mock('expo', () => ({
+  ...jest.requireActual('expo'),
+  requireOptionalNativeModule: name =>
+    name === 'WebStorage' ? { deleteAllData: mockDeleteAllData } : null,
+}));
+
 const OTHER_URL = 'https://other.example/page';
 const testOnIos = Platform.OS === 'ios' ? test : test.skip;
 const testOnAndroid = Platform.OS === 'android' ? test : test.skip;
@@ -74,6 +81,12 @@ const openBrowser = async () => {
 };
 
 beforeEach(() => jest.clearAllMocks());
+
+test('a visit starts without the local storage of the last one', async () => {
+  await openBrowser();
+
+  expect(mockDeleteAllData).toHaveBeenCalledTimes(1);
+});
 
 test('an intent address is blocked with a message, and is not handed to the system', async () => {
   const { openUrl } = await openBrowser();
