@@ -140,4 +140,4 @@ export const FormDateTimeField = <Values extends FieldValues>({
   );
 };
 
-const styles = StyleSheet.create({ date: { flex: 3 }, time: { flex: 2 } });
+const styles = StyleSheet.create({ date: { flex: 4 }, time: { flex: 3 } });
