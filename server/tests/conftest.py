@@ -113,7 +113,7 @@ def record_statements(runtime):
     """`with record_statements() as statements:` collects the SQL that the block runs."""
 
     @contextmanager
-    def record():
+    def collect_statements():
         statements = []
 
         def append_statement(_connection, _cursor, statement, *_arguments):
@@ -126,7 +126,7 @@ def record_statements(runtime):
         finally:
             event.remove(engine, "before_cursor_execute", append_statement)
 
-    return record
+    return collect_statements
 
 
 @pytest.fixture(scope="session")
@@ -139,12 +139,12 @@ async def server_address(session_app):
 async def connect_socket(server_address):
     sockets = []
 
-    async def connect(member):
+    async def connect_member(member):
         socket = RecordingSocket()
         sockets.append(socket)
         await socket.connect_member(server_address, member)
         return socket
 
-    yield connect
+    yield connect_member
     for socket in sockets:
         await socket.disconnect()

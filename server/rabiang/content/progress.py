@@ -78,19 +78,3 @@ async def remove_bookmark(uow: UnitOfWork, caller: Caller, item_id: UUID) -> Non
     )
 
 
-async def load_finished_item_ids(
-    uow: UnitOfWork, user_ids: Collection[UUID], item_ids: Collection[UUID]
-) -> dict[UUID, set[UUID]]:
-    """Return, for each of `user_ids`, which of `item_ids` they have finished."""
-    finished_ids: dict[UUID, set[UUID]] = {user_id: set() for user_id in user_ids}
-    if item_ids:
-        rows = await uow.session.execute(
-            select(ContentProgress.user_id, ContentProgress.item_id).where(
-                ContentProgress.user_id.in_(user_ids),
-                ContentProgress.item_id.in_(item_ids),
-                ContentProgress.finished_at.is_not(None),
-            )
-        )
-        for row in rows:
-            finished_ids[row.user_id].add(row.item_id)
-    return finished_ids

@@ -166,7 +166,7 @@ class Fuzzer:
             if call.operation is operation
         ]
         accepted_calls = []
-        for call in self.sample(known_calls, 2 * self.depth):
+        for call in self.sample_items(known_calls, 2 * self.depth):
             call = replace(call, input=self.fill_ids(call.input, call.login))
             if await self.send_call(call):
                 accepted_calls.append(call)
@@ -179,7 +179,7 @@ class Fuzzer:
                 self.add_known_call(call)
         return accepted_calls or [self.build_call(operation, inputs[0])]
 
-    def sample(self, items, max_count):
+    def sample_items(self, items, max_count):
         return self.random.sample(items, min(len(items), max_count))
 
     async def fuzz_operation(self, operation):
@@ -190,10 +190,10 @@ class Fuzzer:
             for mutation in iterate_mutations(operation.input_schema, call.input)
             if mutation["path"].get("orgId") == call.input["path"].get("orgId")
         ]
-        for call in self.sample(mutated_calls, MUTATION_COUNT * self.depth):
+        for call in self.sample_items(mutated_calls, MUTATION_COUNT * self.depth):
             await self.send_call(replace(call, input=self.fill_ids(call.input, call.login)))
 
     async def repeat_accepted_call(self, operation):
-        for call in self.sample(self.accepted_calls[operation], 1):
+        for call in self.sample_items(self.accepted_calls[operation], 1):
             # A read that turns invalid has overflowed on a stored value.
             await self.send_call(call, is_valid=operation.method == "GET")

@@ -18,7 +18,7 @@ async def connect_to_new_process(runtime, clock):
     channel = f"test-{uuid4().hex}"
     connections = []
 
-    async def connect(member):
+    async def connect_member(member):
         settings = runtime.settings
         process = await asyncio.create_subprocess_exec(
             *(sys.executable, "-m", "tests.chat.server_process"),
@@ -33,7 +33,7 @@ async def connect_to_new_process(runtime, clock):
         await socket.connect_member((await process.stdout.readline()).decode().strip(), member)
         return process, socket
 
-    yield connect
+    yield connect_member
     for process, socket in connections:
         await socket.disconnect()
         if process.returncode is None:

@@ -19,14 +19,14 @@ from tests.support.exams import (
 
 @pytest.fixture
 def add_item(runtime, school):
-    async def add(**columns):
+    async def insert_item(**columns):
         async with open_unit_of_work(runtime) as uow:
             defaults = {"level": "M2", "learning_area": "mathematics", "subject": "Maths"}
             item = ContentItem(org_id=school.id, updated_at=uow.now, **defaults, **columns)
             uow.session.add(item)
         return str(item.id)
 
-    return add
+    return insert_item
 
 
 @pytest.fixture

@@ -25,14 +25,14 @@ async def seaweed(tmp_path_factory):
 
 @pytest.fixture(autouse=True)
 def use_s3_storage(runtime, seaweed, monkeypatch):
-    def use(**overrides):
+    def install_storage(**overrides):
         s3_settings = seaweed.s3_settings | overrides
         settings = create_test_settings(runtime.settings.database_url, None, **s3_settings)
         adapters = replace(runtime.adapters, file_storage=create_file_storage(settings))
         monkeypatch.setattr(runtime, "adapters", adapters)
 
-    use()
-    return use
+    install_storage()
+    return install_storage
 
 
 async def list_paths(seaweed):

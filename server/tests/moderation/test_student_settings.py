@@ -12,12 +12,12 @@ ALL_OFF = dict.fromkeys(
 
 @pytest.fixture
 def enrol_student(school, teacher):
-    async def enrol(level):
+    async def enrol_at_level(level):
         student = await school.add_member(Role.STUDENT)
         await create_class(teacher, [student], level=level)
         return student
 
-    return enrol
+    return enrol_at_level
 
 
 @pytest.mark.parametrize(

@@ -94,7 +94,7 @@ export const AssignLessonsForm = ({ initialClass, initialLesson }: AssignLessons
     },
   });
 
-  const submit = () => {
+  const submitForm = () => {
     setIsSubmitted(true);
     if (!isComplete) return;
     const itemIds = lessons.map(lesson => lesson.id);
@@ -105,7 +105,7 @@ export const AssignLessonsForm = ({ initialClass, initialLesson }: AssignLessons
     <Screen
       variant="modal"
       title={t('assign.title')}
-      footer={<Button fill label={t('assign.action')} isBusy={assign.isPending} onPress={submit} />}
+      footer={<Button fill label={t('assign.action')} isBusy={assign.isPending} onPress={submitForm} />}
     >
       <ScrollContent>
         <LessonPicker

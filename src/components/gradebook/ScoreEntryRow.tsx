@@ -36,7 +36,7 @@ export const ScoreEntryRow = memo(function ScoreEntryRow(props: ScoreEntryRowPro
   const { control, row, itemIndex, maxScore, isWholeNumber, isEditable } = props;
   const { id, displayName: name } = row.student;
   const { t } = useTranslation('gradebook');
-  const validate = ({ text, isExcused }: ScoreInput) => {
+  const validateScore = ({ text, isExcused }: ScoreInput) => {
     const score = parseScore(text);
     if (isExcused || !text.trim()) return true;
     if (!(score >= 0 && score <= maxScore)) return t('entry.range', { maxScore });
@@ -49,7 +49,7 @@ export const ScoreEntryRow = memo(function ScoreEntryRow(props: ScoreEntryRowPro
     control,
     name: id,
     defaultValue: getSavedInput(row, itemIndex),
-    rules: { validate },
+    rules: { validate: validateScore },
   });
   const cell = row.cells[itemIndex];
   const markedScore = getMarkedScore(row, itemIndex);

@@ -52,11 +52,11 @@ test('the Student ID tab asks for the school code', async () => {
 });
 
 test('a wrong activation code is refused beside its field', async () => {
-  const refuse = () =>
+  const refuseRequest = () =>
     Promise.reject(createRefusal(409, 'activation_code_invalid', 'activationCode'));
   await renderScreen(ActivateSchoolLoginScreen, {
     params: { schoolCode: 'K7M2QX', studentCode: '04202' },
-    routes: { 'POST /auth/school-activation': refuse },
+    routes: { 'POST /auth/school-activation': refuseRequest },
   });
 
   fireEvent.changeText(screen.getByLabelText('Activation code'), 'AAAA-AAAA');
@@ -98,9 +98,9 @@ test('a blank name is refused', async () => {
 });
 
 test('a wrong current password is refused beside its field', async () => {
-  const refuse = () =>
+  const refuseRequest = () =>
     Promise.reject(createRefusal(409, 'current_password_wrong', 'currentPassword'));
-  await renderScreen(ChangePasswordScreen, { routes: { 'PUT /me/password': refuse } });
+  await renderScreen(ChangePasswordScreen, { routes: { 'PUT /me/password': refuseRequest } });
 
   fireEvent.changeText(screen.getByLabelText('Current password'), 'wrong');
   fireEvent.changeText(screen.getByLabelText('New password'), 'long enough');

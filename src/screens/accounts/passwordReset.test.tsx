@@ -18,10 +18,10 @@ test('a reset request says to check the inbox', async () => {
 });
 
 test('an expired reset link says to ask for a new one', async () => {
-  const refuse = () => Promise.reject(createRefusal(409, 'reset_link_invalid'));
+  const refuseRequest = () => Promise.reject(createRefusal(409, 'reset_link_invalid'));
   await renderScreen(ResetPasswordScreen, {
     params: { token: 'expired' },
-    routes: { 'POST /auth/reset': refuse },
+    routes: { 'POST /auth/reset': refuseRequest },
   });
 
   fireEvent.changeText(screen.getByLabelText('New password'), 'long enough');

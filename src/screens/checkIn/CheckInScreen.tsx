@@ -33,7 +33,7 @@ export const CheckInScreen = ({ navigation }: ScreenProps<'CheckIn'>) => {
   const actions = useCheckInActions(position);
   const zone = rulesQuery.data?.zone ?? null;
   const week = weekQuery.data;
-  const refresh = () =>
+  const refreshScreen = () =>
     Promise.all([stateQuery, rulesQuery, weekQuery].map(query => query.refetch()));
 
   return (
@@ -48,7 +48,7 @@ export const CheckInScreen = ({ navigation }: ScreenProps<'CheckIn'>) => {
         />
       }
     >
-      <ScrollContent onRefresh={refresh}>
+      <ScrollContent onRefresh={refreshScreen}>
         {isSettingsProblem(actions.refusal) && position.access !== 'granted' ? (
           <LocationProblemState problem={actions.refusal} onRetry={actions.checkIn} />
         ) : (

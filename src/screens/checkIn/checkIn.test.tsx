@@ -55,9 +55,9 @@ test.each([
 });
 
 test('a poor fix shows the accuracy refusal', async () => {
-  const refuse = () => Promise.reject(createRefusal(409, 'location_inaccurate'));
+  const refuseRequest = () => Promise.reject(createRefusal(409, 'location_inaccurate'));
   await renderScreen(CheckInScreen, {
-    routes: { ...routes, 'POST /check-in/sessions': refuse },
+    routes: { ...routes, 'POST /check-in/sessions': refuseRequest },
     adapters: createLocationAdapters(),
   });
 

@@ -22,7 +22,7 @@ export const ThreadScreen = ({ navigation, route }: ScreenProps<'DiscoverThread'
   const threadQuery = useThreadQuery(threadId);
   const commentQuery = useCommentListQuery(threadId);
   const sheet = useSheetSubject<DiscoverPost>();
-  const refetch = () => Promise.all([threadQuery.refetch(), commentQuery.refetch()]);
+  const refetchThread = () => Promise.all([threadQuery.refetch(), commentQuery.refetch()]);
 
   const renderComment = (comment: DiscoverPost) => (
     <Column gap="xs" style={styles.comment}>
@@ -41,7 +41,7 @@ export const ThreadScreen = ({ navigation, route }: ScreenProps<'DiscoverThread'
         <ComposerLayout>
           <Screen title={t('thread')}>
             <PaginatedList
-              query={{ ...commentQuery, refetch }}
+              query={{ ...commentQuery, refetch: refetchThread }}
               isGrouped
               getKey={comment => comment.id}
               renderItem={renderComment}

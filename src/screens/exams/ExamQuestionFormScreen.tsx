@@ -19,7 +19,7 @@ export const ExamQuestionFormScreen = ({ navigation, route }: ScreenProps<'ExamQ
   const savedContent = useSavedQuestionContent(draft, question);
   if (!draft || !question) return <Screen title={t('editor.heading')} />;
   const { questions } = draft;
-  const update = (changes: Partial<DraftQuestion>) => updateQuestion(draftId, questionId, changes);
+  const updateDraft = (changes: Partial<DraftQuestion>) => updateQuestion(draftId, questionId, changes);
 
   return (
     <Screen
@@ -43,14 +43,14 @@ export const ExamQuestionFormScreen = ({ navigation, route }: ScreenProps<'ExamQ
             size="paragraph"
             savedContent={savedContent}
             value={question.q}
-            onChange={q => update({ q })}
+            onChange={q => updateDraft({ q })}
           />
         </Card>
         <ChoiceFields
           question={question}
           savedContent={savedContent}
           labelStyle={draft.labelStyle}
-          onChange={update}
+          onChange={updateDraft}
         />
         <Card>
           <RichTextEditor
@@ -59,7 +59,7 @@ export const ExamQuestionFormScreen = ({ navigation, route }: ScreenProps<'ExamQ
             savedContent={savedContent}
             placeholder={t('question.explanationHint')}
             value={question.explanation}
-            onChange={explanation => update({ explanation })}
+            onChange={explanation => updateDraft({ explanation })}
           />
         </Card>
         <Card>
@@ -67,14 +67,14 @@ export const ExamQuestionFormScreen = ({ navigation, route }: ScreenProps<'ExamQ
             isSingleChoice
             label={t('question.standard')}
             value={question.standardCode ? [question.standardCode] : []}
-            onChange={([standardCode = '']) => update({ standardCode })}
+            onChange={([standardCode = '']) => updateDraft({ standardCode })}
           />
           <TextField
             label={t('question.indicator')}
             placeholder={t('question.indicatorExample')}
             maxLength={zExamQuestionSourceOutput.shape.indicator.unwrap().maxLength ?? undefined}
             value={question.indicator}
-            onChangeText={indicator => update({ indicator })}
+            onChangeText={indicator => updateDraft({ indicator })}
           />
         </Card>
       </ScrollContent>

@@ -66,8 +66,8 @@ test('a mistyped address among several is named', async () => {
 });
 
 test('a used invitation says what to do', async () => {
-  const refuse = () => Promise.reject(createRefusal(409, 'invitation_invalid'));
-  await renderAsAdmin(AcceptInvitationScreen, { 'POST /invitations/preview': refuse });
+  const refuseRequest = () => Promise.reject(createRefusal(409, 'invitation_invalid'));
+  await renderAsAdmin(AcceptInvitationScreen, { 'POST /invitations/preview': refuseRequest });
 
   expect(await screen.findByText(/Ask your admin for a new one/)).toBeOnTheScreen();
 });

@@ -58,10 +58,10 @@ test('slips are printed with the codes, and names stay text', async () => {
 });
 
 test('a room number in use is refused beside its field', async () => {
-  const refuse = () => Promise.reject(createRefusal(409, 'homeroom_exists', 'roomNumber'));
+  const refuseRequest = () => Promise.reject(createRefusal(409, 'homeroom_exists', 'roomNumber'));
   await renderScreen(HomeroomFormScreen, {
     params: { homeroom },
-    routes: { 'PUT /homerooms/:id': refuse },
+    routes: { 'PUT /homerooms/:id': refuseRequest },
   });
 
   await pressButton('Save');

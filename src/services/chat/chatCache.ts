@@ -102,11 +102,11 @@ export const createChatCache = (queryClient: QueryClient, orgId: string) => {
     /** Shows `message` at once, and fetches the history when messages before it are missing. */
     addMessage: async (message: ChatMessage) => {
       const queryKey = getHistoryKey(message.conversationId);
-      const insert = () =>
+      const insertMessage = () =>
         updateHistory(message.conversationId, history => insertMessage(history, message));
-      insert();
+      insertMessage();
       await waitForFetch(queryKey);
-      const history = insert();
+      const history = insertMessage();
       if (history && hasGap(history)) await queryClient.invalidateQueries({ queryKey });
     },
     /** Drops the older pages, so that reopening the conversation fetches only one. */

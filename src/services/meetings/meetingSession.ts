@@ -227,4 +227,3 @@ export const createMeetingSession = ({
   };
 };
 
-export type MeetingSession = ReturnType<typeof createMeetingSession>;

@@ -14,18 +14,18 @@ def preview():
 
 @pytest.fixture(scope="session")
 def read_questions(preview):
-    def read(content, file_name="paper.txt"):
+    def read_content(content, file_name="paper.txt"):
         questions = preview(content, file_name).questions
         return [(question.q, question.choices, question.answer_index) for question in questions]
 
-    return read
+    return read_content
 
 
 @pytest.fixture(scope="session")
 def read_problems(preview):
-    def read(content, file_name="paper.txt"):
+    def read_content(content, file_name="paper.txt"):
         return [
             (problem.line_number, problem.code) for problem in preview(content, file_name).errors
         ]
 
-    return read
+    return read_content

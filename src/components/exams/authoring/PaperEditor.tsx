@@ -42,7 +42,7 @@ export const PaperEditor = ({ heading, hasTitleField, onDelete, ...source }: Pap
   const hasQuestions = draft.questions.length > 0;
   const isTitleMissing = hasTitleField && !draft.title.trim();
 
-  const submit = () => {
+  const submitPaper = () => {
     setIsSubmitted(true);
     if (isTitleMissing) showToast({ kind: 'error', message: t('editor.titleRequired') });
     else savePaper();
@@ -72,7 +72,7 @@ export const PaperEditor = ({ heading, hasTitleField, onDelete, ...source }: Pap
               isDisabled={!hasQuestions}
               onPress={() => navigation.navigate('ExamPaperPreview', { draftId })}
             />
-            <Button fill label={t('common:save')} isBusy={isSaving} onPress={submit} />
+            <Button fill label={t('common:save')} isBusy={isSaving} onPress={submitPaper} />
           </>
         )
       }

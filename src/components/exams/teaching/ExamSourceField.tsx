@@ -56,13 +56,13 @@ export const ExamSourceField = ({ paperQuery, source, error, onChange }: ExamSou
   const catalogueQuery = useLessonListQuery({ kind: 'pastExam', search }, kind === 'pastExam');
   const query = kind === 'paper' ? paperQuery : catalogueQuery;
 
-  const choose = (choice: ExamSourceChoice) => {
+  const chooseSource = (choice: ExamSourceChoice) => {
     setIsOpen(false);
     onChange(choice);
   };
 
   const openEditor = (paperId: string, isNew = false) => {
-    choose({ kind: 'paper', id: paperId });
+    chooseSource({ kind: 'paper', id: paperId });
     navigation.navigate('ExamPaperEditor', { paperId, isNew });
   };
 
@@ -82,7 +82,7 @@ export const ExamSourceField = ({ paperQuery, source, error, onChange }: ExamSou
           onPress={() => openEditor(id)}
         />
       }
-      onPress={() => (isComplete ? choose({ kind: 'paper', id }) : openEditor(id))}
+      onPress={() => (isComplete ? chooseSource({ kind: 'paper', id }) : openEditor(id))}
     />
   );
 
@@ -92,7 +92,7 @@ export const ExamSourceField = ({ paperQuery, source, error, onChange }: ExamSou
       title={item.title}
       subtitle={joinDetails(t(`common:levels.${item.level}`), describeLesson(item))}
       leading={<IconTile icon={LibraryBig} tone="amber" />}
-      onPress={() => choose({ kind: 'pastExam', id: item.id, item })}
+      onPress={() => chooseSource({ kind: 'pastExam', id: item.id, item })}
     />
   );
 
