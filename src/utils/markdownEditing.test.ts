@@ -11,7 +11,9 @@ test('wrapping nothing inserts a selected placeholder', () => {
 });
 
 test('bold is removed from a selection that is already bold', () => {
-  expect(toggleEmphasis(selectRange('a **word**', 4, 8), '**', 'text')).toEqual(selectRange('a word', 2, 6));
+  expect(toggleEmphasis(selectRange('a **word**', 4, 8), '**', 'text')).toEqual(
+    selectRange('a word', 2, 6)
+  );
 });
 
 test('italic is added to a bold selection', () => {

@@ -15,9 +15,10 @@ from rabiang.classes.access import (
     get_required_role,
 )
 from rabiang.classes.models import ClassRole, SchoolClass
-from rabiang.classes.parameters import STUDENT_ID, get_caller_parameters
+from rabiang.classes.parameters import STUDENT_ID
 from rabiang.core.errors import ConflictError, NotFoundError
 from rabiang.core.unit_of_work import UnitOfWork
+from rabiang.organisations.bound_caller import get_caller_parameters
 from rabiang.organisations.caller import Caller
 
 AssignmentId = Annotated[UUID, Path(alias="assignmentId")]

@@ -18,10 +18,11 @@ from rabiang.assignments.submissions import is_zero_for_missing_work
 from rabiang.assignments.tracking import load_progress, load_student_submission
 from rabiang.classes.access import ClassAccess, build_role_filter, get_required_role
 from rabiang.classes.models import ClassRole, SchoolClass
-from rabiang.classes.parameters import CLASS_ID, get_caller_parameters
+from rabiang.classes.parameters import CLASS_ID
 from rabiang.core.pagination import Page, PagedStatement, PageQuery
 from rabiang.core.unit_of_work import UnitOfWork
 from rabiang.files.service import load_file_refs, pick_file_refs
+from rabiang.organisations.bound_caller import get_caller_parameters
 from rabiang.organisations.caller import Caller
 from rabiang.organisations.permissions import Permission
 

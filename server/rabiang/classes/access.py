@@ -8,10 +8,10 @@ from sqlalchemy import ColumnElement, Select, SQLColumnExpression, and_, exists,
 
 from rabiang.classes.errors import ClassErrorCode
 from rabiang.classes.models import ClassMember, ClassRole, SchoolClass
-from rabiang.classes.parameters import CLASS_ID, ORG_ID, USER_ID, get_caller_parameters
+from rabiang.classes.parameters import CLASS_ID
 from rabiang.core.errors import ConflictError, ForbiddenError, NotFoundError
 from rabiang.core.unit_of_work import UnitOfWork
-from rabiang.organisations.bound_caller import AnyCaller
+from rabiang.organisations.bound_caller import AnyCaller, BoundCaller, get_caller_parameters
 from rabiang.organisations.caller import Caller
 from rabiang.organisations.permissions import Permission
 
@@ -52,8 +52,8 @@ def get_required_role(caller: AnyCaller) -> ClassRole | None:
 
 def build_role_filter(
     role: ClassRole | None,
-    org_id: UUID | SQLColumnExpression[UUID] = ORG_ID,
-    user_id: UUID | SQLColumnExpression[UUID] = USER_ID,
+    org_id: UUID | SQLColumnExpression[UUID] = BoundCaller.org_id,
+    user_id: UUID | SQLColumnExpression[UUID] = BoundCaller.user_id,
 ) -> ColumnElement[bool]:
     """Condition on `SchoolClass`. By default it is bound by `get_caller_parameters`."""
     is_in_organisation = SchoolClass.org_id == org_id

@@ -3,20 +3,14 @@
 from sqlalchemy import DateTime, Uuid, bindparam
 
 from rabiang.classes.models import SchoolClass
-from rabiang.organisations.caller import Caller
 
 ORG_ID = bindparam("org_id", type_=Uuid)
-USER_ID = bindparam("user_id", type_=Uuid)
 CLASS_ID = bindparam("class_id", type_=Uuid)
 TERM_ID = bindparam("term_id", type_=Uuid)
 STUDENT_ID = bindparam("student_id", type_=Uuid)
 NOW = bindparam("now", type_=DateTime(timezone=True))
 
 Parameters = dict[str, object]
-
-
-def get_caller_parameters(caller: Caller) -> Parameters:
-    return {"org_id": caller.org_id, "user_id": caller.user_id}
 
 
 def get_class_parameters(school_class: SchoolClass) -> Parameters:

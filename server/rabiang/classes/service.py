@@ -13,7 +13,7 @@ from rabiang.classes.access import (
 )
 from rabiang.classes.errors import ClassErrorCode
 from rabiang.classes.models import ClassMember, ClassRole, SchoolClass
-from rabiang.classes.parameters import CLASS_ID, ORG_ID, get_caller_parameters
+from rabiang.classes.parameters import CLASS_ID
 from rabiang.classes.roster import insert_homeroom_students
 from rabiang.classes.schemas import (
     ClassAction,
@@ -26,6 +26,7 @@ from rabiang.classes.schemas import (
 from rabiang.core.errors import ConflictError, NotFoundError
 from rabiang.core.pagination import AnySelect, Page, PagedStatement
 from rabiang.core.unit_of_work import UnitOfWork
+from rabiang.organisations.bound_caller import BoundCaller, get_caller_parameters
 from rabiang.organisations.caller import Caller
 from rabiang.organisations.models import Membership, MembershipStatus
 from rabiang.organisations.permissions import Permission
@@ -34,7 +35,7 @@ from rabiang.schools.terms import get_current_term
 
 # Read once for the page. A join would read the school's memberships again for each class.
 INACTIVE_USER_IDS = select(Membership.user_id).where(
-    Membership.org_id == ORG_ID, Membership.status != MembershipStatus.ACTIVE
+    Membership.org_id == BoundCaller.org_id, Membership.status != MembershipStatus.ACTIVE
 )
 STUDENT_COUNT = select(func.count()).where(
     ClassMember.class_id == SchoolClass.id,

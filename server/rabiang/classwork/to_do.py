@@ -7,13 +7,14 @@ from sqlalchemy import ARRAY, Text, Uuid, any_, bindparam, case, func, select, u
 from rabiang.assignments.status import WorkStatus, build_overdue_filter
 from rabiang.classes.access import build_role_filter
 from rabiang.classes.models import ClassRole, SchoolClass
-from rabiang.classes.parameters import NOW, get_caller_parameters
+from rabiang.classes.parameters import NOW
 from rabiang.classwork.paging import AFTER_ALL_TIMES
 from rabiang.classwork.schemas import ToDoItem, ToDoQuery, ToDoSection
 from rabiang.classwork.sources import STUDENT_SOURCES
 from rabiang.core.clock import get_day_bounds, get_local_date
 from rabiang.core.pagination import Page, PagedStatement
 from rabiang.core.unit_of_work import UnitOfWork
+from rabiang.organisations.bound_caller import get_caller_parameters
 from rabiang.organisations.caller import Caller
 from rabiang.organisations.models import Role
 

@@ -1,4 +1,3 @@
-from collections.abc import Collection
 from datetime import timedelta
 from uuid import UUID
 
@@ -76,5 +75,3 @@ async def remove_bookmark(uow: UnitOfWork, caller: Caller, item_id: UUID) -> Non
             ContentBookmark.user_id == caller.user_id, ContentBookmark.item_id == item_id
         )
     )
-
-

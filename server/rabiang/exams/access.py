@@ -12,10 +12,10 @@ from rabiang.classes.access import (
     get_required_role,
 )
 from rabiang.classes.models import ClassRole, SchoolClass
-from rabiang.classes.parameters import get_caller_parameters
 from rabiang.core.errors import NotFoundError
 from rabiang.core.unit_of_work import UnitOfWork
 from rabiang.exams.models import ClassExam, ExamPaper
+from rabiang.organisations.bound_caller import get_caller_parameters
 from rabiang.organisations.caller import Caller
 from rabiang.organisations.permissions import Permission
 

@@ -1,16 +1,16 @@
 from collections.abc import Collection
 from uuid import UUID
 
-from sqlalchemy import Uuid, bindparam, delete, select, union_all
+from sqlalchemy import delete, select, union_all
 from sqlalchemy.dialects.postgresql import insert
 
-from rabiang.organisations.bound_caller import BoundCaller, get_caller_parameters
 from rabiang.accounts.models import User
 from rabiang.core.errors import ConflictError, NotFoundError
 from rabiang.core.pagination import Page, PagedStatement, PageQuery
 from rabiang.core.unit_of_work import UnitOfWork
 from rabiang.moderation.errors import ModerationErrorCode
 from rabiang.moderation.models import MemberBlock
+from rabiang.organisations.bound_caller import BoundCaller, get_caller_parameters
 from rabiang.organisations.caller import Caller
 from rabiang.organisations.models import Membership, Role
 from rabiang.organisations.people import PERSON_COLUMNS, build_person

@@ -10,7 +10,9 @@ const EVERY_ORIGIN = ['*'];
 
 /** modules/web-storage. It exists only on Android, where `incognito` keeps local storage. */
 const deleteSiteStorage = () =>
-  void requireOptionalNativeModule<{ deleteAllData(): Promise<void> }>('WebStorage')?.deleteAllData();
+  void requireOptionalNativeModule<{ deleteAllData(): Promise<void> }>(
+    'WebStorage'
+  )?.deleteAllData();
 
 const toWebPage = ({ url, canGoBack, canGoForward }: WebPage): WebPage => ({
   url,

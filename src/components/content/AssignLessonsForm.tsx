@@ -105,7 +105,9 @@ export const AssignLessonsForm = ({ initialClass, initialLesson }: AssignLessons
     <Screen
       variant="modal"
       title={t('assign.title')}
-      footer={<Button fill label={t('assign.action')} isBusy={assign.isPending} onPress={submitForm} />}
+      footer={
+        <Button fill label={t('assign.action')} isBusy={assign.isPending} onPress={submitForm} />
+      }
     >
       <ScrollContent>
         <LessonPicker

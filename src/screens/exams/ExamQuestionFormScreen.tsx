@@ -19,7 +19,8 @@ export const ExamQuestionFormScreen = ({ navigation, route }: ScreenProps<'ExamQ
   const savedContent = useSavedQuestionContent(draft, question);
   if (!draft || !question) return <Screen title={t('editor.heading')} />;
   const { questions } = draft;
-  const updateDraft = (changes: Partial<DraftQuestion>) => updateQuestion(draftId, questionId, changes);
+  const updateDraft = (changes: Partial<DraftQuestion>) =>
+    updateQuestion(draftId, questionId, changes);
 
   return (
     <Screen

@@ -102,11 +102,11 @@ export const createChatCache = (queryClient: QueryClient, orgId: string) => {
     /** Shows `message` at once, and fetches the history when messages before it are missing. */
     addMessage: async (message: ChatMessage) => {
       const queryKey = getHistoryKey(message.conversationId);
-      const insertMessage = () =>
+      const updateCache = () =>
         updateHistory(message.conversationId, history => insertMessage(history, message));
-      insertMessage();
+      updateCache();
       await waitForFetch(queryKey);
-      const history = insertMessage();
+      const history = updateCache();
       if (history && hasGap(history)) await queryClient.invalidateQueries({ queryKey });
     },
     /** Drops the older pages, so that reopening the conversation fetches only one. */
