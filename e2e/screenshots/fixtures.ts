@@ -16,16 +16,20 @@ const SETTLE_DELAY_MS = 500;
 const scaleText = (fontScale: number) => {
   const elements = [...document.querySelectorAll<HTMLElement>('[dir="auto"], input, textarea')];
   elements.forEach(({ style, dataset }) => {
-    if (dataset.unscaledStyle !== undefined) style.cssText = dataset.unscaledStyle;
+    if (dataset.unscaledSize) Object.assign(style, JSON.parse(dataset.unscaledSize));
   });
   const sizes = elements.map(element => {
     const { fontSize, lineHeight } = getComputedStyle(element);
     return { element, fontSize, lineHeight };
   });
   sizes.forEach(({ element, fontSize, lineHeight }) => {
-    element.dataset.unscaledStyle = element.style.cssText;
-    element.style.fontSize = `calc(${fontSize} * ${fontScale})`;
-    element.style.lineHeight = `calc(${lineHeight} * ${fontScale})`;
+    const { style, dataset } = element;
+    dataset.unscaledSize = JSON.stringify({
+      fontSize: style.fontSize,
+      lineHeight: style.lineHeight,
+    });
+    style.fontSize = `calc(${fontSize} * ${fontScale})`;
+    style.lineHeight = `calc(${lineHeight} * ${fontScale})`;
   });
 };
 
