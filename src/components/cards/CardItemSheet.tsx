@@ -46,7 +46,12 @@ export const CardItemSheet = ({
   const mode = kind === 'timetable' ? 'time' : 'date';
 
   return (
-    <Sheet title={t(onDelete ? 'editItem' : 'addItem')} isOpen onClose={onClose}>
+    <Sheet
+      title={t(onDelete ? 'editItem' : 'addItem')}
+      isOpen
+      hasUnsavedChanges={form.formState.isDirty}
+      onClose={onClose}
+    >
       <FormTextField control={control} name="text" label={t(`itemLabels.${kind}`)} />
       {kind === 'timetable' && (
         <Field label={t('weekday')}>

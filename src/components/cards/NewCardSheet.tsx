@@ -44,7 +44,12 @@ export const NewCardSheet = ({ onCreated, onClose }: NewCardSheetProps) => {
   });
 
   return (
-    <Sheet title={t('create')} isOpen onClose={onClose}>
+    <Sheet
+      title={t('create')}
+      isOpen
+      hasUnsavedChanges={!!form.formState.dirtyFields.title}
+      onClose={onClose}
+    >
       <Column gap="none">
         {zCardKind.options.map(value => (
           <ChoiceRow

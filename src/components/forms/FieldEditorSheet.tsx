@@ -48,7 +48,12 @@ export const FieldEditorSheet = ({ field, onSave, onDelete, onClose }: FieldEdit
   const { field: required } = useController({ control: form.control, name: 'required' });
 
   return (
-    <Sheet title={t(`fieldTypes.${field.type}`)} isOpen onClose={onClose}>
+    <Sheet
+      title={t(`fieldTypes.${field.type}`)}
+      isOpen
+      hasUnsavedChanges={form.formState.isDirty}
+      onClose={onClose}
+    >
       <FormTextField control={form.control} name="label" label={t('builder.label')} />
       {isChoice && (
         <FormTextField

@@ -44,6 +44,7 @@ export const SectionSheet = ({ section, isOpen, onClose }: SectionSheetProps) =>
     <Sheet
       title={section ? t('sections.rename') : t('sections.add')}
       isOpen={isOpen}
+      hasUnsavedChanges={form.formState.isDirty}
       onClose={onClose}
     >
       <FormTextField

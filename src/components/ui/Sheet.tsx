@@ -5,12 +5,13 @@ import {
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
-import { createContext, useEffect, useRef, type ReactNode } from 'react';
+import { createContext, useEffect, useRef, type ComponentProps, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAndroidBack } from '@/hooks/app/useAndroidBack';
+import { confirmDiscard } from '@/hooks/forms/useDiscardGuard';
 import { createStylesHook, PaletteContext, radii, spacing, usePalette } from '@/theme';
 
 import { IconButton } from './Button';
@@ -23,19 +24,25 @@ const MAX_HEIGHT_FRACTION = 0.88;
 
 export const IsInSheetContext = createContext(false);
 
-const Backdrop = (props: BottomSheetBackdropProps) => (
+const Backdrop = (props: ComponentProps<typeof BottomSheetBackdrop>) => (
   <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} accessible={false} />
+);
+
+const InertBackdrop = (props: BottomSheetBackdropProps) => (
+  <Backdrop {...props} pressBehavior="none" />
 );
 
 interface SheetProps {
   title: string;
   isOpen: boolean;
+  /** Gestures then leave the sheet open, and Close and Back ask first. */
+  hasUnsavedChanges?: boolean;
   onClose: () => void;
   children: ReactNode;
 }
 
 /** A bottom sheet as tall as its content. It renders at the app's root, outside screen contexts. */
-export const Sheet = ({ title, isOpen, onClose, children }: SheetProps) => {
+export const Sheet = ({ title, isOpen, hasUnsavedChanges, onClose, children }: SheetProps) => {
   const { t } = useTranslation();
   const styles = useStyles();
   const palette = usePalette();
@@ -53,7 +60,11 @@ export const Sheet = ({ title, isOpen, onClose, children }: SheetProps) => {
     }
     isPresented.current = isOpen;
   }, [isOpen]);
-  useAndroidBack(isOpen, onClose);
+
+  const requestClose = async () => {
+    if (!hasUnsavedChanges || (await confirmDiscard())) onClose();
+  };
+  useAndroidBack(isOpen, requestClose);
 
   const handleDismiss = () => {
     // Dismissed by a gesture. After a close through `isOpen`, the owner may have another sheet open.
@@ -71,7 +82,8 @@ export const Sheet = ({ title, isOpen, onClose, children }: SheetProps) => {
       topInset={insets.top}
       maxDynamicContentSize={height * MAX_HEIGHT_FRACTION}
       keyboardBlurBehavior="restore"
-      backdropComponent={Backdrop}
+      enablePanDownToClose={!hasUnsavedChanges}
+      backdropComponent={hasUnsavedChanges ? InertBackdrop : Backdrop}
       backgroundStyle={styles.background}
       handleIndicatorStyle={styles.handle}
     >
@@ -88,7 +100,7 @@ export const Sheet = ({ title, isOpen, onClose, children }: SheetProps) => {
                 <Text role="heading" variant="header">
                   {title}
                 </Text>
-                <IconButton icon={X} label={t('close')} color="mutedText" onPress={onClose} />
+                <IconButton icon={X} label={t('close')} color="mutedText" onPress={requestClose} />
               </Row>
               {children}
             </Column>

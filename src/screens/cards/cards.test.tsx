@@ -1,3 +1,4 @@
+import { pressButton } from '@test/actions';
 import { buildId } from '@test/fixtures/organisations';
 import { renderScreen } from '@test/renderScreen';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
@@ -61,4 +62,14 @@ test('an accessibility action reorders an item', async () => {
     body: { itemIds: [buildId(62), buildId(61)] },
   };
   await waitFor(() => expect(calls).toContainEqual(expectedCall));
+});
+
+test('closing an item with typed text asks first', async () => {
+  await renderCard();
+  await pressButton('Add item');
+  fireEvent.changeText(await screen.findByLabelText('Item'), 'Stationery');
+
+  await pressButton('Close');
+
+  expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
 });
