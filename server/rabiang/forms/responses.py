@@ -11,6 +11,7 @@ from rabiang.files.service import delete_files, load_file_refs
 from rabiang.forms.access import build_visible_response_filter, get_visible_response
 from rabiang.forms.errors import FormErrorCode
 from rabiang.forms.models import FormResponse, FormResponseStatus, FormTemplate
+from rabiang.forms.routing import SELECT_PENDING_RESPONSE_APPROVER_ID
 from rabiang.forms.schemas import (
     FormResponseAction,
     FormResponseDecision,
@@ -64,11 +65,16 @@ async def list_responses(
     return Page(items=items, next_cursor=next_cursor)
 
 
+async def load_pending_approver_id(uow: UnitOfWork, response: FormResponse) -> UUID:
+    parameters = {"response_id": response.id, "sender_id": response.user_id}
+    return (await uow.session.execute(SELECT_PENDING_RESPONSE_APPROVER_ID, parameters)).scalar_one()
+
+
 async def load_response_detail(
     uow: UnitOfWork, caller: Caller, response_id: UUID
 ) -> FormResponseDetail:
     response, is_decider = await get_visible_response(uow, caller, response_id)
-    approver_id = response.decided_by or response.approver_id
+    approver_id = response.decided_by or await load_pending_approver_id(uow, response)
     people = await load_people(uow, caller, [response.user_id, approver_id])
     file_refs = await load_file_refs(uow, caller, filter(None, [response.signature_file_id]))
     is_pending = response.status is FormResponseStatus.SUBMITTED

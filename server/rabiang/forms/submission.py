@@ -2,15 +2,14 @@ import asyncio
 from collections.abc import Sequence
 from uuid import UUID, uuid4
 
-from sqlalchemy import select
-
 from rabiang.core.errors import ConflictError
 from rabiang.core.unit_of_work import UnitOfWork
 from rabiang.files.service import store_file
 from rabiang.forms.access import get_template
 from rabiang.forms.answers import build_answer_error, parse_answers
 from rabiang.forms.errors import FormErrorCode
-from rabiang.forms.models import FormResponse, FormResponseStatus, FormTemplate
+from rabiang.forms.models import FormResponse, FormResponseStatus
+from rabiang.forms.routing import SELECT_NEW_RESPONSE_APPROVER_ID
 from rabiang.forms.schemas import (
     FormFieldType,
     FormResponseCreate,
@@ -18,11 +17,9 @@ from rabiang.forms.schemas import (
     SignatureStroke,
 )
 from rabiang.forms.signatures import is_signature_blank, render_signature_png
-from rabiang.forms.templates import APPROVER_ROLES
 from rabiang.notifications.delivery import NotificationContent, notify_members
 from rabiang.notifications.models import NotificationCategory
 from rabiang.organisations.caller import Caller
-from rabiang.organisations.models import Membership, MembershipStatus, Role
 
 
 async def store_signature(
@@ -41,25 +38,9 @@ async def store_signature(
     return file.id
 
 
-async def choose_approver(uow: UnitOfWork, caller: Caller, template: FormTemplate) -> UUID:
-    """The form's approver, else its creator, else an admin: the first who is able to decide."""
-    result = await uow.session.execute(
-        select(Membership.user_id, Membership.role)
-        .where(
-            Membership.org_id == caller.org_id,
-            Membership.status == MembershipStatus.ACTIVE,
-            Membership.role.in_(APPROVER_ROLES),
-        )
-        .order_by(Membership.created_at)
-    )
-    roles = {row.user_id: row.role for row in result}
-    if caller.user_id != template.creator_id:
-        roles.pop(caller.user_id, None)
-    admin_ids = [user_id for user_id, role in roles.items() if role is Role.ADMIN]
-    candidate_ids = [template.approver_id, template.creator_id, *admin_ids]
-    return next(
-        (user_id for user_id in candidate_ids if user_id and user_id in roles), template.creator_id
-    )
+async def choose_approver(uow: UnitOfWork, caller: Caller, template_id: UUID) -> UUID:
+    parameters = {"template_id": template_id, "sender_id": caller.user_id}
+    return (await uow.session.execute(SELECT_NEW_RESPONSE_APPROVER_ID, parameters)).scalar_one()
 
 
 async def submit_response(
@@ -84,7 +65,7 @@ async def submit_response(
         description=template.description,
         fields=template.fields,
         answers=parse_answers(fields, request.values),
-        approver_id=await choose_approver(uow, caller, template),
+        approver_id=await choose_approver(uow, caller, template_id),
         signature_file_id=await store_signature(uow, caller, fields, request.signature_strokes),
         status=FormResponseStatus.SUBMITTED,
         submitted_at=uow.now,

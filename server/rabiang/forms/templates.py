@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import bindparam, func, select
+from sqlalchemy import bindparam, select
 
 from rabiang.accounts.models import User
 from rabiang.core.errors import NotFoundError
@@ -8,25 +8,20 @@ from rabiang.core.pagination import Page, PagedStatement, PageQuery
 from rabiang.core.unit_of_work import UnitOfWork
 from rabiang.forms.access import can_edit_template, get_template
 from rabiang.forms.models import FormTemplate
+from rabiang.forms.routing import APPROVER_ROLES, TEMPLATE_APPROVER_ID
 from rabiang.forms.schemas import FormTemplateDetail, FormTemplateSave
 from rabiang.organisations.caller import Caller
-from rabiang.organisations.models import Role
-from rabiang.organisations.people import (
-    PERSON_COLUMNS,
-    build_person,
-    load_people,
-    require_active_members,
-)
+from rabiang.organisations.people import PERSON_COLUMNS, build_person, require_active_members
 from rabiang.organisations.permissions import Permission
 from rabiang.organisations.schemas import Person
 
-APPROVER_ROLES = (Role.MANAGER, Role.TEACHER, Role.ADMIN)
-TEMPLATE_LIST = PagedStatement(
+SELECT_TEMPLATES = (
     select(FormTemplate, *PERSON_COLUMNS)
-    .join(User, User.id == func.coalesce(FormTemplate.approver_id, FormTemplate.creator_id))
-    .where(FormTemplate.org_id == bindparam("org_id"), FormTemplate.deleted_at.is_(None)),
-    [FormTemplate.title, FormTemplate.id],
+    .join_from(FormTemplate, User, User.id == TEMPLATE_APPROVER_ID)
+    .where(FormTemplate.org_id == bindparam("org_id"), FormTemplate.deleted_at.is_(None))
 )
+SELECT_TEMPLATE = SELECT_TEMPLATES.where(FormTemplate.id == bindparam("template_id"))
+TEMPLATE_LIST = PagedStatement(SELECT_TEMPLATES, [FormTemplate.title, FormTemplate.id])
 
 
 def build_template_detail(
@@ -59,10 +54,11 @@ async def list_templates(
 async def load_template_detail(
     uow: UnitOfWork, caller: Caller, template_id: UUID
 ) -> FormTemplateDetail:
-    template = await get_template(uow, caller, template_id)
-    approver_id = template.approver_id or template.creator_id
-    people = await load_people(uow, caller, [approver_id])
-    return build_template_detail(caller, template, people[approver_id])
+    parameters = {"org_id": caller.org_id, "template_id": template_id}
+    row = (await uow.session.execute(SELECT_TEMPLATE, parameters)).one_or_none()
+    if row is None:
+        raise NotFoundError(f"template_id={template_id} not found")
+    return build_template_detail(caller, row.FormTemplate, build_person(caller, row))
 
 
 async def get_editable_template(uow: UnitOfWork, caller: Caller, template_id: UUID) -> FormTemplate:

@@ -38,6 +38,24 @@ async def test_response_skips_an_approver_who_has_left(company, form, owner, man
     assert (await submit_form(member, form, "Flu")).json()["approver"]["id"] == owner.user_id
 
 
+async def test_form_names_its_creator_after_the_approver_has_left(company, form, owner, manager):
+    await company.update_membership(manager, status=MembershipStatus.REMOVED)
+
+    [listed_form] = (await owner.get("/forms")).json()["items"]
+
+    assert listed_form["approver"]["id"] == owner.user_id
+
+
+async def test_pending_response_waits_for_an_admin_after_the_approver_has_left(
+    company, response, owner, manager, member
+):
+    await company.update_membership(manager, status=MembershipStatus.REMOVED)
+
+    pending_response = (await member.get(f"/form-responses/{response['id']}")).json()
+
+    assert pending_response["approver"]["id"] == owner.user_id
+
+
 async def test_one_of_two_simultaneous_decisions_is_refused(response, owner, manager):
     results = await asyncio.gather(
         decide_form(manager, response, True), decide_form(owner, response, False)
