@@ -18,4 +18,5 @@ async def seed_domain(demo: Demo) -> None:
             "startAt": demo.get_local_time(days_from_today, hour).isoformat(),
             "inviteeIds": [demo.people[login].user_id for login in invitees],
         }
-        await demo.people[host].call_api("PUT", f"/meetings/{uuid4()}", body)
+        with demo.shift_clock(demo.get_local_time(-1, 9)):
+            await demo.people[host].call_api("PUT", f"/meetings/{uuid4()}", body)

@@ -5,6 +5,7 @@ class MeetingErrorCode(StrEnum):
     MEETING_ENDED = "meeting_ended"
     MEETING_NOT_STARTED = "meeting_not_started"
     MEETING_ALREADY_STARTED = "meeting_already_started"
+    MEETING_START_PASSED = "meeting_start_passed"
     MEETING_FULL = "meeting_full"
     MEETING_HOST_ONLY = "meeting_host_only"
     MEETING_NOT_JOINED = "meeting_not_joined"

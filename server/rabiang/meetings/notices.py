@@ -1,6 +1,7 @@
 from collections.abc import Iterable
 from typing import Literal
 from uuid import UUID
+from zoneinfo import ZoneInfo
 
 from rabiang.core.unit_of_work import UnitOfWork
 from rabiang.meetings.models import Meeting
@@ -34,9 +35,18 @@ def build_call_notice(meeting: Meeting, caller_name: str) -> NotificationContent
 
 
 async def notify_about_meeting(
-    uow: UnitOfWork, meeting: Meeting, user_ids: Iterable[UUID], notice: Notice
+    uow: UnitOfWork,
+    meeting: Meeting,
+    user_ids: Iterable[UUID],
+    notice: Notice,
+    time_zone: ZoneInfo | None = None,
 ) -> None:
+    """With `time_zone`, the body includes the start as `d/M HH:mm`, which needs no translation."""
+    body = meeting.title
+    if time_zone:
+        start_at = meeting.start_at.astimezone(time_zone)
+        body += f" · {start_at.day}/{start_at.month} {start_at:%H:%M}"
     content = NotificationContent(
-        NotificationCategory.MEETINGS, *TITLES[notice], meeting.title, get_meeting_path(meeting)
+        NotificationCategory.MEETINGS, *TITLES[notice], body, get_meeting_path(meeting)
     )
     await notify_members(uow, meeting.org_id, user_ids, content)

@@ -45,6 +45,8 @@ from rabiang.organisations.caller import Caller
 from rabiang.organisations.people import PERSON_COLUMNS, build_person, load_people
 
 EARLY_JOIN_WINDOW = timedelta(minutes=15)
+# The form proposes the current time, which has passed by the time that it is saved.
+PAST_START_TOLERANCE = timedelta(hours=1)
 # A meeting that nobody opened leaves the list this long after its start time.
 UNOPENED_MEETING_LIFETIME = timedelta(hours=12)
 
@@ -168,9 +170,19 @@ async def add_meeting(
     return room
 
 
+def require_upcoming_start(start_at: datetime, now: datetime) -> None:
+    if start_at < now - PAST_START_TOLERANCE:
+        raise ConflictError(
+            MeetingErrorCode.MEETING_START_PASSED,
+            f"start_at={start_at} is more than {PAST_START_TOLERANCE} before now={now}",
+            field="startAt",
+        )
+
+
 async def create_meeting(
     uow: UnitOfWork, caller: Caller, meeting_id: UUID, draft: MeetingDraft
 ) -> None:
+    require_upcoming_start(draft.start_at, uow.now)
     invitee_ids = set(draft.invitee_ids) - {caller.user_id}
     await require_invitable(uow, caller, invitee_ids)
     meeting = Meeting(
@@ -183,7 +195,7 @@ async def create_meeting(
         start_at=draft.start_at,
     )
     await add_meeting(uow, caller, meeting, {caller.user_id}, invitee_ids)
-    await notify_about_meeting(uow, meeting, invitee_ids, "invited")
+    await notify_about_meeting(uow, meeting, invitee_ids, "invited", caller.time_zone)
 
 
 async def lock_editable_room(uow: UnitOfWork, caller: Caller, meeting_id: UUID) -> Room:
@@ -210,10 +222,11 @@ async def update_meeting(
     )
     meeting.title = draft.title
     if meeting.start_at != draft.start_at:
+        require_upcoming_start(draft.start_at, uow.now)
         meeting.start_at = draft.start_at
         meeting.reminded_at = None
-        await notify_about_meeting(uow, meeting, old_ids & new_ids, "rescheduled")
-    await notify_about_meeting(uow, meeting, new_ids - old_ids, "invited")
+        await notify_about_meeting(uow, meeting, old_ids & new_ids, "rescheduled", caller.time_zone)
+    await notify_about_meeting(uow, meeting, new_ids - old_ids, "invited", caller.time_zone)
 
 
 async def save_meeting(

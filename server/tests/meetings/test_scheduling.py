@@ -1,5 +1,6 @@
 import hmac
 from base64 import b64encode
+from datetime import timedelta
 from uuid import uuid4
 
 from pydantic import SecretStr
@@ -9,6 +10,7 @@ from rabiang.organisations.models import Role
 from rabiang.sweeps import run_sweeps
 from tests.support.meetings import join_meeting, schedule_meeting
 
+YESTERDAY = "2027-01-10T09:00:00+07:00"
 TOMORROW = "2027-01-12T09:00:00+07:00"
 
 
@@ -35,6 +37,32 @@ async def test_repeated_save_makes_one_meeting(teacher, student, meeting):
 
 async def test_admin_of_another_school_cannot_overwrite_a_meeting(outsider, meeting):
     assert (await schedule_meeting(outsider, [], meeting_id=meeting["id"])).status_code == 404
+
+
+async def test_start_in_the_past_is_refused(teacher):
+    refusal = (await schedule_meeting(teacher, [], YESTERDAY)).json()
+
+    assert (refusal["code"], refusal["field"]) == ("meeting_start_passed", "startAt")
+
+
+async def test_meeting_cannot_be_moved_into_the_past(teacher, meeting):
+    response = await schedule_meeting(teacher, [], YESTERDAY, meeting["id"])
+
+    assert response.json()["code"] == "meeting_start_passed"
+
+
+async def test_overdue_meeting_can_be_edited_with_its_start_unchanged(teacher, meeting, clock):
+    clock.advance(timedelta(hours=2))
+
+    assert (await schedule_meeting(teacher, [], meeting_id=meeting["id"])).status_code == 200
+
+
+async def test_invitation_names_the_local_start_time(teacher, student):
+    await schedule_meeting(teacher, [student], "2027-01-12T02:00:00Z")
+
+    [notification] = (await student.get("/notifications")).json()["items"]
+
+    assert notification["body"] == "Review · 12/1 09:00"
 
 
 async def test_uninviting_hides_the_meeting(teacher, student, meeting):

@@ -113,6 +113,7 @@ export const meetings = {
     meeting_ended: 'This meeting has ended',
     meeting_not_started: 'You can join 15 minutes before it starts, or as soon as the host does.',
     meeting_already_started: 'This meeting has already started or ended',
+    meeting_start_passed: 'That time has passed. Choose a later one.',
     meeting_full: 'This room is full: it holds {{maxCount}} people',
     meeting_host_only: 'Only the host can do that',
     meeting_not_joined: 'You’re no longer in this room',

@@ -115,6 +115,7 @@ export const meetings: typeof english = {
     meeting_ended: 'การประชุมจบแล้ว',
     meeting_not_started: 'เข้าร่วมได้ก่อนเวลาเริ่ม 15 นาที หรือเมื่อผู้จัดเปิดห้อง',
     meeting_already_started: 'การประชุมนี้เริ่มหรือจบไปแล้ว',
+    meeting_start_passed: 'เวลานี้ผ่านไปแล้ว โปรดเลือกเวลาใหม่',
     meeting_full: 'ห้องเต็มแล้ว รับได้ {{maxCount}} คน',
     meeting_host_only: 'เฉพาะผู้จัดเท่านั้นที่ทำได้',
     meeting_not_joined: 'คุณไม่ได้อยู่ในห้องนี้แล้ว',
