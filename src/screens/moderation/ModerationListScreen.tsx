@@ -8,16 +8,16 @@ import { ModerationReportCard } from '@/components/moderation/ModerationReportCa
 import { EmptyState, PaginatedList, Screen, Tabs } from '@/components/ui';
 import { usePagedQuery } from '@/hooks/api/useApiQuery';
 import { useMembership } from '@/hooks/app/useMembership';
+import { useRefreshOnNotification } from '@/hooks/approvals/useRefreshOnNotification';
 import { listModerationReportsInfiniteOptions } from '@/services/api/generated/@tanstack/react-query.gen';
 
 export const ModerationListScreen = () => {
   const { t } = useTranslation('chat');
   const { orgId } = useMembership();
   const [isOpen, setIsOpen] = useState(true);
-  const query = usePagedQuery({
-    ...listModerationReportsInfiniteOptions({ path: { orgId }, query: { isOpen } }),
-    staleTime: 0,
-  });
+  const options = listModerationReportsInfiniteOptions({ path: { orgId }, query: { isOpen } });
+  const query = usePagedQuery({ ...options, staleTime: 0 });
+  useRefreshOnNotification(options.queryKey);
 
   return (
     <Screen title={t('moderation.title')}>
