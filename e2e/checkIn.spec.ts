@@ -84,7 +84,7 @@ test.describe('with a moving clock', () => {
     await api.advanceClock(13 * HOUR_SECONDS);
     const memberPage = await openApp(member);
     await openLink(memberPage, `check-in/sessions/${openSession.id}`);
-    await pickWallClock(memberPage, 'Actual finish (Time)', '17:31');
+    await pickWallClock(memberPage, 'Actual finish (Time)', '17:30');
     await fillField(memberPage, 'Reason', 'My phone died');
     await pressButton(memberPage, 'Send request');
     await findText(memberPage, 'Waiting for approval').waitFor();

@@ -1,4 +1,4 @@
-from datetime import timedelta
+from datetime import datetime, timedelta
 from uuid import UUID
 
 from sqlalchemy import func, select
@@ -46,13 +46,16 @@ async def get_visible_session(
 def list_allowed_actions(
     caller: Caller, session: CheckInSession, correction: Correction | None
 ) -> list[CheckInSessionAction]:
+    is_own = session.user_id == caller.user_id
     if correction is None or correction.status is CorrectionStatus.REJECTED:
-        is_own = session.user_id == caller.user_id
         is_correctable = is_own and session.status is not CheckInStatus.OPEN
         return [CheckInSessionAction.REQUEST_CORRECTION] if is_correctable else []
-    if correction.status is CorrectionStatus.PENDING and can_decide_correction(caller, session):
-        return [CheckInSessionAction.DECIDE_CORRECTION]
-    return []
+    if correction.status is CorrectionStatus.APPROVED:
+        return []
+    actions = [CheckInSessionAction.WITHDRAW_CORRECTION] if is_own else []
+    if can_decide_correction(caller, session):
+        actions.append(CheckInSessionAction.DECIDE_CORRECTION)
+    return actions
 
 
 async def load_session_detail(
@@ -79,9 +82,13 @@ async def load_session_detail(
     )
 
 
-async def require_end_in_range(
+async def resolve_end_at(
     uow: UnitOfWork, session: CheckInSession, request: CorrectionCreate
-) -> None:
+) -> datetime:
+    """Check the range of `request.end_at`, and give it the seconds of `session.start_at`.
+
+    The app picks whole minutes, so 09:00:26 to 17:00 would otherwise count as 7:59.
+    """
     next_start_at = await uow.session.scalar(
         select(func.min(CheckInSession.start_at)).where(
             CheckInSession.user_id == session.user_id, CheckInSession.start_at > session.start_at
@@ -94,6 +101,9 @@ async def require_end_in_range(
             f"end_at={request.end_at} is outside {session.start_at}..{latest_end_at}",
             field="endAt",
         )
+    start_at = session.start_at
+    end_at = request.end_at.replace(second=start_at.second, microsecond=start_at.microsecond)
+    return min(end_at, latest_end_at)
 
 
 async def notify_supervisors(uow: UnitOfWork, caller: Caller, session_id: UUID) -> None:
@@ -125,16 +135,17 @@ async def request_correction(
     session, correction = await get_visible_session(uow, caller, session_id, lock=True)
     actions = list_allowed_actions(caller, session, correction)
     if CheckInSessionAction.REQUEST_CORRECTION not in actions:
-        is_repeat = correction is not None and correction.end_at == request.end_at
+        is_repeat = correction and abs(correction.end_at - request.end_at) < timedelta(minutes=1)
         if is_repeat and session.user_id == caller.user_id:
             return
         raise ConflictError(
             CheckInErrorCode.CORRECTION_UNAVAILABLE, f"session_id={session_id} is not correctable"
         )
-    await require_end_in_range(uow, session, request)
+    end_at = await resolve_end_at(uow, session, request)
     await uow.session.merge(
         Correction(
-            **dict(request),
+            end_at=end_at,
+            reason=request.reason,
             session_id=session_id,
             org_id=session.org_id,
             user_id=session.user_id,
@@ -146,6 +157,18 @@ async def request_correction(
         )
     )
     await notify_supervisors(uow, caller, session_id)
+
+
+async def withdraw_correction(uow: UnitOfWork, caller: Caller, session_id: UUID) -> None:
+    session, correction = await get_visible_session(uow, caller, session_id, lock=True)
+    if correction is None or session.user_id != caller.user_id:
+        raise NotFoundError(f"session_id={session_id} has no correction for the caller to withdraw")
+    if correction.status is not CorrectionStatus.PENDING:
+        raise ConflictError(
+            CheckInErrorCode.CORRECTION_ALREADY_DECIDED,
+            f"the correction has status={correction.status}",
+        )
+    await uow.session.delete(correction)
 
 
 async def decide_correction(

@@ -91,6 +91,13 @@ async def request_check_in_correction(
     await corrections.request_correction(uow, caller, session_id, body)
 
 
+@router.delete("/sessions/{sessionId}/correction", status_code=204)
+async def withdraw_check_in_correction(
+    uow: RequestUnitOfWork, caller: RequestCaller, session_id: SessionId
+) -> None:
+    await corrections.withdraw_correction(uow, caller, session_id)
+
+
 @router.post("/sessions/{sessionId}/correction/decision", status_code=204)
 async def decide_check_in_correction(
     uow: RequestUnitOfWork, caller: RequestCaller, session_id: SessionId, body: CorrectionDecision

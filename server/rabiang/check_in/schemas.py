@@ -71,6 +71,7 @@ class CheckInWeek(ApiModel):
 
 class CheckInSessionAction(StrEnum):
     REQUEST_CORRECTION = "requestCorrection"
+    WITHDRAW_CORRECTION = "withdrawCorrection"
     DECIDE_CORRECTION = "decideCorrection"
 
 

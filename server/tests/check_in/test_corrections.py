@@ -1,4 +1,5 @@
 import asyncio
+from datetime import timedelta
 
 import pytest
 
@@ -53,6 +54,40 @@ async def test_late_check_out_is_shortened_and_its_original_end_kept(member, man
     corrected = (await member.get(session_url)).json()
     assert corrected["durationSeconds"] == 8 * 3_600
     assert corrected["correction"]["originalEndAt"] == session["endAt"]
+
+
+async def test_corrected_duration_ignores_the_seconds_of_the_check_in(member, manager, clock):
+    clock.advance(timedelta(seconds=26))
+    session_url = await forget_check_out(member, clock)
+    await request_correction(member, session_url)
+    end_at = (await manager.get(session_url)).json()["correction"]["endAt"]
+
+    await decide_correction(manager, session_url, True, end_at)
+
+    assert (await member.get(session_url)).json()["durationSeconds"] == 8 * 3_600
+
+
+async def test_withdrawn_correction_can_be_requested_again(member, session_url):
+    await request_correction(member, session_url)
+
+    await member.delete(f"{session_url}/correction")
+
+    assert (await member.get(session_url)).json()["allowedActions"] == ["requestCorrection"]
+
+
+async def test_approved_correction_cannot_be_withdrawn(member, manager, session_url):
+    await request_correction(member, session_url)
+    await decide_correction(manager, session_url, True)
+
+    response = await member.delete(f"{session_url}/correction")
+
+    assert response.json()["code"] == "correction_already_decided"
+
+
+async def test_manager_cannot_withdraw_a_members_correction(member, manager, session_url):
+    await request_correction(member, session_url)
+
+    assert (await manager.delete(f"{session_url}/correction")).status_code == 404
 
 
 async def test_one_of_two_simultaneous_decisions_is_refused(member, manager, owner, session_url):

@@ -8,6 +8,7 @@ import { SessionRow } from '@/components/checkIn/SessionRow';
 import {
   Avatar,
   Banner,
+  Button,
   Card,
   Column,
   ListRow,
@@ -22,8 +23,12 @@ import { useDateFormatter } from '@/hooks/app/useDateFormatter';
 import { useMembership } from '@/hooks/app/useMembership';
 import { useCheckInSessionQuery } from '@/hooks/checkIn/useCheckInQueries';
 import type { ScreenProps } from '@/routes';
-import { decideCheckInCorrectionMutation } from '@/services/api/generated/@tanstack/react-query.gen';
+import {
+  decideCheckInCorrectionMutation,
+  withdrawCheckInCorrectionMutation,
+} from '@/services/api/generated/@tanstack/react-query.gen';
 import type { CorrectionDetail } from '@/services/api/generated/types.gen';
+import { askConfirmation } from '@/store/feedback';
 import { formatHours } from '@/utils/workHours';
 
 interface CorrectionCardProps {
@@ -65,8 +70,21 @@ export const CheckInSessionScreen = ({ route }: ScreenProps<'CheckInSession'>) =
     ...decideCheckInCorrectionMutation(),
     onError: () => query.refetch(),
   });
+  const withdrawal = useApiMutation({
+    ...withdrawCheckInCorrectionMutation(),
+    onError: () => query.refetch(),
+  });
   const pendingCorrection =
     query.data?.allowedActions.includes('decideCorrection') && query.data.correction;
+
+  const confirmWithdrawal = async () => {
+    const isConfirmed = await askConfirmation({
+      title: t('correction.withdrawTitle'),
+      confirmLabel: t('correction.confirmWithdrawal'),
+      isDestructive: true,
+    });
+    if (isConfirmed) withdrawal.mutate({ path });
+  };
 
   const renderDecisionButtons = ({ endAt }: CorrectionDetail) => (
     <DecisionButtons
@@ -104,6 +122,14 @@ export const CheckInSessionScreen = ({ route }: ScreenProps<'CheckInSession'>) =
               )}
               {session.correction && (
                 <CorrectionCard correction={session.correction} startAt={session.startAt} />
+              )}
+              {session.allowedActions.includes('withdrawCorrection') && (
+                <Button
+                  variant="danger"
+                  label={t('correction.withdraw')}
+                  isBusy={withdrawal.isPending}
+                  onPress={confirmWithdrawal}
+                />
               )}
               {session.allowedActions.includes('requestCorrection') && (
                 <CorrectionForm session={session} />

@@ -123,6 +123,30 @@ test('a correction needs a reason', async () => {
   expect(await screen.findByText('Fill this in')).toBeOnTheScreen();
 });
 
+test('withdrawing a pending correction brings back the form', async () => {
+  const { endAt } = autoClosedSession;
+  const correction = {
+    originalEndAt: endAt,
+    endAt,
+    reason: 'Typo',
+    status: 'pending',
+    decidedBy: null,
+  };
+  let session = { ...autoClosedSession, correction, allowedActions: ['withdrawCorrection'] };
+  await renderScreen(CheckInSessionScreen, {
+    params: { sessionId: session.id },
+    routes: {
+      'GET /check-in/sessions/:sessionId': () => session,
+      'DELETE /check-in/sessions/:sessionId/correction': () => void (session = autoClosedSession),
+    },
+  });
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Withdraw request' }));
+  await pressButton('Withdraw');
+
+  expect(await screen.findByRole('button', { name: 'Send request' })).toBeOnTheScreen();
+});
+
 test('an admin centres the zone on their own position', async () => {
   await renderScreen(CheckInZoneScreen, { routes, adapters: createLocationAdapters() });
 
