@@ -1,7 +1,18 @@
 from collections.abc import Collection
 from uuid import UUID, uuid4
 
-from sqlalchemy import ARRAY, Uuid, any_, bindparam, func, select
+from sqlalchemy import (
+    ARRAY,
+    ColumnElement,
+    Uuid,
+    and_,
+    any_,
+    bindparam,
+    delete,
+    func,
+    select,
+    update,
+)
 
 from rabiang.accounts.models import User
 from rabiang.classes.access import (
@@ -11,7 +22,13 @@ from rabiang.classes.access import (
     get_editable_class,
 )
 from rabiang.classes.errors import ClassErrorCode
-from rabiang.classes.models import Announcement, AnnouncementComment, ClassRole, SchoolClass
+from rabiang.classes.models import (
+    Announcement,
+    AnnouncementComment,
+    ClassMember,
+    ClassRole,
+    SchoolClass,
+)
 from rabiang.classes.roster import list_member_ids
 from rabiang.classes.schemas import (
     AnnouncementAction,
@@ -23,7 +40,7 @@ from rabiang.core.errors import InvalidInputError, NotFoundError
 from rabiang.core.unit_of_work import UnitOfWork
 from rabiang.files.service import load_file_refs, pick_file_refs, require_attachable_files
 from rabiang.notifications.delivery import NotificationContent, notify_members
-from rabiang.notifications.models import NotificationCategory
+from rabiang.notifications.models import Notification, NotificationCategory
 from rabiang.organisations.caller import Caller
 from rabiang.organisations.people import PERSON_COLUMNS, build_person
 
@@ -108,6 +125,20 @@ def require_content(request: AnnouncementUpdate) -> None:
         )
 
 
+def get_announcement_path(announcement_id: UUID) -> str:
+    return f"announcements/{announcement_id}"
+
+
+def build_notification_filter(announcement: Announcement) -> ColumnElement[bool]:
+    """The inbox entries that quote `announcement`, which were stored when it was posted."""
+    member_ids = select(ClassMember.user_id).where(ClassMember.class_id == announcement.class_id)
+    return and_(
+        Notification.user_id.in_(member_ids),
+        Notification.created_at == announcement.created_at,
+        Notification.path == get_announcement_path(announcement.id),
+    )
+
+
 async def post_announcement(
     uow: UnitOfWork,
     caller: Caller,
@@ -132,7 +163,7 @@ async def post_announcement(
         title_th=f"ประกาศใหม่ใน {school_class.name}",
         title_en=f"New announcement in {school_class.name}",
         body=request.text[:NOTIFICATION_BODY_LENGTH],
-        path=f"announcements/{announcement_id}",
+        path=get_announcement_path(announcement_id),
     )
     student_ids = await list_member_ids(uow, school_class, ClassRole.STUDENT)
     await notify_members(uow, caller.org_id, student_ids, content)
@@ -163,6 +194,11 @@ async def update_announcement(
     announcement.links = request.links
     announcement.file_ids = request.file_ids
     announcement.edited_at = uow.now
+    await uow.session.execute(
+        update(Notification)
+        .where(build_notification_filter(announcement))
+        .values(body=request.text[:NOTIFICATION_BODY_LENGTH])
+    )
 
 
 async def set_announcement_pinned(
@@ -172,4 +208,6 @@ async def set_announcement_pinned(
 
 
 async def delete_announcement(uow: UnitOfWork, caller: Caller, announcement_id: UUID) -> None:
-    await uow.session.delete(await get_editable_announcement(uow, caller, announcement_id))
+    announcement = await get_editable_announcement(uow, caller, announcement_id)
+    await uow.session.execute(delete(Notification).where(build_notification_filter(announcement)))
+    await uow.session.delete(announcement)

@@ -78,3 +78,16 @@ async def test_resource_address_gets_a_scheme(teacher, student, school_class):
     await teacher.put(f"{url}/{uuid4()}", json={"title": "Graphs", "url": "example.com/graphs"})
 
     assert (await student.get(url)).json()[0]["url"] == "https://example.com/graphs"
+
+
+async def test_edit_changes_the_text_in_the_inbox(teacher, student, announcement):
+    await teacher.put(f"/announcements/{announcement['id']}", json={"text": "งดเรียน"})
+
+    [notification] = (await student.get("/notifications")).json()["items"]
+    assert notification["body"] == "งดเรียน"
+
+
+async def test_deletion_removes_the_text_from_the_inbox(teacher, student, announcement):
+    await teacher.delete(f"/announcements/{announcement['id']}")
+
+    assert (await student.get("/notifications")).json()["items"] == []
