@@ -17,12 +17,18 @@ import {
 import type { ToDoSection, TrackingFilter } from '@/services/api/generated/types.gen';
 
 const TRACKING_PAGE_SIZE = 50;
+const TRACKING_INTERVAL_MS = 20_000;
 
 export const useAssignmentQuery = (assignmentId: string) => {
   const { orgId } = useMembership();
   const options = getAssignmentOptions({ path: { orgId, assignmentId } });
   useRefreshOnNotification(options.queryKey);
-  return useApiQuery({ ...options, ...PERSISTED });
+  return useApiQuery({
+    ...options,
+    ...PERSISTED,
+    // Only a teacher gets `progress`, and is not notified of each submission.
+    refetchInterval: ({ state }) => !!state.data?.progress && TRACKING_INTERVAL_MS,
+  });
 };
 
 export const useReusableAssignmentsQuery = () => {
@@ -39,6 +45,7 @@ export const useTrackingQuery = (assignmentId: string, filter: TrackingFilter) =
   return usePagedQuery({
     ...options,
     enabled: hasPermission('teach'),
+    refetchInterval: TRACKING_INTERVAL_MS,
     ...(filter === 'all' && PERSISTED),
   });
 };
