@@ -160,3 +160,18 @@ test('the class chat opens from the class', async ({ api, openApp }) => {
 
   await expect(page.getByRole('textbox', { name: 'Message' })).toBeVisible();
 });
+
+test('a class that was made by mistake is deleted', async ({ api, openApp }) => {
+  const { teacher } = await createSchoolWithClass(api);
+  await createClass(teacher, [], 'Science 4');
+  const page = await openApp(teacher);
+  await pressTab(page, 'Classes');
+  await findText(page, 'Science 4').click();
+
+  await pressButton(page, 'More');
+  await pressButton(page, 'Delete class');
+  await confirmDialog(page, 'Delete class');
+
+  await expect(page.getByRole('tab', { name: 'Classes', selected: true })).toBeVisible();
+  await expect(findText(page, 'Science 4')).toBeHidden();
+});

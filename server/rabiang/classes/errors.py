@@ -3,6 +3,7 @@ from enum import StrEnum
 
 class ClassErrorCode(StrEnum):
     CLASS_ARCHIVED = "class_archived"
+    CLASS_HAS_RECORDS = "class_has_records"
     CLASS_NEEDS_TEACHER = "class_needs_teacher"
     CLASS_HOMEROOM_UNAVAILABLE = "class_homeroom_unavailable"
     CLASS_RESOURCE_LIMIT = "class_resource_limit"

@@ -3,7 +3,7 @@ from typing import Annotated
 from fastapi import APIRouter, Query
 
 from rabiang.classes.access import ClassId
-from rabiang.classwork import listing, stream, to_do
+from rabiang.classwork import deletion, listing, stream, to_do
 from rabiang.classwork.schemas import ClassStreamEntry, ClassworkItem, ToDoItem, ToDoQuery
 from rabiang.core.pagination import Page, PageQuery
 from rabiang.core.unit_of_work import RequestUnitOfWork
@@ -44,3 +44,8 @@ async def list_to_do_items(
     uow: RequestUnitOfWork, caller: RequestCaller, query: Annotated[ToDoQuery, Query()]
 ) -> Page[ToDoItem]:
     return await to_do.list_to_do_items(uow, caller, query)
+
+
+@router.delete("/classes/{classId}", status_code=204)
+async def delete_class(uow: RequestUnitOfWork, caller: RequestCaller, class_id: ClassId) -> None:
+    await deletion.delete_class(uow, caller, class_id)

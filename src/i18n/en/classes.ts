@@ -37,6 +37,11 @@ export const classes = {
     homerooms: 'Homerooms',
     homeroomsHint: 'Each homeroom gets its own class, with its students already in it',
   },
+  deletion: {
+    action: 'Delete class',
+    question: 'Delete {{name}}?',
+    effect: 'Its announcements, assignments and exams are deleted too. This can’t be undone.',
+  },
   archive: {
     title: 'Archived classes',
     action: 'Archive class',
@@ -185,6 +190,7 @@ export const classes = {
     },
   },
   errors: {
+    class_has_records: 'This class already has students’ work or records. Archive it instead.',
     class_archived: 'This class is archived and can’t be changed',
     class_needs_teacher: 'A class needs a teacher. Add another one first',
     class_homeroom_unavailable: 'Choose homerooms of this level and school year',

@@ -39,6 +39,11 @@ export const classes: typeof english = {
     homerooms: 'ห้องที่สอน',
     homeroomsHint: 'แต่ละห้องจะได้ห้องเรียนของตัวเอง พร้อมรายชื่อนักเรียน',
   },
+  deletion: {
+    action: 'ลบห้องเรียน',
+    question: 'ลบ {{name}} ไหม',
+    effect: 'ประกาศ งาน และข้อสอบของห้องนี้จะถูกลบไปด้วย และกู้คืนไม่ได้',
+  },
   archive: {
     title: 'ห้องเรียนที่เก็บถาวร',
     action: 'เก็บถาวร',
@@ -187,6 +192,7 @@ export const classes: typeof english = {
     },
   },
   errors: {
+    class_has_records: 'ห้องเรียนนี้มีงานหรือข้อมูลของนักเรียนแล้ว จึงลบไม่ได้ ให้เก็บถาวรแทน',
     class_archived: 'ห้องเรียนนี้ถูกเก็บถาวรแล้ว จึงแก้ไขไม่ได้',
     class_needs_teacher: 'ห้องเรียนต้องมีครูอย่างน้อย 1 คน กรุณาเพิ่มครูคนอื่นก่อน',
     class_homeroom_unavailable: 'กรุณาเลือกห้องที่ตรงกับระดับชั้นและปีการศึกษา',
