@@ -79,7 +79,7 @@ export const organisations = {
     remove: {
       action: 'Remove from organisation',
       title: 'Remove {{name}}?',
-      message: 'They lose access at once. Their work and scores are kept.',
+      message: 'They lose access at once. Their work is kept, and their open tasks stay theirs until someone reassigns them.',
     },
     deleteLogin: {
       action: 'Delete login',
