@@ -64,6 +64,7 @@ class FormTemplateDetail(ApiModel):
     fields: list[FormTemplateField]
     version: int
     approver: Person = Field(description="The chosen approver, or else the form's creator")
+    recipient_name: str = Field(description="Who would decide the caller's own response")
     is_editable: bool
     are_responses_visible: bool
 

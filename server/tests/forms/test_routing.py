@@ -32,6 +32,12 @@ async def test_approvers_own_response_goes_to_the_creator(form, owner, manager):
     assert (response["approver"]["id"], response["allowedActions"]) == (owner.user_id, ["withdraw"])
 
 
+async def test_form_tells_its_approver_that_their_response_goes_to_the_creator(form, manager):
+    [listed_form] = (await manager.get("/forms")).json()["items"]
+
+    assert listed_form["recipientName"] == "Admin"
+
+
 async def test_response_skips_an_approver_who_has_left(company, form, owner, manager, member):
     await company.update_membership(manager, status=MembershipStatus.REMOVED)
 

@@ -59,7 +59,7 @@ const FormFiller = ({ template, onTemplateChanged, onSubmitted }: FormFillerProp
     <Screen
       variant="modal"
       title={template.title}
-      subtitle={t('goesTo', { name: template.approver.displayName })}
+      subtitle={t('goesTo', { name: template.recipientName })}
       footer={
         <Button
           fill

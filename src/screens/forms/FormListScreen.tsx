@@ -66,13 +66,13 @@ export const FormListScreen = ({ navigation }: ScreenProps<'FormList'>) => {
               action={canCreate && createAction}
             />
           }
-          renderItem={({ id: templateId, title, fields, approver, areResponsesVisible }) => (
+          renderItem={({ id: templateId, title, fields, recipientName, areResponsesVisible }) => (
             <RowGroup>
               <ListRow
                 title={title}
                 subtitle={joinDetails(
                   t('questionCount', { count: fields.length }),
-                  t('goesTo', { name: getGivenName(approver.displayName) })
+                  t('goesTo', { name: getGivenName(recipientName) })
                 )}
                 leading={
                   fields.some(field => field.type === 'signature') ? (

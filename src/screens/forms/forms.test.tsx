@@ -19,6 +19,7 @@ const template: FormTemplateDetail = {
   description: '',
   version: 1,
   approver: currentPerson,
+  recipientName: currentPerson.displayName,
   isEditable: true,
   areResponsesVisible: true,
   fields: [
