@@ -22,6 +22,7 @@ import {
 import {
   useAssignmentQuery,
   useGradingQueueQuery,
+  useSavedCommentsQuery,
   useStudentSubmissionQuery,
 } from '@/hooks/assignments/useAssignmentQueries';
 import { useGradeEditor } from '@/hooks/assignments/useGradeEditor';
@@ -136,6 +137,8 @@ export const GradingScreen = ({ route }: ScreenProps<'Grading'>) => {
   const { assignmentId, studentId, filter = 'all' } = route.params;
   const assignmentQuery = useAssignmentQuery(assignmentId);
   const queueQuery = useGradingQueueQuery(assignmentId, filter);
+  // Starts the grading panel's request together with the queue's.
+  useSavedCommentsQuery();
   const firstStudentId = studentId ?? queueQuery.data?.[0];
 
   return (

@@ -6,6 +6,7 @@ import { QueryFallback, Screen, ScrollContent } from '@/components/ui';
 import { useMembership } from '@/hooks/app/useMembership';
 import { buildDraft, getDraftName, type ContentItemDraft } from '@/hooks/content/contentItemForm';
 import type { SaveIntent } from '@/hooks/content/useContentItemForm';
+import { useCurriculumStandards } from '@/hooks/content/useCurriculumStandards';
 import { useContentItemQuery } from '@/hooks/content/useWorkspaceQueries';
 import { useDraft } from '@/hooks/forms/useDraft';
 import type { ScreenProps } from '@/routes';
@@ -23,6 +24,8 @@ export const ContentItemEditorScreen = ({
   const { orgId } = useMembership();
   const queryClient = useQueryClient();
   const query = useContentItemQuery(itemId, !newKind);
+  // Starts the form's request together with the item's.
+  useCurriculumStandards();
   const { storedDraft, saveDraft } = useDraft<ContentItemDraft>(getDraftName(itemId));
   const item = query.data;
   // Without the server's item, offline or after its deletion, the device's draft still opens.
