@@ -42,7 +42,9 @@ TEMPLATE_APPROVER_ID = build_approver_id([FormTemplate.approver_id, FormTemplate
 NEW_RESPONSE_APPROVER_ID = build_approver_id(
     [FormTemplate.approver_id, FormTemplate.creator_id], CAN_DECIDE_FOR_SENDER
 )
-SELECT_NEW_RESPONSE_APPROVER_ID = select(NEW_RESPONSE_APPROVER_ID).where(FormTemplate.id == bindparam("template_id"))
+SELECT_NEW_RESPONSE_APPROVER_ID = select(NEW_RESPONSE_APPROVER_ID).where(
+    FormTemplate.id == bindparam("template_id")
+)
 SELECT_PENDING_RESPONSE_APPROVER_ID = (
     select(build_approver_id([FormResponse.approver_id], CAN_DECIDE_FOR_SENDER))
     .join_from(FormResponse, FormTemplate)

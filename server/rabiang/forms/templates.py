@@ -47,7 +47,9 @@ def build_template_detail(caller: Caller, row: AnyRow) -> FormTemplateDetail:
 async def list_templates(
     uow: UnitOfWork, caller: Caller, query: PageQuery
 ) -> Page[FormTemplateDetail]:
-    rows, next_cursor = await TEMPLATE_LIST.fetch_page(uow.session, query, org_id=caller.org_id, sender_id=caller.user_id)
+    rows, next_cursor = await TEMPLATE_LIST.fetch_page(
+        uow.session, query, org_id=caller.org_id, sender_id=caller.user_id
+    )
     details = [build_template_detail(caller, row) for row in rows]
     return Page(items=details, next_cursor=next_cursor)
 

@@ -79,7 +79,8 @@ export const organisations = {
     remove: {
       action: 'Remove from organisation',
       title: 'Remove {{name}}?',
-      message: 'They lose access at once. Their work is kept, and their open tasks stay theirs until someone reassigns them.',
+      message:
+        'They lose access at once. Their work is kept, and their open tasks stay theirs until someone reassigns them.',
     },
     deleteLogin: {
       action: 'Delete login',
