@@ -11,6 +11,7 @@ export interface LocalAttempt {
   examId: string;
   startedMs: number;
   deadlineMs: number;
+  isDeadlineShared: boolean;
   clock: ExamClock;
   answers: number[];
   sequences: number[];

@@ -135,6 +135,7 @@ def build_sitting(
         attempt_id=attempt.id,
         title=title,
         started_at=attempt.started_at,
+        is_deadline_shared=exam is not None and attempt.deadline_at == exam.closes_at,
         paper=load_rendered_paper(caller, version),
         question_order=get_question_order(attempt, version, exam),
         choice_orders=get_choice_orders(attempt, version, exam),

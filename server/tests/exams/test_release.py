@@ -73,6 +73,14 @@ async def test_results_are_released_after_closing_and_the_grace_period(
     assert await get_score(student, attempt_id) == 70
 
 
+async def test_attempt_that_runs_into_the_closing_time_shares_its_deadline(
+    student, closing_exam_id, clock
+):
+    clock.advance(timedelta(minutes=45))
+
+    assert (await request_start(student, closing_exam_id)).json()["isDeadlineShared"]
+
+
 async def test_extra_time_delays_the_release(student, teacher, closing_exam_id, clock):
     attempt_id = await sit_exam(student, closing_exam_id, [0])
     url = f"/class-exams/{closing_exam_id}/students/{student.user_id}/extra-time"

@@ -79,8 +79,18 @@ test('resuming keeps unsent answers and adds those of another device', async () 
   expect(getAttempt().answers.slice(0, 2)).toEqual([1, 0]);
 });
 
-describe('at the timeout', () => {
-  beforeEach(() => {
+test('a personal deadline is submitted at once', async () => {
+  installFakeApi({ [FINISH]: finishedState });
+
+  await endAttempt(adapters, attemptId, 'timeout');
+
+  expect(getAttempt().isSettled).toBe(true);
+});
+
+describe('when the exam closes', () => {
+  beforeEach(async () => {
+    useExamAttemptStore.setState({}, true);
+    await storeSitting(adapters, identity, { ...sitting, isDeadlineShared: true });
     jest.useFakeTimers();
     jest.spyOn(Math, 'random').mockReturnValue(0.5);
   });
@@ -105,7 +115,7 @@ describe('at the timeout', () => {
     const calls = installFakeApi({ [FINISH]: finishedState });
 
     void endAttempt(adapters, attemptId, 'timeout');
-    await jest.advanceTimersByTimeAsync(4_000);
+    await jest.advanceTimersByTimeAsync(9_000);
 
     expect(calls).toEqual([]);
   });
@@ -114,7 +124,7 @@ describe('at the timeout', () => {
     installFakeApi({ [FINISH]: { ...openState, deadlineAt: '2027-01-11T02:45:00Z' } });
 
     void endAttempt(adapters, attemptId, 'timeout');
-    await jest.advanceTimersByTimeAsync(5_000);
+    await jest.advanceTimersByTimeAsync(10_000);
 
     expect(getAttempt()).toMatchObject({
       ending: null,

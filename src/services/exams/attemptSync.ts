@@ -14,7 +14,7 @@ import {
   type AttemptOwner,
 } from './attemptStorage';
 
-const MAX_TIMEOUT_JITTER_MS = 10_000;
+const MAX_TIMEOUT_JITTER_MS = 20_000;
 
 const syncingIds = new Set<string>();
 
@@ -43,6 +43,7 @@ export const storeSitting = async (
     ...identity,
     id: sitting.attemptId,
     startedMs: Date.parse(sitting.startedAt),
+    isDeadlineShared: sitting.isDeadlineShared,
     flaggedIndexes: [],
     position: 0,
     ending: null,
@@ -126,10 +127,11 @@ export const recordAnswer = async (
   await stored.finally(() => syncAttempt(adapters, attemptId));
 };
 
-/** The phones of an exam time out together, so those with nothing unsent spread their requests. */
+/** When an exam closes, its phones time out together. Those with nothing unsent can wait. */
 const waitForJitter = async (attemptId: string) => {
   const attempt = findUnsettledAttempt(attemptId);
-  if (attempt?.ending !== 'timeout' || listUnsentChanges(attempt).length > 0) return;
+  if (attempt?.ending !== 'timeout' || !attempt.isDeadlineShared) return;
+  if (listUnsentChanges(attempt).length > 0) return;
   await new Promise(resolve => setTimeout(resolve, Math.random() * MAX_TIMEOUT_JITTER_MS));
 };
 

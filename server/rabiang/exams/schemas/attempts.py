@@ -43,6 +43,7 @@ class ExamSitting(ExamAttemptState):
     attempt_id: UUID
     title: str
     started_at: datetime
+    is_deadline_shared: bool = Field(description="The deadline is the exam's closing time")
     paper: RenderedPaper
     question_order: list[int]
     choice_orders: list[list[int]] = Field(description="In the original question order")
