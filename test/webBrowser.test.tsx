@@ -8,8 +8,7 @@ import { Linking, Platform } from 'react-native';
 import { Commands } from 'react-native-webview/lib/RNCWebViewNativeComponent';
 
 import { NativeWebView } from '@/adapters/native/NativeWebView';
-
-import { PortalItemScreen } from './PortalItemScreen';
+import { PortalItemScreen } from '@/screens/portal/PortalItemScreen';
 
 jest.mock('react-native-webview/lib/NativeRNCWebViewModule', () => ({
   shouldStartLoadWithLockIdentifier: jest.fn(),
