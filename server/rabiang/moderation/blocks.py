@@ -20,7 +20,9 @@ from rabiang.organisations.schemas import Person
 IDS_BLOCKED_BY_CALLER = select(MemberBlock.blocked_id).filter_by(
     org_id=BoundCaller.org_id, blocker_id=BoundCaller.user_id
 )
-IDS_BLOCKING_CALLER = select(MemberBlock.blocker_id).filter_by(org_id=BoundCaller.org_id, blocked_id=BoundCaller.user_id)
+IDS_BLOCKING_CALLER = select(MemberBlock.blocker_id).filter_by(
+    org_id=BoundCaller.org_id, blocked_id=BoundCaller.user_id
+)
 # A block applies in both directions.
 BLOCKED_IDS = union_all(IDS_BLOCKED_BY_CALLER, IDS_BLOCKING_CALLER)
 BLOCKED_MEMBER_PAGES = PagedStatement(
