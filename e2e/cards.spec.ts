@@ -64,7 +64,7 @@ test('a timetable shows the next entry of today', async ({ api, openApp }) => {
   const page = await openApp((await api.createOrganisation('school')).admin);
   await createCard(page, 'Timetable', 'My week');
   await pressButton(page, 'Add item');
-  await fillField(page, 'Subject or activity', 'Astronomy');
+  await fillField(page, 'What’s on', 'Astronomy');
   await pickWallClock(page, 'Time', '23:59');
 
   await saveItem(page);

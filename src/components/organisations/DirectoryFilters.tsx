@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useHomeroomFormatter } from '@/components/schools/useHomeroomFormatter';
 import { Chip, ChipRow, OptionSheet, SearchField } from '@/components/ui';
+import { useMembership } from '@/hooks/app/useMembership';
 import {
   useOrganisationSettingsQuery,
   type DirectoryFilter,
@@ -18,6 +19,7 @@ interface DirectoryFiltersProps {
 export const DirectoryFilters = ({ filter, onChange }: DirectoryFiltersProps) => {
   const { t } = useTranslation(['organisations', 'common', 'schools']);
   const formatHomeroom = useHomeroomFormatter();
+  const { organisation } = useMembership();
   const roles = useOrganisationSettingsQuery().data?.assignableRoles ?? [];
   const homerooms = useHomeroomListQuery().data ?? [];
   const [isSheetOpen, setIsSheetOpen] = useState(false);
@@ -27,7 +29,7 @@ export const DirectoryFilters = ({ filter, onChange }: DirectoryFiltersProps) =>
   return (
     <>
       <SearchField
-        placeholder={t('people.search')}
+        placeholder={t(`people.search.${organisation.type}`)}
         value={search}
         onChangeText={text => onChange({ ...filter, search: text })}
       />

@@ -73,7 +73,7 @@ export const accounts = {
     erased:
       'Your e-mail, password, name, photo and check-in locations. You leave every organisation.',
     keptTitle: 'Kept by your organisations',
-    kept: 'Work, scores, messages and files that you shared stay, under “Deleted account”.',
+    kept: 'Your records, messages and shared files stay, under “Deleted account”.',
     confirmTitle: 'Delete your account?',
     confirmMessage: 'This can’t be undone.',
   },

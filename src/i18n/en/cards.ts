@@ -20,12 +20,12 @@ export const cards = {
   emptyCard: 'Nothing on this card yet',
   kinds: { timetable: 'Timetable', checklist: 'Checklist', followup: 'Follow-up' },
   descriptions: {
-    timetable: 'Lessons or routines that repeat each week',
+    timetable: 'A schedule that repeats each week',
     checklist: 'Things to tick off, in your own order',
     followup: 'Things to chase, each with its date',
   },
   itemLabels: {
-    timetable: 'Subject or activity',
+    timetable: 'What’s on',
     checklist: 'Item',
     followup: 'What to follow up',
   },

@@ -29,7 +29,7 @@ export const discover = {
   form: {
     editTitle: 'Edit post',
     text: 'Your story',
-    placeholder: 'Share something you learned or made',
+    placeholder: 'Share a story, a tip or a question',
     length: '{{length, number}} / {{max, number}}',
     images: 'Photos (up to 4)',
     audience: 'Only people in {{name}} can see this.',

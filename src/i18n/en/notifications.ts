@@ -7,7 +7,7 @@ export const notifications = {
   dueReminder: 'Due at {{time}}',
   empty: {
     title: 'You’re all caught up',
-    message: 'New work, results and requests will appear here.',
+    message: 'New work, updates and requests will appear here.',
   },
   permission: {
     title: 'Notifications are off on this phone',

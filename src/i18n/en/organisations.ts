@@ -8,7 +8,7 @@ export const organisations = {
   },
   join: {
     tab: 'I have a code',
-    hint: '8 characters, from your teacher or admin',
+    hint: '8 characters, from whoever invited you',
     action: 'Join',
   },
   create: {
@@ -60,12 +60,12 @@ export const organisations = {
     teacher: 'Runs classes, sets work and gives grades',
     student: 'Joins classes, submits work and takes exams',
     manager: 'Assigns and approves work, and sees attendance',
-    editor: 'Publishes to the library, and lessons in a school',
+    editor: 'Publishes content for others to read and watch',
     member: 'Checks in, chats and works on tasks',
   },
   people: {
     title: 'People',
-    search: 'Search by name, ID or e-mail',
+    search: { school: 'Search by name, ID or e-mail', work: 'Search by name or e-mail' },
     add: 'Add people',
     joinersWaiting: 'People are asking to join',
     review: 'Review',

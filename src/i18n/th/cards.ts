@@ -22,11 +22,11 @@ export const cards: typeof english = {
   emptyCard: 'การ์ดนี้ยังว่างอยู่',
   kinds: { timetable: 'ตารางเวลา', checklist: 'เช็กลิสต์', followup: 'ติดตามงาน' },
   descriptions: {
-    timetable: 'วิชาเรียนหรือกิจวัตรที่ทำซ้ำทุกสัปดาห์',
+    timetable: 'สิ่งที่ทำเป็นประจำทุกสัปดาห์',
     checklist: 'สิ่งที่ต้องทำ เรียงลำดับได้เอง',
     followup: 'เรื่องที่ต้องตาม พร้อมวันที่',
   },
-  itemLabels: { timetable: 'วิชาหรือกิจกรรม', checklist: 'รายการ', followup: 'เรื่องที่ต้องติดตาม' },
+  itemLabels: { timetable: 'ชื่อรายการ', checklist: 'รายการ', followup: 'เรื่องที่ต้องติดตาม' },
   empty: { title: 'ยังไม่มีการ์ด', message: 'จดตารางเวลา เช็กลิสต์ หรือเรื่องที่ต้องติดตาม มีเพียงคุณที่เห็น' },
   delete: { title: 'ลบการ์ดนี้ใช่ไหม', message: 'รายการทั้งหมดในการ์ดจะถูกลบด้วย' },
   errors: {

@@ -31,7 +31,7 @@ export const discover: typeof english = {
   form: {
     editTitle: 'แก้ไขโพสต์',
     text: 'เรื่องที่อยากเล่า',
-    placeholder: 'วันนี้ได้เรียนรู้หรือได้ลองทำอะไรมาบ้าง',
+    placeholder: 'มีเรื่องราว เคล็ดลับ หรือคำถามอะไรอยากแบ่งปันไหม',
     length: '{{length, number}} / {{max, number}}',
     images: 'รูปภาพ (ไม่เกิน 4 รูป)',
     audience: 'เฉพาะสมาชิกของ{{name}}เท่านั้นที่เห็นโพสต์นี้',
