@@ -1,8 +1,10 @@
-"""Students' released exam results by curriculum standard."""
+"""A student's released exam results by curriculum standard."""
 
-from collections.abc import Collection
+from collections import Counter, defaultdict
+from collections.abc import Iterable
 from dataclasses import dataclass
 from fractions import Fraction
+from itertools import chain
 from uuid import UUID
 
 from sqlalchemy import func, or_, select, true
@@ -22,7 +24,6 @@ def is_weak_result(correct_count: int, question_count: int) -> bool:
 
 @dataclass(frozen=True, slots=True)
 class StandardMastery:
-    student_id: UUID
     standard_code: str
     correct_count: int
     question_count: int
@@ -36,20 +37,25 @@ class StandardMastery:
         return is_weak_result(self.correct_count, self.question_count)
 
 
-async def list_standard_mastery(
-    uow: UnitOfWork,
-    org_id: UUID,
-    student_ids: Collection[UUID],
-    class_ids: Collection[UUID] | None = None,
-) -> list[StandardMastery]:
-    """Tally each student's latest released attempt of each exam, in one statement.
+def sum_by_standard(results: Iterable[StandardMastery]) -> list[StandardMastery]:
+    correct_counts, question_counts = Counter[str](), Counter[str]()
+    for result in results:
+        correct_counts[result.standard_code] += result.correct_count
+        question_counts[result.standard_code] += result.question_count
+    return [
+        StandardMastery(code, correct_counts[code], question_counts[code])
+        for code in sorted(question_counts)
+    ]
 
-    With `class_ids`, only those classes' exams count. Without it, past exams count too.
-    """
-    exam_key = (ExamAttempt.student_id, ExamAttempt.class_exam_id, ExamAttempt.content_item_id)
+
+async def load_mastery_by_class(
+    uow: UnitOfWork, org_id: UUID, student_id: UUID
+) -> dict[UUID | None, list[StandardMastery]]:
+    """Tally the latest released attempt of each exam. The key None holds the past exams."""
+    exam_key = (ExamAttempt.class_exam_id, ExamAttempt.content_item_id)
     latest_attempts = (
         select(
-            ExamAttempt.student_id,
+            ClassExam.class_id,
             ExamAttempt.answers,
             func.coalesce(ClassExam.answer_key, ExamVersion.answer_key).label("answer_key"),
             ExamVersion.standard_codes,
@@ -58,10 +64,9 @@ async def list_standard_mastery(
         .outerjoin(ClassExam, ClassExam.id == ExamAttempt.class_exam_id)
         .where(
             ExamAttempt.org_id == org_id,
-            ExamAttempt.student_id.in_(student_ids),
+            ExamAttempt.student_id == student_id,
             ExamAttempt.finished_at.is_not(None),
             or_(ExamAttempt.class_exam_id.is_(None), build_released_filter(uow.now)),
-            true() if class_ids is None else ClassExam.class_id.in_(class_ids),
         )
         .ext(distinct_on(*exam_key))
         .order_by(*exam_key, ExamAttempt.number.desc())
@@ -75,15 +80,24 @@ async def list_standard_mastery(
     )
     rows = await uow.session.execute(
         select(
-            attempt.student_id,
+            attempt.class_id,
             items.c.standard_code,
-            func.count().filter(items.c.answer == items.c.key_index).label("correct_count"),
-            func.count().label("question_count"),
+            func.count().filter(items.c.answer == items.c.key_index),
+            func.count(),
         )
         .select_from(latest_attempts)
         .join(items, true())
         .where(items.c.standard_code != "", items.c.key_index != VOIDED)
-        .group_by(attempt.student_id, items.c.standard_code)
-        .order_by(items.c.standard_code)
+        .group_by(attempt.class_id, items.c.standard_code)
     )
-    return [StandardMastery(**row) for row in rows.mappings()]
+    results_by_class_id = defaultdict(list)
+    for class_id, code, correct_count, question_count in rows:
+        results_by_class_id[class_id].append(StandardMastery(code, correct_count, question_count))
+    return dict(results_by_class_id)
+
+
+async def list_standard_mastery(
+    uow: UnitOfWork, org_id: UUID, student_id: UUID
+) -> list[StandardMastery]:
+    results_by_class_id = await load_mastery_by_class(uow, org_id, student_id)
+    return sum_by_standard(chain.from_iterable(results_by_class_id.values()))

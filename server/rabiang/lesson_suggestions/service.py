@@ -13,7 +13,7 @@ LESSONS_PER_STANDARD = 3
 
 async def list_suggestions(uow: UnitOfWork, caller: Caller) -> list[LessonSuggestion]:
     """Lessons of the caller's level for their weak standards, weakest standard first."""
-    results = await list_standard_mastery(uow, caller.org_id, [caller.user_id])
+    results = await list_standard_mastery(uow, caller.org_id, caller.user_id)
     weak_results = sorted(
         (result for result in results if result.is_weak), key=lambda result: result.fraction
     )[:MAX_STANDARD_COUNT]

@@ -50,9 +50,9 @@ async def get_report_card(
 
 @router.get("/students/{studentId}/mastery")
 async def get_report_mastery(
-    uow: RequestUnitOfWork, caller: RequestCaller, student_id: StudentId, term_id: TermFilter = None
+    uow: RequestUnitOfWork, caller: RequestCaller, student_id: StudentId
 ) -> ReportMastery:
-    return await mastery.get_mastery(uow, caller, student_id, term_id)
+    return await mastery.get_mastery(uow, caller, student_id)
 
 
 @router.get("/terms/{termId}/homerooms/{homeroomId}")

@@ -107,10 +107,19 @@ class StrandMastery(ApiModel):
     standing: SubjectStanding
 
 
-class ReportMastery(ApiModel):
+class PeriodMastery(ApiModel):
     # Weakest first.
     strands: list[StrandMastery]
     lessons: list[LessonSummary]
+
+
+class TermMastery(PeriodMastery):
+    term_id: UUID
+
+
+class ReportMastery(ApiModel):
+    terms: list[TermMastery]
+    all_terms: PeriodMastery
 
 
 class ReportClass(ApiModel):

@@ -137,6 +137,6 @@ async def test_mastery_counts_only_released_exams(student, teacher, school_class
         await sit_exam(student, exam_id, build_answers(1, 4))
 
     async with open_unit_of_work(runtime) as uow:
-        [mastery] = await list_standard_mastery(uow, student.org_id, [student.user_id])
+        [mastery] = await list_standard_mastery(uow, student.org_id, student.user_id)
 
     assert (mastery.standard_code, mastery.correct_count, mastery.question_count) == ("ค 1.1", 1, 4)

@@ -32,9 +32,10 @@ interface MasterySectionProps {
 /** Draws nothing until the student has a released result of a tagged question. */
 export const MasterySection = ({ studentId, termId }: MasterySectionProps) => {
   const { t, i18n } = useTranslation(['reports', 'common']);
-  const { data: mastery, error, refetch, isFetching } = useMasteryQuery(studentId, termId);
+  const { data, error, refetch, isFetching } = useMasteryQuery(studentId);
+  const mastery = termId ? data?.terms.find(term => term.termId === termId) : data?.allTerms;
 
-  if (error && !mastery) {
+  if (error && !data) {
     return (
       <Banner
         tone="red"

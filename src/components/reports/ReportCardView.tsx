@@ -16,7 +16,7 @@ import {
 } from '@/components/ui';
 import { useMembership } from '@/hooks/app/useMembership';
 import { useReportCardExport } from '@/hooks/reports/useReportCardExport';
-import { useReportCardQuery } from '@/hooks/reports/useReportQueries';
+import { useMasteryQuery, useReportCardQuery } from '@/hooks/reports/useReportQueries';
 import type { ReportCard } from '@/services/api/generated/types.gen';
 import { openPath } from '@/store/pendingLink';
 import { formatLevelAndRoom } from '@/utils/grades';
@@ -39,6 +39,8 @@ export const ReportCardView = ({ studentId, termId }: ReportCardViewProps) => {
   const { t } = useTranslation('reports');
   const isOwnCard = useMembership().userId === studentId;
   const query = useReportCardQuery(studentId);
+  // Requested here so that it does not wait for the card.
+  const masteryQuery = useMasteryQuery(studentId);
   const pdfExport = useReportCardExport();
   const [selection, setSelection] = useState(termId);
   const shownCard = getShownData(query);
@@ -109,7 +111,7 @@ export const ReportCardView = ({ studentId, termId }: ReportCardViewProps) => {
         )
       }
     >
-      <ScrollContent onRefresh={query.refetch}>
+      <ScrollContent onRefresh={() => Promise.all([query.refetch(), masteryQuery.refetch()])}>
         <QueryView query={query}>{renderCard}</QueryView>
       </ScrollContent>
     </Screen>

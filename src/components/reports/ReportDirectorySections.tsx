@@ -4,7 +4,7 @@ import UsersRound from 'lucide-react-native/icons/users-round';
 import { useTranslation } from 'react-i18next';
 
 import { Chip, IconTile, ListRow, Row, RowGroup, SectionHeader } from '@/components/ui';
-import type { ReportDirectory } from '@/services/api/generated/types.gen';
+import type { Level, ReportDirectory } from '@/services/api/generated/types.gen';
 import { formatLevelAndRoom } from '@/utils/grades';
 
 import { ReportClassRow } from './ReportClassRow';
@@ -15,11 +15,15 @@ const MAX_ROOM_ROW_COUNT = 3;
 export const ReportDirectorySections = ({ directory }: { directory: ReportDirectory }) => {
   const { t } = useTranslation(['reports', 'common']);
   const navigation = useNavigation();
-  const { homerooms, levels, classes } = directory;
-  const termId = directory.term.id;
+  const { term, homerooms, levels, classes } = directory;
+
+  const openLevel = (level: Level) => {
+    const homeroomIds = homerooms.filter(room => room.level === level).map(room => room.id);
+    navigation.navigate('LevelOverview', { term, level, homeroomIds });
+  };
 
   const openRoom = (homeroomId: string) =>
-    navigation.navigate('RoomOverview', { termId, homeroomId });
+    navigation.navigate('RoomOverview', { termId: term.id, homeroomId });
 
   return (
     <>
@@ -32,7 +36,7 @@ export const ReportDirectorySections = ({ directory }: { directory: ReportDirect
                 key={level}
                 icon={Layers}
                 label={t(`common:levels.${level}`)}
-                onPress={() => navigation.navigate('LevelOverview', { termId, level })}
+                onPress={() => openLevel(level)}
               />
             ))}
           </Row>

@@ -20,6 +20,8 @@ import {
 export interface QuestionImport {
   /** The draft that holds the imported questions while they are fixed. */
   importDraftId: string;
+  /** The title that the source gives, if any. */
+  title: string | null;
   /** The questions as they were read, which `problems` refer to by index. */
   questions: DraftQuestion[];
   problems: QuestionImportProblem[];
@@ -84,7 +86,7 @@ export const useQuestionImport = (draftId: string) => {
       );
       const { labelStyle } = usePaperDraftStore.getState()[draftId] ?? EMPTY_DRAFT;
       setDraft(importDraftId, { ...EMPTY_DRAFT, labelStyle, questions });
-      setResult({ importDraftId, questions, problems: preview.errors });
+      setResult({ importDraftId, title: preview.title, questions, problems: preview.errors });
     },
   });
 

@@ -28,9 +28,12 @@ export const useReportCardQuery = (studentId: string) => {
   });
 };
 
-export const useMasteryQuery = (studentId: string, termId: string | undefined) => {
-  const { orgId } = useMembership();
-  return useApiQuery(getReportMasteryOptions({ path: { orgId, studentId }, query: { termId } }));
+export const useMasteryQuery = (studentId: string) => {
+  const { orgId, userId } = useMembership();
+  return useApiQuery({
+    ...getReportMasteryOptions({ path: { orgId, studentId } }),
+    ...(studentId === userId && PERSISTED),
+  });
 };
 
 export const useReportDirectoryQuery = (termId: string | undefined) => {

@@ -19,9 +19,10 @@ import { useQuestionImport } from '@/hooks/exams/useQuestionImport';
 import { useDiscardGuard } from '@/hooks/forms/useDiscardGuard';
 import type { ScreenProps } from '@/routes';
 import { askConfirmation, showToast } from '@/store/feedback';
-import { EMPTY_DRAFT, updateQuestions, usePaperDraft } from '@/store/paperDrafts';
+import { EMPTY_DRAFT, updateDraft, updateQuestions, usePaperDraft } from '@/store/paperDrafts';
 import { fonts } from '@/theme';
 import { MAX_QUESTION_COUNT } from '@/utils/examQuestions';
+import { joinDetails } from '@/utils/text';
 
 export const ExamQuestionImportScreen = ({
   navigation,
@@ -43,6 +44,7 @@ export const ExamQuestionImportScreen = ({
       });
     }
     updateQuestions(draftId, existing => [...existing, ...questions]);
+    if (result?.title && !paperDraft.title.trim()) updateDraft(draftId, { title: result.title });
     allowLeave();
     navigation.goBack();
   };
@@ -62,7 +64,7 @@ export const ExamQuestionImportScreen = ({
       <Screen
         variant="modal"
         title={t('import.reviewHeading')}
-        subtitle={t('questionCount', { count: questions.length })}
+        subtitle={joinDetails(t('questionCount', { count: questions.length }), result.title)}
         footer={
           <>
             <Button variant="secondary" label={t('common:back')} onPress={returnToSource} />

@@ -11,6 +11,7 @@ import { RoomOverviewScreen } from './RoomOverviewScreen';
 import { StudentAssessmentScreen } from './StudentAssessmentScreen';
 import { StudentReportCardScreen } from './StudentReportCardScreen';
 
+const MASTERY_ROUTE = 'GET /reports/students/:studentId/mastery';
 const ROOM_ROUTE = '/reports/terms/:termId/homerooms/:homeroomId';
 
 const overview = {
@@ -32,7 +33,7 @@ const routes = {
   'GET /reports/directory': { term, homerooms: [], levels: [], classes: [] },
   'GET /reports/students': buildPage([]),
   'GET /reports/students/:studentId': reportCard,
-  'GET /reports/students/:studentId/mastery': { strands: [], lessons: [] },
+  [MASTERY_ROUTE]: { terms: [], allTerms: { strands: [], lessons: [] } },
   [`GET ${ROOM_ROUTE}`]: overview,
   [`GET ${ROOM_ROUTE}/assessments`]: {
     term,
@@ -53,6 +54,33 @@ test('a primary student sees both terms and the year’s grade', async () => {
 
   expect(await screen.findByText(/Term 1: 70 · Term 2: 89/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Grade 4')).toBeOnTheScreen();
+});
+
+test('mastery is requested without waiting for the card', async () => {
+  const pendingCard = { 'GET /reports/students/:studentId': () => new Promise(() => undefined) };
+  const loadMastery = jest.fn(() => routes[MASTERY_ROUTE]);
+
+  await renderScreen(ReportHomeScreen, {
+    routes: { ...pendingCard, [MASTERY_ROUTE]: loadMastery },
+  });
+
+  await waitFor(() => expect(loadMastery).toHaveBeenCalled());
+});
+
+test('the card shows the mastery of the selected term', async () => {
+  const strand = { strandCode: 'ค 2', strandTh: '', strandEn: 'Geometry', standing: 'neutral' };
+  const buildPeriod = (correctCount, questionCount) => ({
+    strands: [{ ...strand, correctCount, questionCount }],
+    lessons: [],
+  });
+  const mastery = {
+    terms: [{ termId: reportCard.terms[0].term.id, ...buildPeriod(3, 5) }],
+    allTerms: buildPeriod(7, 11),
+  };
+
+  await renderScreen(ReportHomeScreen, { routes: { ...routes, [MASTERY_ROUTE]: mastery } });
+
+  expect(await screen.findByText('3/5')).toBeOnTheScreen();
 });
 
 test('a teacher without students is offered to create a class', async () => {
@@ -87,7 +115,6 @@ test('the at-risk tab names the class behind a risk', async () => {
 });
 
 test('the level overview averages the GPAs of its rooms, cut to two decimals', async () => {
-  const homerooms = [homeroom, { ...homeroom, id: buildId(730), roomNumber: 2 }];
   const [row] = overview.students;
   const otherRow = {
     ...row,
@@ -97,11 +124,8 @@ test('the level overview averages the GPAs of its rooms, cut to two decimals', a
   const overviews = [overview, { ...overview, students: [otherRow] }];
   await renderStaffScreen(
     LevelOverviewScreen,
-    { level: 'M2' },
-    {
-      'GET /reports/directory': { term, homerooms, levels: ['M2'], classes: [] },
-      [`GET ${ROOM_ROUTE}`]: () => overviews.shift(),
-    }
+    { term, level: 'M2', homeroomIds: [homeroom.id, buildId(730)] },
+    { [`GET ${ROOM_ROUTE}`]: () => overviews.shift() }
   );
 
   expect(await screen.findByText('2.32')).toBeOnTheScreen();

@@ -45,6 +45,8 @@ class QuestionDraft:
 @dataclass(slots=True)
 class ParsedFile:
     drafts: list[QuestionDraft] = field(default_factory=list)
+    # The lines above the first question, or the rows above the first header.
+    heading_lines: list[SourceLine] = field(default_factory=list)
     # Problems that belong to no draft.
     problems: list[QuestionImportProblem] = field(default_factory=list)
 

@@ -25,8 +25,8 @@ from rabiang.exams.importing.schemas import QuestionImportProblemCode as Problem
 
 # A shorter line did not reach the margin, so the line after it is not its continuation.
 MIN_WRAPPED_LINE_LENGTH = 50
-# A longer line above the first question is more likely a passage than a title.
-MAX_TITLE_LENGTH = 200
+# A longer line above the first question is more likely a passage than a heading.
+MAX_HEADING_LENGTH = 200
 MAX_CHOICE_LINE_COUNT = 16
 
 WORDED_NUMBER = re.compile(
@@ -216,6 +216,8 @@ class PaperParser:
         self.end_question()
         stray_lines, passage = split_off_passage(self.pending_lines)
         self.report_stray_lines(stray_lines)
+        if not self.questions:
+            self.parsed_file.heading_lines += stray_lines
         self.passage = passage or self.passage
         numbers = self.passage.question_numbers if self.passage else None
         if self.passage and (numbers is None or (question.number or numbers.start) in numbers):
@@ -258,7 +260,7 @@ class PaperParser:
         for line in lines:
             starts_section = SECTION_HEADING.match(line.text) is not None
             is_heading = is_heading or starts_section
-            is_expected = starts_section or (is_heading and len(line.text) <= MAX_TITLE_LENGTH)
+            is_expected = starts_section or (is_heading and len(line.text) <= MAX_HEADING_LENGTH)
             if not line.text:
                 is_reported = False
             elif not is_reported and not is_expected and any(map(str.isalnum, line.text)):

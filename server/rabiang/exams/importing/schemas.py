@@ -52,5 +52,6 @@ class ImportedQuestion(ApiModel):
 
 
 class QuestionImportPreview(ApiModel):
+    title: str | None = Field(description="The title above the first question, if there is one")
     questions: list[ImportedQuestion]
     errors: list[QuestionImportProblem]

@@ -8,6 +8,7 @@ from rabiang.exams.importing.keys import resolve_key
 from rabiang.exams.importing.schemas import ImportedQuestion, QuestionImportPreview
 from rabiang.exams.importing.schemas import QuestionImportProblemCode as ProblemCode
 from rabiang.exams.importing.source_text import convert_to_source_text
+from rabiang.exams.importing.titles import find_title
 
 UNDERLINE_REFERENCE = re.compile(r"ขีดเส้นใต้|underlined", re.IGNORECASE)
 
@@ -88,4 +89,5 @@ def build_import_preview(content: bytes, file_name: str) -> QuestionImportPrevie
         for problem in draft.problems
     ]
     problems.sort(key=lambda problem: problem.line_number)
-    return QuestionImportPreview(questions=questions, errors=problems)
+    title = find_title(parsed_file.heading_lines)
+    return QuestionImportPreview(title=title, questions=questions, errors=problems)

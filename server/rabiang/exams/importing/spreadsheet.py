@@ -102,6 +102,8 @@ def read_sheet(parsed_file: ParsedFile, rows: list[TableRow]) -> None:
             # A row that holds only its number is an unused row of a template.
             elif not draft.line.text.strip().isdigit():
                 parsed_file.report_problem(ProblemCode.UNRECOGNISED_TEXT, draft.line)
+        elif not parsed_file.drafts:
+            parsed_file.heading_lines.append(build_line(row))
     if header is None:
         parsed_file.report_problem(ProblemCode.MISSING_HEADER, build_line(rows[0]))
 
