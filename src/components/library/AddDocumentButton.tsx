@@ -5,7 +5,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ActionSheet, FloatingButton } from '@/components/ui';
-import { useLibraryCategoriesQuery } from '@/hooks/library/useLibraryQueries';
 import { zLibraryDocumentKind } from '@/services/api/generated/zod.gen';
 
 import { DOCUMENT_KIND_STYLES } from './DocumentRow';
@@ -14,8 +13,6 @@ export const AddDocumentButton = ({ categoryId }: { categoryId?: string }) => {
   const { t } = useTranslation('library');
   const navigation = useNavigation();
   const [isOpen, setIsOpen] = useState(false);
-  const categories = useLibraryCategoriesQuery().data ?? [];
-  const onlyCategoryId = categories.length === 1 ? categories[0]?.id : undefined;
 
   return (
     <>
@@ -29,11 +26,7 @@ export const AddDocumentButton = ({ categoryId }: { categoryId?: string }) => {
             label: t(`addTitles.${kind}`),
             description: t(`addHints.${kind}`),
             icon: DOCUMENT_KIND_STYLES[kind].icon,
-            onPress: () =>
-              navigation.navigate('LibraryDocumentForm', {
-                kind,
-                categoryId: categoryId ?? onlyCategoryId,
-              }),
+            onPress: () => navigation.navigate('LibraryDocumentForm', { kind, categoryId }),
           })),
           !categoryId && {
             label: t('category.add'),

@@ -1,7 +1,7 @@
 import { useNavigation, StackActions } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
+import { t } from 'i18next';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { useApiMutation } from '@/hooks/api/useApiMutation';
@@ -24,7 +24,7 @@ import { fromTrimmedText } from '@/utils/validation';
 const { shape } = zLibraryDocumentCreate;
 const formSchema = z.object({
   title: fromTrimmedText(shape.title),
-  categoryId: z.string().min(1),
+  categoryId: z.string().min(1, { error: () => t('library:form.categoryRequired') }),
   body: shape.body.unwrap().unwrap(),
   // The upload holds this value. It is a field so that the server's errors reach it.
   fileId: z.null(),
@@ -42,7 +42,6 @@ export const useLibraryDocumentForm = ({
   categoryId = '',
   document,
 }: LibraryDocumentFormOptions) => {
-  const { t } = useTranslation(['library', 'portal']);
   const navigation = useNavigation();
   const queryClient = useQueryClient();
   const { orgId } = useMembership();
@@ -75,8 +74,8 @@ export const useLibraryDocumentForm = ({
   const offerOverwrite = async (message: string, revision: number) => {
     const isConfirmed = await askConfirmation({
       title: message,
-      message: t('conflict.message'),
-      confirmLabel: t('conflict.confirm'),
+      message: t('library:conflict.message'),
+      confirmLabel: t('library:conflict.confirm'),
       isDestructive: true,
     });
     if (isConfirmed) await submitRevision(revision);

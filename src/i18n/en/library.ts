@@ -28,6 +28,7 @@ export const library = {
   form: {
     title: 'Title',
     category: 'Category',
+    categoryRequired: 'Choose a category',
     file: 'PDF file, up to 100 MB',
     body: 'Article',
   },

@@ -30,6 +30,7 @@ export const library: typeof english = {
   form: {
     title: 'ชื่อเรื่อง',
     category: 'หมวด',
+    categoryRequired: 'เลือกหมวดของเอกสาร',
     file: 'ไฟล์ PDF ไม่เกิน 100 MB',
     body: 'เนื้อหา',
   },

@@ -115,3 +115,16 @@ test('a category name that is taken keeps what was typed', async () => {
   expect(await screen.findByText('There’s already a category with this name')).toBeOnTheScreen();
   expect(screen.getByDisplayValue('Manuals')).toBeOnTheScreen();
 });
+
+test('a document without a category asks for a choice', async () => {
+  const categories = [category, { ...category, id: buildId(812), name: 'Rules' }];
+  await renderLibrary(
+    LibraryDocumentFormScreen,
+    { kind: 'pdf' },
+    { 'GET /library/categories': categories }
+  );
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Save' }));
+
+  expect(await screen.findByText('Choose a category')).toBeOnTheScreen();
+});
