@@ -10,7 +10,8 @@ import { createMathsClass, setExam } from '../support/exams';
 
 const FINISHED_EXAM = 'สอบย่อย: พีทาโกรัส';
 const OPEN_EXAM = 'สอบท้ายหน่วย: พีทาโกรัส';
-const PASTED_PAPER = `1. คำในข้อใดเป็นคำสมาส
+const PASTED_PAPER = `แบบทดสอบกลางภาค ภาษาไทย ม.2
+1. คำในข้อใดเป็นคำสมาส
 ก. ผลไม้  ข. ราชการ  ค. แม่น้ำ  ง. รถไฟ
 3. คำว่า “สามัคคี” มาจากภาษาใด
 ก. บาลี  ข. เขมร  ค. จีน  ง. อังกฤษ
@@ -69,7 +70,7 @@ test('teacher', async ({ openApp, signInDemo, capture, text: { exams, common } }
   await pressButton(page, common.more);
   await capture(page, 'menu');
   await pressButton(page, exams.form.editHeading);
-  await page.getByRole('button', { name: exams.form.gradePart }).scrollIntoViewIfNeeded();
+  await page.getByRole('button', { name: exams.form.releaseRule }).scrollIntoViewIfNeeded();
   await capture(page, 'settings');
 });
 

@@ -1,17 +1,28 @@
 import { z } from 'zod';
 
 import { useValidatedForm } from '@/hooks/forms/useValidatedForm';
-import type { ClassExamDetail } from '@/services/api/generated/types.gen';
+import type { ClassExamDetail, GradePart } from '@/services/api/generated/types.gen';
 import { zClassExamSettings } from '@/services/api/generated/zod.gen';
+import { findGradePartInTitle } from '@/utils/gradeParts';
 import { fromNumberText, fromTrimmedText } from '@/utils/validation';
 
 const { shape } = zClassExamSettings;
-const formSchema = z.object({
-  ...shape,
-  title: fromTrimmedText(shape.title),
-  durationMinutes: fromNumberText(shape.durationMinutes),
-  attemptLimit: fromNumberText(shape.attemptLimit.unwrap().unwrap()),
-});
+
+/** `gradePart` is undefined until the teacher chooses one, and follows `title` until then. */
+export const resolveGradePart = (title: string, gradePart: GradePart | null | undefined) =>
+  gradePart === undefined ? findGradePartInTitle(title) : gradePart;
+
+const formSchema = z
+  .object({
+    ...shape,
+    title: fromTrimmedText(shape.title),
+    durationMinutes: fromNumberText(shape.durationMinutes),
+    attemptLimit: fromNumberText(shape.attemptLimit.unwrap().unwrap()),
+  })
+  .transform(settings => ({
+    ...settings,
+    gradePart: resolveGradePart(settings.title, settings.gradePart),
+  }));
 
 const NEW_EXAM = {
   title: '',
@@ -23,7 +34,7 @@ const NEW_EXAM = {
   attemptLimit: 1,
   shufflesQuestions: true,
   shufflesChoices: true,
-  gradePart: null,
+  gradePart: undefined,
   releaseRule: 'afterClose',
 } as const;
 

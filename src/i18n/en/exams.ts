@@ -259,8 +259,11 @@ export const exams = {
       afterClose: 'After everyone’s time is up',
       manual: 'When I release them',
     },
-    gradePart: 'Gradebook part',
-    gradePartByDate: 'By the exam’s date',
+    gradePart: 'Counts towards',
+    gradePartByDate: 'Coursework, by its date',
+    gradePartByDateHint:
+      'Before midterm in the first half of the term, and After midterm in the second',
+    gradePartFromTitle: 'Suggested by the exam’s title',
   },
   source: {
     label: 'Paper',

@@ -257,8 +257,10 @@ export const exams: typeof english = {
       afterClose: 'เมื่อทุกคนหมดเวลาสอบ',
       manual: 'เมื่อฉันกดประกาศผล',
     },
-    gradePart: 'ช่วงคะแนน',
-    gradePartByDate: 'ตามวันที่สอบ',
+    gradePart: 'นับเป็นคะแนนช่วง',
+    gradePartByDate: 'คะแนนเก็บ ตามวันที่สอบ',
+    gradePartByDateHint: 'สอบครึ่งแรกของภาคเรียนนับเป็นก่อนกลางภาค ครึ่งหลังนับเป็นหลังกลางภาค',
+    gradePartFromTitle: 'เลือกให้ตามชื่อการสอบ เปลี่ยนได้',
   },
   source: {
     label: 'ชุดข้อสอบ',

@@ -5,7 +5,6 @@ import {
   Card,
   Column,
   FormDateTimeField,
-  FormSelectField,
   FormTextField,
   Row,
   RowGroup,
@@ -14,13 +13,15 @@ import {
   SwitchRow,
 } from '@/components/ui';
 import type { ExamSettingsForm } from '@/hooks/exams/useExamSettingsForm';
-import { zExamReleaseRule, zGradePart } from '@/services/api/generated/zod.gen';
+import { zExamReleaseRule } from '@/services/api/generated/zod.gen';
 import { parseTypedNumber } from '@/utils/text';
+
+import { GradePartField } from './GradePartField';
 
 const SHUFFLE_FIELDS = ['shufflesQuestions', 'shufflesChoices'] as const;
 
 export const ExamSettingsFields = ({ form: { control } }: { form: ExamSettingsForm }) => {
-  const { t } = useTranslation(['exams', 'common']);
+  const { t } = useTranslation('exams');
   const closesAt = useWatch({ control, name: 'closesAt' });
   const [chosenRule, attemptLimit] = useWatch({ control, name: ['releaseRule', 'attemptLimit'] });
   const releaseRule = !closesAt && chosenRule === 'afterClose' ? 'onFinish' : chosenRule;
@@ -28,15 +29,12 @@ export const ExamSettingsFields = ({ form: { control } }: { form: ExamSettingsFo
   const releaseOptions = zExamReleaseRule.options
     .filter(rule => closesAt || rule !== 'afterClose')
     .map(value => ({ value, label: t(`form.releaseRules.${value}`) }));
-  const gradePartOptions = [
-    { value: null, label: t('form.gradePartByDate') },
-    ...zGradePart.options.map(value => ({ value, label: t(`common:gradeParts.${value}`) })),
-  ];
 
   return (
     <>
       <Card>
         <FormTextField control={control} name="title" label={t('form.title')} />
+        <GradePartField control={control} />
         <FormTextField control={control} name="unit" label={t('form.unit')} />
         <FormTextField
           control={control}
@@ -106,12 +104,6 @@ export const ExamSettingsFields = ({ form: { control } }: { form: ExamSettingsFo
               onChange={field.onChange}
             />
           )}
-        />
-        <FormSelectField
-          control={control}
-          name="gradePart"
-          label={t('form.gradePart')}
-          options={gradePartOptions}
         />
       </Card>
     </>

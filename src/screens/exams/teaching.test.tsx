@@ -1,0 +1,89 @@
+import { pressButton } from '@test/actions';
+import { classExam, examAnalysis } from '@test/fixtures/exams';
+import { buildId, buildPage } from '@test/fixtures/organisations';
+import { renderScreen } from '@test/renderScreen';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { ClassExamCreateScreen } from './ClassExamCreateScreen';
+import { ClassExamEditScreen } from './ClassExamEditScreen';
+import { ClassExamScreen } from './ClassExamScreen';
+
+const examParams = { classExamId: classExam.id };
+const teacherExam = { ...classExam, allowedActions: ['viewResults', 'edit'] };
+const paperSummary = {
+  id: buildId(8),
+  questionCount: 1,
+  isComplete: true,
+  updatedAt: classExam.opensAt,
+};
+
+test.each([
+  ['Results', '0 to 9: 1 student'],
+  ['Questions', 'Key A · p 0.50 · r 1.00'],
+])('the %s tab shows the analysis', async (name, expected) => {
+  const routes = {
+    'GET /class-exams/:id': teacherExam,
+    'GET /class-exams/:id/progress': { questionCount: 1, takers: [] },
+    'GET /class-exams/:id/analysis': examAnalysis,
+  };
+  await renderScreen(ClassExamScreen, { params: examParams, routes });
+
+  fireEvent.press(await screen.findByRole('tab', { name }));
+
+  await waitFor(() =>
+    expect(screen.queryByLabelText(expected) ?? screen.queryByText(expected)).toBeOnTheScreen()
+  );
+});
+
+test('an exam cannot be set without a paper', async () => {
+  const routes = { 'GET /exam-papers': buildPage([]), 'GET /classes': buildPage([]) };
+  await renderScreen(ClassExamCreateScreen, { params: { classId: classExam.classId }, routes });
+
+  await pressButton('Set exam');
+
+  expect(await screen.findByText('Choose a paper, or write a new one')).toBeOnTheScreen();
+});
+
+const renderMidtermForm = async () => {
+  const paper = { ...paperSummary, title: 'Maths midterm' };
+  const routes = {
+    'GET /exam-papers': buildPage([paper]),
+    'GET /classes': buildPage([]),
+    'POST /class-exams': [],
+  };
+  const params = { classId: classExam.classId };
+  const { calls } = await renderScreen(ClassExamCreateScreen, { params, routes });
+  await pressButton(/^Paper:/);
+  await pressButton(/^Maths midterm/);
+  return () => calls.find(call => call.route === 'POST /class-exams')?.body;
+};
+
+test('an exam titled midterm counts towards the midterm', async () => {
+  const getSentExam = await renderMidtermForm();
+
+  await pressButton('Set exam');
+
+  await waitFor(() => expect(getSentExam()).toMatchObject({ gradePart: 'midterm' }));
+});
+
+test('the teacher’s choice of part overrides the title', async () => {
+  const getSentExam = await renderMidtermForm();
+
+  await pressButton('Counts towards: Midterm');
+  fireEvent.press(await screen.findByRole('radio', { name: 'Coursework, by its date' }));
+  await pressButton('Set exam');
+
+  await waitFor(() => expect(getSentExam()).toMatchObject({ gradePart: null }));
+});
+
+test('a duration of zero is refused at its field', async () => {
+  await renderScreen(ClassExamEditScreen, {
+    params: examParams,
+    routes: { 'GET /class-exams/:id': teacherExam },
+  });
+
+  fireEvent.changeText(await screen.findByLabelText('Duration (minutes)'), '0');
+  await pressButton('Save');
+
+  expect(await screen.findByText('Enter 1 or more')).toBeOnTheScreen();
+});
