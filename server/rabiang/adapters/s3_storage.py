@@ -94,10 +94,12 @@ class S3FileStorage:
             # Each part in flight is a 5 MB buffer.
             await self.store.put_async(get_relative_path(key), source, max_concurrency=1)
 
-    async def read_file(self, key: str) -> bytes:
+    async def read_range(self, key: str, byte_range: range) -> bytes:
         with convert_store_errors():
-            result = await self.store.get_async(get_relative_path(key))
-            return bytes(await result.bytes_async())
+            content = await self.store.get_range_async(
+                get_relative_path(key), start=byte_range.start, end=byte_range.stop
+            )
+            return bytes(content)
 
     async def delete_file(self, key: str) -> None:
         with convert_store_errors():

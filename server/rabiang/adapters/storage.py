@@ -12,7 +12,8 @@ from fastapi.responses import FileResponse
 class FileStorage(Protocol):
     async def save_file(self, key: str, source: BinaryIO) -> None: ...
 
-    async def read_file(self, key: str) -> bytes: ...
+    async def read_range(self, key: str, byte_range: range) -> bytes:
+        """`byte_range` must be a non-empty range within the file."""
 
     async def delete_file(self, key: str) -> None: ...
 
@@ -48,8 +49,13 @@ class DiskFileStorage:
     async def save_file(self, key: str, source: BinaryIO) -> None:
         await asyncio.to_thread(self.write_atomically, key, source)
 
-    async def read_file(self, key: str) -> bytes:
-        return await asyncio.to_thread(self.get_path(key).read_bytes)
+    def read_from_disk(self, key: str, byte_range: range) -> bytes:
+        with self.get_path(key).open("rb") as file:
+            file.seek(byte_range.start)
+            return file.read(len(byte_range))
+
+    async def read_range(self, key: str, byte_range: range) -> bytes:
+        return await asyncio.to_thread(self.read_from_disk, key, byte_range)
 
     async def delete_file(self, key: str) -> None:
         await asyncio.to_thread(self.get_path(key).unlink, missing_ok=True)

@@ -1,5 +1,5 @@
-import asyncio
 import math
+from functools import partial
 from uuid import UUID
 
 from sqlalchemy import or_, select
@@ -76,8 +76,8 @@ async def inspect_video(uow: UnitOfWork, file_id: UUID) -> int | None:
     try:
         if file.mime not in VIDEO_EXTENSIONS_BY_MIME:
             raise UnplayableVideoError(f"mime={file.mime} is not MP4 or QuickTime")
-        content = await uow.runtime.adapters.file_storage.read_file(file.key)
-        return await asyncio.to_thread(read_video_seconds, content)
+        read_range = partial(uow.runtime.adapters.file_storage.read_range, file.key)
+        return await read_video_seconds(read_range, file.size_bytes)
     except UnplayableVideoError as error:
         raise InvalidInputError(
             ContentErrorCode.LESSON_VIDEO_UNPLAYABLE, str(error), field="videoFileId"

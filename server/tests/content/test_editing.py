@@ -1,4 +1,6 @@
+import struct
 from io import BytesIO
+from unittest.mock import AsyncMock
 from uuid import uuid4
 
 import pytest
@@ -105,6 +107,18 @@ async def test_video_length_is_read_from_the_file(editor, student):
     detail = (await student.get(f"/lessons/{video['id']}")).json()
 
     assert (detail["videoSeconds"], detail["durationMin"]) == (SAMPLE_VIDEO_SECONDS, 1)
+
+
+async def test_video_check_skips_the_media_data(editor, runtime, monkeypatch):
+    media_box = struct.pack(">I4s", 1_000_008, b"mdat") + bytes(1_000_000)
+    file = await editor.upload_file("clip.mp4", media_box + SAMPLE_VIDEO_PATH.read_bytes())
+    storage = runtime.adapters.file_storage
+    monkeypatch.setattr(storage, "read_range", AsyncMock(wraps=storage.read_range))
+
+    response = await save_item(editor, {"id": uuid4()}, kind="video", videoFileId=file["id"])
+
+    assert response.status_code == 200
+    assert sum(len(call.args[1]) for call in storage.read_range.call_args_list) < 50_000
 
 
 @pytest.mark.parametrize(

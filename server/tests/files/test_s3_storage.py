@@ -9,8 +9,10 @@ import pytest
 from rabiang.core.unit_of_work import open_unit_of_work
 from rabiang.files.limits import MEGABYTE
 from rabiang.files.service import delete_files
+from rabiang.organisations.models import Role
 from rabiang.production import create_file_storage
 from tests.support.adapters import create_test_settings
+from tests.support.content import SAMPLE_VIDEO_SECONDS, create_video_lesson
 from tests.support.processes import require_programs, reserve_port
 from tests.support.seaweedfs import SeaweedProcess
 
@@ -74,10 +76,19 @@ async def test_head_request_gives_the_size(student):
     assert (await student.root.head(file["url"])).headers["content-length"] == "10"
 
 
-async def test_saved_bytes_can_be_read_whole(runtime):
-    await runtime.adapters.file_storage.save_file("key", BytesIO(b"content"))
+async def test_range_of_saved_bytes_can_be_read(runtime):
+    await runtime.adapters.file_storage.save_file("key", BytesIO(b"0123456789"))
 
-    assert await runtime.adapters.file_storage.read_file("key") == b"content"
+    assert await runtime.adapters.file_storage.read_range("key", range(2, 5)) == b"234"
+
+
+async def test_video_length_is_read_from_the_bucket(school):
+    editor = await school.add_member(Role.EDITOR)
+    video = await create_video_lesson(editor)
+
+    detail = (await editor.get(f"/lessons/{video['id']}")).json()
+
+    assert detail["videoSeconds"] == SAMPLE_VIDEO_SECONDS
 
 
 async def test_deleted_file_leaves_the_bucket(student, runtime, seaweed):
