@@ -1,7 +1,14 @@
+from uuid import uuid4
+
+from sqlalchemy import delete
+
+from rabiang.core.unit_of_work import open_unit_of_work
+from rabiang.gradebook.models import TermResult
 from tests.support.assignments import create_assignment, submit_work
-from tests.support.classes import save_roll_call
+from tests.support.chat import send_message
+from tests.support.classes import create_announcement, save_roll_call
 from tests.support.exams import create_class_exam, start_attempt
-from tests.support.gradebook import GradebookClient
+from tests.support.gradebook import GradebookClient, publish_scores
 
 
 def delete_class(member, school_class):
@@ -41,5 +48,50 @@ async def test_term_score_keeps_the_class(teacher, student, school_class):
 
 async def test_roll_call_keeps_the_class(teacher, school_class):
     await save_roll_call(teacher, school_class)
+
+    assert (await delete_class(teacher, school_class)).json()["code"] == "class_has_records"
+
+
+async def test_comment_keeps_the_class(teacher, student, school_class):
+    announcement = await create_announcement(teacher, school_class)
+    comment = {"id": str(uuid4()), "text": "รับทราบครับ"}
+    await student.post(f"/announcements/{announcement['id']}/comments", json=comment)
+
+    assert (await delete_class(teacher, school_class)).json()["code"] == "class_has_records"
+
+
+async def test_chat_message_keeps_the_class(teacher, school_class, connect_socket):
+    conversation = (await teacher.put(f"/classes/{school_class['id']}/conversation")).json()
+    await send_message(await connect_socket(teacher), conversation["id"])
+
+    assert (await delete_class(teacher, school_class)).json()["code"] == "class_has_records"
+
+
+async def test_class_with_an_empty_chat_is_deleted(teacher, school_class):
+    (await teacher.put(f"/classes/{school_class['id']}/conversation")).raise_for_status()
+
+    assert (await delete_class(teacher, school_class)).status_code == 204
+
+
+async def test_column_score_keeps_the_class(teacher, student, school_class):
+    gradebook = GradebookClient(teacher, school_class)
+    await gradebook.save_scores(await gradebook.add_column(), {student: 7})
+
+    assert (await delete_class(teacher, school_class)).json()["code"] == "class_has_records"
+
+
+async def test_published_entry_keeps_the_class(teacher, student, runtime):
+    gradebook = await publish_scores(teacher, {student: 70})
+    # The term score would keep the class by itself.
+    async with open_unit_of_work(runtime) as uow:
+        await uow.session.execute(delete(TermResult))
+
+    response = await delete_class(teacher, gradebook.school_class)
+
+    assert response.json()["code"] == "class_has_records"
+
+
+async def test_live_lesson_keeps_the_class(teacher, school_class):
+    await teacher.post(f"/classes/{school_class['id']}/live-lesson")
 
     assert (await delete_class(teacher, school_class)).json()["code"] == "class_has_records"
