@@ -113,6 +113,21 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_class_members_user_id"), "class_members", ["user_id"], unique=False)
     op.create_table(
+        "class_member_removals",
+        sa.Column("class_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["class_id"],
+            ["classes.id"],
+            name=op.f("fk_class_member_removals_class_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_class_member_removals_user_id")
+        ),
+        sa.PrimaryKeyConstraint("class_id", "user_id", name=op.f("pk_class_member_removals")),
+    )
+    op.create_table(
         "class_resources",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("class_id", sa.Uuid(), nullable=False),
@@ -206,6 +221,7 @@ def downgrade() -> None:
     op.drop_table("announcement_comments")
     op.drop_table("roll_calls")
     op.drop_table("class_resources")
+    op.drop_table("class_member_removals")
     op.drop_table("class_members")
     op.drop_table("announcements")
     op.drop_table("classes")

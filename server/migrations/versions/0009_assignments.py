@@ -7,6 +7,48 @@ from sqlalchemy.dialects import postgresql
 revision = "0009"
 down_revision = "0008"
 
+# OLD is null for an insert, and NEW is null for a delete.
+CREATE_TOTALS_FUNCTION = """
+    CREATE FUNCTION update_submission_totals() RETURNS trigger LANGUAGE plpgsql AS $$
+    BEGIN
+        IF OLD.status <> 'unsubmitted' THEN
+            UPDATE submission_totals SET
+                submitted_count = submitted_count - (OLD.status = 'submitted')::int,
+                graded_count = graded_count - (OLD.status = 'graded')::int,
+                returned_count = returned_count - (OLD.status = 'returned')::int,
+                excused_count = excused_count - (OLD.status = 'excused')::int,
+                score_sum = score_sum - coalesce(OLD.score, 0)
+            WHERE assignment_id = OLD.assignment_id;
+        END IF;
+        IF NEW.status <> 'unsubmitted' THEN
+            INSERT INTO submission_totals AS totals (
+                assignment_id, submitted_count, graded_count, returned_count, excused_count,
+                score_sum
+            )
+            VALUES (
+                NEW.assignment_id,
+                (NEW.status = 'submitted')::int,
+                (NEW.status = 'graded')::int,
+                (NEW.status = 'returned')::int,
+                (NEW.status = 'excused')::int,
+                coalesce(NEW.score, 0)
+            )
+            ON CONFLICT (assignment_id) DO UPDATE SET
+                submitted_count = totals.submitted_count + excluded.submitted_count,
+                graded_count = totals.graded_count + excluded.graded_count,
+                returned_count = totals.returned_count + excluded.returned_count,
+                excused_count = totals.excused_count + excluded.excused_count,
+                score_sum = totals.score_sum + excluded.score_sum;
+        END IF;
+        RETURN NULL;
+    END $$
+"""
+CREATE_TOTALS_TRIGGER = """
+    CREATE TRIGGER update_submission_totals
+    AFTER INSERT OR DELETE OR UPDATE OF assignment_id, status, score ON submissions
+    FOR EACH ROW EXECUTE FUNCTION update_submission_totals()
+"""
+
 
 def upgrade() -> None:
     op.create_table(
@@ -62,6 +104,7 @@ def upgrade() -> None:
         "assignments",
         ["class_id", "due_at", "id"],
         unique=False,
+        postgresql_include=["posted_at"],
     )
     op.create_index(
         op.f("ix_assignments_class_id_posted_at_id"),
@@ -162,7 +205,38 @@ def upgrade() -> None:
         unique=False,
         postgresql_where=sa.text("remind_at IS NOT NULL"),
     )
-    op.create_index(op.f("ix_submissions_student_id"), "submissions", ["student_id"], unique=False)
+    op.create_index(
+        op.f("ix_submissions_student_id"),
+        "submissions",
+        ["student_id"],
+        unique=False,
+        postgresql_where=sa.text("extended_due_at IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_submissions_student_id_assignment_id"),
+        "submissions",
+        ["student_id", "assignment_id"],
+        unique=False,
+        postgresql_include=["status"],
+    )
+    op.create_table(
+        "submission_totals",
+        sa.Column("assignment_id", sa.Uuid(), nullable=False),
+        sa.Column("submitted_count", sa.Integer(), nullable=False),
+        sa.Column("graded_count", sa.Integer(), nullable=False),
+        sa.Column("returned_count", sa.Integer(), nullable=False),
+        sa.Column("excused_count", sa.Integer(), nullable=False),
+        sa.Column("score_sum", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["assignment_id"],
+            ["assignments.id"],
+            name=op.f("fk_submission_totals_assignment_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("assignment_id", name=op.f("pk_submission_totals")),
+    )
+    op.execute(CREATE_TOTALS_FUNCTION)
+    op.execute(CREATE_TOTALS_TRIGGER)
     op.create_table(
         "private_comments",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -213,6 +287,8 @@ def upgrade() -> None:
 def downgrade() -> None:
     op.drop_table("submission_versions")
     op.drop_table("private_comments")
+    op.drop_table("submission_totals")
     op.drop_table("submissions")
+    op.execute("DROP FUNCTION update_submission_totals")
     op.drop_table("assignments")
     op.drop_table("saved_comments")

@@ -22,7 +22,7 @@ class SubmissionStatus(StrEnum):
 class Assignment(Base):
     __tablename__ = "assignments"
     __table_args__ = (
-        Index(None, "class_id", "due_at", "id"),
+        Index(None, "class_id", "due_at", "id", postgresql_include=["posted_at"]),
         Index(None, "class_id", "posted_at", "id"),
         Index(None, "class_id", "unit", "created_at", "id", postgresql_include=["posted_at"]),
         Index(None, "group_id", "class_id", unique=True),
@@ -59,17 +59,18 @@ class Submission(Base):
 
     __tablename__ = "submissions"
     __table_args__ = (
-        # The included columns let classwork count a page's work from the index alone.
         UniqueConstraint("assignment_id", "student_id", postgresql_include=["status", "score"]),
         CheckConstraint("score >= 0", name="score_not_negative"),
         CheckConstraint("(status = 'graded') = (score IS NOT NULL)", name="scored_when_graded"),
+        Index(None, "student_id", "assignment_id", postgresql_include=["status"]),
+        Index(None, "student_id", postgresql_where=text("extended_due_at IS NOT NULL")),
         Index(None, "assignment_id", postgresql_where=text("status = 'submitted'")),
         Index(None, "remind_at", postgresql_where=text("remind_at IS NOT NULL")),
     )
 
     id: Mapped[PrimaryKey]
     assignment_id: Mapped[UUID] = mapped_column(ForeignKey(Assignment.id, ondelete="CASCADE"))
-    student_id: Mapped[UUID] = mapped_column(ForeignKey(User.id), index=True)
+    student_id: Mapped[UUID] = mapped_column(ForeignKey(User.id))
     status: Mapped[SubmissionStatus]
     # Grows with each change to the work or its score, so that a stale write can be refused.
     revision: Mapped[int] = mapped_column(default=0)
@@ -83,6 +84,26 @@ class Submission(Base):
     # When a sweep will send the due-soon notification for `extended_due_at`.
     remind_at: Mapped[datetime | None]
     has_open_question: Mapped[bool] = mapped_column(default=False)
+
+
+class SubmissionTotals(Base):
+    """Totals of all of an assignment's `Submission` rows, including those of former students.
+
+    Only the `update_submission_totals` trigger writes it. No row means that every total is 0.
+    A change of a submission's status or score locks this row until the commit, so a transaction
+    must lock all of its submissions before it changes the first.
+    """
+
+    __tablename__ = "submission_totals"
+
+    assignment_id: Mapped[UUID] = mapped_column(
+        ForeignKey(Assignment.id, ondelete="CASCADE"), primary_key=True
+    )
+    submitted_count: Mapped[int]
+    graded_count: Mapped[int]
+    returned_count: Mapped[int]
+    excused_count: Mapped[int]
+    score_sum: Mapped[int]
 
 
 class SubmissionVersion(Base):

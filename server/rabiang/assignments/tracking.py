@@ -1,8 +1,9 @@
 """Reading where students stand in an assignment."""
 
+from functools import cache
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, bindparam, func, select, true
+from sqlalchemy import ColumnElement, SQLColumnExpression, bindparam, func, select, true
 
 from rabiang.accounts.models import User
 from rabiang.assignments.access import ASSIGNMENT_ID, get_visible_assignment
@@ -32,7 +33,7 @@ from rabiang.classes.roster import (
     build_class_student,
 )
 from rabiang.core.errors import NotFoundError
-from rabiang.core.pagination import Page, PagedStatement
+from rabiang.core.pagination import AnySelect, Page, PagedStatement
 from rabiang.core.unit_of_work import UnitOfWork
 from rabiang.files.service import load_file_refs, pick_file_refs
 from rabiang.organisations.caller import Caller
@@ -56,29 +57,25 @@ SUBMISSION_COLUMNS = (
     CONDITIONS[TrackingFilter.QUESTIONS].label("has_open_question"),
     func.coalesce(Submission.revision, 0).label("revision"),
     func.coalesce(Submission.comment, "").label("comment"),
+    build_work_status(NOW).label("status"),
 )
 
+
+def join_submissions(students: AnySelect, student_id: SQLColumnExpression[UUID]) -> AnySelect:
+    return students.join(Assignment, Assignment.id == ASSIGNMENT_ID).outerjoin(
+        Submission, build_submission_join(student_id)
+    )
+
+
 # These statements are bound by `get_work_parameters`.
-SELECT_ROLL_SUBMISSIONS = (
-    SELECT_ROLL.add_columns(*SUBMISSION_COLUMNS, build_work_status(NOW).label("status"))
-    .join(Assignment, Assignment.id == ASSIGNMENT_ID)
-    .outerjoin(Submission, build_submission_join(User.id))
-)
+SELECT_ROLL_SUBMISSIONS = join_submissions(SELECT_ROLL, User.id).add_columns(*SUBMISSION_COLUMNS)
 SELECT_STUDENT_SUBMISSION = SELECT_ROLL_SUBMISSIONS.where(User.id == STUDENT_ID)
-TRACKING_PAGES = {
-    name: PagedStatement(SELECT_ROLL_SUBMISSIONS.where(condition), ROLL_ORDER)
-    for name, condition in CONDITIONS.items()
-}
 SELECT_QUEUES = {
     name: SELECT_ROLL_SUBMISSIONS.where(condition).with_only_columns(User.id).order_by(*ROLL_ORDER)
     for name, condition in CONDITIONS.items()
 }
 # The class's student ids, joined so that `CONDITIONS` apply.
-SELECT_ROSTER_IDS = (
-    SELECT_MEMBER_IDS[ClassRole.STUDENT]
-    .join(Assignment, Assignment.id == ASSIGNMENT_ID)
-    .outerjoin(Submission, build_submission_join(ClassMember.user_id))
-)
+SELECT_ROSTER_IDS = join_submissions(SELECT_MEMBER_IDS[ClassRole.STUDENT], ClassMember.user_id)
 SELECT_PROGRESS = SELECT_ROSTER_IDS.with_only_columns(
     func.count().label("student_count"),
     func.count().filter(CONDITIONS[TrackingFilter.WAITING]).label("waiting_count"),
@@ -94,6 +91,23 @@ SELECT_VERSIONS = (
     .where(SubmissionVersion.submission_id == bindparam("submission_id"))
     .order_by(SubmissionVersion.revision.desc())
 )
+
+
+@cache
+def build_tracking_pages(tracking_filter: TrackingFilter, has_cursor: bool) -> PagedStatement:
+    """The whole roll is sorted, so `SUBMISSION_COLUMNS` are read only after the page is cut."""
+    roll = SELECT_ROLL
+    if tracking_filter is not TrackingFilter.ALL:
+        roll = join_submissions(roll, User.id).where(CONDITIONS[tracking_filter])
+    roll_pages = PagedStatement(roll, ROLL_ORDER)
+    page = (roll_pages.later_page if has_cursor else roll_pages.first_page).subquery()
+    students = select(*(page.c[column.name] for column in SELECT_ROLL.selected_columns))
+    return PagedStatement(
+        join_submissions(students.select_from(page), page.c.person_id).add_columns(
+            *SUBMISSION_COLUMNS
+        ),
+        [page.c[label.name] for label in roll_pages.labels],
+    )
 
 
 def get_work_parameters(
@@ -128,7 +142,7 @@ async def list_tracked_submissions(
     _, access = await get_visible_assignment(uow, caller, assignment_id)
     access.require_teacher()
     parameters = get_work_parameters(uow, access.school_class, assignment_id)
-    pages = TRACKING_PAGES[query.filter]
+    pages = build_tracking_pages(query.filter, bool(query.cursor))
     rows, next_cursor = await pages.fetch_page(uow.session, query, **parameters)
     items = [
         TrackedSubmission(**row._asdict(), student=build_class_student(caller, row)) for row in rows

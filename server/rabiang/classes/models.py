@@ -56,6 +56,8 @@ class SchoolClass(Base):
 
 
 class ClassMember(Base):
+    """Delete a row only through `remove_member`, which records a `ClassMemberRemoval`."""
+
     __tablename__ = "class_members"
 
     class_id: Mapped[UUID] = mapped_column(
@@ -63,6 +65,17 @@ class ClassMember(Base):
     )
     user_id: Mapped[UUID] = mapped_column(ForeignKey(User.id), primary_key=True, index=True)
     role: Mapped[ClassRole]
+
+
+class ClassMemberRemoval(Base):
+    """Records that a user's `ClassMember` row was deleted. It stays if the user is added again."""
+
+    __tablename__ = "class_member_removals"
+
+    class_id: Mapped[UUID] = mapped_column(
+        ForeignKey(SchoolClass.id, ondelete="CASCADE"), primary_key=True
+    )
+    user_id: Mapped[UUID] = mapped_column(ForeignKey(User.id), primary_key=True)
 
 
 class RollCall(Base):

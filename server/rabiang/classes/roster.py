@@ -9,7 +9,7 @@ from rabiang.accounts.models import User
 from rabiang.classes.access import get_class_access, get_editable_class, lock_class
 from rabiang.classes.attendance import PeriodCounts, count_attended_periods
 from rabiang.classes.errors import ClassErrorCode
-from rabiang.classes.models import ClassMember, ClassRole, SchoolClass
+from rabiang.classes.models import ClassMember, ClassMemberRemoval, ClassRole, SchoolClass
 from rabiang.classes.parameters import CLASS_ID, ORG_ID, STUDENT_ID, TERM_ID, get_class_parameters
 from rabiang.classes.schemas import (
     ClassRoster,
@@ -187,6 +187,14 @@ async def remove_member(uow: UnitOfWork, caller: Caller, class_id: UUID, user_id
         raise ConflictError(
             ClassErrorCode.CLASS_NEEDS_TEACHER, f"user_id={user_id} is the only teacher"
         )
+    removed = (
+        delete(ClassMember)
+        .where(ClassMember.class_id == class_id, ClassMember.user_id == user_id)
+        .returning(ClassMember.class_id, ClassMember.user_id)
+        .cte()
+    )
     await uow.session.execute(
-        delete(ClassMember).where(ClassMember.class_id == class_id, ClassMember.user_id == user_id)
+        insert(ClassMemberRemoval)
+        .from_select(["class_id", "user_id"], select(removed))
+        .on_conflict_do_nothing()
     )

@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import Subquery, func, select, true, tuple_, union_all
+from sqlalchemy import CTE, Subquery, func, select, true, tuple_, union_all
 
 from rabiang.classes.access import get_class_access
 from rabiang.classes.parameters import CLASS_ID
@@ -13,9 +13,10 @@ from rabiang.classwork.paging import (
     ROW_LIMIT,
     bind_first_boundary,
     build_boundary,
+    convert_to_dicts,
     limit_to_page,
 )
-from rabiang.classwork.progress import load_classwork_progress
+from rabiang.classwork.progress import select_with_progress
 from rabiang.classwork.schemas import ClassworkItem
 from rabiang.classwork.sources import STUDENT_SOURCES, TEACHER_SOURCES
 from rabiang.core.pagination import AnySelect, Page, PagedStatement, PageQuery
@@ -59,18 +60,22 @@ def select_unit_work(source: AnySelect, units: Subquery) -> AnySelect:
     return limit_to_page(in_unit, *sort_key, constant_count=2)
 
 
-def build_classwork_pages(sources: Sequence[AnySelect]) -> PagedStatement:
+def select_page(sources: Sequence[AnySelect]) -> CTE:
     units = select_page_units(sources)
     work = union_all(*(select_unit_work(source, units) for source in sources)).lateral("work")
-    return PagedStatement(
-        select(work).join_from(units, work, true()),
-        [units.c.started_at, units.c.unit, work.c.created_at, work.c.id],
-        descending=True,
-    )
+    rows = select(work, units.c.started_at).join_from(units, work, true())
+    sort_key = (units.c.started_at, units.c.unit, work.c.created_at, work.c.id)
+    return rows.order_by(*(column.desc() for column in sort_key)).limit(ROW_LIMIT).cte("page")
 
 
-TEACHER_PAGES = build_classwork_pages(TEACHER_SOURCES)
-STUDENT_PAGES = build_classwork_pages(STUDENT_SOURCES)
+def build_classwork_pages(statement: AnySelect) -> PagedStatement:
+    work = statement.selected_columns
+    sort_key = [work.started_at, work.unit, work.created_at, work.id]
+    return PagedStatement(statement, sort_key, descending=True)
+
+
+TEACHER_PAGES = build_classwork_pages(select_with_progress(select_page(TEACHER_SOURCES)))
+STUDENT_PAGES = build_classwork_pages(select(select_page(STUDENT_SOURCES)))
 UNIT_TIMES = select_unit_times(TEACHER_SOURCES)
 SELECT_UNIT_NAMES = (
     select(UNIT_TIMES.c.unit)
@@ -89,18 +94,15 @@ async def list_classwork(
     rows, next_cursor = await pages.fetch_page(
         uow.session,
         query,
+        org_id=caller.org_id,
         class_id=class_id,
         student_id=caller.user_id,
         now=uow.now,
         **FIRST_BOUNDARY,
     )
-    works = [row._asdict() for row in rows]
-    if access.is_teacher:
-        progress = await load_classwork_progress(uow, access.school_class, [row.id for row in rows])
-        items = [ClassworkItem(**work, progress=progress[work["id"]]) for work in works]
-    else:
-        items = [ClassworkItem(**work, standing=work) for work in works]
-    return Page(items=items, next_cursor=next_cursor)
+    detail_field = "progress" if access.is_teacher else "standing"
+    items = [{**work, detail_field: work} for work in convert_to_dicts(rows)]
+    return Page[ClassworkItem](items=items, next_cursor=next_cursor)
 
 
 async def list_units(uow: UnitOfWork, caller: Caller, class_id: UUID) -> list[str]:

@@ -3,17 +3,19 @@
 PostgreSQL does not push a limit into a union, so it would read and sort all of a class's work.
 """
 
+from collections.abc import Sequence
 from datetime import UTC, datetime
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Integer, SQLColumnExpression, Tuple, bindparam, tuple_
+from sqlalchemy import Integer, SQLColumnExpression, Tuple, bindparam, select, tuple_
 
 from rabiang.classes.parameters import Parameters
-from rabiang.core.pagination import AnySelect
-from rabiang.core.schemas import MAX_YEAR
+from rabiang.core.pagination import AnyRow, AnySelect
+from rabiang.core.schemas import MAX_YEAR, MIN_YEAR
 
 AFTER_ALL_TIMES = datetime(MAX_YEAR + 1, 1, 1, tzinfo=UTC)
+BEFORE_ALL_TIMES = datetime(MIN_YEAR - 1, 1, 1, tzinfo=UTC)
 ANY_ID = UUID(int=0)
 # `PagedStatement` binds this and the `sort_key_<index>` parameters.
 ROW_LIMIT = bindparam("row_limit", type_=Integer)
@@ -33,11 +35,24 @@ def bind_first_boundary(*values: object) -> Parameters:
 
 
 def limit_to_page(
-    source: AnySelect, *sort_key: SQLColumnExpression[Any], constant_count: int = 0
+    source: AnySelect,
+    *sort_key: SQLColumnExpression[Any],
+    constant_count: int = 0,
+    descending: bool = True,
 ) -> AnySelect:
-    """Keep one descending page. The first `constant_count` key columns are equal in all rows."""
+    """Keep one page. The first `constant_count` key columns are equal in all rows."""
+    # A known limit makes a custom plan look cheaper, so PostgreSQL would plan every execution.
+    key, boundary = tuple_(*sort_key), build_boundary(*sort_key)
     return (
-        source.where(tuple_(*sort_key) < build_boundary(*sort_key))
-        .order_by(*(column.desc() for column in sort_key[constant_count:]))
-        .limit(ROW_LIMIT)
+        source.where(key < boundary if descending else key > boundary)
+        .order_by(
+            *(column.desc() if descending else column for column in sort_key[constant_count:])
+        )
+        .limit(select(ROW_LIMIT).scalar_subquery())
     )
+
+
+def convert_to_dicts(rows: Sequence[AnyRow]) -> list[dict[str, Any]]:
+    """Faster than `Row._asdict`, which looks up each column of each row by name."""
+    names = rows[0]._fields if rows else ()
+    return [dict(zip(names, row, strict=True)) for row in rows]

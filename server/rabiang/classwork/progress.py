@@ -1,91 +1,130 @@
-"""How far a class has come in each piece of work."""
+"""How far a class has come in each piece of work. Only its current students count."""
 
-from uuid import UUID
+from sqlalchemy import (
+    CTE,
+    ColumnElement,
+    Double,
+    Numeric,
+    SQLColumnExpression,
+    any_,
+    cast,
+    func,
+    literal_column,
+    select,
+    union_all,
+)
 
-from sqlalchemy import ARRAY, Uuid, any_, bindparam, func, literal, select, union_all
-
-from rabiang.assignments.models import Submission, SubmissionStatus
-from rabiang.assignments.status import IS_SETTLED
-from rabiang.classes.models import ClassRole, SchoolClass
-from rabiang.classes.parameters import get_class_parameters
+from rabiang.assignments.models import Submission, SubmissionStatus, SubmissionTotals
+from rabiang.classes.models import ClassMember, ClassMemberRemoval, ClassRole
+from rabiang.classes.parameters import CLASS_ID
 from rabiang.classes.roster import SELECT_MEMBER_IDS
-from rabiang.classwork.schemas import ClassworkProgress
 from rabiang.classwork.sources import NULL_INTEGER
 from rabiang.content.models import ContentProgress, LessonAssignment
-from rabiang.core.unit_of_work import UnitOfWork
+from rabiang.core.pagination import AnySelect
 from rabiang.exams.models import ExamAttempt
 
-WORK_IDS = any_(bindparam("work_ids", type_=ARRAY(Uuid)))
+ZERO: ColumnElement[int] = literal_column("0")
 ROSTER = SELECT_MEMBER_IDS[ClassRole.STUDENT].cte("roster")
 ROSTER_IDS = select(ROSTER.c.user_id)
-STUDENT_COUNT = select(func.count()).select_from(ROSTER)
-
-ASSIGNMENT_COUNTS = (
-    select(
-        Submission.assignment_id.label("work_id"),
-        func.count().filter(IS_SETTLED).label("done"),
-        func.count().filter(Submission.status == SubmissionStatus.SUBMITTED).label("waiting"),
-        func.count().filter(Submission.status == SubmissionStatus.RETURNED).label("returned"),
-        func.round(func.avg(Submission.score), 1).label("average_score"),
+STUDENT_COUNT = select(func.count()).select_from(ROSTER).correlate(None).scalar_subquery()
+# Everyone who may have a submission in the class without being on its roster.
+FORMER_STUDENT_IDS = union_all(
+    *(
+        select(model.user_id).where(model.class_id == CLASS_ID, model.user_id.not_in(ROSTER_IDS))
+        for model in (ClassMember, ClassMemberRemoval)
     )
-    .where(Submission.assignment_id == WORK_IDS, Submission.student_id.in_(ROSTER_IDS))
-    .group_by(Submission.assignment_id)
 )
-BEST_ATTEMPTS = (
-    select(ExamAttempt.class_exam_id, func.max(ExamAttempt.score).label("score"))
-    .where(
-        ExamAttempt.class_exam_id == WORK_IDS,
-        ExamAttempt.finished_at.is_not(None),
-        ExamAttempt.student_id.in_(ROSTER_IDS),
-    )
-    .group_by(ExamAttempt.class_exam_id, ExamAttempt.student_id)
-    .subquery()
-)
-EXAM_COUNTS = select(
-    BEST_ATTEMPTS.c.class_exam_id,
-    func.count(),
-    literal(0),
-    literal(0),
-    func.round(func.avg(BEST_ATTEMPTS.c.score), 1),
-).group_by(BEST_ATTEMPTS.c.class_exam_id)
-LESSON_COUNTS = (
-    select(LessonAssignment.id, func.count(), literal(0), literal(0), NULL_INTEGER)
-    .join(ContentProgress, ContentProgress.item_id == LessonAssignment.item_id)
-    .where(
-        LessonAssignment.id == WORK_IDS,
-        ContentProgress.finished_at.is_not(None),
-        ContentProgress.user_id.in_(ROSTER_IDS),
-    )
-    .group_by(LessonAssignment.id)
-)
-COUNTS = union_all(ASSIGNMENT_COUNTS, EXAM_COUNTS, LESSON_COUNTS).subquery()
-PAGE = select(
-    func.unnest(bindparam("work_ids", type_=ARRAY(Uuid)), type_=Uuid).label("work_id")
-).subquery()
-SELECT_PROGRESS = select(
-    PAGE.c.work_id,
-    STUDENT_COUNT.correlate(None).label("student_count"),
-    func.coalesce(COUNTS.c.done, 0),
-    func.coalesce(COUNTS.c.waiting, 0),
-    func.coalesce(COUNTS.c.returned, 0),
-    COUNTS.c.average_score,
-).outerjoin_from(PAGE, COUNTS, COUNTS.c.work_id == PAGE.c.work_id)
 
 
-async def load_classwork_progress(
-    uow: UnitOfWork, school_class: SchoolClass, work_ids: list[UUID]
-) -> dict[UUID, ClassworkProgress]:
-    """Count the class's current students only, in one statement."""
-    parameters = {**get_class_parameters(school_class), "work_ids": work_ids}
-    rows = await uow.session.execute(SELECT_PROGRESS, parameters)
-    return {
-        work_id: ClassworkProgress(
-            student_count=student_count,
-            done_count=done,
-            waiting_count=waiting,
-            returned_count=returned,
-            unsubmitted_count=student_count - done - waiting - returned,
-            average_score=average_score,
+def select_assignment_counts(work_ids: ColumnElement[bool]) -> AnySelect:
+    """The stored totals, less the submissions of former students."""
+    former = (
+        select(
+            Submission.assignment_id,
+            *(
+                func.count().filter(Submission.status == status).label(status.value)
+                for status in SubmissionStatus
+                if status is not SubmissionStatus.UNSUBMITTED
+            ),
+            func.sum(Submission.score).label("score_sum"),
         )
-        for work_id, student_count, done, waiting, returned, average_score in rows
-    }
+        .where(
+            Submission.assignment_id == work_ids,
+            Submission.student_id == any_(func.array(FORMER_STUDENT_IDS.scalar_subquery())),
+        )
+        .group_by(Submission.assignment_id)
+        .subquery("former")
+    )
+
+    def subtract(total: SQLColumnExpression[int], name: str) -> ColumnElement[int]:
+        return total - func.coalesce(former.c[name], ZERO)
+
+    graded_count = subtract(SubmissionTotals.graded_count, "graded")
+    score_sum = cast(subtract(SubmissionTotals.score_sum, "score_sum"), Numeric)
+    return (
+        select(
+            SubmissionTotals.assignment_id.label("work_id"),
+            (graded_count + subtract(SubmissionTotals.excused_count, "excused")).label("done"),
+            subtract(SubmissionTotals.submitted_count, "submitted").label("waiting"),
+            subtract(SubmissionTotals.returned_count, "returned").label("returned"),
+            (score_sum / func.nullif(graded_count, ZERO)).label("average_score"),
+        )
+        .outerjoin(former, former.c.assignment_id == SubmissionTotals.assignment_id)
+        .where(SubmissionTotals.assignment_id == work_ids)
+    )
+
+
+def select_exam_counts(work_ids: ColumnElement[bool]) -> AnySelect:
+    best_attempts = (
+        select(ExamAttempt.class_exam_id, func.max(ExamAttempt.score).label("score"))
+        .where(
+            ExamAttempt.class_exam_id == work_ids,
+            ExamAttempt.finished_at.is_not(None),
+            ExamAttempt.student_id.in_(ROSTER_IDS),
+        )
+        .group_by(ExamAttempt.class_exam_id, ExamAttempt.student_id)
+        .subquery()
+    )
+    return select(
+        best_attempts.c.class_exam_id, func.count(), ZERO, ZERO, func.avg(best_attempts.c.score)
+    ).group_by(best_attempts.c.class_exam_id)
+
+
+def select_lesson_counts(work_ids: ColumnElement[bool]) -> AnySelect:
+    return (
+        select(LessonAssignment.id, func.count(), ZERO, ZERO, NULL_INTEGER)
+        .join(ContentProgress, ContentProgress.item_id == LessonAssignment.item_id)
+        .where(
+            LessonAssignment.id == work_ids,
+            ContentProgress.finished_at.is_not(None),
+            ContentProgress.user_id.in_(ROSTER_IDS),
+        )
+        .group_by(LessonAssignment.id)
+    )
+
+
+def select_with_progress(page: CTE) -> AnySelect:
+    """The rows of `page` with the fields of `ClassworkProgress`. Takes `org_id` and `class_id`."""
+    work_ids = any_(func.array(select(page.c.id).correlate(None).scalar_subquery()))
+    # Unless it is materialized, PostgreSQL may count again for each row of the page.
+    counts = (
+        union_all(
+            select_assignment_counts(work_ids),
+            select_exam_counts(work_ids),
+            select_lesson_counts(work_ids),
+        )
+        .cte("counts")
+        .prefix_with("MATERIALIZED")
+    )
+    done, waiting, returned = (
+        func.coalesce(counts.c[name], ZERO) for name in ("done", "waiting", "returned")
+    )
+    return select(
+        page,
+        STUDENT_COUNT.label("student_count"),
+        done.label("done_count"),
+        waiting.label("waiting_count"),
+        returned.label("returned_count"),
+        (STUDENT_COUNT - done - waiting - returned).label("unsubmitted_count"),
+        cast(func.round(counts.c.average_score, 1), Double).label("average_score"),
+    ).outerjoin_from(page, counts, counts.c.work_id == page.c.id)

@@ -1,20 +1,41 @@
 """A student's work across their unarchived classes."""
 
-from datetime import timedelta
+from datetime import datetime, timedelta
+from uuid import UUID
 
-from sqlalchemy import ARRAY, Text, Uuid, any_, bindparam, case, func, select, union_all
+from sqlalchemy import (
+    ARRAY,
+    ColumnElement,
+    CompoundSelect,
+    SQLColumnExpression,
+    Text,
+    any_,
+    bindparam,
+    case,
+    func,
+    select,
+    true,
+    union_all,
+)
 
+from rabiang.assignments.models import Assignment, Submission
 from rabiang.assignments.status import WorkStatus, build_overdue_filter
 from rabiang.classes.access import build_role_filter
 from rabiang.classes.models import ClassRole, SchoolClass
-from rabiang.classes.parameters import NOW
-from rabiang.classwork.paging import AFTER_ALL_TIMES
+from rabiang.classes.parameters import NOW, ORG_ID, STUDENT_ID
+from rabiang.classwork.paging import (
+    AFTER_ALL_TIMES,
+    ANY_ID,
+    BEFORE_ALL_TIMES,
+    bind_first_boundary,
+    convert_to_dicts,
+    limit_to_page,
+)
 from rabiang.classwork.schemas import ToDoItem, ToDoQuery, ToDoSection
 from rabiang.classwork.sources import STUDENT_SOURCES
 from rabiang.core.clock import get_day_bounds, get_local_date
 from rabiang.core.pagination import Page, PagedStatement
 from rabiang.core.unit_of_work import UnitOfWork
-from rabiang.organisations.bound_caller import get_caller_parameters
 from rabiang.organisations.caller import Caller
 from rabiang.organisations.models import Role
 
@@ -23,54 +44,93 @@ OPEN_SECTIONS = [section for section in ToDoSection if section is not ToDoSectio
 # The days after today that count as this week.
 WEEK = timedelta(days=7)
 
-SELECT_CLASSES = select(SchoolClass.id, SchoolClass.name, SchoolClass.learning_area).where(
-    build_role_filter(ClassRole.STUDENT), SchoolClass.archived_at.is_(None)
+CLASSES = (
+    select(SchoolClass.id, SchoolClass.name.label("class_name"), SchoolClass.learning_area)
+    .where(
+        build_role_filter(ClassRole.STUDENT, ORG_ID, STUDENT_ID), SchoolClass.archived_at.is_(None)
+    )
+    .cte("own_classes")
 )
-WORK = union_all(*STUDENT_SOURCES).subquery("work")
-SECTION = case(
-    (WORK.c.status == any_(bindparam("done", DONE_STATUSES, ARRAY(Text))), ToDoSection.DONE.value),
-    (build_overdue_filter(WORK.c.due_at, NOW), ToDoSection.MISSING.value),
-    (WORK.c.due_at < bindparam("end_of_today"), ToDoSection.TODAY.value),
-    (WORK.c.due_at < bindparam("end_of_week"), ToDoSection.THIS_WEEK.value),
-    else_=ToDoSection.LATER.value,
-)
-SELECT_ITEMS = select(WORK, SECTION.label("section")).where(
-    WORK.c.class_id == any_(bindparam("class_ids", type_=ARRAY(Uuid))),
-    any_(bindparam("sections", type_=ARRAY(Text))) == SECTION,
-)
-UPCOMING_PAGES = PagedStatement(
-    SELECT_ITEMS, [func.coalesce(WORK.c.due_at, AFTER_ALL_TIMES), WORK.c.id]
-)
-HISTORY_PAGES = PagedStatement(
-    SELECT_ITEMS, [func.coalesce(WORK.c.due_at, WORK.c.created_at), WORK.c.id], descending=True
-)
+CLASS_IDS = func.array(select(CLASSES.c.id).correlate(None).scalar_subquery())
+SECTIONS = bindparam("sections", type_=ARRAY(Text))
+DONE_STATUS = any_(bindparam("done", DONE_STATUSES, ARRAY(Text)))
+OWN_ASSIGNMENT_IDS = select(Submission.assignment_id).where(Submission.student_id == STUDENT_ID)
+DONE_IDS = OWN_ASSIGNMENT_IDS.where(Submission.status == DONE_STATUS)
+EXTENDED_IDS = OWN_ASSIGNMENT_IDS.where(Submission.extended_due_at.is_not(None))
+
+
+def build_section(
+    is_done: ColumnElement[bool], due_at: SQLColumnExpression[datetime | None]
+) -> ColumnElement[str]:
+    return case(
+        (is_done, ToDoSection.DONE.value),
+        (build_overdue_filter(due_at, NOW), ToDoSection.MISSING.value),
+        (due_at < bindparam("end_of_today"), ToDoSection.TODAY.value),
+        (due_at < bindparam("end_of_week"), ToDoSection.THIS_WEEK.value),
+        else_=ToDoSection.LATER.value,
+    )
+
+
+def select_candidate_ids(*, descending: bool) -> CompoundSelect[UUID]:
+    """Every assignment that can be on the page, found from indexes alone.
+
+    That is one page of those at their class's due time, and all of those with an extension.
+    """
+    section = build_section(Assignment.id.in_(DONE_IDS), Assignment.due_at)
+    in_class = select(Assignment.due_at, Assignment.id).where(
+        Assignment.class_id == CLASSES.c.id,
+        Assignment.posted_at.is_not(None),
+        section == any_(SECTIONS),
+        Assignment.id.not_in(EXTENDED_IDS),
+    )
+    class_page = limit_to_page(
+        in_class.correlate(CLASSES), Assignment.due_at, Assignment.id, descending=descending
+    ).lateral()
+    page = limit_to_page(
+        select(class_page.c.id).join_from(CLASSES, class_page, true()),
+        *class_page.c,
+        descending=descending,
+    )
+    return union_all(page, EXTENDED_IDS)
+
+
+def build_to_do_pages(*, descending: bool) -> PagedStatement:
+    candidate_ids = func.array(select_candidate_ids(descending=descending).scalar_subquery())
+    assignments, *other_sources = STUDENT_SOURCES
+    work = union_all(
+        assignments.where(Assignment.id == any_(candidate_ids)), *other_sources
+    ).subquery("work")
+    section = build_section(work.c.status == DONE_STATUS, work.c.due_at)
+    items = (
+        select(work, section.label("section"), CLASSES.c.class_name, CLASSES.c.learning_area)
+        .join(CLASSES, CLASSES.c.id == work.c.class_id)
+        .where(work.c.class_id == any_(CLASS_IDS), section == any_(SECTIONS))
+    )
+    sort_time = func.coalesce(work.c.due_at, work.c.created_at if descending else AFTER_ALL_TIMES)
+    return PagedStatement(items, [sort_time, work.c.id], descending=descending)
+
+
+UPCOMING_PAGES = build_to_do_pages(descending=False)
+HISTORY_PAGES = build_to_do_pages(descending=True)
 
 
 async def list_to_do_items(uow: UnitOfWork, caller: Caller, query: ToDoQuery) -> Page[ToDoItem]:
     """Soonest first, except that a list of only finished work has the latest first."""
     if caller.role is not Role.STUDENT:
         return Page(items=[], next_cursor=None)
-    class_rows = await uow.session.execute(SELECT_CLASSES, get_caller_parameters(caller))
-    classes = {row.id: row for row in class_rows}
     _, end_of_today = get_day_bounds(get_local_date(uow.now, caller.time_zone), caller.time_zone)
-    pages = HISTORY_PAGES if query.sections == [ToDoSection.DONE] else UPCOMING_PAGES
+    is_history = query.sections == [ToDoSection.DONE]
+    pages = HISTORY_PAGES if is_history else UPCOMING_PAGES
     rows, next_cursor = await pages.fetch_page(
         uow.session,
         query,
-        class_ids=list(classes),
+        org_id=caller.org_id,
         sections=query.sections or OPEN_SECTIONS,
         student_id=caller.user_id,
         now=uow.now,
         end_of_today=end_of_today,
         end_of_week=end_of_today + WEEK,
+        **bind_first_boundary(AFTER_ALL_TIMES if is_history else BEFORE_ALL_TIMES, ANY_ID),
     )
-    items = [
-        ToDoItem(
-            **work,
-            class_name=classes[work["class_id"]].name,
-            learning_area=classes[work["class_id"]].learning_area,
-            standing=work,
-        )
-        for work in (row._asdict() for row in rows)
-    ]
-    return Page(items=items, next_cursor=next_cursor)
+    items = [{**work, "standing": work} for work in convert_to_dicts(rows)]
+    return Page[ToDoItem](items=items, next_cursor=next_cursor)
