@@ -8,6 +8,7 @@ from enum import Enum, auto
 from uuid import UUID
 
 from rabiang.core.text import fold_for_search, remove_name_prefix
+from rabiang.exams.importing.number_formats import apply_number_format
 from rabiang.files.imports import TableRow
 from rabiang.gradebook.class_results import StudentResult
 
@@ -152,7 +153,7 @@ class StudentIndex:
 
     def guess_field_indexes(self, rows: Sequence[TableRow]) -> dict[StudentField, int]:
         """Find the student columns of a table with no header, whose last column is the score."""
-        width = max(len(row.cells) for row in rows)
+        width = count_filled_columns(rows)
         field_indexes = {}
         for field in self.known_fields:
             # A roll number looks like a score, so it counts only in the first column.
@@ -167,6 +168,19 @@ class StudentIndex:
 
 def get_cell_text(row: TableRow, index: int) -> str:
     return row.cells[index] if index < len(row.cells) else ""
+
+
+def get_score_text(row: TableRow, index: int) -> str:
+    """Excel stores 80% as 0.8, which must not pass as a score of 0.8."""
+    text, number_format = get_cell_text(row, index), row.number_formats.get(index, "")
+    if "%" not in number_format:
+        return text
+    return apply_number_format(text, number_format) or f"{text}%"
+
+
+def count_filled_columns(rows: Sequence[TableRow]) -> int:
+    """Ignore the empty columns that a trailing delimiter or a wide selection adds."""
+    return max(index + 1 for row in rows for index, cell in enumerate(row.cells) if cell)
 
 
 def read_identifiers(

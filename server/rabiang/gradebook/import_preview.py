@@ -14,9 +14,10 @@ from rabiang.gradebook.import_layout import (
     ImportColumn,
     StudentIndex,
     TableLayout,
+    count_filled_columns,
     find_field_indexes,
     find_layout,
-    get_cell_text,
+    get_score_text,
     is_summary_row,
     read_identifiers,
 )
@@ -119,7 +120,7 @@ class PreviewBuilder:
 
     def add_table_row(self, row: TableRow, layout: TableLayout) -> None:
         identifiers = read_identifiers(row, layout.field_indexes)
-        texts = {index: get_cell_text(row, index) for index in layout.columns_by_index}
+        texts = {index: get_score_text(row, index) for index in layout.columns_by_index}
         if not any(texts.values()) or is_summary_row(identifiers):
             return
         students = self.student_index.find_students(identifiers)
@@ -168,7 +169,7 @@ class PreviewBuilder:
         elif self.target is None or not rows:
             self.add_problem(ScoreImportProblemKind.NO_SCORE_COLUMN)
         elif field_indexes := self.student_index.guess_field_indexes(rows):
-            score_index = max(len(row.cells) for row in rows) - 1
+            score_index = count_filled_columns(rows) - 1
             for row in rows:
                 self.add_table_row(row, TableLayout(field_indexes, {score_index: self.target}, []))
         else:

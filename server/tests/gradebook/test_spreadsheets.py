@@ -1,7 +1,7 @@
 from io import BytesIO
 
 import pytest
-from openpyxl import load_workbook
+from openpyxl import Workbook, load_workbook
 
 from rabiang.organisations.models import Role
 from tests.support.classes import create_class
@@ -78,6 +78,7 @@ async def test_edited_export_imports_only_its_changes(room_students, room_gradeb
         "คะแนน\n8\n\n7.5\n\n",
         "1003\t7.5\n1001\t8",
         "1\t8\n3\t7.5",
+        "1001\t8\t\n1003\t7.5\t",
         "ณิชา แสงทอง\t8\nเด็กหญิงน้ําฝน  แก้วใส\t7.5",
         "ชื่อ\tนามสกุล\tคะแนน\nณิชา\tแสงทอง\t8\nน้ำฝน\tแก้วใส\t7.5\nเฉลี่ย\t\t7.75",
     ],
@@ -118,6 +119,19 @@ async def test_problem_names_its_line_and_student(room_gradebook, column_id, lin
     [problem] = (await preview_file(room_gradebook, text.encode()))["problems"]
 
     assert (problem["kind"], problem["lineNumber"], problem["params"]["name"]) == (kind, 3, name)
+
+
+async def test_percentage_cell_is_not_read_as_its_fraction(room_gradebook):
+    workbook, content = Workbook(), BytesIO()
+    workbook.active.append(["เลขที่", "รวม"])
+    workbook.active.append([1, 0.8])
+    workbook.active["B2"].number_format = "0%"
+    workbook.save(content)
+
+    preview = await preview_file(room_gradebook, content.getvalue(), isTermScore=True)
+
+    [problem] = preview["problems"]
+    assert (problem["kind"], problem["params"]["value"]) == ("invalidScore", "80%")
 
 
 async def test_student_id_that_contradicts_the_name_is_refused(room_gradebook, column_id):
