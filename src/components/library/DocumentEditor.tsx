@@ -25,7 +25,7 @@ export const DocumentEditor = (options: LibraryDocumentFormOptions) => {
   const categories = useLibraryCategoriesQuery().data ?? [];
   const onlyCategoryId = categories.length === 1 ? categories[0]?.id : undefined;
   const categoryId = options.categoryId ?? onlyCategoryId;
-  const { form, pdf, submit, isSaving } = useLibraryDocumentForm({ ...options, categoryId });
+  const { form, pdf, submitForm, isSaving } = useLibraryDocumentForm({ ...options, categoryId });
   const { control } = form;
   const { errors } = useFormState({ control });
 
@@ -33,7 +33,7 @@ export const DocumentEditor = (options: LibraryDocumentFormOptions) => {
     <Screen
       variant="modal"
       title={document ? t('editTitle') : t(`addTitles.${kind}`)}
-      footer={<Button fill label={t('common:save')} isBusy={isSaving} onPress={submit} />}
+      footer={<Button fill label={t('common:save')} isBusy={isSaving} onPress={submitForm} />}
     >
       <ScrollContent>
         <Card>

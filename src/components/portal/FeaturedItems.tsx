@@ -19,7 +19,7 @@ type FeaturedFields = Pick<
   'title' | 'tone' | 'kind' | 'mediaType' | 'host' | 'showUntil'
 >;
 
-export const FeaturedCard = ({ item }: { item: FeaturedFields }) => {
+const FeaturedCard = ({ item }: { item: FeaturedFields }) => {
   const { t } = useTranslation('portal');
   const { formatPattern } = useDateFormatter();
   const describeItem = useItemDescription();

@@ -62,7 +62,7 @@ export const PortalItemEditor = ({
 }: PortalItemFormOptions & { sections: PortalSectionSummary[] }) => {
   const { kind, item } = options;
   const { t } = useTranslation(['portal', 'common']);
-  const { form, media, image, submit, isSaving, deleteItem } = usePortalItemForm(options);
+  const { form, media, image, submitForm, isSaving, deleteItem } = usePortalItemForm(options);
   const { control, getValues, setValue } = form;
   const { errors } = useFormState({ control });
   const [tone, mediaSource, urlMediaType] = useWatch({
@@ -92,7 +92,7 @@ export const PortalItemEditor = ({
           />
         )
       }
-      footer={<Button fill label={t('common:save')} isBusy={isSaving} onPress={submit} />}
+      footer={<Button fill label={t('common:save')} isBusy={isSaving} onPress={submitForm} />}
     >
       <TilePreview
         form={form}

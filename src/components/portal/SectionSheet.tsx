@@ -38,7 +38,7 @@ export const SectionSheet = ({ section, isOpen, onClose }: SectionSheetProps) =>
     showRefusal,
     onSuccess: onClose,
   });
-  const submit = form.handleSubmit(values => save.mutate(values));
+  const submitForm = form.handleSubmit(values => save.mutate(values));
 
   return (
     <Sheet
@@ -52,9 +52,14 @@ export const SectionSheet = ({ section, isOpen, onClose }: SectionSheetProps) =>
         name="title"
         label={t('sections.name')}
         returnKeyType="done"
-        onSubmitEditing={() => submit()}
+        onSubmitEditing={() => submitForm()}
       />
-      <Button variant="solid" label={t('common:save')} isBusy={save.isPending} onPress={submit} />
+      <Button
+        variant="solid"
+        label={t('common:save')}
+        isBusy={save.isPending}
+        onPress={submitForm}
+      />
     </Sheet>
   );
 };

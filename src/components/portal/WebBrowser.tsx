@@ -62,7 +62,7 @@ export const WebBrowser = ({ item, startUrl }: { item: PortalEntry; startUrl: st
         isDisabled={!page.canGoForward}
         onPress={browser.goForward}
       />
-      <IconButton icon={RotateCw} label={t('browser.reload')} onPress={browser.reload} />
+      <IconButton icon={RotateCw} label={t('browser.reload')} onPress={browser.reloadPage} />
       <IconButton
         icon={Share}
         label={t('common:share')}
@@ -88,7 +88,7 @@ export const WebBrowser = ({ item, startUrl }: { item: PortalEntry; startUrl: st
       <WebView key={webViewKey} {...webViewProps} />
       {hasFailed && (
         <View style={[StyleSheet.absoluteFill, styles.failure]}>
-          <OpenFailure itemId={item.id} url={page.url} onRetry={browser.reload} />
+          <OpenFailure itemId={item.id} url={page.url} onRetry={browser.reloadPage} />
         </View>
       )}
       {!hasFailed && progress < 1 && (

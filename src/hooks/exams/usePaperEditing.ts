@@ -2,6 +2,7 @@ import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useApiMutation } from '@/hooks/api/useApiMutation';
+import { confirmDiscard } from '@/hooks/forms/useDiscardGuard';
 import { useDraft } from '@/hooks/forms/useDraft';
 import type { ExamPaperDetail } from '@/services/api/generated/types.gen';
 import { askConfirmation, showToast } from '@/store/feedback';
@@ -78,19 +79,13 @@ export const usePaperEditing = (source: PaperSource) => {
     },
   });
 
-  const confirmDiscard = async () => {
-    const isConfirmed = await askConfirmation({
-      title: t('common:discard.title'),
-      message: t('common:discard.message'),
-      confirmLabel: t('common:discard.confirm'),
-      isDestructive: true,
-    });
-    if (isConfirmed) setDraft(draftId, createDraft(savedPaper));
+  const discardChanges = async () => {
+    if (await confirmDiscard()) setDraft(draftId, createDraft(savedPaper));
   };
 
   return {
     draft,
-    confirmDiscard,
+    discardChanges,
     savePaper: () => save.mutate({ isOverwrite: false }),
     isSaving: save.isPending,
   };

@@ -124,7 +124,7 @@ export const useLibraryDocumentForm = ({
   return {
     form,
     pdf: { ...pdf, addFiles: addPdf },
-    submit: () => submitRevision(editedRevision),
+    submitForm: () => submitRevision(editedRevision),
     isSaving: save.isPending,
   };
 };

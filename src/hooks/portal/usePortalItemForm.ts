@@ -129,7 +129,7 @@ export const usePortalItemForm = (options: PortalItemFormOptions) => {
     },
   });
 
-  const submit = form.handleSubmit(({ mediaSource, ...values }) => {
+  const submitForm = form.handleSubmit(({ mediaSource, ...values }) => {
     const isUpload = kind === 'media' && mediaSource === 'upload';
     if (!image.areAllUploaded || (isUpload && !media.areAllUploaded)) {
       return showToast({ kind: 'error', message: t('form.uploadUnfinished') });
@@ -144,5 +144,5 @@ export const usePortalItemForm = (options: PortalItemFormOptions) => {
     });
   });
 
-  return { form, media, image, submit, isSaving: save.isPending, deleteItem };
+  return { form, media, image, submitForm, isSaving: save.isPending, deleteItem };
 };

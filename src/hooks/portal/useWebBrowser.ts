@@ -52,7 +52,7 @@ export const useWebBrowser = (startUrl: string) => {
     webViewRef.current?.goForward();
   };
   // A new view starts with no cookies or history, so one is mounted only when it must be.
-  const reload = () => {
+  const reloadPage = () => {
     setFailure(null);
     if (!failure || failure.canReload) return webViewRef.current?.reload();
     setMount({ key: mount.key + 1, url: page.url });
@@ -90,6 +90,6 @@ export const useWebBrowser = (startUrl: string) => {
     hasFailed: !!failure,
     goBack,
     goForward,
-    reload,
+    reloadPage,
   };
 };

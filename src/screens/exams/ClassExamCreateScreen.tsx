@@ -51,7 +51,7 @@ export const ClassExamCreateScreen = ({ navigation, route }: ScreenProps<'ClassE
     },
   });
 
-  const submit = form.handleSubmit(settings => {
+  const submitForm = form.handleSubmit(settings => {
     if (!source) return showToast({ kind: 'error', message: t('source.required') });
     const classIds = [classId, ...otherClassIds];
     const body = { ...settings, id, classIds, sourceKind: source.kind, sourceId: source.id };
@@ -62,7 +62,9 @@ export const ClassExamCreateScreen = ({ navigation, route }: ScreenProps<'ClassE
     <Screen
       variant="modal"
       title={t('form.createHeading')}
-      footer={<Button fill label={t('form.create')} isBusy={create.isPending} onPress={submit} />}
+      footer={
+        <Button fill label={t('form.create')} isBusy={create.isPending} onPress={submitForm} />
+      }
     >
       <ScrollContent>
         <Card>

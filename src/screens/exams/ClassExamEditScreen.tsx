@@ -26,7 +26,7 @@ const SettingsEditor = ({ exam }: { exam: ClassExamDetail }) => {
       navigation.goBack();
     },
   });
-  const submit = form.handleSubmit(body =>
+  const submitForm = form.handleSubmit(body =>
     update.mutate({ path: { orgId, classExamId: exam.id }, body })
   );
 
@@ -34,7 +34,9 @@ const SettingsEditor = ({ exam }: { exam: ClassExamDetail }) => {
     <Screen
       variant="modal"
       title={t('form.editHeading')}
-      footer={<Button fill label={t('common:save')} isBusy={update.isPending} onPress={submit} />}
+      footer={
+        <Button fill label={t('common:save')} isBusy={update.isPending} onPress={submitForm} />
+      }
     >
       <ScrollContent>
         <ExamSettingsFields form={form} />

@@ -19,7 +19,7 @@ export const ExamQuestionFormScreen = ({ navigation, route }: ScreenProps<'ExamQ
   const savedContent = useSavedQuestionContent(draft, question);
   if (!draft || !question) return <Screen title={t('editor.heading')} />;
   const { questions } = draft;
-  const updateDraft = (changes: Partial<DraftQuestion>) =>
+  const applyChanges = (changes: Partial<DraftQuestion>) =>
     updateQuestion(draftId, questionId, changes);
 
   return (
@@ -44,14 +44,14 @@ export const ExamQuestionFormScreen = ({ navigation, route }: ScreenProps<'ExamQ
             size="paragraph"
             savedContent={savedContent}
             value={question.q}
-            onChange={q => updateDraft({ q })}
+            onChange={q => applyChanges({ q })}
           />
         </Card>
         <ChoiceFields
           question={question}
           savedContent={savedContent}
           labelStyle={draft.labelStyle}
-          onChange={updateDraft}
+          onChange={applyChanges}
         />
         <Card>
           <RichTextEditor
@@ -60,7 +60,7 @@ export const ExamQuestionFormScreen = ({ navigation, route }: ScreenProps<'ExamQ
             savedContent={savedContent}
             placeholder={t('question.explanationHint')}
             value={question.explanation}
-            onChange={explanation => updateDraft({ explanation })}
+            onChange={explanation => applyChanges({ explanation })}
           />
         </Card>
         <Card>
@@ -68,14 +68,14 @@ export const ExamQuestionFormScreen = ({ navigation, route }: ScreenProps<'ExamQ
             isSingleChoice
             label={t('question.standard')}
             value={question.standardCode ? [question.standardCode] : []}
-            onChange={([standardCode = '']) => updateDraft({ standardCode })}
+            onChange={([standardCode = '']) => applyChanges({ standardCode })}
           />
           <TextField
             label={t('question.indicator')}
             placeholder={t('question.indicatorExample')}
             maxLength={zExamQuestionSourceOutput.shape.indicator.unwrap().maxLength ?? undefined}
             value={question.indicator}
-            onChangeText={indicator => updateDraft({ indicator })}
+            onChangeText={indicator => applyChanges({ indicator })}
           />
         </Card>
       </ScrollContent>

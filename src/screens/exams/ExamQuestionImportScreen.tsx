@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import FileUp from 'lucide-react-native/icons/file-up';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,6 +16,7 @@ import {
   Text,
   TextField,
 } from '@/components/ui';
+import { useAndroidBack } from '@/hooks/app/useAndroidBack';
 import { useQuestionImport } from '@/hooks/exams/useQuestionImport';
 import { useDiscardGuard } from '@/hooks/forms/useDiscardGuard';
 import type { ScreenProps } from '@/routes';
@@ -58,6 +60,7 @@ export const ExamQuestionImportScreen = ({
     };
     if (!isDirty || (await askConfirmation(confirmation))) clearResult();
   };
+  useAndroidBack(useIsFocused() && !!result, returnToSource);
 
   if (result) {
     return (

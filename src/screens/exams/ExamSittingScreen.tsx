@@ -7,7 +7,6 @@ import { QueryScreen } from '@/components/ui';
 import { useStoredSittingQuery } from '@/hooks/exams/useStoredSitting';
 import type { ScreenProps } from '@/routes';
 import { useExamAttemptStore } from '@/store/examAttempts';
-import { answerConfirmation } from '@/store/feedback';
 
 export const ExamSittingScreen = ({ navigation, route }: ScreenProps<'ExamSitting'>) => {
   const { attemptId } = route.params;
@@ -15,11 +14,6 @@ export const ExamSittingScreen = ({ navigation, route }: ScreenProps<'ExamSittin
   const query = useStoredSittingQuery(attemptId);
   const isSettled = useExamAttemptStore(attempts => !!attempts[attemptId]?.isSettled);
   const hasEnded = useExamAttemptStore(attempts => !!attempts[attemptId]?.ending) || isSettled;
-
-  useEffect(() => {
-    // Time can run out while a confirmation is open.
-    if (hasEnded) answerConfirmation(false);
-  }, [hasEnded]);
 
   useEffect(() => {
     if (isSettled) navigation.replace('ExamResult', { attemptId });

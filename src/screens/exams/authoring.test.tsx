@@ -1,10 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { pressButton } from '@test/actions';
+import { pressAndroidBack, pressButton } from '@test/actions';
 import { createFakeAdapters } from '@test/fakeServices';
 import { buildPaper, buildRichText } from '@test/fixtures/exams';
 import { buildId } from '@test/fixtures/organisations';
 import { renderScreen } from '@test/renderScreen';
 import { fireEvent, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 import {
   createQuestion,
@@ -111,3 +112,14 @@ test.each([
 
   expect(usePaperDraftStore.getState().draft.title).toBe(expected);
 });
+
+if (Platform.OS === 'android') {
+  test('Back returns from the review to the pasted text', async () => {
+    await importText(openDraft(), {});
+    await screen.findByText('No questions found');
+
+    await pressAndroidBack();
+
+    expect(await screen.findByDisplayValue('A paper')).toBeOnTheScreen();
+  });
+}

@@ -27,10 +27,12 @@ import { useDiscardGuard } from '@/hooks/forms/useDiscardGuard';
 import type { ScreenProps } from '@/routes';
 import { publishGradebookMutation } from '@/services/api/generated/@tanstack/react-query.gen';
 import type { Gradebook, GradebookRow } from '@/services/api/generated/types.gen';
+import { zGradebookPublication } from '@/services/api/generated/zod.gen';
 import { askConfirmation, showToast } from '@/store/feedback';
 import { formatGradebookName, formatMark } from '@/utils/grades';
 
-const MAX_REASON_LENGTH = 2_000;
+const MAX_REASON_LENGTH =
+  zGradebookPublication.shape.reason.unwrap().unwrap().maxLength ?? undefined;
 
 const ChangedRow = ({ row }: { row: GradebookRow }) => {
   const { t } = useTranslation('gradebook');

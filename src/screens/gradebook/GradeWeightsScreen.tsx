@@ -62,7 +62,7 @@ const GradeWeightsForm = ({ navigation, route, weights }: GradeWeightsFormProps)
       navigation.goBack();
     },
   });
-  const submit = form.handleSubmit(body => save.mutate({ path: { orgId, classId }, body }));
+  const submitForm = form.handleSubmit(body => save.mutate({ path: { orgId, classId }, body }));
 
   const renderField = (part: GradePart) => (
     <Column key={part} fill>
@@ -81,7 +81,7 @@ const GradeWeightsForm = ({ navigation, route, weights }: GradeWeightsFormProps)
     <Screen
       variant="modal"
       title={t('menu.weights')}
-      footer={<Button fill label={t('common:save')} isBusy={save.isPending} onPress={submit} />}
+      footer={<Button fill label={t('common:save')} isBusy={save.isPending} onPress={submitForm} />}
     >
       <ScrollContent>
         <Card>

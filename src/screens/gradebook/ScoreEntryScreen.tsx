@@ -64,7 +64,7 @@ const ScoreEntryForm = ({ navigation, route, gradebook }: ScoreEntryFormProps) =
     const changes = listChanges().map(change => ({ ...change, seenCell: null }));
     save.mutate({ path: { orgId, classId }, body: { changes } });
   };
-  const submit = form.handleSubmit(() => {
+  const submitForm = form.handleSubmit(() => {
     const changes = listChanges();
     if (changes.length === 0) closeScreen();
     else save.mutate({ path: { orgId, classId }, body: { changes } });
@@ -99,7 +99,7 @@ const ScoreEntryForm = ({ navigation, route, gradebook }: ScoreEntryFormProps) =
       footer={
         isEditable && (
           <>
-            <Button fill label={t('entry.save')} isBusy={save.isPending} onPress={submit} />
+            <Button fill label={t('entry.save')} isBusy={save.isPending} onPress={submitForm} />
             <IconButton
               variant="tinted"
               size={sizes.control}

@@ -75,7 +75,7 @@ const StudentResultForm = ({ navigation, route, gradebook, row }: StudentResultF
       navigation.goBack();
     },
   });
-  const submit = form.handleSubmit(body =>
+  const submitForm = form.handleSubmit(body =>
     save.mutate({ path: { orgId, classId, studentId }, body })
   );
 
@@ -93,7 +93,7 @@ const StudentResultForm = ({ navigation, route, gradebook, row }: StudentResultF
           onPress={() => navigation.navigate('StudentReportCard', { studentId })}
         />
       }
-      footer={<Button fill label={t('common:save')} isBusy={save.isPending} onPress={submit} />}
+      footer={<Button fill label={t('common:save')} isBusy={save.isPending} onPress={submitForm} />}
     >
       <ScrollContent>
         <StudentResultHero row={row} />

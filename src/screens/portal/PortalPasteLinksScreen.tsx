@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,6 +9,7 @@ import { PastedLinkList, type PastedLinkChoice } from '@/components/portal/Paste
 import { SectionField } from '@/components/portal/SectionField';
 import { Button, Card, FormTextField, Screen, ScrollContent, SectionHeader } from '@/components/ui';
 import { useApiMutation } from '@/hooks/api/useApiMutation';
+import { useAndroidBack } from '@/hooks/app/useAndroidBack';
 import { useMembership } from '@/hooks/app/useMembership';
 import { useDiscardGuard } from '@/hooks/forms/useDiscardGuard';
 import { useValidatedForm } from '@/hooks/forms/useValidatedForm';
@@ -54,15 +56,17 @@ export const PortalPasteLinksScreen = ({ navigation, route }: ScreenProps<'Porta
 
   const toggleLink = (id: string) =>
     setLinks(links.map(link => (link.id === id ? { ...link, isChosen: !link.isChosen } : link)));
+  const returnToText = () => setLinks([]);
+  useAndroidBack(useIsFocused() && links.length > 0, returnToText);
 
   if (links.length === 0) {
-    const submit = form.handleSubmit(body => preview.mutate({ path: { orgId }, body }));
+    const submitForm = form.handleSubmit(body => preview.mutate({ path: { orgId }, body }));
     return (
       <Screen
         variant="modal"
         title={t('paste.title')}
         footer={
-          <Button fill label={t('paste.check')} isBusy={preview.isPending} onPress={submit} />
+          <Button fill label={t('paste.check')} isBusy={preview.isPending} onPress={submitForm} />
         }
       >
         <ScrollContent>
@@ -102,7 +106,7 @@ export const PortalPasteLinksScreen = ({ navigation, route }: ScreenProps<'Porta
       <ScrollContent>
         <SectionHeader
           title={t('paste.found')}
-          action={{ label: t('paste.edit'), onPress: () => setLinks([]) }}
+          action={{ label: t('paste.edit'), onPress: returnToText }}
         />
         <PastedLinkList links={links} onToggle={toggleLink} />
         <Card>

@@ -1,8 +1,9 @@
+import { pressAndroidBack } from '@test/actions';
 import { createFakeAdapters } from '@test/fakeServices';
 import { calendarLink, managedCalendarLink } from '@test/fixtures/portal';
 import { renderScreen } from '@test/renderScreen';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { View } from 'react-native';
+import { Platform , View } from 'react-native';
 
 import { PortalItemFormScreen } from './PortalItemFormScreen';
 import { PortalItemScreen } from './PortalItemScreen';
@@ -80,7 +81,7 @@ test('the form’s preview follows the name as it is typed', async () => {
   expect(await screen.findByText('Term dates')).toBeOnTheScreen();
 });
 
-test('a pasted duplicate starts unticked', async () => {
+const pasteDuplicateLink = async () => {
   const link = {
     lineNumber: 1,
     title: 'Calendar',
@@ -92,9 +93,24 @@ test('a pasted duplicate starts unticked', async () => {
 
   fireEvent.changeText(await screen.findByLabelText('Links'), calendarLink.url);
   fireEvent.press(screen.getByRole('button', { name: 'Check the links' }));
+};
+
+test('a pasted duplicate starts unticked', async () => {
+  await pasteDuplicateLink();
 
   expect(await screen.findByRole('checkbox')).not.toBeChecked();
 });
+
+if (Platform.OS === 'android') {
+  test('Back returns from the found links to the pasted text', async () => {
+    await pasteDuplicateLink();
+    await screen.findByRole('checkbox');
+
+    await pressAndroidBack();
+
+    expect(await screen.findByDisplayValue(calendarLink.url)).toBeOnTheScreen();
+  });
+}
 
 test('view as says when a group sees nothing', async () => {
   await renderAsAdmin(

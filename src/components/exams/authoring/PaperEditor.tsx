@@ -35,7 +35,7 @@ export const PaperEditor = ({ heading, hasTitleField, onDelete, ...source }: Pap
   const { draftId } = source;
   const { t } = useTranslation(['exams', 'common']);
   const navigation = useNavigation();
-  const { draft, savePaper, isSaving, confirmDiscard } = usePaperEditing(source);
+  const { draft, savePaper, isSaving, discardChanges } = usePaperEditing(source);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const [isSubmitted, setIsSubmitted] = useState(false);
   if (!draft) return <Screen title={heading} />;
@@ -107,7 +107,7 @@ export const PaperEditor = ({ heading, hasTitleField, onDelete, ...source }: Pap
         isOpen={isMenuOpen}
         onClose={() => setIsMenuOpen(false)}
         actions={[
-          draft.isDirty && { label: t('editor.discard'), icon: Undo2, onPress: confirmDiscard },
+          draft.isDirty && { label: t('editor.discard'), icon: Undo2, onPress: discardChanges },
           !!onDelete && {
             label: t('editor.delete'),
             icon: Trash,
