@@ -2,7 +2,7 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Icon, Text, Touchable } from '@/components/ui';
+import { BottomBar, Icon, Text, Touchable } from '@/components/ui';
 import type { TabName } from '@/routes';
 import { createStylesHook, radii, spacing } from '@/theme';
 
@@ -17,7 +17,7 @@ export const TabBar = ({ tabs, state, navigation, insets }: TabBarProps) => {
   const styles = useStyles();
 
   return (
-    <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+    <BottomBar role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
       {tabs.map(({ name, icon, Badge }) => {
         const isSelected = state.routes[state.index]?.name === name;
         const color = isSelected ? 'primary' : 'mutedText';
@@ -44,7 +44,7 @@ export const TabBar = ({ tabs, state, navigation, insets }: TabBarProps) => {
           </Touchable>
         );
       })}
-    </View>
+    </BottomBar>
   );
 };
 

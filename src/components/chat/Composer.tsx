@@ -1,12 +1,12 @@
 import Send from 'lucide-react-native/icons/send';
 import { useState, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TextInput, View } from 'react-native';
+import { TextInput } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { z } from 'zod';
 
-import { Column, Gradient, Icon, Row, Text, Touchable } from '@/components/ui';
+import { BottomBar, Column, Gradient, Icon, Row, Text, Touchable } from '@/components/ui';
 import { useDraft } from '@/hooks/forms/useDraft';
 import {
   createStylesHook,
@@ -36,11 +36,11 @@ export const ComposerBar = ({ children }: { children: ReactNode }) => {
   const paddingBottom = useSafeAreaInsets().bottom + spacing.gap;
 
   return (
-    <View style={[styles.bar, { paddingBottom }]}>
+    <BottomBar style={[styles.bar, { paddingBottom }]}>
       <Column gap="sm" style={styles.barContent}>
         {children}
       </Column>
-    </View>
+    </BottomBar>
   );
 };
 

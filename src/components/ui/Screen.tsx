@@ -12,6 +12,7 @@ import { useIsOnline } from '@/hooks/app/useIsOnline';
 import { createStylesHook, sizes, spacing, usePalette } from '@/theme';
 
 import { Banner } from './Banner';
+import { BottomBar } from './BottomBar';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 import { BottomInsetContext } from './ScrollContent';
 import { Row } from './Stack';
@@ -59,16 +60,16 @@ export const Screen = (props: ScreenProps) => {
           {children}
         </BottomInsetContext>
         {!!floatingAction && (
-          <View style={[styles.floating, { bottom: bodyInset + spacing.gutter }]}>
+          <BottomBar style={[styles.floating, { paddingBottom: bodyInset + spacing.gutter }]}>
             {floatingAction}
-          </View>
+          </BottomBar>
         )}
       </View>
       {!!footer && (
         <KeyboardStickyView offset={{ opened: homeBarInset }} style={styles.footer}>
-          <Row style={[styles.footerRow, { paddingBottom: homeBarInset + spacing.gap }]}>
-            {footer}
-          </Row>
+          <BottomBar style={[styles.footerBar, { paddingBottom: homeBarInset + spacing.gap }]}>
+            <Row>{footer}</Row>
+          </BottomBar>
         </KeyboardStickyView>
       )}
     </View>
@@ -78,9 +79,9 @@ export const Screen = (props: ScreenProps) => {
 const useStyles = createStylesHook(palette => ({
   screen: { flex: 1, backgroundColor: palette.background },
   body: { flex: 1 },
-  floating: { position: 'absolute', right: spacing.gutter },
+  floating: { position: 'absolute', right: spacing.gutter, bottom: 0, pointerEvents: 'box-none' },
   footer: { borderTopWidth: 1, borderColor: palette.border, backgroundColor: palette.surface },
-  footerRow: {
+  footerBar: {
     width: '100%',
     maxWidth: sizes.contentMaxWidth,
     alignSelf: 'center',

@@ -12,6 +12,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAndroidBack } from '@/hooks/app/useAndroidBack';
 import { confirmDiscard } from '@/hooks/forms/useDiscardGuard';
+import { addToToastLayout } from '@/store/toastLayout';
 import { createStylesHook, PaletteContext, radii, spacing, usePalette } from '@/theme';
 
 import { IconButton } from './Button';
@@ -59,6 +60,10 @@ export const Sheet = ({ title, isOpen, hasUnsavedChanges, onClose, children }: S
       modalRef.current?.dismiss();
     }
     isPresented.current = isOpen;
+  }, [isOpen]);
+
+  useEffect(() => {
+    if (isOpen) return addToToastLayout('openSheetCount', 1);
   }, [isOpen]);
 
   const requestClose = async () => {
