@@ -14,6 +14,7 @@ from rabiang.schools.roster_rows import (
     STUDENT_CODE,
     Header,
     RowError,
+    find_full_name,
     list_student_codes,
     read_digits,
     read_header,
@@ -75,7 +76,7 @@ def apply_title(title: RoomLabel, text: str) -> RoomLabel:
 
 def read_sheet(
     rows: Iterable[TableRow], title: RoomLabel
-) -> Iterator[tuple[TableRow, ImportedStudent | RosterRowErrorCode]]:
+) -> Iterator[tuple[TableRow, Header | None, ImportedStudent | RosterRowErrorCode]]:
     header: Header | None = None
     for row in rows:
         has_student_code = header and list_student_codes(header, row.cells)
@@ -84,12 +85,12 @@ def read_sheet(
         elif not is_student_row(header, row.cells):
             title = apply_title(title, " ".join(row.cells))
         elif header is None:
-            yield row, RosterRowErrorCode.HEADER_MISSING
+            yield row, header, RosterRowErrorCode.HEADER_MISSING
         else:
             try:
-                yield row, read_student(header, row.cells, title)
+                yield row, header, read_student(header, row.cells, title)
             except RowError as error:
-                yield row, error.code
+                yield row, header, error.code
 
 
 def parse_roster(content: bytes, default_room: RoomLabel) -> ParsedRoster:
@@ -105,7 +106,8 @@ def parse_roster(content: bytes, default_room: RoomLabel) -> ParsedRoster:
     students: dict[str, ImportedStudent] = {}
     errors: list[RosterRowError] = []
     for sheet_name, sheet_rows in groupby(rows, key=lambda row: row.sheet_name):
-        for row, result in read_sheet(sheet_rows, apply_title(default_room, sheet_name or "")):
+        title = apply_title(default_room, sheet_name or "")
+        for row, header, result in read_sheet(sheet_rows, title):
             if isinstance(result, RosterRowErrorCode):
                 code = result
             elif get_student_key(result.student_code) in students:
@@ -115,6 +117,11 @@ def parse_roster(content: bytes, default_room: RoomLabel) -> ParsedRoster:
                 continue
             shown_sheet_name = sheet_name if has_several_sheets else None
             errors.append(
-                RosterRowError(line_number=row.line_number, code=code, sheet_name=shown_sheet_name)
+                RosterRowError(
+                    line_number=row.line_number,
+                    code=code,
+                    name=find_full_name(header, row.cells) if header else None,
+                    sheet_name=shown_sheet_name,
+                )
             )
     return ParsedRoster(list(students.values()), errors)

@@ -121,6 +121,13 @@ def read_name(header: Header, cells: list[str]) -> tuple[str, str, str]:
     return prefix, first_name, "" if last_name == "-" else last_name
 
 
+def find_full_name(header: Header, cells: list[str]) -> str | None:
+    try:
+        return " ".join(filter(None, read_name(header, cells)))
+    except RowError:
+        return None
+
+
 def read_room(header: Header, cells: list[str], title: RoomLabel) -> RoomLabel:
     """The row's own cells outrank the `title` above its list."""
     level_cell = header.get_cell(cells, Column.LEVEL)

@@ -114,6 +114,7 @@ class RosterRowErrorCode(StrEnum):
 class RosterRowError(ApiModel):
     line_number: int
     code: RosterRowErrorCode
+    name: str | None = Field(description="Null when the row has no valid name")
     sheet_name: str | None = Field(
         default=None,
         exclude_if=lambda name: name is None,

@@ -14,7 +14,7 @@ async def test_preview_returns_students_and_errors_and_no_other_column(admin):
 
     assert response.json() == {
         "students": [build_student()],
-        "errors": [{"lineNumber": 3, "code": "student_code_missing"}],
+        "errors": [{"lineNumber": 3, "code": "student_code_missing", "name": "เด็กหญิง ณิชา แสงทอง"}],
         "newStudentCodes": ["04201"],
         "changedStudentCodes": [],
     }

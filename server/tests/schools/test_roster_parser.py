@@ -174,3 +174,9 @@ def test_decomposed_accent_in_a_name_is_composed():
     [student] = parse_text("Student ID,Name,Class\n4201,Zoe\u0308 Brooks,M2/1").students
 
     assert student.first_name == "Zo\u00eb"
+
+
+def test_skipped_row_does_not_show_a_national_id_in_the_name_column():
+    roster = parse_text("เลขประจำตัว,ชื่อ-สกุล,ชั้น\n04201,1103700000011,ม.2/1\n")
+
+    assert [error.name for error in roster.errors] == [None]

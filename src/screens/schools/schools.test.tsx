@@ -93,15 +93,31 @@ test('a student ID in Thai digits is saved in Arabic digits', async () => {
   await waitFor(() => expect(calls.at(-1).body).toMatchObject({ studentCode: '04209' }));
 });
 
-test('the preview names each skipped line, and the local copy is deleted', async () => {
-  const adapters = await previewPastedText(200, {
+const previewSkippedRow = name =>
+  previewPastedText(200, {
     students: [],
-    errors: [{ lineNumber: 4, code: 'student_code_duplicate' }],
+    errors: [{ lineNumber: 4, code: 'student_code_duplicate', name }],
     newStudentCodes: [],
     changedStudentCodes: [],
   });
 
+test('the preview names the student of a skipped row', async () => {
+  await previewSkippedRow('Nicha Saengthong');
+
+  expect(await screen.findByText('Nicha Saengthong')).toBeOnTheScreen();
+});
+
+test('a skipped row without a name is titled with its line', async () => {
+  await previewSkippedRow(null);
+
   expect(await screen.findByText('Line 4')).toBeOnTheScreen();
+});
+
+test('the local copy of a previewed list is deleted', async () => {
+  const adapters = await previewSkippedRow(null);
+
+  await screen.findByText('Line 4');
+
   expect(adapters.fileStore.deleteDirectory).toHaveBeenCalled();
 });
 
