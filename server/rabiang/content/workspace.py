@@ -41,6 +41,7 @@ async def build_item_detail(
     files = await load_file_refs(
         uow, caller, filter(None, [item.video_file_id, item.cover_file_id])
     )
+    scope = CatalogueScope(level=item.level, learning_area=item.learning_area)
     return ContentItemDetail(
         **dict(ContentItemTags.model_validate(item)),
         id=item.id,
@@ -53,6 +54,7 @@ async def build_item_detail(
         cover=files[item.cover_file_id] if item.cover_file_id else None,
         duration_min=item.duration_min,
         question_count=item.question_count,
+        unit_names=await list_unit_names(uow, caller, scope),
         allowed_actions=ACTIONS_BY_STATUS[item.status],
     )
 

@@ -48,6 +48,11 @@ class ContentItemAction(StrEnum):
     DELETE = "delete"
 
 
+class ContentUnitName(ApiModel):
+    subject: str
+    unit: str
+
+
 class ContentItemDetail(ContentItemTags):
     id: UUID
     kind: ContentKind
@@ -59,6 +64,7 @@ class ContentItemDetail(ContentItemTags):
     cover: FileRef | None
     duration_min: int | None
     question_count: int
+    unit_names: list[ContentUnitName] = Field(description="Of the item's level and learning area")
     allowed_actions: list[ContentItemAction]
 
 
@@ -78,11 +84,6 @@ class WorkspaceOverview(ApiModel):
     published_count: int
     unpublished_count: int
     open_report_count: int
-
-
-class ContentUnitName(ApiModel):
-    subject: str
-    unit: str
 
 
 class ContentItemMove(ApiModel):

@@ -214,3 +214,12 @@ async def test_unit_names_are_offered_once(editor):
         await create_item(editor, unit=unit)
 
     assert len((await editor.get("/content-units")).json()) == 1
+
+
+async def test_item_brings_the_unit_names_of_its_own_level(editor):
+    await create_item(editor, level="P1", unit="Counting")
+    await create_item(editor, level="M2", unit="Roots")
+
+    item = await create_item(editor, level="M2", unit="Triangles")
+
+    assert [name["unit"] for name in item["unitNames"]] == ["Roots", "Triangles"]

@@ -138,7 +138,7 @@ export const ContentItemForm = ({ item, onDiscard, ...options }: ContentItemForm
             />
           )}
         </Card>
-        <ContentTagFields form={form} />
+        <ContentTagFields form={form} item={item} />
       </ScrollContent>
     </Screen>
   );

@@ -14,13 +14,21 @@ import {
   SelectField,
 } from '@/components/ui';
 import type { ContentItemFormControls } from '@/hooks/content/useContentItemForm';
-import { useUnitNamesQuery } from '@/hooks/content/useWorkspaceQueries';
-import type { ContentUnitName, LearningArea } from '@/services/api/generated/types.gen';
+import { useUnitNames } from '@/hooks/content/useWorkspaceQueries';
+import type {
+  ContentItemDetail,
+  ContentUnitName,
+  LearningArea,
+} from '@/services/api/generated/types.gen';
 import { zContentLicence } from '@/services/api/generated/zod.gen';
 
 import { StandardPicker } from './StandardPicker';
 
-export const ContentTagFields = ({ form }: Pick<ContentItemFormControls, 'form'>) => {
+interface ContentTagFieldsProps extends Pick<ContentItemFormControls, 'form'> {
+  item: ContentItemDetail | undefined;
+}
+
+export const ContentTagFields = ({ form, item }: ContentTagFieldsProps) => {
   const { t } = useTranslation(['content', 'common']);
   const { control } = form;
   const { levelOptions, learningAreaOptions } = useCurriculumOptions();
@@ -28,7 +36,7 @@ export const ContentTagFields = ({ form }: Pick<ContentItemFormControls, 'form'>
     control,
     name: ['level', 'learningArea', 'subject', 'unit'],
   });
-  const knownUnits = (useUnitNamesQuery(level, learningArea).data ?? []).filter(name => name.unit);
+  const knownUnits = useUnitNames(item, level, learningArea).filter(name => name.unit);
 
   const suggestSubject = (area: LearningArea) => {
     const isTypedByUser = subject && !learningAreaOptions.some(({ label }) => label === subject);

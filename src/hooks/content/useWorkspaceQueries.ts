@@ -11,7 +11,12 @@ import {
   listContentUnitItemsOptions,
   listContentUnitsOptions,
 } from '@/services/api/generated/@tanstack/react-query.gen';
-import type { ContentStatus, LearningArea, Level } from '@/services/api/generated/types.gen';
+import type {
+  ContentItemDetail,
+  ContentStatus,
+  LearningArea,
+  Level,
+} from '@/services/api/generated/types.gen';
 
 export const useWorkspaceOverviewQuery = () => {
   const { orgId } = useMembership();
@@ -37,12 +42,19 @@ export const useContentItemQuery = (itemId: string, isEnabled: boolean) => {
   });
 };
 
-export const useUnitNamesQuery = (level?: Level, learningArea?: LearningArea) => {
+/** `item` brings the names for its own level and learning area, which saves a request. */
+export const useUnitNames = (
+  item?: ContentItemDetail,
+  level?: Level,
+  learningArea?: LearningArea
+) => {
   const { orgId } = useMembership();
-  return useApiQuery({
+  const isItemScope = !!item && item.level === level && item.learningArea === learningArea;
+  const query = useApiQuery({
     ...listContentUnitsOptions({ path: { orgId }, query: { level, learningArea } }),
-    enabled: !!level && !!learningArea,
+    enabled: !!level && !!learningArea && !isItemScope,
   });
+  return isItemScope ? item.unitNames : (query.data ?? []);
 };
 
 export const useUnitItemsQuery = (itemId: string) => {
