@@ -20,6 +20,7 @@ from rabiang.assignments.schemas import (
     AssignmentReminderResult,
     AssignmentUpdate,
     DueExtension,
+    GradingQueue,
     ReusableAssignment,
     SavedCommentCreate,
     SavedCommentItem,
@@ -135,8 +136,9 @@ async def get_grading_queue(
     caller: RequestCaller,
     assignment_id: AssignmentId,
     tracking_filter: Annotated[TrackingFilter, Query(alias="filter")],
-) -> list[UUID]:
-    return await tracking.list_queue_student_ids(uow, caller, assignment_id, tracking_filter)
+    student_id: Annotated[UUID | None, Query(alias="studentId")] = None,
+) -> GradingQueue:
+    return await tracking.get_grading_queue(uow, caller, assignment_id, tracking_filter, student_id)
 
 
 @router.put("/assignments/{assignmentId}/grades/{studentId}")

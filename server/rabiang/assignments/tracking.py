@@ -10,6 +10,7 @@ from rabiang.assignments.access import ASSIGNMENT_ID, get_visible_assignment
 from rabiang.assignments.models import Assignment, Submission, SubmissionStatus, SubmissionVersion
 from rabiang.assignments.schemas import (
     AssignmentProgress,
+    GradingQueue,
     StudentSubmission,
     SubmissionVersionDetail,
     TrackedSubmission,
@@ -150,13 +151,23 @@ async def list_tracked_submissions(
     return Page(items=items, next_cursor=next_cursor)
 
 
-async def list_queue_student_ids(
-    uow: UnitOfWork, caller: Caller, assignment_id: UUID, tracking_filter: TrackingFilter
-) -> list[UUID]:
+async def get_grading_queue(
+    uow: UnitOfWork,
+    caller: Caller,
+    assignment_id: UUID,
+    tracking_filter: TrackingFilter,
+    student_id: UUID | None,
+) -> GradingQueue:
     _, access = await get_visible_assignment(uow, caller, assignment_id)
     access.require_teacher()
     parameters = get_work_parameters(uow, access.school_class, assignment_id)
-    return list(await uow.session.scalars(SELECT_QUEUES[tracking_filter], parameters))
+    student_ids = list(await uow.session.scalars(SELECT_QUEUES[tracking_filter], parameters))
+    first_submission = None
+    if first_student_id := student_id or next(iter(student_ids), None):
+        first_submission = await load_student_submission(
+            uow, caller, access.school_class, assignment_id, first_student_id
+        )
+    return GradingQueue(student_ids=student_ids, first_submission=first_submission)
 
 
 async def list_versions(uow: UnitOfWork, submission_id: UUID | None) -> list[SubmissionVersion]:

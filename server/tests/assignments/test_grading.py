@@ -137,7 +137,24 @@ async def test_queue_holds_the_waiting_students(student, classmate, teacher, ass
 
     response = await teacher.get(f"/assignments/{assignment['id']}/queue?filter=waiting")
 
-    assert response.json() == [student.user_id]
+    assert response.json()["studentIds"] == [student.user_id]
+
+
+async def test_queue_brings_its_first_submission(student, classmate, teacher, assignment):
+    await submit_work(student, assignment)
+
+    response = await teacher.get(f"/assignments/{assignment['id']}/queue?filter=waiting")
+
+    assert response.json()["firstSubmission"]["student"]["id"] == student.user_id
+
+
+async def test_queue_brings_the_requested_submission(student, classmate, teacher, assignment):
+    await submit_work(student, assignment)
+    query = {"filter": "waiting", "studentId": classmate.user_id}
+
+    response = await teacher.get(f"/assignments/{assignment['id']}/queue", params=query)
+
+    assert response.json()["firstSubmission"]["student"]["id"] == classmate.user_id
 
 
 async def test_progress_counts_each_state(student, classmate, teacher, assignment):

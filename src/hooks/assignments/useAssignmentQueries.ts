@@ -6,7 +6,7 @@ import { useRefreshOnNotification } from '@/hooks/approvals/useRefreshOnNotifica
 import { COMMENT_PAGE_SIZE } from '@/hooks/classes/useClassQueries';
 import {
   getAssignmentOptions,
-  getGradingQueueOptions,
+  getGradingQueueQueryKey,
   getStudentSubmissionOptions,
   listPrivateCommentsInfiniteOptions,
   listReusableAssignmentsInfiniteOptions,
@@ -14,6 +14,7 @@ import {
   listSubmissionsInfiniteOptions,
   listToDoItemsInfiniteOptions,
 } from '@/services/api/generated/@tanstack/react-query.gen';
+import { getGradingQueue } from '@/services/api/generated/sdk.gen';
 import type { ToDoSection, TrackingFilter } from '@/services/api/generated/types.gen';
 
 const TRACKING_PAGE_SIZE = 50;
@@ -50,11 +51,30 @@ export const useTrackingQuery = (assignmentId: string, filter: TrackingFilter) =
   });
 };
 
-/** Fetched once for each visit, so that the queue keeps its order while it is being graded. */
-export const useGradingQueueQuery = (assignmentId: string, filter: TrackingFilter) => {
+/**
+ * Fetched once for each visit, so that the queue keeps its order while it is being graded.
+ * It brings the first submission, which it hands to `useStudentSubmissionQuery`.
+ */
+export const useGradingQueueQuery = (
+  assignmentId: string,
+  query: { filter: TrackingFilter; studentId?: string }
+) => {
   const { orgId } = useMembership();
-  const options = getGradingQueueOptions({ path: { orgId, assignmentId }, query: { filter } });
-  return useQuery({ ...options, staleTime: 'static', gcTime: 0 });
+  const request = { path: { orgId, assignmentId }, query };
+
+  return useQuery({
+    queryKey: getGradingQueueQueryKey(request),
+    queryFn: async ({ client, signal }) => {
+      const { data } = await getGradingQueue({ ...request, signal, throwOnError: true });
+      if (data.firstSubmission) {
+        const path = { ...request.path, studentId: data.firstSubmission.student.id };
+        client.setQueryData(getStudentSubmissionOptions({ path }).queryKey, data.firstSubmission);
+      }
+      return data;
+    },
+    staleTime: 'static',
+    gcTime: 0,
+  });
 };
 
 export const useStudentSubmissionQuery = (assignmentId: string, studentId: string) => {

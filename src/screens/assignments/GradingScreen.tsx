@@ -109,7 +109,6 @@ const GradingSession = ({ assignment, filter, queuedIds, firstStudentId }: Gradi
               />
               <Button
                 fill
-
                 label={nextStudentId ? t('grading.saveAndNext') : t('common:save')}
                 isDisabled={!submission}
                 isBusy={editor.isGrading}
@@ -136,22 +135,21 @@ export const GradingScreen = ({ route }: ScreenProps<'Grading'>) => {
   const { t } = useTranslation('assignments');
   const { assignmentId, studentId, filter = 'all' } = route.params;
   const assignmentQuery = useAssignmentQuery(assignmentId);
-  const queueQuery = useGradingQueueQuery(assignmentId, filter);
+  const queueQuery = useGradingQueueQuery(assignmentId, { filter, studentId });
   // Starts the grading panel's request together with the queue's.
   useSavedCommentsQuery();
-  const firstStudentId = studentId ?? queueQuery.data?.[0];
 
   return (
     <QueryScreen variant="modal" query={assignmentQuery}>
       {assignment => (
         <QueryScreen variant="modal" title={assignment.title} query={queueQuery}>
-          {queuedIds =>
-            firstStudentId ? (
+          {({ studentIds, firstSubmission }) =>
+            firstSubmission ? (
               <GradingSession
                 assignment={assignment}
                 filter={filter}
-                queuedIds={queuedIds}
-                firstStudentId={firstStudentId}
+                queuedIds={studentIds}
+                firstStudentId={firstSubmission.student.id}
               />
             ) : (
               <Screen variant="modal" title={assignment.title}>

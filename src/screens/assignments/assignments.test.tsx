@@ -9,7 +9,7 @@ import {
 } from '@test/fixtures/classes';
 import { buildId, buildPage, currentPerson, school } from '@test/fixtures/organisations';
 import { renderScreen } from '@test/renderScreen';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { getUnsentKey, hasUnsentWork } from '@/services/userStorage';
 
@@ -21,6 +21,7 @@ import { ReuseAssignmentScreen } from './ReuseAssignmentScreen';
 import { ToDoScreen } from './ToDoScreen';
 
 const params = { assignmentId: exercise.id, studentId: classStudent.id };
+const gradingQueue = { studentIds: [classStudent.id], firstSubmission: emptySubmission };
 const draft = { id: buildId(120), text: 'x = 13', attachments: [] };
 
 const renderAsTeacher = (Screen, routes = {}, screenParams = params) =>
@@ -52,6 +53,8 @@ const buildSentSubmission = text => ({
   ],
 });
 
+afterEach(() => jest.useRealTimers());
+
 test('a stored draft fills the answer', async () => {
   await renderWithDraft(emptySubmission, ['submit']);
 
@@ -78,10 +81,35 @@ test('the tracker lists a student whose work is missing', async () => {
   expect(await screen.findByText('Missing')).toBeOnTheScreen();
 });
 
+test('the tracker shows work that arrives while it is open, within 20 seconds', async () => {
+  jest.useFakeTimers();
+  let status = 'missing';
+  await renderAsTeacher(AssignmentScreen, {
+    'GET /assignments/:id/submissions': () => buildPage([{ ...emptySubmission, status }]),
+  });
+  await screen.findByText('Missing');
+  status = 'excused';
+
+  await act(() => jest.advanceTimersByTimeAsync(20_000));
+
+  expect(await screen.findByText('Excused', {}, { timeout: 1000 })).toBeOnTheScreen();
+});
+
+test('grading opens on the submission that came with the queue', async () => {
+  const route = 'GET /assignments/:id/submissions/:studentId';
+  const { calls } = await renderAsTeacher(GradingScreen, {
+    'GET /assignments/:id/queue': gradingQueue,
+    [route]: emptySubmission,
+  });
+
+  await screen.findByText(classStudent.displayName);
+
+  expect(calls.map(call => call.route)).not.toContain(route);
+});
+
 test('a refused score keeps the comment', async () => {
   await renderAsTeacher(GradingScreen, {
-    'GET /assignments/:id/queue': [classStudent.id],
-    'GET /assignments/:id/submissions/:studentId': emptySubmission,
+    'GET /assignments/:id/queue': gradingQueue,
     'PUT /assignments/:id/grades/:studentId': () => {
       throw createRefusal(409, 'score_out_of_range', 'score');
     },
@@ -109,7 +137,7 @@ test('a reused assignment keeps its title and needs a new due date', async () =>
 test('an earlier assignment is listed with its class and date', async () => {
   await renderAsTeacher(ReuseAssignmentScreen, { 'GET /assignments': buildPage([exercise]) });
 
-  expect(await screen.findByText('Maths 4 · 12 Jan 2027')).toBeOnTheScreen();
+  expect(await screen.findByText('Maths 4 · M2/1 · 12 Jan 2027')).toBeOnTheScreen();
 });
 
 test('a private comment is sent to the student’s thread', async () => {
