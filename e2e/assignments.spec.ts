@@ -30,7 +30,9 @@ test('a draft is posted to two classes and reaches the to-do list', async ({ api
 
   await pressButton(page, /^Essay.*Draft/);
   await pressButton(page, 'Edit and assign');
+  await pressButton(page, /^Also assign to:/);
   await page.getByRole('checkbox', { name: 'Extra Maths' }).click();
+  await pressButton(page, 'Done');
   await pressButton(page, 'Assign');
   await expect(findText(page, 'Student work')).toBeVisible();
 

@@ -82,7 +82,7 @@ test('one exam is set for two classes', async ({ api, openApp }) => {
   await pressButton(teacherPage, /^Paper:/);
   await pressButton(teacherPage, /^Sums/);
 
-  await pressButton(teacherPage, /^Also set for:/);
+  await pressButton(teacherPage, /^Also assign to:/);
   await teacherPage.getByRole('checkbox', { name: 'Extra Maths' }).click();
   await pressButton(teacherPage, 'Done');
   const exams = await pressSetExam(teacherPage);

@@ -1,11 +1,9 @@
 import { t } from 'i18next';
 
 import type {
-  Gradebook,
   GradebookCell,
   GradeCount,
   GradeOutcome,
-  Level,
   RecordedMark,
   SubjectAverage,
 } from '@/services/api/generated/types.gen';
@@ -38,20 +36,6 @@ export const formatMark = ({ score, flag, resitScore }: RecordedMark) =>
     flag ? t(`gradebook:flags.${flag}`) : formatScore(score),
     resitScore !== null && t('gradebook:resitValue', { score: resitScore })
   );
-
-/** "ม.2/1", or "ม.2" without a room. */
-export const formatLevelAndRoom = (room: { level: Level; roomNumber: number | null }) =>
-  [t(`levels.${room.level}`), room.roomNumber].filter(Boolean).join('/');
-
-/** "คณิตศาสตร์ 4 · ม.2/1", which tells apart a teacher's rooms. */
-export const formatClassName = (schoolClass: {
-  name: string;
-  level: Level;
-  roomNumber: number | null;
-}) => joinDetails(schoolClass.name, formatLevelAndRoom(schoolClass));
-
-export const formatGradebookName = ({ className, level, roomNumber }: Gradebook) =>
-  formatClassName({ name: className, level, roomNumber });
 
 /** The mean of GPAs, cut to two decimals like each of them. */
 export const computeAverageGpa = (gpas: number[]) =>

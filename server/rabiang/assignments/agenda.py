@@ -6,8 +6,7 @@ from rabiang.assignments.models import Assignment, Submission, SubmissionStatus
 from rabiang.assignments.status import IS_OUTSTANDING, STUDENT_DUE_AT, build_submission_join
 from rabiang.classes.models import ClassMember, ClassRole, SchoolClass
 from rabiang.classes.roster import select_member_ids
-from rabiang.core.agenda import AgendaItem, AgendaKind
-from rabiang.core.clock import get_day_bounds, get_local_date
+from rabiang.core.agenda import AgendaItem, AgendaKind, AgendaRoom, get_agenda_bounds
 from rabiang.core.unit_of_work import UnitOfWork
 from rabiang.organisations.caller import Caller
 from rabiang.organisations.models import Role
@@ -25,7 +24,9 @@ def select_own_assignments(caller: Caller, role: ClassRole) -> Select[*tuple[Any
         select(
             Assignment.id,
             Assignment.title,
-            SchoolClass.name_with_room.label("name"),
+            SchoolClass.name,
+            SchoolClass.level,
+            SchoolClass.room_number,
             SchoolClass.learning_area,
         )
         .join(SchoolClass, SchoolClass.id == Assignment.class_id)
@@ -38,8 +39,8 @@ def select_own_assignments(caller: Caller, role: ClassRole) -> Select[*tuple[Any
     )
 
 
-def select_work_due_today(uow: UnitOfWork, caller: Caller) -> Select[*tuple[Any, ...]]:
-    start, end = get_day_bounds(get_local_date(uow.now, caller.time_zone), caller.time_zone)
+def select_work_due_soon(uow: UnitOfWork, caller: Caller) -> Select[*tuple[Any, ...]]:
+    start, end = get_agenda_bounds(uow.now, caller.time_zone, includes_tomorrow=True)
     return (
         select_own_assignments(caller, ClassRole.STUDENT)
         .add_columns(STUDENT_DUE_AT.label("at"), null().label("waiting_count"))
@@ -65,9 +66,9 @@ def select_work_to_grade(caller: Caller) -> Select[*tuple[Any, ...]]:
 
 
 async def list_agenda_items(uow: UnitOfWork, caller: Caller) -> list[AgendaItem]:
-    """A student's outstanding work that is due today, or a teacher's oldest ungraded work."""
+    """A student's outstanding work due by tomorrow, or a teacher's oldest ungraded work."""
     if caller.role is Role.STUDENT:
-        kind, statement = AgendaKind.ASSIGNMENT, select_work_due_today(uow, caller)
+        kind, statement = AgendaKind.ASSIGNMENT, select_work_due_soon(uow, caller)
     elif caller.has_permission(Permission.TEACH):
         kind, statement = AgendaKind.GRADING, select_work_to_grade(caller)
     else:
@@ -78,6 +79,7 @@ async def list_agenda_items(uow: UnitOfWork, caller: Caller) -> list[AgendaItem]
             kind=kind,
             title=row.title,
             context=row.name,
+            room=AgendaRoom.model_validate(row) if kind is AgendaKind.GRADING else None,
             at=row.at,
             count=row.waiting_count,
             learning_area=row.learning_area,

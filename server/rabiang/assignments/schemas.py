@@ -6,7 +6,7 @@ from uuid import UUID
 from pydantic import Field, StringConstraints
 
 from rabiang.assignments.status import WorkStatus
-from rabiang.classes.schemas import ClassStudent, WebLinks
+from rabiang.classes.schemas import ClassLabel, ClassStudent, WebLinks
 from rabiang.content.schemas import LessonSummary
 from rabiang.core.curriculum import GradePart, LearningArea
 from rabiang.core.pagination import PageQuery
@@ -122,20 +122,25 @@ class AssignmentProgress(ApiModel):
     average_score: float | None
 
 
+class GradingQueue(ApiModel):
+    student_ids: list[UUID]
+    first_submission: StudentSubmission | None = Field(
+        description="Of the requested student, or else of the first in the queue"
+    )
+
+
 class AttachedLesson(ApiModel):
     lesson: LessonSummary
     finished_student_ids: list[UUID] | None = Field(description="For a teacher")
 
 
-class AssignmentCopy(ApiModel):
+class AssignmentCopy(ClassLabel):
     class_id: UUID
-    class_name: str
 
 
-class AssignmentDetail(ApiModel):
+class AssignmentDetail(ClassLabel):
     id: UUID
     class_id: UUID
-    class_name: str
     learning_area: LearningArea
     title: str
     unit: str
@@ -154,10 +159,9 @@ class AssignmentDetail(ApiModel):
     allowed_actions: list[AssignmentAction]
 
 
-class ReusableAssignment(ApiModel):
+class ReusableAssignment(ClassLabel):
     id: UUID
     title: str
-    class_name: str
     learning_area: LearningArea
     due_at: datetime
 

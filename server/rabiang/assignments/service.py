@@ -1,4 +1,5 @@
 from functools import cache
+from typing import Any
 from uuid import UUID
 
 from sqlalchemy import Select, bindparam, select
@@ -26,6 +27,11 @@ from rabiang.organisations.bound_caller import get_caller_parameters
 from rabiang.organisations.caller import Caller
 from rabiang.organisations.permissions import Permission
 
+CLASS_LABEL_COLUMNS = (
+    SchoolClass.name.label("class_name"),
+    SchoolClass.level,
+    SchoolClass.room_number,
+)
 STUDENT_ACTIONS = {
     WorkStatus.ASSIGNED: [AssignmentAction.SUBMIT],
     WorkStatus.MISSING: [AssignmentAction.SUBMIT],
@@ -51,9 +57,9 @@ def list_allowed_actions(
 
 
 @cache
-def select_copies(role: ClassRole | None) -> Select[UUID, str]:
+def select_copies(role: ClassRole | None) -> Select[*tuple[Any, ...]]:
     return (
-        select(Assignment.class_id, SchoolClass.name_with_room.label("class_name"))
+        select(Assignment.class_id, *CLASS_LABEL_COLUMNS)
         .join(SchoolClass, SchoolClass.id == Assignment.class_id)
         .where(
             Assignment.group_id == bindparam("group_id"),
@@ -61,7 +67,7 @@ def select_copies(role: ClassRole | None) -> Select[UUID, str]:
             SchoolClass.archived_at.is_(None),
             build_role_filter(role),
         )
-        .order_by("class_name")
+        .order_by(SchoolClass.name, SchoolClass.room_number)
     )
 
 
@@ -90,7 +96,9 @@ async def get_assignment_detail(
     return AssignmentDetail(
         id=assignment.id,
         class_id=assignment.class_id,
-        class_name=school_class.name_with_room,
+        class_name=school_class.name,
+        level=school_class.level,
+        room_number=school_class.room_number,
         learning_area=school_class.learning_area,
         title=assignment.title,
         unit=assignment.unit,
@@ -115,7 +123,7 @@ REUSABLE_PAGES = PagedStatement(
         Assignment.id,
         Assignment.title,
         Assignment.due_at,
-        SchoolClass.name_with_room.label("class_name"),
+        *CLASS_LABEL_COLUMNS,
         SchoolClass.learning_area,
     )
     .join(SchoolClass, SchoolClass.id == Assignment.class_id)

@@ -3,7 +3,7 @@ from decimal import Decimal
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index, Numeric, func, select
+from sqlalchemy import ForeignKey, Index, Numeric, select
 from sqlalchemy.orm import Mapped, column_property, mapped_column
 
 from rabiang.accounts.models import User
@@ -11,10 +11,6 @@ from rabiang.core.curriculum import LearningArea, Level
 from rabiang.core.database import Base, PrimaryKey, ThaiSortedText
 from rabiang.organisations.models import Organisation
 from rabiang.schools.models import Homeroom, Term
-
-ROOM_SUFFIX = select(
-    func.concat(" · ", func.substr(Homeroom.level, 2), "/", Homeroom.room_number)
-).correlate_except(Homeroom)
 
 
 class ClassRole(StrEnum):
@@ -48,9 +44,11 @@ class SchoolClass(Base):
     hours: Mapped[int | None]
     created_at: Mapped[datetime]
     archived_at: Mapped[datetime | None]
-    # "คณิตศาสตร์ 4 · 2/1", which tells apart the rooms in which a teacher has the same class.
-    name_with_room: Mapped[str] = column_property(
-        func.concat(name, ROOM_SUFFIX.where(Homeroom.id == homeroom_id).scalar_subquery()),
+    room_number: Mapped[int | None] = column_property(
+        select(Homeroom.room_number)
+        .where(Homeroom.id == homeroom_id)
+        .correlate_except(Homeroom)
+        .scalar_subquery(),
         expire_on_flush=False,
     )
 

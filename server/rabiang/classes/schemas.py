@@ -47,6 +47,14 @@ class ClassCreate(ClassUpdate):
     )
 
 
+class ClassLabel(ApiModel):
+    """The fields from which the app names a record's class, such as "คณิตศาสตร์ 4 · ม.2/1"."""
+
+    class_name: str
+    level: Level
+    room_number: int | None
+
+
 class ClassSummary(ApiModel):
     id: UUID
     name: str

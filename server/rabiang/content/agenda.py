@@ -4,18 +4,17 @@ from rabiang.classes.access import build_visible_class_filter
 from rabiang.classes.models import SchoolClass
 from rabiang.content.access import build_catalogue_filter
 from rabiang.content.models import ContentItem, ContentProgress, LessonAssignment
-from rabiang.core.agenda import AgendaItem, AgendaKind
-from rabiang.core.clock import get_day_bounds, get_local_date
+from rabiang.core.agenda import AgendaItem, AgendaKind, get_agenda_bounds
 from rabiang.core.unit_of_work import UnitOfWork
 from rabiang.organisations.caller import Caller
 from rabiang.organisations.models import Role
 
 
 async def list_agenda_items(uow: UnitOfWork, caller: Caller) -> list[AgendaItem]:
-    """A student's unfinished lessons that are due today."""
+    """A student's unfinished lessons that are due today or tomorrow."""
     if caller.role is not Role.STUDENT:
         return []
-    start, end = get_day_bounds(get_local_date(uow.now, caller.time_zone), caller.time_zone)
+    start, end = get_agenda_bounds(uow.now, caller.time_zone, includes_tomorrow=True)
     is_finished = exists().where(
         ContentProgress.item_id == ContentItem.id,
         ContentProgress.user_id == caller.user_id,

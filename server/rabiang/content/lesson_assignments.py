@@ -125,7 +125,9 @@ async def get_assignment_detail(
     return LessonAssignmentDetail(
         id=assignment.id,
         class_id=assignment.class_id,
-        class_name=access.school_class.name_with_room,
+        class_name=access.school_class.name,
+        level=access.school_class.level,
+        room_number=access.school_class.room_number,
         unit=assignment.unit,
         due_at=assignment.due_at,
         lesson=lessons[assignment.item_id],

@@ -7,7 +7,7 @@ from uuid import UUID
 
 from pydantic import Field, StringConstraints
 
-from rabiang.classes.schemas import ClassStudent
+from rabiang.classes.schemas import ClassLabel, ClassStudent
 from rabiang.content.models import ContentKind, ContentLicence, ContentReportReason
 from rabiang.core.curriculum import LearningArea, Level
 from rabiang.core.pagination import PageQuery
@@ -130,10 +130,9 @@ class StudentLessonProgress(ApiModel):
     finished_at: datetime | None
 
 
-class LessonAssignmentDetail(ApiModel):
+class LessonAssignmentDetail(ClassLabel):
     id: UUID
     class_id: UUID
-    class_name: str
     unit: str
     due_at: datetime | None
     lesson: LessonSummary

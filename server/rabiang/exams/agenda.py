@@ -2,26 +2,29 @@ from sqlalchemy import and_, or_, select
 
 from rabiang.classes.access import build_visible_class_filter
 from rabiang.classes.models import ClassMember, SchoolClass
-from rabiang.core.agenda import AgendaItem, AgendaKind
-from rabiang.core.clock import get_day_bounds, get_local_date
+from rabiang.core.agenda import AgendaItem, AgendaKind, AgendaRoom, get_agenda_bounds
 from rabiang.core.unit_of_work import UnitOfWork
 from rabiang.exams.models import ClassExam
 from rabiang.exams.scores import build_finished_filter
 from rabiang.organisations.caller import Caller
+from rabiang.organisations.models import Role
 
 
 async def list_agenda_items(uow: UnitOfWork, caller: Caller) -> list[AgendaItem]:
-    """Exams of the caller's own classes that open or close today, until over or finished."""
+    """The caller's unfinished exams that open or close today or, for a student, tomorrow."""
     own_class_ids = select(ClassMember.class_id).where(ClassMember.user_id == caller.user_id)
-    start, end = get_day_bounds(get_local_date(uow.now, caller.time_zone), caller.time_zone)
-    opens_today = and_(ClassExam.opens_at >= start, ClassExam.opens_at < end)
+    is_student = caller.role is Role.STUDENT
+    start, end = get_agenda_bounds(uow.now, caller.time_zone, includes_tomorrow=is_student)
+    opens_in_bounds = and_(ClassExam.opens_at >= start, ClassExam.opens_at < end)
     rows = await uow.session.execute(
         select(
             ClassExam.id,
             ClassExam.title,
             ClassExam.opens_at,
             ClassExam.closes_at,
-            SchoolClass.name_with_room.label("name"),
+            SchoolClass.name,
+            SchoolClass.level,
+            SchoolClass.room_number,
             SchoolClass.learning_area,
         )
         .join(SchoolClass, SchoolClass.id == ClassExam.class_id)
@@ -29,7 +32,7 @@ async def list_agenda_items(uow: UnitOfWork, caller: Caller) -> list[AgendaItem]
             build_visible_class_filter(caller),
             SchoolClass.id.in_(own_class_ids),
             SchoolClass.archived_at.is_(None),
-            or_(opens_today, ClassExam.closes_at < end),
+            or_(opens_in_bounds, ClassExam.closes_at < end),
             or_(ClassExam.closes_at.is_(None), ClassExam.closes_at > uow.now),
             ~build_finished_filter(caller.user_id),
         )
@@ -40,6 +43,7 @@ async def list_agenda_items(uow: UnitOfWork, caller: Caller) -> list[AgendaItem]
             kind=AgendaKind.EXAM,
             title=row.title,
             context=row.name,
+            room=None if is_student else AgendaRoom.model_validate(row),
             at=row.opens_at if row.opens_at >= start else row.closes_at,
             learning_area=row.learning_area,
             path=f"class-exams/{row.id}",

@@ -1,5 +1,6 @@
 from rabiang.organisations.models import Role
 from tests.support.assignments import create_assignment
+from tests.support.exams import create_class_exam
 
 
 async def test_school_has_the_classes_tile(student):
@@ -16,13 +17,27 @@ async def test_student_has_no_people_tile(student):
     assert "people" not in (await student.get("/home")).json()["tiles"]
 
 
-async def test_agenda_holds_work_due_today_in_the_school_time_zone(teacher, student, school_class):
-    await create_assignment(teacher, school_class, title="Today", dueAt="2027-01-11T23:59:00+07:00")
-    await create_assignment(teacher, school_class, title="Later", dueAt="2027-01-12T00:00:00+07:00")
+async def test_agenda_holds_work_due_by_tomorrow_in_the_school_time_zone(
+    teacher, student, school_class
+):
+    await create_assignment(teacher, school_class, title="Soon", dueAt="2027-01-12T23:59:00+07:00")
+    await create_assignment(teacher, school_class, title="Later", dueAt="2027-01-13T00:00:00+07:00")
 
     agenda = (await student.get("/home")).json()["agenda"]
 
-    assert [item["title"] for item in agenda] == ["Today"]
+    assert [item["title"] for item in agenda] == ["Soon"]
+
+
+async def test_students_agenda_holds_tomorrows_exam(teacher, student, school_class):
+    exam_id = await create_class_exam(teacher, school_class, opensAt="2027-01-12T09:00:00+07:00")
+
+    assert [item["id"] for item in (await student.get("/home")).json()["agenda"]] == [exam_id]
+
+
+async def test_teachers_agenda_omits_tomorrows_exam(teacher, school_class):
+    await create_class_exam(teacher, school_class, opensAt="2027-01-12T09:00:00+07:00")
+
+    assert (await teacher.get("/home")).json()["agenda"] == []
 
 
 async def test_statement_count_does_not_grow_with_the_agenda(

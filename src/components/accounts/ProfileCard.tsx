@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
 import { IdentityCard } from '@/components/organisations/IdentityCard';
-import { useHomeroomFormatter } from '@/components/schools/useHomeroomFormatter';
 import { Avatar } from '@/components/ui';
 import { useOwnProfileQuery } from '@/hooks/accounts/useAccountQueries';
 import { useMembership } from '@/hooks/app/useMembership';
@@ -10,6 +9,7 @@ import { deleteProfilePhoto } from '@/services/api/generated/sdk.gen';
 import type { Account } from '@/services/api/generated/types.gen';
 import { zOwnProfile } from '@/services/api/generated/zod.gen';
 import { postFile } from '@/services/fileTransfers';
+import { formatLevelAndRoom } from '@/utils/classNames';
 
 import { PictureButton } from './PictureButton';
 
@@ -17,7 +17,6 @@ export const ProfileCard = ({ account }: { account: Account }) => {
   const { t } = useTranslation(['accounts', 'common']);
   const adapters = useAdapters();
   const { orgId, organisation } = useMembership();
-  const formatHomeroom = useHomeroomFormatter();
   const profile = useOwnProfileQuery().data;
   const person = { displayName: account.displayName, photoUrl: profile?.photoUrl };
   const avatar = <Avatar person={person} size={72} isOnGradient />;
@@ -50,7 +49,7 @@ export const ProfileCard = ({ account }: { account: Account }) => {
       detail={profile?.schoolCode ? schoolLogin : account.email}
       badges={[
         organisation.status === 'active' && t(`common:roles.${organisation.role}`),
-        profile?.homeroom && formatHomeroom(profile.homeroom),
+        profile?.homeroom && formatLevelAndRoom(profile.homeroom),
         !!profile?.rollNumber && t('common:rollNumber', { number: profile.rollNumber }),
       ]}
     />

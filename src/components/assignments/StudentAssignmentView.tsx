@@ -33,6 +33,7 @@ import { getRefusal } from '@/services/api/errors';
 import { withdrawWorkMutation } from '@/services/api/generated/@tanstack/react-query.gen';
 import type { AssignmentDetail, StudentSubmission } from '@/services/api/generated/types.gen';
 import { askConfirmation } from '@/store/feedback';
+import { formatClassName } from '@/utils/classNames';
 
 import { AssignmentBrief } from './AssignmentBrief';
 import { PrivateCommentsRow } from './PrivateCommentsRow';
@@ -74,7 +75,7 @@ const WorkLayout = ({
   return (
     <Screen
       title={t('title')}
-      subtitle={assignment.className}
+      subtitle={formatClassName(assignment)}
       offlineMessage={isEditing ? t('work.offline') : undefined}
       footer={footer}
     >
@@ -249,7 +250,8 @@ export const StudentAssignmentView = (props: StudentAssignmentViewProps) => {
   const { assignment, submission } = props;
   const draftControls = useSubmissionDraft(assignment.id, submission);
 
-  if (draftControls.isLoading) return <Screen title={t('title')} subtitle={assignment.className} />;
+  if (draftControls.isLoading)
+    return <Screen title={t('title')} subtitle={formatClassName(assignment)} />;
   const WorkView = assignment.allowedActions.includes('submit') ? WorkEditor : SentWork;
   return <WorkView {...props} draftControls={draftControls} />;
 };

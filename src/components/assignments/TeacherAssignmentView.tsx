@@ -9,6 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { Banner, Button, Screen, ScrollContent, Tabs, type QueryState } from '@/components/ui';
 import { useDateFormatter } from '@/hooks/app/useDateFormatter';
 import type { AssignmentDetail } from '@/services/api/generated/types.gen';
+import { formatClassName } from '@/utils/classNames';
 import { joinDetails } from '@/utils/text';
 
 import { AssignmentBrief } from './AssignmentBrief';
@@ -48,13 +49,16 @@ export const TeacherAssignmentView = ({ assignment, query }: TeacherAssignmentVi
   const { t } = useTranslation(['assignments', 'classes']);
   const { formatDayAndTime } = useDateFormatter();
   const [tab, setTab] = useState<(typeof TAB_NAMES)[number]>('submissions');
-  const { title, className, dueAt, postedAt, scheduledAt, progress } = assignment;
+  const { title, dueAt, postedAt, scheduledAt, progress } = assignment;
   const canEdit = assignment.allowedActions.includes('edit');
 
   return (
     <Screen
       title={title}
-      subtitle={joinDetails(className, t('classes:work.due', { time: formatDayAndTime(dueAt) }))}
+      subtitle={joinDetails(
+        formatClassName(assignment),
+        t('classes:work.due', { time: formatDayAndTime(dueAt) })
+      )}
       actions={canEdit && <AssignmentMenu assignment={assignment} />}
       footer={
         canEdit && (!postedAt || !!progress?.waitingCount) && <MainAction assignment={assignment} />

@@ -7,7 +7,7 @@ import { LEARNING_AREA_STYLES } from '@/components/curriculum/learningAreas';
 import { Badge, Gradient, Icon, Row, Text, Touchable } from '@/components/ui';
 import type { ClassSummary } from '@/services/api/generated/types.gen';
 import { radii, spacing } from '@/theme';
-import { formatLevelAndRoom } from '@/utils/grades';
+import { formatLevelAndRoom } from '@/utils/classNames';
 import { joinDetails } from '@/utils/text';
 
 export const ClassCard = ({ schoolClass }: { schoolClass: ClassSummary }) => {

@@ -8,7 +8,7 @@ import { ClassLessonButton } from '@/components/meetings/ClassLessonButton';
 import { BackButton, Column, Gradient, Icon, Row, Text } from '@/components/ui';
 import type { ClassDetail } from '@/services/api/generated/types.gen';
 import { sizes, spacing } from '@/theme';
-import { formatLevelAndRoom } from '@/utils/grades';
+import { formatLevelAndRoom } from '@/utils/classNames';
 import { joinDetails } from '@/utils/text';
 
 import { ClassMenu } from './ClassMenu';

@@ -2,16 +2,15 @@ import Check from 'lucide-react-native/icons/check';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { useHomeroomFormatter } from '@/components/schools/useHomeroomFormatter';
 import { Chip, Field, Row, SelectField } from '@/components/ui';
 import type { ClassForm } from '@/hooks/classes/useClassForm';
 import { useHomeroomListQuery, useTermListQuery } from '@/hooks/schools/useSchoolQueries';
+import { formatLevelAndRoom } from '@/utils/classNames';
 import { toggleItem } from '@/utils/collections';
 
 /** The term and the homerooms of a new class. Each shows only when there is something to choose. */
 export const ClassPlacementFields = ({ form: { control } }: { form: ClassForm }) => {
   const { t } = useTranslation(['classes', 'common']);
-  const formatHomeroom = useHomeroomFormatter();
   const level = useWatch({ control, name: 'level' });
   const { field: termField } = useController({ control, name: 'termId' });
   const { field, fieldState } = useController({ control, name: 'homeroomIds' });
@@ -30,7 +29,7 @@ export const ClassPlacementFields = ({ form: { control } }: { form: ClassForm })
             {homerooms.map(homeroom => (
               <Chip
                 key={homeroom.id}
-                label={formatHomeroom(homeroom)}
+                label={formatLevelAndRoom(homeroom)}
                 icon={field.value.includes(homeroom.id) ? Check : undefined}
                 isSelected={field.value.includes(homeroom.id)}
                 onPress={() => field.onChange(toggleItem(field.value, homeroom.id))}

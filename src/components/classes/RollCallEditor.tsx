@@ -34,7 +34,7 @@ import type {
 } from '@/services/api/generated/types.gen';
 import { zRollCallStatus } from '@/services/api/generated/zod.gen';
 import { askConfirmation, showToast } from '@/store/feedback';
-import { formatClassName } from '@/utils/grades';
+import { formatClassName } from '@/utils/classNames';
 import { playLightHaptic } from '@/utils/haptics';
 
 import { ROLL_CALL_TONES, RollCallRow } from './RollCallRow';

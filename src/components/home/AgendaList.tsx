@@ -16,6 +16,7 @@ import { useDateFormatter } from '@/hooks/app/useDateFormatter';
 import type { AgendaItem, AgendaKind } from '@/services/api/generated/types.gen';
 import { openPath } from '@/store/pendingLink';
 import type { Tone } from '@/theme';
+import { formatLevelAndRoom } from '@/utils/classNames';
 import { getGivenName, joinDetails } from '@/utils/text';
 
 const KIND_STYLES: Record<AgendaKind, { icon: IconSource; tone: Tone }> = {
@@ -30,14 +31,20 @@ const KIND_STYLES: Record<AgendaKind, { icon: IconSource; tone: Tone }> = {
   card: { icon: SquareKanban, tone: 'indigo' },
 };
 
+const DUE_KINDS: AgendaKind[] = ['assignment', 'lesson'];
 // More rows would push the tiles off a phone's first screen.
 const COLLAPSED_ROW_COUNT = 3;
 
 const AgendaRow = ({ item }: { item: AgendaItem }) => {
   const { t } = useTranslation('home');
   const { formatTime, formatDay, getDayOffset } = useDateFormatter();
+  const { room } = item;
   const { icon, tone } = KIND_STYLES[item.kind];
   const time = getDayOffset(item.at) === 0 ? formatTime(item.at) : formatDay(item.at);
+  const isDueTomorrow = DUE_KINDS.includes(item.kind) && getDayOffset(item.at) === 1;
+  const label = isDueTomorrow
+    ? t('dueTomorrow')
+    : t(`agenda.${item.kind}`, { time, total: item.count });
   const iconTone = item.learningArea ? LEARNING_AREA_STYLES[item.learningArea].tone : tone;
   const text =
     item.kind === 'approval'
@@ -45,13 +52,16 @@ const AgendaRow = ({ item }: { item: AgendaItem }) => {
           title: t('approvalsWaiting'),
           subtitle: joinDetails(getGivenName(item.context), item.title),
         }
-      : { title: item.title, subtitle: item.context };
+      : {
+          title: item.title,
+          subtitle: joinDetails(item.context, room && formatLevelAndRoom(room)),
+        };
 
   return (
     <ListRow
       {...text}
       leading={<IconTile icon={icon} tone={iconTone} />}
-      trailing={<Badge tone={tone} label={t(`agenda.${item.kind}`, { time, total: item.count })} />}
+      trailing={<Badge tone={isDueTomorrow ? 'gray' : tone} label={label} />}
       onPress={() => openPath(item.path)}
     />
   );

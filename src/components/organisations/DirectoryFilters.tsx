@@ -2,7 +2,6 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useHomeroomFormatter } from '@/components/schools/useHomeroomFormatter';
 import { Chip, ChipRow, OptionSheet, SearchField } from '@/components/ui';
 import { useMembership } from '@/hooks/app/useMembership';
 import {
@@ -10,6 +9,7 @@ import {
   type DirectoryFilter,
 } from '@/hooks/organisations/useAdministrationQueries';
 import { useHomeroomListQuery } from '@/hooks/schools/useSchoolQueries';
+import { formatLevelAndRoom } from '@/utils/classNames';
 
 interface DirectoryFiltersProps {
   filter: DirectoryFilter;
@@ -18,7 +18,6 @@ interface DirectoryFiltersProps {
 
 export const DirectoryFilters = ({ filter, onChange }: DirectoryFiltersProps) => {
   const { t } = useTranslation(['organisations', 'common', 'schools']);
-  const formatHomeroom = useHomeroomFormatter();
   const { organisation } = useMembership();
   const roles = useOrganisationSettingsQuery().data?.assignableRoles ?? [];
   const homerooms = useHomeroomListQuery().data ?? [];
@@ -42,7 +41,7 @@ export const DirectoryFilters = ({ filter, onChange }: DirectoryFiltersProps) =>
         {homerooms.length > 0 && (
           <Chip
             icon={ChevronDown}
-            label={chosenHomeroom ? formatHomeroom(chosenHomeroom) : t('schools:homeroom')}
+            label={chosenHomeroom ? formatLevelAndRoom(chosenHomeroom) : t('schools:homeroom')}
             isSelected={!!chosenHomeroom}
             onPress={() => setIsSheetOpen(true)}
           />
@@ -62,7 +61,7 @@ export const DirectoryFilters = ({ filter, onChange }: DirectoryFiltersProps) =>
         onClose={() => setIsSheetOpen(false)}
         options={homerooms.map(homeroom => ({
           value: homeroom.id,
-          label: formatHomeroom(homeroom),
+          label: formatLevelAndRoom(homeroom),
         }))}
         value={filter.homeroomId}
         onChange={homeroomId => onChange({ search, homeroomId })}

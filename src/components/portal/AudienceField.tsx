@@ -3,12 +3,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useCurriculumOptions } from '@/components/curriculum/useCurriculumOptions';
-import { useHomeroomFormatter } from '@/components/schools/useHomeroomFormatter';
 import { Button, Chip, Field, PickerButton, Row, Sheet, type Option } from '@/components/ui';
 import { useMembership } from '@/hooks/app/useMembership';
 import { EVERYONE } from '@/hooks/portal/usePortalItemForm';
 import { useHomeroomListQuery } from '@/hooks/schools/useSchoolQueries';
 import type { PortalAudience, Role } from '@/services/api/generated/types.gen';
+import { formatLevelAndRoom } from '@/utils/classNames';
 import { toggleItem } from '@/utils/collections';
 
 const ROLES_BY_ORGANISATION_TYPE: Record<'school' | 'work', Role[]> = {
@@ -19,7 +19,6 @@ const ROLES_BY_ORGANISATION_TYPE: Record<'school' | 'work', Role[]> = {
 export const useAudienceOptions = () => {
   const { t } = useTranslation();
   const { organisation } = useMembership();
-  const formatHomeroom = useHomeroomFormatter();
   const homerooms = useHomeroomListQuery().data ?? [];
 
   return {
@@ -31,7 +30,7 @@ export const useAudienceOptions = () => {
     levelOptions: useCurriculumOptions().levelOptions,
     homeroomOptions: homerooms.map(homeroom => ({
       value: homeroom.id,
-      label: formatHomeroom(homeroom),
+      label: formatLevelAndRoom(homeroom),
     })),
   };
 };

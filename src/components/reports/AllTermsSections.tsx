@@ -12,7 +12,8 @@ import {
   useScrollRef,
 } from '@/components/ui';
 import type { ReportCard } from '@/services/api/generated/types.gen';
-import { formatGpa, formatLevelAndRoom, formatScore } from '@/utils/grades';
+import { formatLevelAndRoom } from '@/utils/classNames';
+import { formatGpa, formatScore } from '@/utils/grades';
 import { joinDetails } from '@/utils/text';
 
 import { MasterySection } from './MasterySection';

@@ -19,7 +19,7 @@ import { useReportCardExport } from '@/hooks/reports/useReportCardExport';
 import { useMasteryQuery, useReportCardQuery } from '@/hooks/reports/useReportQueries';
 import type { ReportCard } from '@/services/api/generated/types.gen';
 import { openPath } from '@/store/pendingLink';
-import { formatLevelAndRoom } from '@/utils/grades';
+import { formatLevelAndRoom } from '@/utils/classNames';
 import { joinDetails } from '@/utils/text';
 
 import { AllTermsSections } from './AllTermsSections';

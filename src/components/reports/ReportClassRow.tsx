@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { LEARNING_AREA_STYLES } from '@/components/curriculum/learningAreas';
 import { Badge, IconTile, ListRow } from '@/components/ui';
 import type { ReportClass } from '@/services/api/generated/types.gen';
-import { formatLevelAndRoom } from '@/utils/grades';
+import { formatLevelAndRoom } from '@/utils/classNames';
 
 interface ReportClassRowProps {
   schoolClass: ReportClass;

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Chip, IconTile, ListRow, Row, RowGroup, SectionHeader } from '@/components/ui';
 import type { Level, ReportDirectory } from '@/services/api/generated/types.gen';
-import { formatLevelAndRoom } from '@/utils/grades';
+import { formatLevelAndRoom } from '@/utils/classNames';
 
 import { ReportClassRow } from './ReportClassRow';
 

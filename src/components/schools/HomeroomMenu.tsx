@@ -13,14 +13,13 @@ import { useMembership } from '@/hooks/app/useMembership';
 import { deleteHomeroomMutation } from '@/services/api/generated/@tanstack/react-query.gen';
 import type { HomeroomListItem } from '@/services/api/generated/types.gen';
 import { askConfirmation } from '@/store/feedback';
-
-import { useHomeroomFormatter } from './useHomeroomFormatter';
+import { formatLevelAndRoom } from '@/utils/classNames';
 
 export const HomeroomMenu = ({ homeroom }: { homeroom: HomeroomListItem }) => {
   const { t } = useTranslation(['schools', 'common']);
   const navigation = useNavigation();
   const { orgId } = useMembership();
-  const name = useHomeroomFormatter()(homeroom);
+  const name = formatLevelAndRoom(homeroom);
   const [isOpen, setIsOpen] = useState(false);
   const homeroomId = homeroom.id;
   const deletion = useApiMutation({

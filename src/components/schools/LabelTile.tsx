@@ -4,8 +4,7 @@ import { Text } from '@/components/ui';
 import type { Level } from '@/services/api/generated/types.gen';
 import { zLevel } from '@/services/api/generated/zod.gen';
 import { radii, spacing, usePalette, type Tone } from '@/theme';
-
-import { useHomeroomFormatter } from './useHomeroomFormatter';
+import { formatLevelAndRoom } from '@/utils/classNames';
 
 const LEVEL_TONES: Tone[] = ['blue', 'green', 'purple', 'pink', 'amber', 'indigo'];
 
@@ -27,10 +26,9 @@ export const LabelTile = ({
 );
 
 export const HomeroomTile = ({ homeroom }: { homeroom: { level: Level; roomNumber: number } }) => {
-  const formatHomeroom = useHomeroomFormatter();
   const tone = LEVEL_TONES[zLevel.options.indexOf(homeroom.level) % LEVEL_TONES.length] ?? 'gray';
 
-  return <LabelTile label={formatHomeroom(homeroom)} tone={tone} minWidth={60} />;
+  return <LabelTile label={formatLevelAndRoom(homeroom)} tone={tone} minWidth={60} />;
 };
 
 const styles = StyleSheet.create({

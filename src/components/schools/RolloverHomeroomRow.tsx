@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { Column, ListRow, Sheet, Tabs, Text } from '@/components/ui';
 import type { RolloverHomeroom, RolloverOutcome } from '@/services/api/generated/types.gen';
 import { zRolloverOutcome } from '@/services/api/generated/zod.gen';
+import { formatLevelAndRoom } from '@/utils/classNames';
 import { joinDetails } from '@/utils/text';
 
 import { HomeroomTile } from './LabelTile';
-import { useHomeroomFormatter } from './useHomeroomFormatter';
 
 /** The admin's choices, by user id. */
 export type RolloverChoices = Record<string, RolloverOutcome>;
@@ -23,7 +23,6 @@ interface RolloverHomeroomRowProps {
 
 export const RolloverHomeroomRow = ({ homeroom, choices, onChoose }: RolloverHomeroomRowProps) => {
   const { t } = useTranslation('schools');
-  const formatHomeroom = useHomeroomFormatter();
   const [isOpen, setIsOpen] = useState(false);
   const { students, nextLevel, roomNumber, defaultOutcome } = homeroom;
   const outcomes = listOutcomes(homeroom, choices);
@@ -40,7 +39,7 @@ export const RolloverHomeroomRow = ({ homeroom, choices, onChoose }: RolloverHom
   );
   const title =
     nextLevel && outcomes.includes('promote')
-      ? t('rollover.movesTo', { name: formatHomeroom({ level: nextLevel, roomNumber }) })
+      ? t('rollover.movesTo', { name: formatLevelAndRoom({ level: nextLevel, roomNumber }) })
       : t(`rollover.outcomes.${outcomes.includes('graduate') ? 'graduate' : 'repeat'}`);
 
   const chooseForAll = (outcome: RolloverOutcome | undefined) =>
@@ -54,7 +53,7 @@ export const RolloverHomeroomRow = ({ homeroom, choices, onChoose }: RolloverHom
         leading={<HomeroomTile homeroom={homeroom} />}
         onPress={() => setIsOpen(true)}
       />
-      <Sheet title={formatHomeroom(homeroom)} isOpen={isOpen} onClose={() => setIsOpen(false)}>
+      <Sheet title={formatLevelAndRoom(homeroom)} isOpen={isOpen} onClose={() => setIsOpen(false)}>
         <Column gap="xs">
           <Text variant="strong" color="primary">
             {t('rollover.wholeHomeroom')}

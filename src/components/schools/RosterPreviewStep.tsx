@@ -18,11 +18,11 @@ import type {
   ImportedStudent,
 } from '@/services/api/generated/types.gen';
 import { zLevel } from '@/services/api/generated/zod.gen';
+import { formatLevelAndRoom } from '@/utils/classNames';
 import { joinDetails } from '@/utils/text';
 
 import { CountSummary } from './CountSummary';
 import { LabelTile } from './LabelTile';
-import { useHomeroomFormatter } from './useHomeroomFormatter';
 
 type PreviewRow = RosterRowError | ImportedStudent;
 
@@ -41,11 +41,12 @@ const compareByHomeroom = (first: ImportedStudent, second: ImportedStudent) =>
 
 const ErrorRow = ({ error }: { error: RosterRowError }) => {
   const { t } = useTranslation('schools');
+  const location = joinDetails(error.sheetName, t('roster.line', { number: error.lineNumber }));
 
   return (
     <ListRow
-      title={joinDetails(error.sheetName, t('roster.line', { number: error.lineNumber }))}
-      subtitle={t(`roster.rowErrors.${error.code}`)}
+      title={error.name ?? location}
+      subtitle={joinDetails(error.name && location, t(`roster.rowErrors.${error.code}`))}
       leading={<IconTile icon={CircleAlert} tone="red" size={36} />}
     />
   );
@@ -65,7 +66,6 @@ export const RosterPreviewStep = ({
   onRestart,
 }: RosterPreviewStepProps) => {
   const { t } = useTranslation('schools');
-  const formatHomeroom = useHomeroomFormatter();
   const { students, errors } = preview;
   const { items, newCodes, changedCodes } = useMemo(
     () => ({
@@ -121,7 +121,7 @@ export const RosterPreviewStep = ({
         query={{ ...LOADED_STATE, data: preview, items }}
         isGrouped
         getKey={row => ('code' in row ? `${row.sheetName}:${row.lineNumber}` : row.studentCode)}
-        getSectionTitle={row => ('code' in row ? t('roster.skippedRows') : formatHomeroom(row))}
+        getSectionTitle={row => ('code' in row ? t('roster.skippedRows') : formatLevelAndRoom(row))}
         header={
           <CountSummary
             counts={[

@@ -9,8 +9,7 @@ import type { ActivationSlipBatch, HomeroomSummary } from '@/services/api/genera
 import { buildSlipDocument } from '@/services/pdf/activationSlips';
 import { sharePdfDocument } from '@/services/pdf/document';
 import { askConfirmation, showToast } from '@/store/feedback';
-
-import { useHomeroomFormatter } from './useHomeroomFormatter';
+import { formatLevelAndRoom } from '@/utils/classNames';
 
 /** Returns a function that opens the share sheet with the PDF of slips that are already issued. */
 export const useSlipSharing = () => {
@@ -18,11 +17,10 @@ export const useSlipSharing = () => {
   const adapters = useAdapters();
   const schoolName = useMembership().organisation.name;
   const { formatDate } = useDateFormatter();
-  const formatHomeroom = useHomeroomFormatter();
 
   return async function shareSlips(batch: ActivationSlipBatch, scopeName: string) {
     const expiryDate = formatDate(batch.expiresAt);
-    const pdf = buildSlipDocument(batch, { scopeName, schoolName, expiryDate, formatHomeroom });
+    const pdf = buildSlipDocument(batch, { scopeName, schoolName, expiryDate });
     await sharePdfDocument(adapters, pdf).catch(() => {
       const action = { label: t('common:retry'), onPress: () => shareSlips(batch, scopeName) };
       showToast({ kind: 'error', message: t('slips.failed'), action });
@@ -34,14 +32,13 @@ export const useSlipSharing = () => {
 export const useSlipPrinting = (homeroom?: HomeroomSummary) => {
   const { t } = useTranslation('schools');
   const { orgId, organisation } = useMembership();
-  const formatHomeroom = useHomeroomFormatter();
   const shareSlips = useSlipSharing();
   const printing = useApiMutation({
     mutationFn: async () => {
       const body = { homeroomId: homeroom?.id ?? null };
       const { data: batch } = await issueActivationSlips({ path: { orgId }, body });
       if (batch.slips.length === 0) return showToast({ message: t('slips.noneNeeded') });
-      await shareSlips(batch, homeroom ? formatHomeroom(homeroom) : organisation.name);
+      await shareSlips(batch, homeroom ? formatLevelAndRoom(homeroom) : organisation.name);
     },
   });
 

@@ -11,6 +11,7 @@ import {
 import type { ClassExamDetail } from '@/services/api/generated/types.gen';
 import { shareWorkbook } from '@/services/fileTransfers';
 import { askConfirmation, showToast } from '@/store/feedback';
+import { formatClassName } from '@/utils/classNames';
 
 export const useClassExamActions = (exam: ClassExamDetail) => {
   const { t } = useTranslation(['exams', 'common']);
@@ -32,7 +33,7 @@ export const useClassExamActions = (exam: ClassExamDetail) => {
     mutationFn: () =>
       shareWorkbook(adapters, userId, {
         url: `/orgs/${orgId}/class-exams/${exam.id}/export`,
-        name: `${exam.title} ${exam.className}`,
+        name: `${exam.title} ${formatClassName(exam)}`,
       }),
   });
 

@@ -67,7 +67,6 @@ export const assignments = {
     gradePartByDate: 'The part that its due date falls in',
     scheduledAt: 'Post later',
     scheduledAtHint: 'Leave this empty to post now',
-    otherClasses: 'Also post to',
     copies: 'Make the same changes in',
     copiesHint: 'Only what you change here is copied',
     assign: 'Assign',

@@ -6,6 +6,8 @@ export const classes = {
   reuse: 'Reuse an assignment',
   files: 'Files',
   chat: 'Class chat',
+  otherClasses: 'Also assign to',
+  noClassToChoose: 'You have no classes yet. Create one in the Classes tab.',
   thisClassOnly: 'This class only',
   studentCount_one: '{{count}} student',
   studentCount_other: '{{count}} students',

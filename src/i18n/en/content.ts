@@ -145,7 +145,6 @@ export const content = {
     action: 'Assign',
     lessons: 'Lessons',
     classes: 'Classes',
-    noClasses: 'Create a class first, then assign lessons to it.',
     chooseLesson: 'Add at least one lesson',
     chooseClass: 'Choose at least one class',
     dueAt: 'Finish by (optional)',

@@ -236,7 +236,6 @@ export const exams = {
     createHeading: 'New exam',
     editHeading: 'Exam settings',
     create: 'Set exam',
-    otherClasses: 'Also set for',
     keyBetweenAttempts: 'Students will see the answers before their next attempt',
     title: 'Title',
     unit: 'Unit (optional)',

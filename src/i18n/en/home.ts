@@ -3,6 +3,8 @@ export const home = {
   switchOrganisation: '{{name}}. Switch organisation',
   showMore: 'Show {{total}} more',
   today: 'Today',
+  todayAndTomorrow: 'Today and tomorrow',
+  dueTomorrow: 'Due tomorrow',
   waitingJoiners_one: '{{count}} person is waiting to join',
   waitingJoiners_other: '{{count}} people are waiting to join',
   approvalsWaiting: 'Waiting for you',

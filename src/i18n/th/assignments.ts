@@ -67,7 +67,6 @@ export const assignments: typeof english = {
     gradePartByDate: 'ตามวันกำหนดส่ง',
     scheduledAt: 'ตั้งเวลามอบหมาย',
     scheduledAtHint: 'เว้นว่างไว้หากต้องการมอบหมายทันที',
-    otherClasses: 'มอบหมายห้องอื่นด้วย',
     copies: 'แก้ในห้องอื่นด้วย',
     copiesHint: 'เปลี่ยนเฉพาะส่วนที่แก้ในครั้งนี้',
     assign: 'มอบหมาย',

@@ -8,6 +8,8 @@ export const classes: typeof english = {
   reuse: 'ใช้งานเดิมซ้ำ',
   files: 'ไฟล์แนบ',
   chat: 'แชตของห้องเรียน',
+  otherClasses: 'มอบหมายให้ห้องอื่นด้วย',
+  noClassToChoose: 'ยังไม่มีห้องเรียน สร้างได้ที่แท็บห้องเรียน',
   thisClassOnly: 'เฉพาะห้องเรียนนี้',
   studentCount_one: '{{count}} คน',
   studentCount_other: '{{count}} คน',

@@ -147,7 +147,6 @@ export const content: typeof english = {
     action: 'มอบหมาย',
     lessons: 'บทเรียน',
     classes: 'ห้องเรียน',
-    noClasses: 'สร้างห้องเรียนก่อน แล้วจึงมอบหมายบทเรียน',
     chooseLesson: 'เพิ่มอย่างน้อย 1 บทเรียน',
     chooseClass: 'เลือกอย่างน้อย 1 ห้องเรียน',
     dueAt: 'เรียนให้จบภายใน (ไม่บังคับ)',

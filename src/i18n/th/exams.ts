@@ -234,7 +234,6 @@ export const exams: typeof english = {
     createHeading: 'สร้างการสอบ',
     editHeading: 'ตั้งค่าการสอบ',
     create: 'มอบหมายการสอบ',
-    otherClasses: 'มอบหมายให้ห้องอื่นด้วย',
     keyBetweenAttempts: 'นักเรียนจะเห็นเฉลยก่อนทำครั้งถัดไป',
     title: 'ชื่อการสอบ',
     unit: 'หน่วยการเรียนรู้ (ไม่บังคับ)',

@@ -5,6 +5,8 @@ export const home: typeof english = {
   switchOrganisation: '{{name}} สลับองค์กร',
   showMore: 'ดูอีก {{total}} รายการ',
   today: 'วันนี้',
+  todayAndTomorrow: 'วันนี้และพรุ่งนี้',
+  dueTomorrow: 'ส่งพรุ่งนี้',
   waitingJoiners_one: 'มี {{count}} คนรอเข้าร่วม',
   waitingJoiners_other: 'มี {{count}} คนรอเข้าร่วม',
   approvalsWaiting: 'รอคุณพิจารณา',

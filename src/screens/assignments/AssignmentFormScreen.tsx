@@ -28,7 +28,7 @@ import { useAssignmentQuery } from '@/hooks/assignments/useAssignmentQueries';
 import { useClassQuery } from '@/hooks/classes/useClassQueries';
 import type { ScreenProps } from '@/routes';
 import { zGradePart } from '@/services/api/generated/zod.gen';
-import { formatClassName } from '@/utils/grades';
+import { formatClassName } from '@/utils/classNames';
 
 const AssignmentEditor = (props: AssignmentFormOptions) => {
   const { classId } = props;

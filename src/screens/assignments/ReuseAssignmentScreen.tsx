@@ -6,6 +6,7 @@ import { EmptyState, IconTile, ListRow, PaginatedList, Screen } from '@/componen
 import { useDateFormatter } from '@/hooks/app/useDateFormatter';
 import { useReusableAssignmentsQuery } from '@/hooks/assignments/useAssignmentQueries';
 import type { ScreenProps } from '@/routes';
+import { formatClassName } from '@/utils/classNames';
 import { joinDetails } from '@/utils/text';
 
 export const ReuseAssignmentScreen = ({ navigation, route }: ScreenProps<'ReuseAssignment'>) => {
@@ -23,10 +24,10 @@ export const ReuseAssignmentScreen = ({ navigation, route }: ScreenProps<'ReuseA
         emptyState={
           <EmptyState icon={Copy} title={t('reuse.empty')} message={t('reuse.emptyMessage')} />
         }
-        renderItem={({ id, title, className, learningArea, dueAt }) => (
+        renderItem={({ id, title, learningArea, dueAt, ...schoolClass }) => (
           <ListRow
             title={title}
-            subtitle={joinDetails(className, formatDate(dueAt))}
+            subtitle={joinDetails(formatClassName(schoolClass), formatDate(dueAt))}
             leading={<IconTile {...LEARNING_AREA_STYLES[learningArea]} />}
             onPress={() =>
               navigation.replace('AssignmentForm', { classId, sourceAssignmentId: id })

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { OtherClassesPicker } from '@/components/classes/OtherClassesPicker';
+import { ClassPicker } from '@/components/classes/ClassPicker';
 import { FormLinkListField } from '@/components/classes/WebLinks';
 import { AttachmentField } from '@/components/files/AttachmentField';
 import {
@@ -31,7 +31,7 @@ import { createAnnouncement, updateAnnouncement } from '@/services/api/generated
 import type { AnnouncementDetail, AnnouncementUpdate } from '@/services/api/generated/types.gen';
 import { zAnnouncementUpdate } from '@/services/api/generated/zod.gen';
 import { toAttachment } from '@/services/attachmentUploads';
-import { formatClassName } from '@/utils/grades';
+import { formatClassName } from '@/utils/classNames';
 
 const formSchema = z.object({ text: zAnnouncementUpdate.shape.text, links: linkListSchema });
 
@@ -102,9 +102,9 @@ const AnnouncementEditor = ({ classId, announcement }: AnnouncementEditorProps) 
           <AttachmentField label={t('files')} controls={files} />
           <FormLinkListField control={form.control} name="links" saveError={saving.error} />
           {!announcement && (
-            <OtherClassesPicker
+            <ClassPicker
               label={t('announcement.otherClasses')}
-              classId={classId}
+              currentClassId={classId}
               value={otherClassIds}
               onChange={setOtherClassIds}
             />

@@ -23,7 +23,7 @@ import {
 } from '@/hooks/classes/useClassQueries';
 import type { ScreenProps } from '@/routes';
 import type { RollCallSummary } from '@/services/api/generated/types.gen';
-import { formatClassName } from '@/utils/grades';
+import { formatClassName } from '@/utils/classNames';
 import { getGivenName, joinDetails } from '@/utils/text';
 
 const IRREGULAR_STATUSES = ['late', 'excused', 'absent'] as const;

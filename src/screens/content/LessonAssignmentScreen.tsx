@@ -8,6 +8,7 @@ import { Banner, QueryView, RowGroup, Screen, ScrollContent } from '@/components
 import { useDateFormatter } from '@/hooks/app/useDateFormatter';
 import { useLessonAssignmentQuery } from '@/hooks/content/useCatalogueQueries';
 import type { ScreenProps } from '@/routes';
+import { formatClassName } from '@/utils/classNames';
 
 export const LessonAssignmentScreen = ({ navigation, route }: ScreenProps<'LessonAssignment'>) => {
   const { t } = useTranslation('content');
@@ -17,7 +18,7 @@ export const LessonAssignmentScreen = ({ navigation, route }: ScreenProps<'Lesso
   return (
     <Screen
       title={t('tracker.title')}
-      subtitle={query.data?.className}
+      subtitle={query.data && formatClassName(query.data)}
       actions={query.data?.canManage && <LessonAssignmentActions assignment={query.data} />}
     >
       <ScrollContent onRefresh={query.refetch}>

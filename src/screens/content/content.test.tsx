@@ -157,6 +157,8 @@ test('the tracker counts the students who have finished', async () => {
     id: buildId(510),
     classId: buildId(511),
     className: 'Maths 4',
+    level: 'M2',
+    roomNumber: 1,
     unit: '',
     dueAt: null,
     lesson: lessonSummary,

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { OtherClassesPicker } from '@/components/classes/OtherClassesPicker';
+import { ClassPicker } from '@/components/classes/ClassPicker';
 import { ExamSettingsFields } from '@/components/exams/teaching/ExamSettingsFields';
 import {
   ExamSourceField,
@@ -20,7 +20,7 @@ import { showToast } from '@/store/feedback';
 
 export const ClassExamCreateScreen = ({ navigation, route }: ScreenProps<'ClassExamCreate'>) => {
   const { classId } = route.params;
-  const { t } = useTranslation('exams');
+  const { t } = useTranslation(['exams', 'classes']);
   const { orgId } = useMembership();
   const id = useClientId();
   const paperQuery = useExamPaperListQuery();
@@ -74,9 +74,9 @@ export const ClassExamCreateScreen = ({ navigation, route }: ScreenProps<'ClassE
             error={isIncomplete ? t('errors.exam_paper_incomplete') : missingError}
             onChange={setChoice}
           />
-          <OtherClassesPicker
-            label={t('form.otherClasses')}
-            classId={classId}
+          <ClassPicker
+            label={t('classes:otherClasses')}
+            currentClassId={classId}
             value={otherClassIds}
             onChange={setOtherClassIds}
           />

@@ -29,7 +29,8 @@ import { publishGradebookMutation } from '@/services/api/generated/@tanstack/rea
 import type { Gradebook, GradebookRow } from '@/services/api/generated/types.gen';
 import { zGradebookPublication } from '@/services/api/generated/zod.gen';
 import { askConfirmation, showToast } from '@/store/feedback';
-import { formatGradebookName, formatMark } from '@/utils/grades';
+import { formatClassName } from '@/utils/classNames';
+import { formatMark } from '@/utils/grades';
 
 const MAX_REASON_LENGTH =
   zGradebookPublication.shape.reason.unwrap().unwrap().maxLength ?? undefined;
@@ -84,7 +85,7 @@ const GradePublishingForm = ({ navigation, route, gradebook }: GradePublishingFo
   return (
     <Screen
       title={t('publishing.title')}
-      subtitle={formatGradebookName(gradebook)}
+      subtitle={formatClassName(gradebook)}
       footer={
         hasChanges && (
           <Button

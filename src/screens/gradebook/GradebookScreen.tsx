@@ -10,7 +10,7 @@ import { Button, QueryScreen, RefreshFailedBanner, Screen, ScrollContent } from 
 import { useGradebookQuery } from '@/hooks/gradebook/useGradebookQueries';
 import type { ScreenProps } from '@/routes';
 import type { Gradebook } from '@/services/api/generated/types.gen';
-import { formatLevelAndRoom } from '@/utils/grades';
+import { formatLevelAndRoom } from '@/utils/classNames';
 import { joinDetails } from '@/utils/text';
 
 export const GradebookScreen = ({ navigation, route }: ScreenProps<'Gradebook'>) => {

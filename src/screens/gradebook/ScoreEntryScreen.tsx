@@ -17,7 +17,8 @@ import { saveGradebookScoresMutation } from '@/services/api/generated/@tanstack/
 import type { Gradebook } from '@/services/api/generated/types.gen';
 import { askConfirmation, showToast } from '@/store/feedback';
 import { sizes } from '@/theme';
-import { formatLevelAndRoom, FULL_SCORE } from '@/utils/grades';
+import { formatLevelAndRoom } from '@/utils/classNames';
+import { FULL_SCORE } from '@/utils/grades';
 import { joinDetails } from '@/utils/text';
 
 type ScoreEntryFormProps = ScreenProps<'ScoreEntry'> & { gradebook: Gradebook };

@@ -24,7 +24,7 @@ import type { ScreenProps } from '@/routes';
 import { saveGradebookScoresMutation } from '@/services/api/generated/@tanstack/react-query.gen';
 import type { Gradebook } from '@/services/api/generated/types.gen';
 import { showToast } from '@/store/feedback';
-import { formatGradebookName } from '@/utils/grades';
+import { formatClassName } from '@/utils/classNames';
 
 const SOURCES = ['paste', 'file'] as const;
 
@@ -92,7 +92,7 @@ const ScoreImportForm = ({ navigation, route, gradebook }: ScoreImportFormProps)
     <Screen
       variant="modal"
       title={t('menu.import')}
-      subtitle={formatGradebookName(gradebook)}
+      subtitle={formatClassName(gradebook)}
       footer={<Button fill {...mainAction} />}
     >
       <ScrollContent>

@@ -19,6 +19,7 @@ import {
   ScrollContent,
   SectionHeader,
 } from '@/components/ui';
+import { useDateFormatter } from '@/hooks/app/useDateFormatter';
 import { useMembership } from '@/hooks/app/useMembership';
 import { useHomeQuery } from '@/hooks/home/useHomeQuery';
 import type { Home } from '@/services/api/generated/types.gen';
@@ -42,6 +43,8 @@ const WaitingState = () => {
 const HomeContent = ({ home }: { home: Home }) => {
   const { t } = useTranslation(['home', 'common']);
   const isStudent = useMembership().organisation.role === 'student';
+  const { getDayOffset } = useDateFormatter();
+  const hasTomorrowItems = isStudent && home.agenda.some(item => getDayOffset(item.at) === 1);
   const toDoAction = { label: t('common:seeAll'), onPress: () => openPath('to-do') };
 
   return (
@@ -56,7 +59,10 @@ const HomeContent = ({ home }: { home: Home }) => {
         </RowGroup>
       )}
       {home.setupChecklist && <SetupChecklistCard checklist={home.setupChecklist} />}
-      <SectionHeader title={t('today')} action={isStudent ? toDoAction : undefined} />
+      <SectionHeader
+        title={hasTomorrowItems ? t('todayAndTomorrow') : t('today')}
+        action={isStudent ? toDoAction : undefined}
+      />
       <AgendaList items={home.agenda} />
       <UnreadChatsCard summary={home.unreadChats} />
       <HomeTiles tiles={home.tiles} />

@@ -32,6 +32,14 @@ test('a long Today list opens on request', async () => {
   expect(screen.getByText('Exercise 4')).toBeOnTheScreen();
 });
 
+test('work that is due tomorrow says so', async () => {
+  const at = new Date(Date.now() + 24 * 60 * 60 * 1000).toISOString();
+  const agenda = [{ ...home.agenda[0], at }];
+  await renderScreen(HomeScreen, { routes: { 'GET /home': { ...home, agenda } } });
+
+  expect(await screen.findByText('Due tomorrow')).toBeOnTheScreen();
+});
+
 test('a waiting joiner asks the server for nothing', async () => {
   const { calls } = await renderScreen(HomeScreen, {
     organisation: { status: 'invited' },

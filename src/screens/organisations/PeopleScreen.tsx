@@ -8,7 +8,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DirectoryFilters } from '@/components/organisations/DirectoryFilters';
-import { useHomeroomFormatter } from '@/components/schools/useHomeroomFormatter';
 import {
   ActionSheet,
   Avatar,
@@ -30,6 +29,7 @@ import { useJoinerListQuery } from '@/hooks/organisations/useMemberQueries';
 import type { ScreenProps } from '@/routes';
 import type { DirectoryEntry, Role } from '@/services/api/generated/types.gen';
 import type { Tone } from '@/theme';
+import { formatLevelAndRoom } from '@/utils/classNames';
 import { joinDetails } from '@/utils/text';
 
 const ROLE_TONES: Record<Role, Tone> = {
@@ -43,8 +43,7 @@ const ROLE_TONES: Record<Role, Tone> = {
 
 const DirectoryRow = ({ entry, onPress }: { entry: DirectoryEntry; onPress: () => void }) => {
   const { t } = useTranslation();
-  const formatHomeroom = useHomeroomFormatter();
-  const label = entry.homeroom ? formatHomeroom(entry.homeroom) : t(`roles.${entry.role}`);
+  const label = entry.homeroom ? formatLevelAndRoom(entry.homeroom) : t(`roles.${entry.role}`);
 
   return (
     <ListRow

@@ -3,15 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { IdentityCard } from '@/components/organisations/IdentityCard';
 import { PersonActions } from '@/components/organisations/PersonActions';
 import { SchoolLoginCard } from '@/components/schools/SchoolLoginCard';
-import { useHomeroomFormatter } from '@/components/schools/useHomeroomFormatter';
 import { Avatar, QueryView, Screen, ScrollContent } from '@/components/ui';
 import { useDirectoryEntryQuery } from '@/hooks/organisations/useAdministrationQueries';
 import type { ScreenProps } from '@/routes';
+import { formatLevelAndRoom } from '@/utils/classNames';
 import { joinDetails } from '@/utils/text';
 
 export const PersonDetailScreen = ({ route }: ScreenProps<'PersonDetail'>) => {
   const { t } = useTranslation(['organisations', 'common', 'accounts']);
-  const formatHomeroom = useHomeroomFormatter();
   const query = useDirectoryEntryQuery(route.params.userId);
 
   return (
@@ -29,7 +28,7 @@ export const PersonDetailScreen = ({ route }: ScreenProps<'PersonDetail'>) => {
                 )}
                 badges={[
                   t(`common:roles.${person.role}`),
-                  person.homeroom && formatHomeroom(person.homeroom),
+                  person.homeroom && formatLevelAndRoom(person.homeroom),
                   !!person.rollNumber && t('common:rollNumber', { number: person.rollNumber }),
                 ]}
               />

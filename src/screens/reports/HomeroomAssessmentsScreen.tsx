@@ -19,7 +19,7 @@ import {
 import { useAssessmentListQuery } from '@/hooks/reports/useReportQueries';
 import type { ScreenProps } from '@/routes';
 import type { AssessedStudent } from '@/services/api/generated/types.gen';
-import { formatLevelAndRoom } from '@/utils/grades';
+import { formatLevelAndRoom } from '@/utils/classNames';
 import { joinDetails } from '@/utils/text';
 
 const AssessmentBadge = ({ row: { assessment, isComplete } }: { row: AssessedStudent }) => {

@@ -10,7 +10,7 @@ import { useRoomOverviewQuery } from '@/hooks/reports/useReportQueries';
 import type { ScreenProps } from '@/routes';
 import { listRoomReportCards } from '@/services/api/generated/sdk.gen';
 import type { ReportOverview } from '@/services/api/generated/types.gen';
-import { formatLevelAndRoom } from '@/utils/grades';
+import { formatLevelAndRoom } from '@/utils/classNames';
 import { joinDetails } from '@/utils/text';
 
 export const RoomOverviewScreen = ({ navigation, route }: ScreenProps<'RoomOverview'>) => {

@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 
 import { HomeroomMenu } from '@/components/schools/HomeroomMenu';
 import { LabelTile } from '@/components/schools/LabelTile';
-import { useHomeroomFormatter } from '@/components/schools/useHomeroomFormatter';
 import { useSlipPrinting } from '@/components/schools/useSlipPrinting';
 import {
   Avatar,
@@ -25,6 +24,7 @@ import {
 import { useHomeroomQuery } from '@/hooks/schools/useSchoolQueries';
 import type { ScreenProps } from '@/routes';
 import type { HomeroomStudent } from '@/services/api/generated/types.gen';
+import { formatLevelAndRoom } from '@/utils/classNames';
 
 const ActivationProgress = ({ students }: { students: HomeroomStudent[] }) => {
   const { t } = useTranslation('schools');
@@ -45,7 +45,6 @@ const ActivationProgress = ({ students }: { students: HomeroomStudent[] }) => {
 export const HomeroomDetailScreen = ({ navigation, route }: ScreenProps<'HomeroomDetail'>) => {
   const { t } = useTranslation('schools');
   const { homeroomId } = route.params;
-  const formatHomeroom = useHomeroomFormatter();
   const query = useHomeroomQuery(homeroomId);
   const homeroom = getShownData(query);
   const { printSlips, isPrinting } = useSlipPrinting(homeroom);
@@ -76,7 +75,7 @@ export const HomeroomDetailScreen = ({ navigation, route }: ScreenProps<'Homeroo
 
   return (
     <Screen
-      title={homeroom ? formatHomeroom(homeroom) : t('homeroom')}
+      title={homeroom ? formatLevelAndRoom(homeroom) : t('homeroom')}
       subtitle={homeroom && t('academicYear', { year: homeroom.academicYear })}
       actions={homeroom && canManage && <HomeroomMenu homeroom={homeroom} />}
       footer={

@@ -5,18 +5,17 @@ import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
 
 import { HomeroomTile } from '@/components/schools/LabelTile';
-import { useHomeroomFormatter } from '@/components/schools/useHomeroomFormatter';
 import { useSlipPrinting } from '@/components/schools/useSlipPrinting';
 import { Button, EmptyState, IconButton, ListRow, PaginatedList, Screen } from '@/components/ui';
 import { useMembership } from '@/hooks/app/useMembership';
 import { useHomeroomListQuery } from '@/hooks/schools/useSchoolQueries';
 import type { ScreenProps } from '@/routes';
 import type { HomeroomListItem } from '@/services/api/generated/types.gen';
+import { formatLevelAndRoom } from '@/utils/classNames';
 
 export const HomeroomListScreen = ({ navigation }: ScreenProps<'HomeroomList'>) => {
   const { t } = useTranslation(['schools', 'common']);
   const { userId, hasPermission } = useMembership();
-  const formatHomeroom = useHomeroomFormatter();
   const query = useHomeroomListQuery();
   const { printSlips, isPrinting } = useSlipPrinting();
   const isAdmin = hasPermission('manageAllClasses');
@@ -38,7 +37,7 @@ export const HomeroomListScreen = ({ navigation }: ScreenProps<'HomeroomList'>) 
             variant="outline"
             isCompact
             label={t('homerooms.assign')}
-            accessibilityLabel={t('homerooms.teacherOf', { name: formatHomeroom(homeroom) })}
+            accessibilityLabel={t('homerooms.teacherOf', { name: formatLevelAndRoom(homeroom) })}
             onPress={() => navigation.navigate('HomeroomTeacher', { homeroom })}
           />
         )

@@ -1,17 +1,16 @@
 import { useTranslation } from 'react-i18next';
 
 import { MemberPicker } from '@/components/organisations/MemberPicker';
-import { useHomeroomFormatter } from '@/components/schools/useHomeroomFormatter';
 import { Button, Screen } from '@/components/ui';
 import { useApiMutation } from '@/hooks/api/useApiMutation';
 import { useMembership } from '@/hooks/app/useMembership';
 import type { ScreenProps } from '@/routes';
 import { saveHomeroomMutation } from '@/services/api/generated/@tanstack/react-query.gen';
+import { formatLevelAndRoom } from '@/utils/classNames';
 
 export const HomeroomTeacherScreen = ({ navigation, route }: ScreenProps<'HomeroomTeacher'>) => {
   const { t } = useTranslation('schools');
   const { orgId } = useMembership();
-  const formatHomeroom = useHomeroomFormatter();
   const { id, level, roomNumber, teacher } = route.params.homeroom;
   const saving = useApiMutation({
     ...saveHomeroomMutation(),
@@ -27,7 +26,7 @@ export const HomeroomTeacherScreen = ({ navigation, route }: ScreenProps<'Homero
   return (
     <Screen
       variant="modal"
-      title={t('homerooms.teacherOf', { name: formatHomeroom({ level, roomNumber }) })}
+      title={t('homerooms.teacherOf', { name: formatLevelAndRoom({ level, roomNumber }) })}
       footer={
         teacher && (
           <Button

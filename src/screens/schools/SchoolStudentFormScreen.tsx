@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { STUDENT_CODE_INPUT_PROPS } from '@/components/accounts/inputProps';
-import { useHomeroomFormatter } from '@/components/schools/useHomeroomFormatter';
 import {
   Button,
   Card,
@@ -25,6 +24,7 @@ import { useHomeroomListQuery } from '@/hooks/schools/useSchoolQueries';
 import type { ScreenProps } from '@/routes';
 import { saveStudentRecordMutation } from '@/services/api/generated/@tanstack/react-query.gen';
 import { zSchoolStudentInput } from '@/services/api/generated/zod.gen';
+import { formatLevelAndRoom } from '@/utils/classNames';
 import { parseTypedNumber, replaceThaiDigits } from '@/utils/text';
 import { fromTrimmedText } from '@/utils/validation';
 
@@ -49,7 +49,6 @@ export const SchoolStudentFormScreen = ({
   const { orgId } = useMembership();
   const { student, homeroomId } = route.params;
   const newId = useClientId();
-  const formatHomeroom = useHomeroomFormatter();
   const homeroomsQuery = useHomeroomListQuery();
   const initialRollNumber = String(student?.rollNumber ?? '');
   const { form, showRefusal } = useValidatedForm(formSchema, {
@@ -110,7 +109,7 @@ export const SchoolStudentFormScreen = ({
                 label={t('homeroom')}
                 options={homerooms.map(option => ({
                   value: option.id,
-                  label: formatHomeroom(option),
+                  label: formatLevelAndRoom(option),
                 }))}
                 value={homeroom.field.value}
                 onChange={chooseHomeroom}

@@ -1,11 +1,8 @@
 import { t } from 'i18next';
 
-import type {
-  ActivationSlip,
-  ActivationSlipBatch,
-  HomeroomSummary,
-} from '@/services/api/generated/types.gen';
+import type { ActivationSlip, ActivationSlipBatch } from '@/services/api/generated/types.gen';
 import { lightPalette } from '@/theme/tokens';
+import { formatLevelAndRoom } from '@/utils/classNames';
 import { joinDetails } from '@/utils/text';
 
 import type { PdfDocument } from './document';
@@ -45,12 +42,11 @@ interface SlipDocumentOptions {
   scopeName: string;
   schoolName: string;
   expiryDate: string;
-  formatHomeroom: (homeroom: HomeroomSummary) => string;
 }
 
 export const buildSlipDocument = (
   { schoolCode, slips }: ActivationSlipBatch,
-  { scopeName, schoolName, expiryDate, formatHomeroom }: SlipDocumentOptions
+  { scopeName, schoolName, expiryDate }: SlipDocumentOptions
 ): PdfDocument => {
   const renderRow = (label: string, code: string) =>
     html`<tr>
@@ -61,7 +57,7 @@ export const buildSlipDocument = (
   const renderSlip = (slip: ActivationSlip) => {
     const placement = joinDetails(
       schoolName,
-      slip.homeroom && formatHomeroom(slip.homeroom),
+      slip.homeroom && formatLevelAndRoom(slip.homeroom),
       slip.rollNumber !== null && t('rollNumber', { number: slip.rollNumber })
     );
     return html`<div class="slip">

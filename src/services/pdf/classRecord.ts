@@ -7,13 +7,8 @@ import type {
   GradebookRow,
 } from '@/services/api/generated/types.gen';
 import { zGradePart } from '@/services/api/generated/zod.gen';
-import {
-  formatGradeOrFlag,
-  formatLevelAndRoom,
-  formatOriginalGrade,
-  formatScore,
-  FULL_SCORE,
-} from '@/utils/grades';
+import { formatLevelAndRoom } from '@/utils/classNames';
+import { formatGradeOrFlag, formatOriginalGrade, formatScore, FULL_SCORE } from '@/utils/grades';
 import { joinDetails } from '@/utils/text';
 
 import type { PdfDocument } from './document';

@@ -8,10 +8,10 @@ import type {
 } from '@/services/api/generated/types.gen';
 import { zLearnerActivity, zRatingTopic } from '@/services/api/generated/zod.gen';
 import { getActivityResultName, getRatingName, isCharacteristic } from '@/utils/assessments';
+import { formatLevelAndRoom } from '@/utils/classNames';
 import {
   describeStanding,
   formatGpa,
-  formatLevelAndRoom,
   formatOriginalGrade,
   formatScore,
   PASS_SCORE,

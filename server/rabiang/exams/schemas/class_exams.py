@@ -5,7 +5,7 @@ from uuid import UUID
 
 from pydantic import Field, StringConstraints
 
-from rabiang.classes.schemas import ClassStudent
+from rabiang.classes.schemas import ClassLabel, ClassStudent
 from rabiang.core.curriculum import GradePart, LearningArea
 from rabiang.core.events import ServerEvent
 from rabiang.core.schemas import ApiModel, Instant, ShortText, Title
@@ -63,12 +63,11 @@ class ClassExamAction(StrEnum):
     RELEASE = "release"
 
 
-class ClassExamDetail(ApiModel):
+class ClassExamDetail(ClassLabel):
     """For a student, the times and the attempt limit include their allowance."""
 
     id: UUID
     class_id: UUID
-    class_name: str
     learning_area: LearningArea
     title: str
     unit: str

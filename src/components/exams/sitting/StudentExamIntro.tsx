@@ -15,6 +15,7 @@ import {
 import { useScheduleText } from '@/hooks/exams/useScheduleText';
 import { useStartAttempt } from '@/hooks/exams/useStartAttempt';
 import type { ClassExamDetail } from '@/services/api/generated/types.gen';
+import { formatClassName } from '@/utils/classNames';
 import { joinDetails } from '@/utils/text';
 
 import { AttemptHistory } from './AttemptHistory';
@@ -57,7 +58,7 @@ export const StudentExamIntro = ({ exam, onRefresh }: StudentExamIntroProps) => 
       }
     >
       <ScrollContent onRefresh={onRefresh}>
-        <ExamCover exam={exam} subtitle={joinDetails(exam.className, exam.unit)} />
+        <ExamCover exam={exam} subtitle={joinDetails(formatClassName(exam), exam.unit)} />
         {!!exam.instructions && (
           <Card>
             <Text variant="strong">{t('form.instructions')}</Text>

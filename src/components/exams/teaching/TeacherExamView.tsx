@@ -9,6 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { ActionSheet, IconButton, Screen, Tabs } from '@/components/ui';
 import { useClassExamActions } from '@/hooks/exams/useClassExamActions';
 import type { ClassExamDetail } from '@/services/api/generated/types.gen';
+import { formatClassName } from '@/utils/classNames';
 
 import { ItemAnalysisTab } from './ItemAnalysisTab';
 import { StatisticsTab } from './StatisticsTab';
@@ -26,7 +27,7 @@ export const TeacherExamView = ({ exam }: { exam: ClassExamDetail }) => {
   return (
     <Screen
       title={exam.title}
-      subtitle={exam.className}
+      subtitle={formatClassName(exam)}
       actions={
         <IconButton
           icon={EllipsisVertical}
