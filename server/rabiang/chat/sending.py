@@ -68,6 +68,13 @@ class MessageDraft:
     subject_count: int | None = None
 
 
+def announce_message(uow: UnitOfWork, access: ConversationAccess, message: ChatMessage) -> None:
+    event = ChatMessageCreated(
+        conversation_id=message.conversation_id, message=None if message.file else message
+    )
+    uow.emit_event(event, access.list_rooms())
+
+
 async def append_message(
     uow: UnitOfWork, access: ConversationAccess, draft: MessageDraft
 ) -> ChatMessage:
@@ -87,10 +94,7 @@ async def append_message(
     if await uow.session.scalar(APPEND_MESSAGE, values) is None:
         raise ConflictError(CoreErrorCode.CONFLICT, f"message_id={draft.id} exists")
     message = ChatMessage.model_validate(values)
-    event = ChatMessageCreated(
-        conversation_id=conversation.id, message=None if message.file else message
-    )
-    uow.emit_event(event, access.list_rooms())
+    announce_message(uow, access, message)
     return message
 
 
@@ -134,13 +138,20 @@ async def store_message(uow: UnitOfWork, caller: Caller, request: ChatMessageSen
 
 
 async def send_message(uow: UnitOfWork, caller: Caller, request: ChatMessageSend) -> ChatMessage:
-    """A resend returns the first result, even when a new message would now be refused."""
+    """A resend returns the first result, even when a new message would now be refused.
+
+    It also repeats the event, because the first process may have died between its commit and its
+    emit. The app ignores a message id that it already has.
+    """
     try:
         return await store_message(uow, caller, request)
     except ApiError:
-        if first_result := await find_own_message(uow, caller, request.client_id):
-            return first_result
-        raise
+        first_result = await find_own_message(uow, caller, request.client_id)
+        if first_result is None:
+            raise
+    if access := await find_conversation(uow, caller.org_id, first_result.conversation_id):
+        announce_message(uow, access, first_result)
+    return first_result
 
 
 async def post_call_entry(

@@ -35,6 +35,17 @@ async def test_resend_returns_the_first_result(mali, mali_socket, group_id):
     assert await list_texts(mali, group_id) == ["A"]
 
 
+async def test_resend_reaches_a_member_who_missed_the_first_event(
+    mali_socket, anan, group_id, connect_socket
+):
+    first = await send_message(mali_socket, group_id, "A")
+    anan_socket = await connect_socket(anan)
+
+    await send_message(mali_socket, group_id, "A", clientId=first["id"])
+
+    assert (await anan_socket.wait_for_event("message:new"))["message"] == first
+
+
 async def test_concurrent_sends_and_resends_leave_no_gap(mali, mali_socket, group_id):
     client_ids = [str(uuid4()) for _ in range(6)] * 2
 

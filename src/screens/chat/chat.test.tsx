@@ -76,6 +76,19 @@ test('a gap in the sequence fetches the missed message', async () => {
   expect(await screen.findByText('m2')).toBeOnTheScreen();
 });
 
+test('a repeated event shows its message once', async () => {
+  const { realtime } = await renderInGroup(ConversationWithOverlay, [buildMessage(1)]);
+  await screen.findByText('m1');
+
+  for (const sequence of [1, 2]) {
+    const event = { conversationId: group.id, message: buildMessage(sequence) };
+    act(() => realtime.receiveEvent('message:new', event));
+  }
+
+  await screen.findByText('m2');
+  expect(screen.getAllByText('m1')).toHaveLength(1);
+});
+
 test('over-long text stays in the composer and cannot be sent', async () => {
   await renderInGroup(ConversationScreen);
 
