@@ -8,6 +8,7 @@ from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
 from sqlalchemy.orm import DeclarativeBase, mapped_column
 
+from rabiang.core.connection_pool import FairConnectionPool
 from rabiang.core.errors import ServiceUnavailableError
 
 NAMING_CONVENTION = {
@@ -59,7 +60,11 @@ def open_connection(
 def create_database_engine(database_url: str, pool_size: int) -> AsyncEngine:
     # hide_parameters keeps users' data out of logged exceptions.
     engine = create_async_engine(
-        build_asyncpg_url(database_url), pool_size=pool_size, max_overflow=0, hide_parameters=True
+        build_asyncpg_url(database_url),
+        poolclass=FairConnectionPool,
+        pool_size=pool_size,
+        max_overflow=0,
+        hide_parameters=True,
     )
     event.listen(engine.sync_engine, "do_connect", open_connection)
     return engine
