@@ -15,6 +15,8 @@ Result = TypeVar("Result")
 
 # A whole class. On an idle core, the last of these is answered within the app's timeout.
 MAX_QUEUED_HASH_COUNT = 50
+# Below the app's request timeout, so that a busy server hashes nothing for an app that has gone.
+HASHING_TIMEOUT_SECONDS = 14
 HASHING_NICENESS = 10
 
 
@@ -41,7 +43,12 @@ class HashingQueue:
         self.require_capacity()
         self.queued_count += 1
         try:
-            return await asyncio.get_running_loop().run_in_executor(self.executor, job)
+            async with asyncio.timeout(HASHING_TIMEOUT_SECONDS):
+                return await asyncio.get_running_loop().run_in_executor(self.executor, job)
+        except TimeoutError as error:
+            raise RateLimitedError(
+                CoreErrorCode.RATE_LIMITED, f"no hash within {HASHING_TIMEOUT_SECONDS} s"
+            ) from error
         finally:
             self.queued_count -= 1
 
