@@ -86,6 +86,8 @@ export const exams = {
   ended: {
     timeUp: 'Time’s up',
     sending: 'Sending your answers…',
+    savedTitle: 'All your answers are saved',
+    savedMessage: 'Your exam is handed in within a minute. You don’t need to do anything.',
     waitingTitle: 'Waiting for a connection',
     unsent_one:
       '{{count}} answer is still on this phone. Reconnect soon: an answer that arrives late may need your teacher’s approval.',

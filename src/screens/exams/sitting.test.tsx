@@ -4,9 +4,10 @@ import { createFakeAdapters } from '@test/fakeServices';
 import { buildSitting, classExam, examResult } from '@test/fixtures/exams';
 import { buildId, currentPerson, school } from '@test/fixtures/organisations';
 import { renderScreen } from '@test/renderScreen';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { QuestionView } from '@/components/exams/QuestionView';
+import { updateAttempt } from '@/services/exams/attemptStorage';
 import { storeSitting } from '@/services/exams/attemptSync';
 import { useExamAttemptStore } from '@/store/examAttempts';
 
@@ -126,4 +127,12 @@ describe('results', () => {
 
     expect(await screen.findByText('Because 2')).toBeOnTheScreen();
   });
+});
+
+test('a student whose time is up is told that every answer is saved', async () => {
+  await renderSitting();
+
+  await act(() => updateAttempt(attemptId, () => ({ ending: 'timeout' })));
+
+  expect(await screen.findByText('All your answers are saved')).toBeOnTheScreen();
 });

@@ -115,7 +115,7 @@ describe('when the exam closes', () => {
     const calls = installFakeApi({ [FINISH]: finishedState });
 
     void endAttempt(adapters, attemptId, 'timeout');
-    await jest.advanceTimersByTimeAsync(9_000);
+    await jest.advanceTimersByTimeAsync(19_000);
 
     expect(calls).toEqual([]);
   });
@@ -124,7 +124,7 @@ describe('when the exam closes', () => {
     installFakeApi({ [FINISH]: { ...openState, deadlineAt: '2027-01-11T02:45:00Z' } });
 
     void endAttempt(adapters, attemptId, 'timeout');
-    await jest.advanceTimersByTimeAsync(10_000);
+    await jest.advanceTimersByTimeAsync(20_000);
 
     expect(getAttempt()).toMatchObject({
       ending: null,

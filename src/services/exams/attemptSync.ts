@@ -14,7 +14,8 @@ import {
   type AttemptOwner,
 } from './attemptStorage';
 
-const MAX_TIMEOUT_JITTER_MS = 20_000;
+// Within the server's grace period of 60 s.
+const MAX_TIMEOUT_JITTER_MS = 40_000;
 
 const syncingIds = new Set<string>();
 

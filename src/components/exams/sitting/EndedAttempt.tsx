@@ -1,3 +1,4 @@
+import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
@@ -15,6 +16,17 @@ export const EndedAttempt = ({ attemptId }: { attemptId: string }) => {
   const attempt = useExamAttemptStore(attempts => attempts[attemptId]);
   if (!attempt) return null;
   const unsentCount = listUnsentChanges(attempt).length;
+  const progress =
+    attempt.ending === 'timeout' && unsentCount === 0 ? (
+      <EmptyState
+        icon={CloudCheck}
+        tone="green"
+        title={t('ended.savedTitle')}
+        message={t('ended.savedMessage')}
+      />
+    ) : (
+      <EmptyState icon={CloudUpload} title={t('ended.sending')} />
+    );
 
   return (
     <Screen
@@ -38,7 +50,7 @@ export const EndedAttempt = ({ attemptId }: { attemptId: string }) => {
             }}
           />
         ) : (
-          <EmptyState icon={CloudUpload} title={t('ended.sending')} />
+          progress
         )}
       </ScrollContent>
     </Screen>
