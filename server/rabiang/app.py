@@ -13,6 +13,7 @@ from rabiang.core.request_log import RequestLogMiddleware
 from rabiang.core.runtime import Adapters, Runtime
 from rabiang.core.settings import Settings
 from rabiang.domains import import_domain_modules
+from rabiang.exams.routes import attempts as attempt_routes
 from rabiang.files.body_limit import BodyLimitMiddleware
 from rabiang.sockets import register_socket_handlers
 
@@ -35,7 +36,8 @@ def create_api() -> FastAPI:
         generate_unique_id_function=lambda route: route.name,
         responses={"4XX": {"model": ErrorResponse, "description": "The request was refused"}},
     )
-    for module in [system_routes, *import_domain_modules("router")]:
+    # Routes are tried in order, and an exam's attempts cause the heaviest load.
+    for module in [attempt_routes, system_routes, *import_domain_modules("router")]:
         api.include_router(module.router)
     return api
 

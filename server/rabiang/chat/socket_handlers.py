@@ -46,6 +46,11 @@ SELECT_ONLINE_PARTNER_IDS = (
     )
     .distinct()
 )
+RECORD_HEARTBEAT = (
+    update(SocketConnection)
+    .where(SocketConnection.socket_id == bindparam("caller_socket_id"))
+    .values(last_seen_at=bindparam("now"))
+)
 
 
 async def handle_message_send(request: SocketRequest, payload: ChatMessageSend) -> ChatMessage:
@@ -68,11 +73,12 @@ async def handle_typing(request: SocketRequest, payload: TypingSignal) -> None:
 async def handle_presence(request: SocketRequest, payload: PresenceSignal) -> OnlinePartners:
     """Record the heartbeat, and return the online partners of the caller's direct conversations."""
     uow, caller = request.uow, request.caller
-    await uow.session.execute(
-        update(SocketConnection).filter_by(socket_id=request.socket_id).values(last_seen_at=uow.now)
+    connection = await uow.session.connection()
+    await connection.execute(
+        RECORD_HEARTBEAT, {"caller_socket_id": request.socket_id, "now": uow.now}
     )
     parameters = {**get_caller_parameters(caller), "cutoff": uow.now - PRESENCE_TIMEOUT}
-    online_ids = list(await uow.session.scalars(SELECT_ONLINE_PARTNER_IDS, parameters))
+    online_ids = list(await connection.scalars(SELECT_ONLINE_PARTNER_IDS, parameters))
     if payload.is_arrival:
         rooms = [get_member_room(caller.org_id, user_id) for user_id in online_ids]
         uow.emit_event(PartnerArrived(user_id=caller.user_id), rooms)

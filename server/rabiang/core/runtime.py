@@ -38,6 +38,8 @@ class Runtime:
         self.secret_key = settings.secret_key.get_secret_value()
         self.request_counter = RequestCounter(adapters.clock, settings.requests_per_minute)
         self.engine = create_database_engine(settings.database_url, settings.database_pool_size)
+        # The same pool, for one statement without the round trips of BEGIN and COMMIT.
+        self.autocommit_engine = self.engine.execution_options(isolation_level="AUTOCOMMIT")
         self.create_session = async_sessionmaker(self.engine, expire_on_commit=False)
         # The handshake carries a bearer token and no cookie, so the origin grants nothing.
         self.socket_server = socketio.AsyncServer(

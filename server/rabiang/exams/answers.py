@@ -4,7 +4,7 @@ from collections.abc import Sequence
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import ARRAY, ColumnElement, Uuid, any_, bindparam, func, select, update
+from sqlalchemy import ARRAY, ColumnElement, Uuid, any_, bindparam, func, select
 
 from rabiang.content.progress import mark_lesson_finished
 from rabiang.core.errors import CoreErrorCode, InvalidInputError, NotFoundError
@@ -29,13 +29,6 @@ SELECT_OWN_ATTEMPT = (
     )
     .with_for_update(of=ExamAttempt)
 )
-SELECT_OPEN_SHEET = SELECT_OWN_ATTEMPT.with_only_columns(
-    ExamAttempt.answers,
-    ExamAttempt.answer_sequences,
-    ExamAttempt.deadline_at,
-    ExamVersion.choice_counts,
-).where(ExamAttempt.finished_at.is_(None), ExamAttempt.deadline_at >= bindparam("min_deadline"))
-UPDATE_SHEET = update(ExamAttempt).where(ExamAttempt.id == bindparam("attempt_id"))
 SELECT_ANSWER_KEYS = (
     select(ExamAttempt.id, func.coalesce(ClassExam.answer_key, ExamVersion.answer_key))
     .join(ExamVersion, ExamVersion.id == ExamAttempt.version_id)
@@ -129,15 +122,11 @@ async def hold_late_changes(
         attempt.is_late_after_release = is_released(exam, uow.now)
 
 
-def build_owner_parameters(caller: Caller, attempt_id: UUID) -> dict[str, object]:
-    return {"attempt_id": attempt_id, "student_id": caller.user_id, "org_id": caller.org_id}
-
-
 async def record_changes(
     uow: UnitOfWork, caller: Caller, attempt_id: UUID, changes: list[ExamAnswerChange]
 ) -> ExamAttempt:
     """Lock the caller's attempt and store `changes`. A submitted attempt ignores them."""
-    parameters = build_owner_parameters(caller, attempt_id)
+    parameters = {"attempt_id": attempt_id, "student_id": caller.user_id, "org_id": caller.org_id}
     row = (await uow.session.execute(SELECT_OWN_ATTEMPT, parameters)).one_or_none()
     if row is None:
         raise NotFoundError(f"attempt_id={attempt_id} not found")
@@ -157,21 +146,10 @@ async def record_changes(
 async def save_answers(
     uow: UnitOfWork, caller: Caller, attempt_id: UUID, changes: list[ExamAnswerChange]
 ) -> ExamAttemptState:
-    """The most frequent request of an exam, so a save in time skips the ORM."""
-    connection = await uow.session.connection()
-    parameters = build_owner_parameters(caller, attempt_id)
-    parameters["min_deadline"] = uow.now - GRACE_PERIOD
-    sheet = (await connection.execute(SELECT_OPEN_SHEET, parameters)).one_or_none()
-    if sheet is None:
-        attempt = await record_changes(uow, caller, attempt_id, changes)
+    attempt = await record_changes(uow, caller, attempt_id, changes)
+    if attempt.finished_at or is_past_grace(attempt, uow.now):
         await finish_attempts(uow, [attempt])
-        return build_attempt_state(attempt, uow.now)
-    require_valid_changes(changes, sheet.choice_counts)
-    answers, sequences = merge_changes(sheet.answers, sheet.answer_sequences, changes)
-    await connection.execute(
-        UPDATE_SHEET, {"attempt_id": attempt_id, "answers": answers, "answer_sequences": sequences}
-    )
-    return ExamAttemptState(server_time=uow.now, deadline_at=sheet.deadline_at, is_finished=False)
+    return build_attempt_state(attempt, uow.now)
 
 
 async def submit_attempt(

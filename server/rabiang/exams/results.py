@@ -55,6 +55,10 @@ SELECT_ATTEMPT = (
     .outerjoin(ContentItem, ContentItem.id == ExamAttempt.content_item_id)
     .where(ExamAttempt.id == bindparam("attempt_id"), ExamAttempt.org_id == bindparam("org_id"))
 )
+COUNTING_ATTEMPTS = (
+    select_counting_attempts().where(ClassExam.id == bindparam("class_exam_id")).subquery()
+)
+SELECT_CLASS_TOTALS = select(func.count(), func.sum(COUNTING_ATTEMPTS.c.correct_count))
 
 
 def tally_standards(
@@ -81,8 +85,7 @@ def tally_standards(
 
 
 async def calculate_class_mean(uow: UnitOfWork, exam: ClassExam) -> int | None:
-    attempts = select_counting_attempts().where(ClassExam.id == exam.id).subquery()
-    result = await uow.session.execute(select(func.count(), func.sum(attempts.c.correct_count)))
+    result = await uow.session.execute(SELECT_CLASS_TOTALS, {"class_exam_id": exam.id})
     taker_count, correct_count = result.one()
     if taker_count < MIN_TAKERS_FOR_CLASS_MEAN:
         return None

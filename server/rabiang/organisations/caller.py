@@ -3,7 +3,7 @@ from typing import Annotated
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from fastapi import Depends, Path
+from fastapi import Depends, Path, Request
 from sqlalchemy import and_, bindparam
 
 from rabiang.accounts.authentication import (
@@ -42,6 +42,20 @@ SELECT_CALLER = (
     )
     .outerjoin(Organisation, Organisation.id == Membership.org_id)
 )
+# `load_caller`'s check as a subquery. Binds `login_session_id`, `caller_org_id` and `now`.
+SELECT_ACTIVE_USER_ID = SELECT_LIVE_SESSION.join(
+    Membership, Membership.user_id == LoginSession.user_id
+).where(
+    Membership.org_id == bindparam("caller_org_id"), Membership.status == MembershipStatus.ACTIVE
+)
+
+
+@dataclass(frozen=True, slots=True)
+class CallerClaim:
+    """A request's signed token and organisation, not yet checked against the database."""
+
+    login_session_id: UUID
+    org_id: UUID
 
 
 @dataclass(frozen=True, slots=True)
@@ -92,6 +106,13 @@ async def load_caller(uow: UnitOfWork, login_session_id: UUID, org_id: UUID) -> 
     )
 
 
+async def provide_claim(
+    request: Request, credentials: BearerCredentials, org_id: Annotated[UUID, Path(alias="orgId")]
+) -> CallerClaim:
+    secret_key = request.app.state.runtime.secret_key
+    return CallerClaim(decode_access_token(secret_key, get_bearer_token(credentials)), org_id)
+
+
 async def provide_caller(
     uow: RequestUnitOfWork,
     credentials: BearerCredentials,
@@ -101,4 +122,5 @@ async def provide_caller(
     return await load_caller(uow, login_session_id, org_id)
 
 
+RequestClaim = Annotated[CallerClaim, Depends(provide_claim)]
 RequestCaller = Annotated[Caller, Depends(provide_caller)]

@@ -152,6 +152,7 @@ def build_server_env(settings):
 def build_api(directory, env, module="rabiang.main"):
     port = reserve_port()
     command = [sys.executable, "-m", "uvicorn", f"{module}:app", "--port", port]
+    command += ["--ws-ping-interval", 0]
     return ServiceProcess(
         command, directory / f"api-{port}.log", port, env=env, cwd=SERVER_DIRECTORY
     )

@@ -1,6 +1,8 @@
-from fastapi import APIRouter
+from typing import Annotated
 
-from rabiang.core.unit_of_work import RequestUnitOfWork
+from fastapi import APIRouter, Body, Request
+
+from rabiang.core.unit_of_work import RequestUnitOfWork, open_unit_of_work
 from rabiang.exams import answers, attempts, past_exams, results
 from rabiang.exams.access import AttemptId, ClassExamId, PastExamId
 from rabiang.exams.schemas.attempts import (
@@ -12,16 +14,28 @@ from rabiang.exams.schemas.attempts import (
     PastExamDetail,
 )
 from rabiang.exams.schemas.results import ExamResult
-from rabiang.organisations.caller import RequestCaller
+from rabiang.exams.single_answer import try_save_answer
+from rabiang.organisations.caller import RequestCaller, RequestClaim, load_caller
 
 router = APIRouter(prefix="/orgs/{orgId}", tags=["exams"])
 
 
 @router.post("/exam-attempts/{attemptId}/answers")
 async def save_exam_answers(
-    uow: RequestUnitOfWork, caller: RequestCaller, attempt_id: AttemptId, body: ExamAnswersSave
+    request: Request,
+    claim: RequestClaim,
+    attempt_id: AttemptId,
+    body: Annotated[ExamAnswersSave, Body(default_factory=ExamAnswersSave)],
 ) -> ExamAttemptState:
-    return await answers.save_answers(uow, caller, attempt_id, body.changes)
+    """Without changes, this only returns the server's time and the deadline."""
+    runtime = request.app.state.runtime
+    if len(body.changes) == 1 and (
+        state := await try_save_answer(runtime, claim, attempt_id, body.changes[0])
+    ):
+        return state
+    async with open_unit_of_work(runtime) as uow:
+        caller = await load_caller(uow, claim.login_session_id, claim.org_id)
+        return await answers.save_answers(uow, caller, attempt_id, body.changes)
 
 
 @router.post("/exam-attempts/{attemptId}/finish")

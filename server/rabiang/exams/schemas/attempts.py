@@ -5,7 +5,7 @@ from pydantic import Field
 
 from rabiang.core.curriculum import LearningArea, Level
 from rabiang.core.schemas import ApiModel
-from rabiang.exams.schemas.papers import MAX_QUESTION_COUNT, RenderedPaper
+from rabiang.exams.schemas.papers import MAX_CHOICE_COUNT, MAX_QUESTION_COUNT, RenderedPaper
 from rabiang.exams.scoring import UNANSWERED
 
 MAX_SEQUENCE = 2**31 - 1
@@ -18,8 +18,10 @@ class ExamAttemptStart(ApiModel):
 class ExamAnswerChange(ApiModel):
     """Both indexes are the original ones, whatever the shuffle."""
 
-    question_index: int = Field(ge=0)
-    choice_index: int = Field(ge=UNANSWERED, description="-1 clears the answer")
+    question_index: int = Field(ge=0, lt=MAX_QUESTION_COUNT)
+    choice_index: int = Field(
+        ge=UNANSWERED, lt=MAX_CHOICE_COUNT, description="-1 clears the answer"
+    )
     sequence: int = Field(ge=1, le=MAX_SEQUENCE, description="Higher for a newer change")
 
 
