@@ -33,9 +33,5 @@ def escape_markdown(text: str) -> str:
     return LIST_NUMBER.sub(r"\1\\\2", LINE_START_SYNTAX.sub(r"\1\\\2", escaped))
 
 
-def build_image_markdown(file_id: UUID, alt: str = "") -> str:
-    return f"![{escape_markdown(alt)}](image:{file_id})"
-
-
 def find_image_ids(markdown: str) -> set[UUID]:
     return {UUID(file_id) for file_id in IMAGE_SOURCE.findall(markdown)}

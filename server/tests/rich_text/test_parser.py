@@ -4,7 +4,7 @@ import pytest
 from hypothesis import given
 from hypothesis import strategies as st
 
-from rabiang.rich_text.markup import build_image_markdown, escape_markdown
+from rabiang.rich_text.markup import escape_markdown
 from rabiang.rich_text.parser import parse_markdown
 
 MARKUP_ALPHABET = "ab กา12.)#>-+*_$`~|[]()!<&;:\\{}^=\n"
@@ -86,7 +86,7 @@ def test_broken_formula_is_reported_with_its_line(latex):
 def test_image_takes_its_size_from_the_file():
     file_id = uuid4()
 
-    parsed = parse_markdown(build_image_markdown(file_id, "รูป"), {file_id: (40, 30)})
+    parsed = parse_markdown(f"![รูป](image:{file_id})", {file_id: (40, 30)})
 
     assert (parsed.blocks[0].width, parsed.blocks[0].alt, parsed.image_ids) == (40, "รูป", [file_id])
 
