@@ -79,6 +79,9 @@ test('authoring', async ({ openApp, signInDemo, capture, text: { exams, common }
   const page = await openApp(teacher);
   await openLink(page, `classes/${await findMathsClassId(teacher)}/exams/new`);
   await capture(page, 'form');
+  await fillField(page, exams.form.title, 'สอบกลางภาค');
+  await page.getByText(exams.form.gradePartFromTitle).scrollIntoViewIfNeeded();
+  await capture(page, 'form-midterm');
   await page.getByRole('button', { name: `${exams.source.label}:` }).click();
   await capture(page, 'sources');
   await pressButton(page, exams.source.edit.replace('{{title}}', 'พีทาโกรัสและรากที่สอง'));
@@ -99,6 +102,9 @@ test('authoring', async ({ openApp, signInDemo, capture, text: { exams, common }
   await pressButton(page, exams.import.read);
   await page.getByRole('radio').first().waitFor();
   await capture(page, 'import-review');
+  await page.getByRole('radio').nth(1).click();
+  await pressButton(page, exams.import.add_other.replace('{{count}}', '2'));
+  await capture(page, 'editor-imported');
 });
 
 test('results', async ({ openApp, signInDemo, capture, text: { exams } }) => {

@@ -36,6 +36,11 @@ test('editor', async ({ openApp, signInDemo, capture, text: { library, common } 
   await pressButton(page, common.close);
   await pressButton(page, /^คู่มือ\s*2/);
   await capture(page, 'category');
+  await pressButton(page, common.more);
+  await pressButton(page, library.category.delete);
+  await capture(page, 'category-deletion');
+  await pressButton(page, common.close);
+  await page.getByRole('dialog').waitFor({ state: 'hidden' });
   await pressButton(page, /^คู่มือเรียนออนไลน์/);
   await pressButton(page, common.more);
   await capture(page, 'document-options');

@@ -63,6 +63,10 @@ test('admin', async ({ openApp, signInDemo, capture, text: { portal, common } })
   await pressButton(page, common.close);
   await pressTab(page, portal.manage.tabs.sections);
   await capture(page, 'sections');
+  await pressButton(page, portal.sections.add);
+  await capture(page, 'section-form');
+  await pressButton(page, common.close);
+  await page.getByRole('dialog').waitFor({ state: 'hidden' });
   await pressTab(page, portal.manage.tabs.usage);
   await capture(page, 'usage');
   await pressButton(page, portal.viewAs.title);

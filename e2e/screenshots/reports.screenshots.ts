@@ -1,6 +1,7 @@
 import type { Locator } from '@playwright/test';
 
 import { test } from './fixtures';
+import { holdRequests } from './loading';
 import { openLink, pressButton, pressTab, receiveSharedFile, renderPdf } from '../support/actions';
 
 const scrollToTop = (locator: Locator) =>
@@ -76,4 +77,13 @@ test('empty', async ({ api, openApp, capture }) => {
     await openLink(page, 'report-card');
     await capture(page, `empty-${role}`);
   }
+});
+
+test('loading and failure', async ({ openApp, signInDemo, capture }) => {
+  const page = await openApp(await signInDemo('student'));
+  const failRequests = await holdRequests(page, /\/reports\/students\//);
+  await openLink(page, 'report-card');
+  await capture(page, 'loading', { isLoading: true });
+  await failRequests();
+  await capture(page, 'error');
 });

@@ -8,6 +8,6 @@ const TITLE_PATTERNS: [GradePart, RegExp][] = [
   ['final', /ปลายภาค|ปลายปี|\bfinal (exam|test)|\bfinals?$/i],
 ];
 
-/** The gradebook part that an exam's `title` names, or null if it names none. */
+/** The gradebook part that `title` names, or null if it names none. */
 export const findGradePartInTitle = (title: string) =>
   TITLE_PATTERNS.find(([, pattern]) => pattern.test(title.trim()))?.[0] ?? null;

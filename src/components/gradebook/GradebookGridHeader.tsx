@@ -63,8 +63,14 @@ export const GradebookGridHeader = ({ classId, gradebook, scrollX }: GradebookGr
       </FixedCell>
       {partGroups.map(({ part, items }) => (
         <View key={part} style={{ width: width * items.length }}>
-          <View style={[styles.part, { backgroundColor: tones[PART_TONES[part]].tint }]}>
-            <Text variant="badge" color={PART_TONES[part]} numberOfLines={1}>
+          <View
+            style={[
+              styles.part,
+              items.length === 1 && styles.narrowPart,
+              { backgroundColor: tones[PART_TONES[part]].tint },
+            ]}
+          >
+            <Text variant="badge" color={PART_TONES[part]} numberOfLines={1} adjustsFontSizeToFit>
               {t(`common:gradeParts.${part}`)}
               {items.length > 1 && ` ${gradebook.weights[part]}%`}
             </Text>
@@ -82,6 +88,7 @@ export const GradebookGridHeader = ({ classId, gradebook, scrollX }: GradebookGr
 const styles = StyleSheet.create({
   corner: { paddingLeft: spacing.gap, paddingVertical: spacing.xs },
   part: { paddingHorizontal: 6, paddingVertical: 3 },
+  narrowPart: { paddingHorizontal: 0, alignItems: 'center' },
   titles: { flexGrow: 1 },
   title: { paddingVertical: spacing.xs, justifyContent: 'flex-end' },
 });

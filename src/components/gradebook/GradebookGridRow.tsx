@@ -32,13 +32,15 @@ export const GradebookGridRow = memo(function GradebookGridRow(props: GradebookG
   const { tones } = usePalette();
   const width = useGridWidths().cellWidth;
   const suggestedFlag = mark.flag ? null : row.suggestedFlag;
+  const { grade } = outcome;
   // A primary grade comes from the year's score, which differs from this term's total.
-  const resultText = joinDetails(
-    formatScore(outcome.score ?? mark.score),
-    outcome.grade === null
-      ? outcome.flag && formatGradeOrFlag(outcome)
-      : t('gradeValue', { grade: outcome.grade })
-  );
+  const resultText =
+    grade !== null && row.firstTermScore !== null
+      ? t('yearGrade', { grade })
+      : joinDetails(
+          formatScore(outcome.score ?? mark.score),
+          grade === null ? outcome.flag && formatGradeOrFlag(outcome) : t('gradeValue', { grade })
+        );
   const isAtRisk = isFailing(outcome) || (!!outcome.flag && !outcome.hasResit);
 
   const openEntry = (itemId?: string) =>
@@ -117,6 +119,7 @@ const styles = StyleSheet.create({
   name: {
     flexGrow: 1,
     paddingLeft: spacing.gap,
+    paddingRight: spacing.xs,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 4,

@@ -23,6 +23,7 @@ export const DocumentList = ({ categoryId, header, emptyState }: DocumentListPro
   const [typedSearch, setTypedSearch] = useState('');
   const search = useSettledValue(typedSearch.trim());
   const query = useLibraryDocumentsQuery(categoryId, search);
+  const isEmpty = !typedSearch && !search && !!query.data && query.items.length === 0;
 
   return (
     <PaginatedList
@@ -32,11 +33,13 @@ export const DocumentList = ({ categoryId, header, emptyState }: DocumentListPro
       getSectionTitle={categoryId || search ? undefined : () => t('recentlyUpdated')}
       header={
         <>
-          <SearchField
-            placeholder={categoryId ? t('searchCategory') : t('search')}
-            value={typedSearch}
-            onChangeText={setTypedSearch}
-          />
+          {!isEmpty && (
+            <SearchField
+              placeholder={categoryId ? t('searchCategory') : t('search')}
+              value={typedSearch}
+              onChangeText={setTypedSearch}
+            />
+          )}
           {!search && header}
         </>
       }

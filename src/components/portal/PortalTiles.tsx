@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Gradient, GridTile, Icon, IconTile, RemoteImage, Text, Touchable } from '@/components/ui';
 import type { PortalEntry } from '@/services/api/generated/types.gen';
-import { fixedColors, radii, spacing } from '@/theme';
+import { fixedColors, radii, spacing, usePalette } from '@/theme';
 
 import { TILE_ICONS } from './tileIcons';
 
@@ -11,15 +11,18 @@ export const TILE_ICON_SIZE = 52;
 
 type IconFields = Pick<PortalEntry, 'icon' | 'tone' | 'thumbnailUrl'>;
 
-export const PortalItemIcon = ({ item, size = 44 }: { item: IconFields; size?: number }) =>
-  item.thumbnailUrl ? (
+export const PortalItemIcon = ({ item, size = 44 }: { item: IconFields; size?: number }) => {
+  const backgroundColor = usePalette().tones[item.tone].tint;
+
+  return item.thumbnailUrl ? (
     <RemoteImage
       url={item.thumbnailUrl}
-      style={{ width: size, height: size, borderRadius: size * 0.3 }}
+      style={{ width: size, height: size, borderRadius: size * 0.3, backgroundColor }}
     />
   ) : (
     <IconTile icon={TILE_ICONS[item.icon]} tone={item.tone} size={size} />
   );
+};
 
 /** Returns a function that gives an item's secondary line. */
 export const useItemDescription = () => {

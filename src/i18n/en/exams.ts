@@ -262,8 +262,7 @@ export const exams = {
     },
     gradePart: 'Counts towards',
     gradePartByDate: 'Coursework, by its date',
-    gradePartByDateHint:
-      'Before midterm in the first half of the term, and After midterm in the second',
+    gradePartByDateHint: 'Counts before or after the midterm, depending on the day that it opens',
     gradePartFromTitle: 'Suggested by the exam’s title',
   },
   source: {

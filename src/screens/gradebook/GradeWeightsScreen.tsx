@@ -100,7 +100,7 @@ const GradeWeightsForm = ({ navigation, route, weights }: GradeWeightsFormProps)
           <Row align="flex-start">{PARTS.slice(2).map(renderField)}</Row>
         </Card>
         <Card>
-          <Field label={t('weights.presets')} hint={t('weights.hint')}>
+          <Field label={t('weights.presets')}>
             <Row gap="sm" wrap>
               {PRESETS.map(preset => (
                 <Chip
@@ -113,6 +113,7 @@ const GradeWeightsForm = ({ navigation, route, weights }: GradeWeightsFormProps)
             </Row>
           </Field>
         </Card>
+        <Text variant="secondary">{t('weights.hint')}</Text>
       </ScrollContent>
     </Screen>
   );

@@ -1,16 +1,10 @@
 import Trash2 from 'lucide-react-native/icons/trash-2';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { GradebookQueryScreen } from '@/components/gradebook/GradebookQueryScreen';
-import {
-  Button,
-  Card,
-  FormSelectField,
-  FormTextField,
-  Screen,
-  ScrollContent,
-} from '@/components/ui';
+import { Button, Card, FormTextField, Screen, ScrollContent, SelectField } from '@/components/ui';
 import { useApiMutation } from '@/hooks/api/useApiMutation';
 import { useMembership } from '@/hooks/app/useMembership';
 import { useClientId } from '@/hooks/forms/useClientId';
@@ -25,6 +19,7 @@ import {
 import type { Gradebook } from '@/services/api/generated/types.gen';
 import { zGradePart, zScoreColumnInput } from '@/services/api/generated/zod.gen';
 import { askConfirmation } from '@/store/feedback';
+import { findGradePartInTitle } from '@/utils/gradeParts';
 import { fromNumberText, fromTrimmedText } from '@/utils/validation';
 
 const DEFAULT_MAX_SCORE = 10;
@@ -33,7 +28,8 @@ const { shape } = zScoreColumnInput;
 const formSchema = z.object({
   title: fromTrimmedText(shape.title),
   maxScore: fromNumberText(shape.maxScore),
-  part: shape.part,
+  // Undefined in a new column until the teacher chooses one.
+  part: shape.part.optional(),
 });
 
 type ScoreColumnFormProps = ScreenProps<'ScoreColumnForm'> & { gradebook: Gradebook };
@@ -49,8 +45,11 @@ const ScoreColumnForm = ({ navigation, route, gradebook }: ScoreColumnFormProps)
   const { form, showRefusal } = useValidatedForm(formSchema, {
     title: column?.title ?? '',
     maxScore: String(column?.maxScore ?? DEFAULT_MAX_SCORE),
-    part: (column ?? gradebook.items.at(-1))?.part ?? 'beforeMidterm',
+    part: column?.part,
   });
+  const [title, chosenPart] = useWatch({ control: form.control, name: ['title', 'part'] });
+  const part =
+    chosenPart ?? findGradePartInTitle(title) ?? gradebook.items.at(-1)?.part ?? 'beforeMidterm';
   const allowLeave = useDiscardGuard(form.formState.isDirty);
   const refreshGradebook = useRefreshGradebook(classId);
 
@@ -88,7 +87,7 @@ const ScoreColumnForm = ({ navigation, route, gradebook }: ScoreColumnFormProps)
           fill
           label={isNew ? t('column.create') : t('common:save')}
           isBusy={save.isPending}
-          onPress={form.handleSubmit(body => save.mutate({ path, body }))}
+          onPress={form.handleSubmit(values => save.mutate({ path, body: { ...values, part } }))}
         />
       }
     >
@@ -107,15 +106,15 @@ const ScoreColumnForm = ({ navigation, route, gradebook }: ScoreColumnFormProps)
             keyboardType="number-pad"
             selectTextOnFocus
           />
-          <FormSelectField
-            control={form.control}
-            name="part"
+          <SelectField
             label={t('column.part')}
-            options={zGradePart.options.map(part => ({
-              value: part,
-              label: t(`common:gradeParts.${part}`),
-              description: `${gradebook.weights[part]}%`,
+            options={zGradePart.options.map(value => ({
+              value,
+              label: t(`common:gradeParts.${value}`),
+              description: `${gradebook.weights[value]}%`,
             }))}
+            value={part}
+            onChange={value => form.setValue('part', value, { shouldDirty: true })}
           />
         </Card>
         {!isNew && (

@@ -99,6 +99,29 @@ test('a column needs a name', async () => {
   expect(await screen.findByText('Fill this in')).toBeOnTheScreen();
 });
 
+test('a column titled final exam counts towards the final', async () => {
+  const saveColumn = jest.fn(() => new Promise(() => undefined));
+  const routes = { [`PUT ${ROUTE}/columns/:columnId`]: saveColumn };
+  await renderGradebookScreen(ScoreColumnFormScreen, {}, routes);
+
+  fireEvent.changeText(await screen.findByLabelText('Column name'), 'Final exam');
+  await pressButton('Add and enter scores');
+
+  await waitFor(() => expect(saveColumn.mock.lastCall?.[0]).toMatchObject({ part: 'final' }));
+});
+
+test('a primary row says that its grade is the year’s', async () => {
+  const row = { ...scoredRow, firstTermScore: 70 };
+
+  await renderGradebookScreen(
+    GradebookScreen,
+    {},
+    { [`GET ${ROUTE}`]: { ...gradebook, rows: [row] } }
+  );
+
+  expect(await screen.findByText('Year grade 4')).toBeOnTheScreen();
+});
+
 test('confirming the suggestion selects ร', async () => {
   await renderGradebookScreen(StudentResultScreen, { studentId: missingRow.student.id });
 

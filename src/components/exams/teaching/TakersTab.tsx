@@ -33,7 +33,7 @@ const STATUS_FIGURES = [
 
 /** Who has started, how far they are and who has finished. It refreshes by itself. */
 export const TakersTab = ({ exam }: { exam: ClassExamDetail }) => {
-  const { t } = useTranslation('exams');
+  const { t } = useTranslation(['exams', 'common']);
   const navigation = useNavigation();
   const { windowText, releaseText } = useScheduleText(exam);
   const query = useExamProgressQuery(exam.id);
@@ -62,7 +62,8 @@ export const TakersTab = ({ exam }: { exam: ClassExamDetail }) => {
             <Text variant="secondary">
               {joinDetails(
                 t('questionCount', { count: exam.questionCount }),
-                t('minutes', { count: exam.durationMinutes })
+                t('minutes', { count: exam.durationMinutes }),
+                exam.gradePart && t(`common:gradeParts.${exam.gradePart}`)
               )}
             </Text>
             <Text variant="secondary">{releaseText}</Text>
