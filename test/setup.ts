@@ -23,6 +23,14 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   };
 });
 
+// Jest's views have no native tag. Bottom sheets and Reanimated find their scroll view by it.
+const SCROLL_VIEW_TAG = 1;
+const reactNative = jest.requireActual('react-native');
+const { findNodeHandle, ScrollView } = reactNative;
+Object.defineProperty(reactNative, 'findNodeHandle', {
+  value: view => (view instanceof ScrollView ? SCROLL_VIEW_TAG : findNodeHandle(view)),
+});
+
 beforeEach(() => AsyncStorage.clear());
 // The library's own cleanup first yields to pending timers, whose updates would be outside `act`.
 afterEach(() => cleanupAsync());
