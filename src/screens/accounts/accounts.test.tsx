@@ -66,7 +66,7 @@ test('a wrong activation code is refused beside its field', async () => {
   expect(await screen.findByRole('alert')).toHaveTextContent(/ask your teacher/);
 });
 
-test('a school login sees its codes and cannot delete itself', async () => {
+const renderSchoolLoginProfile = async () => {
   await renderScreen(ProfileScreen, {
     routes: {
       'GET /me': {
@@ -84,8 +84,19 @@ test('a school login sees its codes and cannot delete itself', async () => {
       },
     },
   });
+};
+
+test('a school login sees its codes', async () => {
+  await renderSchoolLoginProfile();
 
   expect(await screen.findByText(/School code K7M2QX/)).toBeOnTheScreen();
+});
+
+test('a school login cannot delete itself', async () => {
+  await renderSchoolLoginProfile();
+
+  await screen.findByText(/School code/);
+
   expect(screen.queryByText('Delete account')).toBeNull();
 });
 

@@ -60,7 +60,7 @@ const listScheduledReminders = async (isEnabled, items) => {
   return adapters.notifier.replaceReminders.mock.lastCall[0];
 };
 
-test('opening a notification marks it read and follows its link', async () => {
+const openNotification = async () => {
   const { calls } = await renderScreen(NotificationInboxScreen, {
     routes: {
       'GET /notifications': buildPage([unreadItem]),
@@ -69,8 +69,18 @@ test('opening a notification marks it read and follows its link', async () => {
   });
 
   fireEvent.press(await screen.findByText('New work'));
+  return calls;
+};
+
+test('opening a notification follows its link', async () => {
+  await openNotification();
 
   expect(usePendingLink.getState().path).toBe('assignments/1');
+});
+
+test('opening a notification marks it read', async () => {
+  const calls = await openNotification();
+
   await waitFor(() =>
     expect(calls.map(call => call.body)).toContainEqual({ notificationId: unreadItem.id })
   );
@@ -153,13 +163,23 @@ test('muting classes cancels the reminders', async () => {
   expect(await listScheduledReminders(false, items)).toEqual([]);
 });
 
-test('sign-out unregisters the push token first, and clears the notifications', async () => {
+const signOut = async () => {
   const { adapters, calls } = await renderScreen(() => null, {
     routes: { 'DELETE /me/push-token': undefined, 'POST /auth/logout': undefined },
   });
 
   await endSession(adapters, buildId(1));
+  return { adapters, calls };
+};
+
+test('sign-out unregisters the push token first', async () => {
+  const { calls } = await signOut();
 
   expect(calls.map(call => call.route)).toEqual(['DELETE /me/push-token', 'POST /auth/logout']);
+});
+
+test('sign-out clears the notifications', async () => {
+  const { adapters } = await signOut();
+
   expect(adapters.notifier.clearAll).toHaveBeenCalled();
 });

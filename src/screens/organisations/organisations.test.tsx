@@ -39,17 +39,28 @@ test('a student’s row shows their roll number and ID', async () => {
   expect(await screen.findByText('No. 7 · 04202')).toBeOnTheScreen();
 });
 
-test('a homeroom teacher sees a new code and no admin actions', async () => {
+const renderAsHomeroomTeacher = async () => {
   await renderScreen(PersonDetailScreen, {
     params: { userId: schoolLogin.id },
     routes: { 'GET /directory/:id': schoolLogin, 'POST /school-logins/:id/reset': slipBatch },
   });
+};
+
+test('a homeroom teacher sees the new code', async () => {
+  await renderAsHomeroomTeacher();
 
   await pressButton('Issue a new code');
   await screen.findByText('New code for Nicha Saengthong?');
   fireEvent.press(screen.getAllByRole('button', { name: 'Issue a new code' }).at(-1));
 
   expect(await screen.findByText('WXYZ-2345')).toBeOnTheScreen();
+});
+
+test('a homeroom teacher has no admin actions', async () => {
+  await renderAsHomeroomTeacher();
+
+  await screen.findByText('Issue a new code');
+
   expect(screen.queryByText('Remove from organisation')).toBeNull();
 });
 

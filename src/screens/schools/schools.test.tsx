@@ -42,7 +42,7 @@ test('a teacher sees only their own homerooms', async () => {
   expect(screen.queryByText('M2/2')).toBeNull();
 });
 
-test('slips are printed with the codes, and names stay text', async () => {
+const printSlips = async () => {
   const { adapters } = await renderScreen(HomeroomDetailScreen, {
     params: { homeroomId: homeroom.id },
     routes: { 'GET /homerooms/:id': homeroom, 'POST /activation-slips': slipBatch },
@@ -53,8 +53,15 @@ test('slips are printed with the codes, and names stay text', async () => {
 
   await waitFor(() => expect(adapters.printer.sharePdf).toHaveBeenCalled());
   const [{ html }] = adapters.printer.sharePdf.mock.calls[0];
-  expect(html).toContain('WXYZ-2345');
-  expect(html).toContain('Nicha &#60;b&#62;');
+  return html;
+};
+
+test('slips are printed with the codes', async () => {
+  expect(await printSlips()).toContain('WXYZ-2345');
+});
+
+test('a name on a slip is escaped', async () => {
+  expect(await printSlips()).toContain('Nicha &#60;b&#62;');
 });
 
 test('a room number in use is refused beside its field', async () => {
@@ -139,7 +146,7 @@ test('the term list shows the current term’s dates', async () => {
   expect(await screen.findByRole('button', { name: 'Last day: 31 Mar 2027' })).toBeOnTheScreen();
 });
 
-test('rollover counts the graduates and warns that the term is still running', async () => {
+const renderRollover = async () => {
   const preview = {
     currentTerm,
     nextTermLabel: '1/2570',
@@ -149,7 +156,16 @@ test('rollover counts the graduates and warns that the term is still running', a
     homerooms: [{ ...homeroom, level: 'M6', nextLevel: null, defaultOutcome: 'graduate' }],
   };
   await renderScreen(RolloverScreen, { routes: { 'GET /rollover': preview } });
+};
+
+test('rollover counts the graduates', async () => {
+  await renderRollover();
 
   expect(await screen.findByLabelText('Graduate: 1')).toBeOnTheScreen();
-  expect(screen.getByText('This term runs until 31 Mar 2027')).toBeOnTheScreen();
+});
+
+test('rollover warns that the term is still running', async () => {
+  await renderRollover();
+
+  expect(await screen.findByText('This term runs until 31 Mar 2027')).toBeOnTheScreen();
 });
