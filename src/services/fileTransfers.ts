@@ -10,7 +10,7 @@ import { zErrorResponse, zFileRef } from './api/generated/zod.gen';
 import { getAuthHeaders } from './api/httpClient';
 import { buildLocalPath } from './localFiles';
 
-export const XLSX_MIME = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
+const XLSX_MIME = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
 
 // A transfer has no overall timeout. It fails only when no byte moves for this long.
 export const STALL_TIMEOUT_MS = 60_000;
@@ -21,21 +21,21 @@ const abortWhenStalled = async <Result>(
   runTransfer: (options: TransferOptions) => Promise<Result>
 ) => {
   const controller = new AbortController();
-  const abort = () => controller.abort();
-  let timer = setTimeout(abort, STALL_TIMEOUT_MS);
-  signal?.addEventListener('abort', abort);
+  const abortTransfer = () => controller.abort();
+  let timer = setTimeout(abortTransfer, STALL_TIMEOUT_MS);
+  signal?.addEventListener('abort', abortTransfer);
   try {
     return await runTransfer({
       signal: controller.signal,
       onProgress: fraction => {
         clearTimeout(timer);
-        timer = setTimeout(abort, STALL_TIMEOUT_MS);
+        timer = setTimeout(abortTransfer, STALL_TIMEOUT_MS);
         onProgress?.(fraction);
       },
     });
   } finally {
     clearTimeout(timer);
-    signal?.removeEventListener('abort', abort);
+    signal?.removeEventListener('abort', abortTransfer);
   }
 };
 

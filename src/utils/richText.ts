@@ -3,7 +3,7 @@ import type { RichText, RichTextImage, RichTextSpan } from '@/services/api/gener
 export const listRichTextImages = (content: RichText): RichTextImage[] =>
   content.blocks.filter(block => block.type === 'image');
 
-export const joinSpanText = (spans: RichTextSpan[]) => spans.map(span => span.text).join('');
+const joinSpanText = (spans: RichTextSpan[]) => spans.map(span => span.text).join('');
 
 /** For accessibility labels and one-line summaries. A formula reads as its LaTeX source. */
 export const getPlainText = (content: RichText) =>

@@ -28,7 +28,7 @@ export const StudentSignInForm = () => {
     useLastSchoolCode.setState({ schoolCode: body.schoolCode });
     return response;
   }, showRefusal);
-  const submit = form.handleSubmit(values => session.mutate(values));
+  const submitForm = form.handleSubmit(values => session.mutate(values));
 
   const openActivation = () => {
     const { schoolCode, studentCode } = form.getValues();
@@ -50,9 +50,9 @@ export const StudentSignInForm = () => {
         label={t('password')}
         hint={t('signIn.askTeacher')}
         {...PASSWORD_INPUT_PROPS}
-        onSubmitEditing={() => submit()}
+        onSubmitEditing={() => submitForm()}
       />
-      <Button label={t('signIn.action')} isBusy={session.isPending} onPress={submit} />
+      <Button label={t('signIn.action')} isBusy={session.isPending} onPress={submitForm} />
     </>
   );
 };

@@ -36,7 +36,7 @@ interface ContentItemFormProps extends ContentItemFormOptions {
 
 export const ContentItemForm = ({ item, onDiscard, ...options }: ContentItemFormProps) => {
   const { t } = useTranslation(['content', 'common']);
-  const { form, video, cover, fieldErrors, hasChanges, pendingIntent, submit } =
+  const { form, video, cover, fieldErrors, hasChanges, pendingIntent, submitForm } =
     useContentItemForm(options);
   const audienceText = useAudienceText();
   const { control } = form;
@@ -63,7 +63,7 @@ export const ContentItemForm = ({ item, onDiscard, ...options }: ContentItemForm
         label={canPublish ? t('editor.saveDraft') : t('editor.saveChanges')}
         isBusy={pendingIntent === 'close'}
         isDisabled={pendingIntent === 'publish'}
-        onPress={() => submit('close')}
+        onPress={() => submitForm('close')}
       />
       {canPublish && (
         <Button
@@ -72,7 +72,7 @@ export const ContentItemForm = ({ item, onDiscard, ...options }: ContentItemForm
           label={t('itemActions.publish.label')}
           isBusy={pendingIntent === 'publish'}
           isDisabled={pendingIntent === 'close'}
-          onPress={() => submit('publish')}
+          onPress={() => submitForm('publish')}
         />
       )}
     </>
@@ -117,7 +117,7 @@ export const ContentItemForm = ({ item, onDiscard, ...options }: ContentItemForm
                       : t('editor.noQuestions')
                   }
                   leading={<IconTile icon={ListChecks} tone="purple" />}
-                  onPress={() => submit('editQuestions')}
+                  onPress={() => submitForm('editQuestions')}
                 />
               </Field>
             </>

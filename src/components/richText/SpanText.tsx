@@ -7,7 +7,7 @@ import { createStylesHook, fonts, textVariants } from '@/theme';
 import { FormulaView, useFontScale } from './FormulaView';
 import { useRichTextAppearance } from './RichTextContext';
 
-export const LINE_HEIGHT_RATIO = textVariants.reading.lineHeight / textVariants.reading.fontSize;
+const LINE_HEIGHT_RATIO = textVariants.reading.lineHeight / textVariants.reading.fontSize;
 const FORMULA_LEADING_EM = 0.4;
 
 const Span = ({ span, fontSize }: { span: RichTextSpan; fontSize: number }) => {

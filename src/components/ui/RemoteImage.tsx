@@ -5,7 +5,7 @@ import { useAdapters } from '@/hooks/app/useServices';
 import { getAuthHeaders } from '@/services/api/httpClient';
 
 /** `url` is a signed file URL from the API. The cache key is the file and size, not the signature. */
-export const buildImageSource = (apiUrl: string, url: string) => ({
+const buildImageSource = (apiUrl: string, url: string) => ({
   uri: apiUrl + url,
   headers: getAuthHeaders(),
   cacheKey: url.replace(/membershipId=[\w-]+&signature=\w+/, ''),

@@ -71,7 +71,7 @@ export const useContentItemForm = (options: ContentItemFormOptions) => {
     onSuccess: (_result, { intent }) => onComplete(intent),
   });
 
-  const submit = (intent: SaveIntent, baseRevision = baseline.baseRevision) =>
+  const submitForm = (intent: SaveIntent, baseRevision = baseline.baseRevision) =>
     form.handleSubmit(
       fields => {
         setFieldErrors({});
@@ -91,7 +91,7 @@ export const useContentItemForm = (options: ContentItemFormOptions) => {
       confirmLabel: t('editor.overwrite'),
       isDestructive: true,
     });
-    if (shouldOverwrite) await submit(save.variables?.intent ?? 'close', null);
+    if (shouldOverwrite) await submitForm(save.variables?.intent ?? 'close', null);
   };
 
   return {
@@ -101,7 +101,7 @@ export const useContentItemForm = (options: ContentItemFormOptions) => {
     fieldErrors,
     hasChanges,
     pendingIntent: save.isPending ? save.variables.intent : null,
-    submit: (intent: SaveIntent) => submit(intent),
+    submitForm: (intent: SaveIntent) => submitForm(intent),
   };
 };
 

@@ -27,7 +27,7 @@ export const ActivateSchoolLoginScreen = ({ route }: ScreenProps<'ActivateSchool
     useLastSchoolCode.setState({ schoolCode: body.schoolCode });
     return response;
   }, showRefusal);
-  const submit = form.handleSubmit(values => session.mutate(values));
+  const submitForm = form.handleSubmit(values => session.mutate(values));
 
   return (
     <WelcomeLayout title={t('activation.title')} subtitle={t('activation.subtitle')} hasBackButton>
@@ -45,9 +45,9 @@ export const ActivateSchoolLoginScreen = ({ route }: ScreenProps<'ActivateSchool
         label={t('newPassword')}
         hint={t('passwordHint')}
         {...NEW_PASSWORD_INPUT_PROPS}
-        onSubmitEditing={() => submit()}
+        onSubmitEditing={() => submitForm()}
       />
-      <Button label={t('reset.action')} isBusy={session.isPending} onPress={submit} />
+      <Button label={t('reset.action')} isBusy={session.isPending} onPress={submitForm} />
     </WelcomeLayout>
   );
 };

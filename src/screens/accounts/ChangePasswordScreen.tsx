@@ -29,13 +29,15 @@ export const ChangePasswordScreen = ({ navigation }: ScreenProps<'ChangePassword
       navigation.goBack();
     },
   });
-  const submit = form.handleSubmit(body => change.mutate({ body }));
+  const submitForm = form.handleSubmit(body => change.mutate({ body }));
 
   return (
     <Screen
       variant="modal"
       title={t('passwordChange.title')}
-      footer={<Button fill label={t('common:save')} isBusy={change.isPending} onPress={submit} />}
+      footer={
+        <Button fill label={t('common:save')} isBusy={change.isPending} onPress={submitForm} />
+      }
     >
       <ScrollContent>
         <Card>
@@ -53,7 +55,7 @@ export const ChangePasswordScreen = ({ navigation }: ScreenProps<'ChangePassword
             label={t('newPassword')}
             hint={t('passwordHint')}
             {...NEW_PASSWORD_INPUT_PROPS}
-            onSubmitEditing={() => submit()}
+            onSubmitEditing={() => submitForm()}
           />
         </Card>
         <Banner tone="cyan" icon={ShieldCheck} title={t('reset.subtitle')} />

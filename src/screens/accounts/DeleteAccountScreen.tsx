@@ -29,7 +29,7 @@ export const DeleteAccountScreen = () => {
     invalidatesQueries: false,
   });
 
-  const submit = form.handleSubmit(async body => {
+  const submitForm = form.handleSubmit(async body => {
     const isConfirmed = await askConfirmation({
       title: t('deletion.confirmTitle'),
       message: t('deletion.confirmMessage'),
@@ -49,7 +49,7 @@ export const DeleteAccountScreen = () => {
           variant="danger"
           label={t('deletion.action')}
           isBusy={deletion.isPending}
-          onPress={submit}
+          onPress={submitForm}
         />
       }
     >

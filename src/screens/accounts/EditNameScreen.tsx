@@ -25,13 +25,15 @@ export const EditNameScreen = ({ navigation, route }: ScreenProps<'EditName'>) =
       navigation.goBack();
     },
   });
-  const submit = form.handleSubmit(body => update.mutate({ body }));
+  const submitForm = form.handleSubmit(body => update.mutate({ body }));
 
   return (
     <Screen
       variant="modal"
       title={t('profile.editName')}
-      footer={<Button fill label={t('common:save')} isBusy={update.isPending} onPress={submit} />}
+      footer={
+        <Button fill label={t('common:save')} isBusy={update.isPending} onPress={submitForm} />
+      }
     >
       <ScrollContent>
         <Card>

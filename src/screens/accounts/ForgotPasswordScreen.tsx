@@ -18,7 +18,7 @@ export const ForgotPasswordScreen = ({ route }: ScreenProps<'ForgotPassword'>) =
   const { t } = useTranslation('accounts');
   const { form, showRefusal } = useValidatedForm(formSchema, { email: route.params?.email ?? '' });
   const request = useApiMutation({ ...requestPasswordResetMutation(), showRefusal });
-  const submit = form.handleSubmit(body => request.mutate({ body }));
+  const submitForm = form.handleSubmit(body => request.mutate({ body }));
 
   return (
     <WelcomeLayout title={t('forgot.title')} subtitle={t('forgot.subtitle')} hasBackButton>
@@ -27,7 +27,7 @@ export const ForgotPasswordScreen = ({ route }: ScreenProps<'ForgotPassword'>) =
         name="email"
         label={t('email')}
         {...EMAIL_INPUT_PROPS}
-        onSubmitEditing={() => submit()}
+        onSubmitEditing={() => submitForm()}
       />
       {request.isSuccess && (
         <Banner
@@ -37,7 +37,7 @@ export const ForgotPasswordScreen = ({ route }: ScreenProps<'ForgotPassword'>) =
           message={t('forgot.sentMessage')}
         />
       )}
-      <Button label={t('forgot.action')} isBusy={request.isPending} onPress={submit} />
+      <Button label={t('forgot.action')} isBusy={request.isPending} onPress={submitForm} />
     </WelcomeLayout>
   );
 };

@@ -18,7 +18,7 @@ export const ResetPasswordScreen = ({ route }: ScreenProps<'ResetPassword'>) => 
     values => resetPassword({ body: { ...values, token: route.params?.token ?? '' } }),
     showRefusal
   );
-  const submit = form.handleSubmit(values => session.mutate(values));
+  const submitForm = form.handleSubmit(values => session.mutate(values));
 
   return (
     <WelcomeLayout title={t('reset.title')} subtitle={t('reset.subtitle')} hasBackButton>
@@ -28,9 +28,9 @@ export const ResetPasswordScreen = ({ route }: ScreenProps<'ResetPassword'>) => 
         label={t('newPassword')}
         hint={t('passwordHint')}
         {...NEW_PASSWORD_INPUT_PROPS}
-        onSubmitEditing={() => submit()}
+        onSubmitEditing={() => submitForm()}
       />
-      <Button label={t('reset.action')} isBusy={session.isPending} onPress={submit} />
+      <Button label={t('reset.action')} isBusy={session.isPending} onPress={submitForm} />
     </WelcomeLayout>
   );
 };

@@ -35,7 +35,7 @@ export const SignUpScreen = () => {
     values => signUp({ body: { ...values, language } }),
     showRefusal
   );
-  const submit = form.handleSubmit(values => session.mutate(values));
+  const submitForm = form.handleSubmit(values => session.mutate(values));
 
   return (
     <WelcomeLayout title={t('signUp.title')} subtitle={t('signUp.subtitle')} hasBackButton>
@@ -62,9 +62,9 @@ export const SignUpScreen = () => {
         label={t('password')}
         hint={t('passwordHint')}
         {...NEW_PASSWORD_INPUT_PROPS}
-        onSubmitEditing={() => submit()}
+        onSubmitEditing={() => submitForm()}
       />
-      <Button label={t('signUp.submit')} isBusy={session.isPending} onPress={submit} />
+      <Button label={t('signUp.submit')} isBusy={session.isPending} onPress={submitForm} />
     </WelcomeLayout>
   );
 };

@@ -35,13 +35,15 @@ export const OrganisationFormScreen = ({ navigation }: ScreenProps<'Organisation
       navigation.goBack();
     },
   });
-  const submit = form.handleSubmit(body => update.mutate({ path: { orgId }, body }));
+  const submitForm = form.handleSubmit(body => update.mutate({ path: { orgId }, body }));
 
   return (
     <Screen
       variant="modal"
       title={t('settings.details')}
-      footer={<Button fill label={t('common:save')} isBusy={update.isPending} onPress={submit} />}
+      footer={
+        <Button fill label={t('common:save')} isBusy={update.isPending} onPress={submitForm} />
+      }
     >
       <ScrollContent>
         <QueryView query={settingsQuery}>

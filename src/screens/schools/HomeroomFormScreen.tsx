@@ -42,7 +42,7 @@ export const HomeroomFormScreen = ({ navigation, route }: ScreenProps<'HomeroomF
       navigation.goBack();
     },
   });
-  const submit = form.handleSubmit(values =>
+  const submitForm = form.handleSubmit(values =>
     saving.mutate({
       path: { orgId, homeroomId: homeroom?.id ?? newId },
       body: { ...values, teacherId: homeroom?.teacher?.id ?? null },
@@ -53,7 +53,9 @@ export const HomeroomFormScreen = ({ navigation, route }: ScreenProps<'HomeroomF
     <Screen
       variant="modal"
       title={t(homeroom ? 'homerooms.edit' : 'homerooms.add')}
-      footer={<Button fill label={t('common:save')} isBusy={saving.isPending} onPress={submit} />}
+      footer={
+        <Button fill label={t('common:save')} isBusy={saving.isPending} onPress={submitForm} />
+      }
     >
       <ScrollContent>
         <Card>

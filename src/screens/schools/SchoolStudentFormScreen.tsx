@@ -71,7 +71,7 @@ export const SchoolStudentFormScreen = ({
       navigation.goBack();
     },
   });
-  const submit = form.handleSubmit(body =>
+  const submitForm = form.handleSubmit(body =>
     saving.mutate({ path: { orgId, userId: student?.id ?? newId }, body })
   );
 
@@ -85,7 +85,9 @@ export const SchoolStudentFormScreen = ({
     <Screen
       variant="modal"
       title={t(student ? 'student.edit' : 'student.add')}
-      footer={<Button fill label={t('common:save')} isBusy={saving.isPending} onPress={submit} />}
+      footer={
+        <Button fill label={t('common:save')} isBusy={saving.isPending} onPress={submitForm} />
+      }
     >
       <ScrollContent>
         <QueryView query={homeroomsQuery}>
