@@ -25,7 +25,7 @@ test('a student reads an announcement and comments on it', async ({ api, openApp
   await expect(findText(teacherPage, /^Enter a web address/)).toBeVisible();
   await fillField(teacherPage, 'Link 1', 'example.com/rulers');
   await pressButton(teacherPage, 'Post');
-  await expect(findText(teacherPage, 'https://example.com/rulers')).toBeVisible();
+  await expect(findText(teacherPage, 'example.com/rulers')).toBeVisible();
 
   const studentPage = await openApp(nicha);
   await openLink(studentPage, `classes/${classId}`);

@@ -32,6 +32,7 @@ test('signing in and up', async ({ openApp, capture, text }) => {
 test('profile', async ({ openApp, signInDemo, capture, text }) => {
   const page = await openApp(await signInDemo('teacher'));
   await openLink(page, 'profile');
+  await page.getByRole('button', { name: text.accounts.profile.changePhoto }).waitFor();
   await capture(page, 'profile');
   for (const [label, name] of [
     [text.accounts.profile.editName, 'edit-name'],

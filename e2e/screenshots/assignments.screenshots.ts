@@ -33,6 +33,9 @@ test('tracking and grading', async ({
   await pressButton(page, assignments.grading.start_other.replace('{{count}}', '3'));
   await pressButton(page, '8');
   await capture(page, 'grading');
+  await pressButton(page, assignments.grading.fullScreen);
+  await capture(page, 'file-viewer');
+  await pressButton(page, common.close);
   await fillField(page, assignments.grading.score, '12');
   await pressButton(page, assignments.grading.saveAndNext);
   await capture(page, 'grading-error');
@@ -61,7 +64,15 @@ test('setting work', async ({
   await capture(page, 'reuse');
   await pressButton(page, /^แบบฝึกหัด 3.3/);
   await capture(page, 'form');
+  await page.getByRole('button', { name: `${assignments.form.dueAt} (${common.time}):` }).click();
+  await capture(page, 'time-picker');
+  await pressButton(page, common.done);
+  await page.getByRole('dialog').waitFor({ state: 'hidden' });
+  await capture(page, 'form-due');
+  await pressButton(page, new RegExp(`^${classes.otherClasses}:`));
   await page.getByRole('checkbox').last().click();
+  await capture(page, 'class-picker');
+  await pressButton(page, common.done);
   await capture(page, 'form-options');
 });
 

@@ -1,5 +1,5 @@
 import { test } from './fixtures';
-import { fillField, openLink, pressButton, pressTab } from '../support/actions';
+import { confirmDialog, fillField, openLink, pressButton, pressTab } from '../support/actions';
 import { createClass } from '../support/classes';
 
 test('teacher', async ({ openApp, signInDemo, capture, text: { classes, common } }) => {
@@ -13,7 +13,9 @@ test('teacher', async ({ openApp, signInDemo, capture, text: { classes, common }
   await pressButton(page, common.close);
   await pressButton(page, common.more);
   await capture(page, 'menu');
-  await pressButton(page, common.close);
+  await pressButton(page, classes.deletion.action);
+  await capture(page, 'delete');
+  await confirmDialog(page, common.cancel);
 
   await pressTab(page, classes.tabs.stream);
   await capture(page, 'stream');
@@ -31,12 +33,18 @@ test('teacher', async ({ openApp, signInDemo, capture, text: { classes, common }
   await pressButton(page, common.save);
   await capture(page, 'resource-error');
   await pressButton(page, common.close);
+  await capture(page, 'sheet-discard');
+  await confirmDialog(page, common.discard.confirm);
   await pressButton(page, common.back);
 
   await pressTab(page, classes.tabs.scores);
   await capture(page, 'scores');
   await pressTab(page, classes.tabs.members);
   await capture(page, 'members');
+  await pressButton(page, /ธนกร/);
+  await pressButton(page, classes.people.remove);
+  await capture(page, 'remove-member');
+  await confirmDialog(page, common.cancel);
   await pressButton(page, classes.people.add);
   await pressButton(page, classes.people.addRole.teacher);
   await capture(page, 'add-members');

@@ -1,11 +1,19 @@
 import { test } from './fixtures';
-import { openLink, pressButton } from '../support/actions';
+import { getBangkokDate, openLink, pressButton } from '../support/actions';
+import { createAssignment, createSchoolWithClass } from '../support/classes';
 
 for (const login of ['student', 'teacher', 'admin', 'manager']) {
   test(`home of ${login}`, async ({ openApp, signInDemo, capture }) => {
     await capture(await openApp(await signInDemo(login)), login);
   });
 }
+
+test('work due tomorrow', async ({ api, openApp, capture }) => {
+  const { teacher, nicha, classId } = await createSchoolWithClass(api);
+  const dueAt = `${getBangkokDate(1)}T16:00:00+07:00`;
+  await createAssignment(teacher, classId, { title: 'แบบฝึกหัด 3.4', dueAt });
+  await capture(await openApp(nicha), 'tomorrow');
+});
 
 test('organisation switcher', async ({ openApp, signInDemo, capture }) => {
   const page = await openApp(await signInDemo('student'));

@@ -31,6 +31,10 @@ test('people and settings', async ({ openApp, signInDemo, capture, text }) => {
   await pressButton(page, common.close);
   await pressButton(page, common.roles.teacher);
   await pressButton(page, /สมศรี/);
+  await capture(page, 'person');
+  await pressButton(page, organisations.person.remove.action);
+  await capture(page, 'remove-member');
+  await confirmDialog(page, common.cancel);
   await pressButton(page, new RegExp(organisations.person.changeRole));
   await capture(page, 'change-role');
   await pressButton(page, common.close);

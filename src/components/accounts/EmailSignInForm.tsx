@@ -2,11 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { Button, FormTextField } from '@/components/ui';
+import { Button, FormTextField, Text, Touchable } from '@/components/ui';
 import { useStartSession } from '@/hooks/accounts/useStartSession';
 import { useValidatedForm } from '@/hooks/forms/useValidatedForm';
 import { signIn } from '@/services/api/generated/sdk.gen';
 import { zLoginRequest } from '@/services/api/generated/zod.gen';
+import { spacing } from '@/theme';
 import { fromTrimmedText } from '@/utils/validation';
 
 import { EMAIL_INPUT_PROPS, NEXT_KEY_PROPS, PASSWORD_INPUT_PROPS } from './inputProps';
@@ -22,7 +23,18 @@ export const EmailSignInForm = () => {
     body => signIn({ body }),
     showRefusal
   );
-  const submit = form.handleSubmit(values => session.mutate(values));
+  const submitForm = form.handleSubmit(values => session.mutate(values));
+
+  const forgotPasswordLink = (
+    <Touchable
+      hitSlop={spacing.gap}
+      onPress={() => navigation.navigate('ForgotPassword', { email: form.getValues('email') })}
+    >
+      <Text variant="label" color="primary">
+        {t('signIn.forgotPassword')}
+      </Text>
+    </Touchable>
+  );
 
   return (
     <>
@@ -38,16 +50,11 @@ export const EmailSignInForm = () => {
         control={form.control}
         name="password"
         label={t('password')}
+        labelAction={forgotPasswordLink}
         {...PASSWORD_INPUT_PROPS}
-        onSubmitEditing={() => submit()}
+        onSubmitEditing={() => submitForm()}
       />
-      <Button label={t('signIn.action')} isBusy={session.isPending} onPress={submit} />
-      <Button
-        variant="link"
-        isCompact
-        label={t('signIn.forgotPassword')}
-        onPress={() => navigation.navigate('ForgotPassword', { email: form.getValues('email') })}
-      />
+      <Button label={t('signIn.action')} isBusy={session.isPending} onPress={submitForm} />
     </>
   );
 };

@@ -39,7 +39,9 @@ const FinishedStudentsButton = ({
       <Button
         variant="outline"
         isCompact
-        label={t('finishedCount', { doneCount: finishedIds.length, studentCount })}
+        icon={Check}
+        label={`${finishedIds.length}/${studentCount}`}
+        accessibilityLabel={t('finishedCount', { doneCount: finishedIds.length, studentCount })}
         onPress={() => setIsOpen(true)}
       />
       <Sheet title={title} isOpen={isOpen} onClose={() => setIsOpen(false)}>

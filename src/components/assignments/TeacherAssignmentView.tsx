@@ -10,7 +10,6 @@ import { Banner, Button, Screen, ScrollContent, Tabs, type QueryState } from '@/
 import { useDateFormatter } from '@/hooks/app/useDateFormatter';
 import type { AssignmentDetail } from '@/services/api/generated/types.gen';
 import { formatClassName } from '@/utils/classNames';
-import { joinDetails } from '@/utils/text';
 
 import { AssignmentBrief } from './AssignmentBrief';
 import { AssignmentMenu } from './AssignmentMenu';
@@ -49,16 +48,13 @@ export const TeacherAssignmentView = ({ assignment, query }: TeacherAssignmentVi
   const { t } = useTranslation(['assignments', 'classes']);
   const { formatDayAndTime } = useDateFormatter();
   const [tab, setTab] = useState<(typeof TAB_NAMES)[number]>('submissions');
-  const { title, dueAt, postedAt, scheduledAt, progress } = assignment;
+  const { title, postedAt, scheduledAt, progress } = assignment;
   const canEdit = assignment.allowedActions.includes('edit');
 
   return (
     <Screen
       title={title}
-      subtitle={joinDetails(
-        formatClassName(assignment),
-        t('classes:work.due', { time: formatDayAndTime(dueAt) })
-      )}
+      subtitle={formatClassName(assignment)}
       actions={canEdit && <AssignmentMenu assignment={assignment} />}
       footer={
         canEdit && (!postedAt || !!progress?.waitingCount) && <MainAction assignment={assignment} />

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Card, Chip, ChipRow, Row, Text, Touchable } from '@/components/ui';
+import { useDateFormatter } from '@/hooks/app/useDateFormatter';
 import type {
   AssignmentDetail,
   AssignmentProgress,
@@ -33,7 +34,8 @@ export const TrackingSummary = ({
   filter,
   onFilterChange,
 }: TrackingSummaryProps) => {
-  const { t } = useTranslation('assignments');
+  const { t } = useTranslation(['assignments', 'classes']);
+  const { formatDayAndTime } = useDateFormatter();
   const { tones } = usePalette();
   const chips = [
     { value: 'all', total: progress.studentCount },
@@ -44,6 +46,9 @@ export const TrackingSummary = ({
   return (
     <>
       <Card>
+        <Text variant="label">
+          {t('classes:work.due', { time: formatDayAndTime(assignment.dueAt) })}
+        </Text>
         <Row gap="sm" align="stretch">
           {TILES.map(({ filter: value, tone }) => (
             <Touchable

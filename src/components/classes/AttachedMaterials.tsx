@@ -5,7 +5,7 @@ import { Column } from '@/components/ui';
 import type { FileRef } from '@/services/api/generated/types.gen';
 import { spacing } from '@/theme';
 
-import { WebLinkRow } from './WebLinks';
+import { WebLinkRow } from './WebLinkRow';
 
 /** The files and links of an announcement or an assignment. Place it in a `Card`. */
 export const AttachedMaterials = ({ files, links }: { files: FileRef[]; links: string[] }) =>

@@ -67,7 +67,11 @@ export const ClassStreamList = ({ schoolClass }: { schoolClass: ClassDetail }) =
           icon={Megaphone}
           accentIcons={[Pin, MessageCircle]}
           title={t('stream.empty')}
-          message={schoolClass.isTeacher ? t('stream.emptyTeacher') : t('stream.emptyStudent')}
+          message={
+            schoolClass.isArchived
+              ? undefined
+              : t(schoolClass.isTeacher ? 'stream.emptyTeacher' : 'stream.emptyStudent')
+          }
         />
       }
       renderItem={entry => <StreamEntry entry={entry} isTeacher={schoolClass.isTeacher} />}

@@ -122,7 +122,11 @@ export const ClassworkList = ({ schoolClass }: { schoolClass: ClassDetail }) => 
           icon={PencilLine}
           accentIcons={[Timer, CirclePlay]}
           title={t('work.empty')}
-          message={schoolClass.isTeacher ? t('work.emptyTeacher') : t('work.emptyStudent')}
+          message={
+            schoolClass.isArchived
+              ? undefined
+              : t(schoolClass.isTeacher ? 'work.emptyTeacher' : 'work.emptyStudent')
+          }
         />
       }
       renderItem={item => (

@@ -25,6 +25,7 @@ export const LessonAssignmentActions = ({ assignment }: { assignment: LessonAssi
     unit: assignment.unit,
     dueAt: assignment.dueAt,
   });
+  const hasChanges = schedule.unit !== assignment.unit || schedule.dueAt !== assignment.dueAt;
   const update = useApiMutation({
     ...updateLessonAssignmentMutation(),
     onSuccess: () => setIsEditing(false),
@@ -52,7 +53,12 @@ export const LessonAssignmentActions = ({ assignment }: { assignment: LessonAssi
     <>
       <IconButton icon={Pencil} label={t('common:edit')} onPress={startEditing} />
       <IconButton icon={Trash} label={t('common:remove')} onPress={confirmDeletion} />
-      <Sheet title={t('tracker.edit')} isOpen={isEditing} onClose={() => setIsEditing(false)}>
+      <Sheet
+        title={t('tracker.edit')}
+        isOpen={isEditing}
+        hasUnsavedChanges={hasChanges}
+        onClose={() => setIsEditing(false)}
+      >
         <LessonScheduleFields value={schedule} onChange={setSchedule} />
         <Button
           label={t('common:save')}

@@ -23,12 +23,13 @@ export const LevelButton = ({ value, onChange }: LevelButtonProps) => {
     onChange(level);
   };
   const renderStage = (prefix: string) => (
-    <Row gap="sm" wrap>
+    <Row gap="sm">
       {levelOptions
         .filter(option => option.value.startsWith(prefix))
         .map(option => (
           <Chip
             key={option.value}
+            fill
             label={option.label}
             isSelected={option.value === value}
             onPress={() => chooseLevel(option.value)}

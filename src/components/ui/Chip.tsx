@@ -17,9 +17,11 @@ interface ChipProps {
   onPress: () => void;
   isSelected?: boolean;
   icon?: IconSource;
+  /** Takes an equal share of its row. */
+  fill?: boolean;
 }
 
-export const Chip = ({ label, onPress, isSelected, icon }: ChipProps) => {
+export const Chip = ({ label, onPress, isSelected, icon, fill }: ChipProps) => {
   const styles = useStyles();
   const color = isSelected ? 'onPrimary' : 'text';
 
@@ -28,7 +30,7 @@ export const Chip = ({ label, onPress, isSelected, icon }: ChipProps) => {
       aria-selected={isSelected}
       onPress={() => onPress()}
       hitSlop={spacing.xs}
-      style={[styles.chip, isSelected && styles.selectedChip]}
+      style={[styles.chip, fill && styles.filledChip, isSelected && styles.selectedChip]}
     >
       {icon && <Icon source={icon} color={color} size={16} />}
       <Text variant="label" color={color}>
@@ -86,6 +88,7 @@ const useStyles = createStylesHook(palette => ({
     borderColor: palette.border,
     backgroundColor: palette.surface,
   },
+  filledChip: { flex: 1, justifyContent: 'center', paddingHorizontal: 0 },
   selectedChip: { borderColor: palette.primary, backgroundColor: palette.primary },
   row: { flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.gutter, marginVertical: -3 },
   rowContent: { gap: spacing.sm, paddingHorizontal: spacing.gutter, paddingVertical: 3 },

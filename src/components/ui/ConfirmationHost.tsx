@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 
 import { useAndroidBack } from '@/hooks/app/useAndroidBack';
 import { answerConfirmation, useFeedbackStore } from '@/store/feedback';
@@ -30,7 +30,11 @@ export const ConfirmationHost = () => {
         <Text role="heading" variant="header">
           {title}
         </Text>
-        {!!message && <Text color="mutedText">{message}</Text>}
+        {!!message && (
+          <ScrollView alwaysBounceVertical={false} style={styles.message}>
+            <Text color="mutedText">{message}</Text>
+          </ScrollView>
+        )}
         <Button
           label={confirmLabel}
           variant={isDestructive ? 'danger' : 'gradient'}
@@ -53,9 +57,11 @@ const useStyles = createStylesHook(palette => ({
   dialog: {
     width: '100%',
     maxWidth: 380,
+    maxHeight: '90%',
     padding: 20,
     borderRadius: radii.sheet,
     backgroundColor: palette.surface,
   },
+  message: { flexGrow: 0 },
   firstButton: { marginTop: spacing.gap },
 }));

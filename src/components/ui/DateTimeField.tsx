@@ -21,6 +21,8 @@ interface WallClockInputProps {
   label: string;
   /** `yyyy-MM-dd` or `HH:mm`. */
   value: string | null;
+  /** Where the picker starts while `value` is null. The default is now. */
+  initialValue?: string;
   onChange: (value: string) => void;
   isInvalid?: boolean;
 }
@@ -30,6 +32,7 @@ export const WallClockInput = ({
   mode,
   label,
   value,
+  initialValue,
   onChange,
   isInvalid,
 }: WallClockInputProps) => {
@@ -41,7 +44,7 @@ export const WallClockInput = ({
 
   const openPicker = () => {
     const formatNow = mode === 'date' ? formatter.toCalendarDate : formatter.formatTime;
-    setPickedValue(value ?? formatNow(Date.now()));
+    setPickedValue(value ?? initialValue ?? formatNow(Date.now()));
     setIsOpen(true);
   };
   const closePicker = () => setIsOpen(false);
@@ -77,7 +80,7 @@ interface DateTimeFieldProps extends FieldProps {
   /** An ISO timestamp. It is shown and picked in the organisation's time zone. */
   value: string | null;
   onChange: (value: string | null) => void;
-  /** The time that goes with the first picked date. */
+  /** The time that goes with the first picked date, and at which the time picker starts. */
   defaultTime?: string;
   isClearable?: boolean;
 }
@@ -106,6 +109,7 @@ export const DateTimeField = (props: DateTimeFieldProps) => {
             mode="time"
             label={`${props.label} (${t('time')})`}
             value={time}
+            initialValue={defaultTime}
             isInvalid={!!props.error}
             onChange={newTime => onChange(toInstant(date ?? toCalendarDate(Date.now()), newTime))}
           />

@@ -2,24 +2,31 @@ import type { ReactNode } from 'react';
 
 import { createStylesHook, radii, sizes, spacing } from '@/theme';
 
-import { Column } from './Stack';
+import { Column, Row } from './Stack';
 import { Text } from './Text';
 
 export interface FieldProps {
   label: string;
   /** The label is then only read by screen readers. */
   isLabelHidden?: boolean;
+  /** A link at the end of the label's line. */
+  labelAction?: ReactNode;
   hint?: string;
   error?: string;
 }
 
 /** The label, hint and error around any input. */
 export const Field = (props: FieldProps & { children: ReactNode }) => {
-  const { label, isLabelHidden, hint, error, children } = props;
+  const { label, isLabelHidden, labelAction, hint, error, children } = props;
 
   return (
     <Column gap="xs">
-      {!isLabelHidden && <Text variant="label">{label}</Text>}
+      {!isLabelHidden && (
+        <Row justify="space-between">
+          <Text variant="label">{label}</Text>
+          {labelAction}
+        </Row>
+      )}
       {children}
       {!!error && (
         <Text role="alert" variant="secondary" color="red">

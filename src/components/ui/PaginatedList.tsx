@@ -73,6 +73,7 @@ export const PaginatedList = <Item,>(props: PaginatedListProps<Item>) => {
       onEndReachedThreshold={1}
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
       refreshControl={useRefreshControl(query.refetch)}
       contentContainerStyle={StyleSheet.flatten(useContentStyle())}
       ListHeaderComponent={

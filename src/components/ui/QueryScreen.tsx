@@ -16,7 +16,7 @@ export const QueryScreen = <Data,>({ query, children, ...header }: QueryScreenPr
   if (data !== undefined) return children(data);
 
   return (
-    <Screen {...header}>
+    <Screen {...header} offlineMessage={null}>
       <ScrollContent>
         <QueryFallback query={query} />
       </ScrollContent>

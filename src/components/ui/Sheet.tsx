@@ -13,7 +13,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAndroidBack } from '@/hooks/app/useAndroidBack';
 import { confirmDiscard } from '@/hooks/forms/useDiscardGuard';
 import { addToToastLayout } from '@/store/toastLayout';
-import { createStylesHook, PaletteContext, radii, spacing, usePalette } from '@/theme';
+import { createStylesHook, fixedColors, PaletteContext, radii, spacing, usePalette } from '@/theme';
 
 import { IconButton } from './Button';
 import { IconTile, type IconSource } from './Icon';
@@ -26,7 +26,14 @@ const MAX_HEIGHT_FRACTION = 0.88;
 export const IsInSheetContext = createContext(false);
 
 const Backdrop = (props: ComponentProps<typeof BottomSheetBackdrop>) => (
-  <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} accessible={false} />
+  <BottomSheetBackdrop
+    {...props}
+    opacity={1}
+    style={[props.style, { backgroundColor: fixedColors.scrim }]}
+    appearsOnIndex={0}
+    disappearsOnIndex={-1}
+    accessible={false}
+  />
 );
 
 const InertBackdrop = (props: BottomSheetBackdropProps) => (

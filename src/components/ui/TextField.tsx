@@ -24,7 +24,17 @@ export interface TextFieldProps extends FieldProps, TextInputProps {
 }
 
 export const TextField = (props: TextFieldProps) => {
-  const { label, isLabelHidden, hint, error, icon, trailing, isSubtle, ...inputProps } = props;
+  const {
+    label,
+    isLabelHidden,
+    labelAction,
+    hint,
+    error,
+    icon,
+    trailing,
+    isSubtle,
+    ...inputProps
+  } = props;
   const { t } = useTranslation();
   const palette = usePalette();
   const inputStyles = useInputStyles();
@@ -36,7 +46,13 @@ export const TextField = (props: TextFieldProps) => {
     : TextInput;
 
   return (
-    <Field label={label} isLabelHidden={isLabelHidden} hint={hint} error={error}>
+    <Field
+      label={label}
+      isLabelHidden={isLabelHidden}
+      labelAction={labelAction}
+      hint={hint}
+      error={error}
+    >
       <View
         style={[
           inputStyles.box,

@@ -64,7 +64,7 @@ export const assignments = {
     lessons: 'Lessons',
     options: 'Options',
     gradePart: 'Counts towards',
-    gradePartByDate: 'The part that its due date falls in',
+    gradePartByDate: 'Automatic, by due date',
     scheduledAt: 'Post later',
     scheduledAtHint: 'Leave this empty to post now',
     copies: 'Make the same changes in',

@@ -5,7 +5,7 @@ export const classes: typeof english = {
   createSeveral: 'สร้าง {{total}} ห้องเรียน',
   edit: 'แก้ไขห้องเรียน',
   createWork: 'สร้างงาน',
-  reuse: 'ใช้งานเดิมซ้ำ',
+  reuse: 'นำงานเดิมมาใช้',
   files: 'ไฟล์แนบ',
   chat: 'แชตของห้องเรียน',
   otherClasses: 'มอบหมายให้ห้องอื่นด้วย',

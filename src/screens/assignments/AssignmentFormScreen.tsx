@@ -6,7 +6,7 @@ import {
   OtherClassesField,
   UnitField,
 } from '@/components/assignments/AssignmentFormFields';
-import { FormLinkListField } from '@/components/classes/WebLinks';
+import { FormLinkListField } from '@/components/classes/FormLinkListField';
 import { LessonPicker } from '@/components/content/LessonPicker';
 import { AttachmentField } from '@/components/files/AttachmentField';
 import {

@@ -33,7 +33,11 @@ export const AddClassMembersScreen = ({ navigation, route }: ScreenProps<'AddCla
       footer={
         <Button
           fill
-          label={t(`people.addCount.${role}`, { count: userIds.length })}
+          label={
+            userIds.length > 0
+              ? t(`people.addCount.${role}`, { count: userIds.length })
+              : t('people.add')
+          }
           isDisabled={userIds.length === 0}
           isBusy={addition.isPending}
           onPress={() => addition.mutate({ path: { orgId, classId }, body: { userIds } })}

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { ClassPicker } from '@/components/classes/ClassPicker';
-import { FormLinkListField } from '@/components/classes/WebLinks';
+import { FormLinkListField } from '@/components/classes/FormLinkListField';
 import { AttachmentField } from '@/components/files/AttachmentField';
 import {
   Button,

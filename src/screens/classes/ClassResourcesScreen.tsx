@@ -7,16 +7,9 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ClassResourceForm } from '@/components/classes/ClassResourceForm';
-import { WebLinkRow } from '@/components/classes/WebLinks';
-import {
-  EmptyState,
-  FloatingButton,
-  IconButton,
-  PaginatedList,
-  Screen,
-  Sheet,
-} from '@/components/ui';
+import { ClassResourceSheet } from '@/components/classes/ClassResourceSheet';
+import { WebLinkRow } from '@/components/classes/WebLinkRow';
+import { EmptyState, FloatingButton, IconButton, PaginatedList, Screen } from '@/components/ui';
 import { useClassQuery, useClassResourcesQuery } from '@/hooks/classes/useClassQueries';
 import type { ScreenProps } from '@/routes';
 import type { ClassResourceLink } from '@/services/api/generated/types.gen';
@@ -35,7 +28,6 @@ export const ClassResourcesScreen = ({ route }: ScreenProps<'ClassResources'>) =
     setEditedResource(resource);
     setIsSheetOpen(true);
   };
-  const closeSheet = () => setIsSheetOpen(false);
 
   return (
     <Screen
@@ -81,20 +73,14 @@ export const ClassResourcesScreen = ({ route }: ScreenProps<'ClassResources'>) =
           />
         )}
       />
-      <Sheet
-        title={editedResource?.url ? t('resources.edit') : t('links.add')}
-        isOpen={isSheetOpen}
-        onClose={closeSheet}
-      >
-        {editedResource && (
-          <ClassResourceForm
-            key={editedResource.id}
-            classId={classId}
-            resource={editedResource}
-            onDone={closeSheet}
-          />
-        )}
-      </Sheet>
+      {editedResource && (
+        <ClassResourceSheet
+          classId={classId}
+          resource={editedResource}
+          isOpen={isSheetOpen}
+          onClose={() => setIsSheetOpen(false)}
+        />
+      )}
     </Screen>
   );
 };

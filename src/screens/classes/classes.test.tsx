@@ -1,3 +1,4 @@
+import { pressButton } from '@test/actions';
 import {
   classRoster,
   classStudent,
@@ -108,7 +109,17 @@ test('a typed subject survives a change of the class name', async () => {
 test('nobody can be added until someone is chosen', async () => {
   await renderAsTeacher(AddClassMembersScreen, {}, { role: 'teacher' });
 
-  expect(await screen.findByRole('button', { name: 'Add 0 teachers' })).toBeDisabled();
+  expect(await screen.findByRole('button', { name: 'Add people' })).toBeDisabled();
+});
+
+test('closing a half-typed resource asks first', async () => {
+  await renderAsTeacher(ClassResourcesScreen, { 'GET /classes/:classId/resources': [] });
+  await pressButton('Add link');
+  fireEvent.changeText(await screen.findByPlaceholderText('https://'), 'https://example.com');
+
+  await pressButton('Close');
+
+  expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
 });
 
 test('a resource shows its site', async () => {

@@ -37,7 +37,7 @@ const renderWithRoutes = (Screen, routes, options = {}) =>
 
 beforeEach(() => AsyncStorage.clear());
 
-test('the catalogue opens on the student’s level with the lesson to continue', async () => {
+const renderCatalogue = async () => {
   await renderWithRoutes(LessonCatalogueScreen, {
     'GET /lesson-catalogue': {
       ownLevel: 'M2',
@@ -46,9 +46,18 @@ test('the catalogue opens on the student’s level with the lesson to continue',
     'GET /lesson-suggestions': [],
     'GET /lessons': buildPage([]),
   });
+};
+
+test('the catalogue opens on the student’s level', async () => {
+  await renderCatalogue();
 
   expect(await screen.findByRole('button', { name: 'Level: M2' })).toBeOnTheScreen();
-  expect(screen.getByText('4 min left')).toBeOnTheScreen();
+});
+
+test('the catalogue offers the lesson to continue', async () => {
+  await renderCatalogue();
+
+  expect(await screen.findByText('4 min left')).toBeOnTheScreen();
 });
 
 test('an area lists its lessons under their unit', async () => {
@@ -116,15 +125,27 @@ test('a video streams with the bearer token from its resume point', async () => 
   });
 });
 
-test('a failed download leaves no files and offers a retry', async () => {
+const failDownload = async () => {
   const { adapters } = await renderWithRoutes(LessonScreen, {
     'GET /lessons/:itemId': videoLesson,
   });
   adapters.fileStore.downloadFile.mockRejectedValue(new Error('connection lost'));
 
   await pressButton('Save offline');
+  return adapters;
+};
+
+test('a failed download offers a retry', async () => {
+  await failDownload();
 
   expect(await screen.findByRole('button', { name: 'Retry' })).toBeOnTheScreen();
+});
+
+test('a failed download leaves no files', async () => {
+  const adapters = await failDownload();
+
+  await screen.findByRole('button', { name: 'Retry' });
+
   expect(adapters.fileStore.deleteDirectory).toHaveBeenCalledTimes(1);
 });
 
@@ -147,7 +168,7 @@ test('assigning needs a class', async () => {
   expect(await screen.findByText('Choose at least one class')).toBeOnTheScreen();
 });
 
-test('the tracker counts the students who have finished', async () => {
+const renderTracker = () => {
   const buildProgress = (number, finishedAt) => ({
     student: { ...currentPerson, id: buildId(number), rollNumber: number },
     fraction: 0,
@@ -165,13 +186,27 @@ test('the tracker counts the students who have finished', async () => {
     students: [buildProgress(1, '2027-01-11T02:00:00Z'), buildProgress(2, null)],
     canManage: true,
   };
-  await renderWithRoutes(
+  return renderWithRoutes(
     LessonAssignmentScreen,
     { 'GET /lesson-assignments/:id': assignment },
     { params: { lessonAssignmentId: assignment.id } }
   );
+};
+
+test('the tracker counts the students who have finished', async () => {
+  await renderTracker();
 
   expect(await screen.findByText('1 of 2 finished')).toBeOnTheScreen();
+});
+
+test('closing an edited schedule asks first', async () => {
+  await renderTracker();
+  await pressButton('Edit');
+  fireEvent.changeText(await screen.findByLabelText('Unit (optional)'), 'Triangles');
+
+  await pressButton('Close');
+
+  expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
 });
 
 test('the workspace tells an unapproved publisher who sees its lessons', async () => {

@@ -1,44 +1,12 @@
-import ExternalLink from 'lucide-react-native/icons/external-link';
 import Link from 'lucide-react-native/icons/link';
 import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Linking } from 'react-native';
 
-import {
-  Chip,
-  Field,
-  Icon,
-  IconButton,
-  IconTile,
-  ListRow,
-  Row,
-  TextField,
-  type FormFieldProps,
-} from '@/components/ui';
+import { Chip, Field, IconButton, Row, TextField, type FormFieldProps } from '@/components/ui';
 import { removeBlankLinks } from '@/hooks/classes/linkListSchema';
 import { getRefusal } from '@/services/api/errors';
-
-const getHostName = (url: string) => url.replace(/^https?:\/\/(www\.)?/, '').split('/')[0] ?? url;
-
-interface WebLinkRowProps {
-  url: string;
-  title?: string;
-  actions?: ReactNode;
-}
-
-export const WebLinkRow = ({ url, title, actions }: WebLinkRowProps) => (
-  <ListRow
-    title={title ?? getHostName(url)}
-    subtitle={title ? getHostName(url) : url}
-    leading={<IconTile icon={Link} tone="indigo" />}
-    trailing={!actions && <Icon source={ExternalLink} color="mutedText" size={18} />}
-    actions={actions}
-    onPress={() => Linking.openURL(url)}
-  />
-);
 
 /** Edits a `linkListSchema` field. `saveError` tells which link the server refused. */
 export const FormLinkListField = <Values extends FieldValues>({

@@ -1,7 +1,8 @@
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { Button, FormTextField } from '@/components/ui';
+import { Button, FormTextField, Sheet } from '@/components/ui';
 import { useApiMutation } from '@/hooks/api/useApiMutation';
 import { useMembership } from '@/hooks/app/useMembership';
 import { useValidatedForm } from '@/hooks/forms/useValidatedForm';
@@ -17,19 +18,33 @@ import { fromTrimmedText } from '@/utils/validation';
 const { shape } = zClassResourceSave;
 const formSchema = z.object({ title: fromTrimmedText(shape.title), url: shape.url });
 
-interface ClassResourceFormProps {
+interface ClassResourceSheetProps {
   classId: string;
   /** A new resource has an id and an empty `url`. */
   resource: ClassResourceLink;
-  onDone: () => void;
+  isOpen: boolean;
+  onClose: () => void;
 }
 
-export const ClassResourceForm = ({ classId, resource, onDone }: ClassResourceFormProps) => {
+export const ClassResourceSheet = ({
+  classId,
+  resource,
+  isOpen,
+  onClose,
+}: ClassResourceSheetProps) => {
   const { t } = useTranslation(['classes', 'common']);
   const path = { orgId: useMembership().orgId, classId, resourceId: resource.id };
   const { form, showRefusal } = useValidatedForm(formSchema, resource);
-  const saving = useApiMutation({ ...saveClassResourceMutation(), showRefusal, onSuccess: onDone });
-  const deletion = useApiMutation({ ...deleteClassResourceMutation(), onSuccess: onDone });
+  const saving = useApiMutation({
+    ...saveClassResourceMutation(),
+    showRefusal,
+    onSuccess: onClose,
+  });
+  const deletion = useApiMutation({ ...deleteClassResourceMutation(), onSuccess: onClose });
+
+  useEffect(() => {
+    if (isOpen) form.reset(resource);
+  }, [form, isOpen, resource]);
 
   const confirmDeletion = async () => {
     const isConfirmed = await askConfirmation({
@@ -41,7 +56,12 @@ export const ClassResourceForm = ({ classId, resource, onDone }: ClassResourceFo
   };
 
   return (
-    <>
+    <Sheet
+      title={resource.url ? t('resources.edit') : t('links.add')}
+      isOpen={isOpen}
+      hasUnsavedChanges={form.formState.isDirty}
+      onClose={onClose}
+    >
       <FormTextField control={form.control} name="title" label={t('resources.name')} />
       <FormTextField
         control={form.control}
@@ -60,6 +80,6 @@ export const ClassResourceForm = ({ classId, resource, onDone }: ClassResourceFo
       {!!resource.url && (
         <Button variant="danger" label={t('common:delete')} onPress={confirmDeletion} />
       )}
-    </>
+    </Sheet>
   );
 };
