@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { timeoutManager } from '@tanstack/react-query';
 import { pressButton } from '@test/actions';
 import { createRefusal } from '@test/fakeApi';
 import { createFakeAdapters } from '@test/fakeServices';
@@ -23,17 +24,6 @@ import { PrivateCommentsScreen } from './PrivateCommentsScreen';
 import { ReuseAssignmentScreen } from './ReuseAssignmentScreen';
 import { ToDoScreen } from './ToDoScreen';
 
-// Only `setInterval` is faked, so that the screen loads and draws in real time.
-const REAL_TIMER_APIS = [
-  'setTimeout',
-  'clearTimeout',
-  'setImmediate',
-  'clearImmediate',
-  'nextTick',
-  'queueMicrotask',
-  'requestAnimationFrame',
-  'cancelAnimationFrame',
-];
 const params = { assignmentId: exercise.id, studentId: classStudent.id };
 const gradingQueue = { studentIds: [classStudent.id], firstSubmission: emptySubmission };
 const draft = { id: buildId(120), text: 'x = 13', attachments: [] };
@@ -67,8 +57,6 @@ const buildSentSubmission = text => ({
   ],
 });
 
-afterEach(() => jest.useRealTimers());
-
 test('a stored draft fills the answer', async () => {
   await renderWithDraft(emptySubmission, ['submit']);
 
@@ -95,8 +83,8 @@ test('the tracker lists a student whose work is missing', async () => {
   expect(await screen.findByText('Missing')).toBeOnTheScreen();
 });
 
-test('the tracker shows work that arrives while it is open, within 20 seconds', async () => {
-  jest.useFakeTimers({ doNotFake: REAL_TIMER_APIS });
+test('an open tracker shows a changed status within 20 seconds', async () => {
+  const intervals = jest.spyOn(timeoutManager, 'setInterval');
   let status = 'missing';
   await renderAsTeacher(AssignmentScreen, {
     'GET /assignments/:id/submissions': () => buildPage([{ ...emptySubmission, status }]),
@@ -104,7 +92,8 @@ test('the tracker shows work that arrives while it is open, within 20 seconds', 
   await screen.findByText('Missing');
   status = 'excused';
 
-  act(() => jest.advanceTimersByTime(20_000));
+  const dueIntervals = intervals.mock.calls.filter(([, delayMs]) => delayMs <= 20_000);
+  act(() => dueIntervals.forEach(([runInterval]) => runInterval()));
 
   expect(await screen.findByText('Excused')).toBeOnTheScreen();
 });

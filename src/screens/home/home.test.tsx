@@ -12,6 +12,7 @@ const home = {
     kind: 'assignment',
     title: `Exercise ${number}`,
     context: 'Maths 4',
+    room: null,
     at: '2027-01-11T09:00:00Z',
     count: null,
     learningArea: null,
