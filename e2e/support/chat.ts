@@ -4,7 +4,20 @@ import type { Page, WebSocketRoute } from '@playwright/test';
 import { io } from 'socket.io-client';
 
 import { fillField, pressButton } from './actions';
-import type { Member } from './api';
+import type { Api, Member } from './api';
+
+export const PLAN_FILE = {
+  name: 'แผนงาน.txt',
+  mimeType: 'text/plain',
+  buffer: Buffer.from('The plan'),
+};
+
+export const createTeam = async (api: Api) => {
+  const company = await api.createOrganisation('work');
+  const mali = await company.addMember('member', 'Mali Tangtrong');
+  const anan = await company.addMember('member', 'Anan Saijai');
+  return { admin: company.admin, mali, anan };
+};
 
 /** Without `name`, the direct conversation of two members. Returns the conversation's id. */
 export const createConversation = async (creator: Member, others: Member[], name?: string) => {
