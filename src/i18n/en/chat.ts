@@ -37,6 +37,7 @@ export const chat = {
   cancelReply: 'Cancel reply',
   copy: 'Copy text',
   copied: 'Copied',
+  cannotOpenLink: 'This device can’t open that',
   deleted: 'Message deleted',
   deleteMessage: {
     title: 'Delete this message?',
@@ -60,6 +61,7 @@ export const chat = {
   },
   call: {
     unanswered: 'No answer',
+    failed: 'Call couldn’t connect',
     missed: 'Missed call',
     video: 'Video call',
     voice: 'Voice call',

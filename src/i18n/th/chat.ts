@@ -39,6 +39,7 @@ export const chat: typeof english = {
   cancelReply: 'ยกเลิกการตอบกลับ',
   copy: 'คัดลอกข้อความ',
   copied: 'คัดลอกแล้ว',
+  cannotOpenLink: 'เครื่องนี้เปิดรายการนี้ไม่ได้',
   deleted: 'ข้อความถูกลบแล้ว',
   deleteMessage: {
     title: 'ลบข้อความนี้ไหม',
@@ -62,6 +63,7 @@ export const chat: typeof english = {
   },
   call: {
     unanswered: 'ไม่มีผู้รับสาย',
+    failed: 'เชื่อมต่อสายไม่สำเร็จ',
     missed: 'สายที่ไม่ได้รับ',
     video: 'วิดีโอคอล',
     voice: 'โทรด้วยเสียง',
@@ -142,8 +144,8 @@ export const chat: typeof english = {
     removeMessage: 'ลบแล้วจะกู้คืนไม่ได้',
     kinds: {
       message: 'ข้อความในแชต',
-      thread: 'โพสต์ในค้นพบ',
-      comment: 'ความคิดเห็นในค้นพบ',
+      thread: 'โพสต์ในหน้าค้นพบ',
+      comment: 'ความคิดเห็นในหน้าค้นพบ',
     },
     statuses: {
       removed: 'ลบแล้ว',
@@ -155,7 +157,7 @@ export const chat: typeof english = {
     teacherNotice: 'นักเรียนแชตกับครูและในกลุ่มของห้องเรียนได้เสมอ',
     levelNotice: 'นักเรียนที่ยังไม่มีห้องหรือรายวิชาจะใช้การตั้งค่าของชั้นประถม',
     chats: 'แชตระหว่างนักเรียน',
-    posts: 'โพสต์และความคิดเห็นในค้นพบ',
+    posts: 'โพสต์และความคิดเห็นในหน้าค้นพบ',
     canPrimaryChat: 'ประถมแชตกันได้',
     canSecondaryChat: 'มัธยมแชตกันได้',
     canPrimaryPost: 'ประถมโพสต์ได้',
