@@ -1,4 +1,4 @@
-import { getInitial, parseTypedNumber } from './text';
+import { getGivenName, getInitial, parseTypedNumber } from './text';
 
 test.each([
   ['ด.ช.ธนกร ใจดี', 'ธ'],
@@ -6,6 +6,10 @@ test.each([
   ['daniel Brooks', 'D'],
 ])('the initial of %s is %s', (name, expected) => {
   expect(getInitial(name)).toBe(expected);
+});
+
+test('a deleted account keeps its whole name', () => {
+  expect(getGivenName('Deleted account')).toBe('Deleted account');
 });
 
 test.each([

@@ -1,5 +1,7 @@
 const THAI_ZERO_CODE = 0x0e50;
 const NAME_PREFIX = /^(เด็กชาย|เด็กหญิง|ด\.ช\.|ด\.ญ\.|นางสาว|น\.ส\.|นาย|นาง)\s*(?=[ก-ฮเ-ไA-Za-z])/;
+// The server's `ANONYMOUS_NAMES`.
+const DELETED_ACCOUNT_NAMES = ['Deleted account', 'บัญชีที่ถูกลบ'];
 const LEADING_VOWEL = /^[เ-ไ]/;
 const DECIMAL_NUMBER = /^-?(\d+|\d{1,3}(,\d{3})+)?(\.\d+)?$/;
 
@@ -12,8 +14,13 @@ export const parseTypedNumber = (text: string) => {
   return digits && DECIMAL_NUMBER.test(digits) ? Number(digits.replace(/,/g, '')) : NaN;
 };
 
-export const getGivenName = (displayName: string) =>
-  displayName.replace(NAME_PREFIX, '').split(' ')[0] ?? displayName;
+export const isDeletedAccount = (displayName: string) =>
+  DELETED_ACCOUNT_NAMES.includes(displayName);
+
+export const getGivenName = (displayName: string) => {
+  if (isDeletedAccount(displayName)) return displayName;
+  return displayName.replace(NAME_PREFIX, '').split(' ')[0] ?? displayName;
+};
 
 export const getInitial = (displayName: string) =>
   [...getGivenName(displayName).replace(LEADING_VOWEL, '')][0]?.toUpperCase() ?? '';

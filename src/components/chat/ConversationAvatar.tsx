@@ -17,7 +17,7 @@ export const ConversationAvatar = ({ conversation, size }: ConversationAvatarPro
   const { t } = useTranslation('chat');
   const styles = useStyles();
   const { partner, learningArea, name } = conversation;
-  const isOnline = useIsPartnerOnline(partner?.id);
+  const isOnline = useIsPartnerOnline(partner);
 
   if (learningArea) return <IconTile {...LEARNING_AREA_STYLES[learningArea]} size={size} />;
   if (!partner) return <IconTile icon={Users} tone={getNameTone(name)} size={size} />;

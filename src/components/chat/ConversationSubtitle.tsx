@@ -14,7 +14,7 @@ export const ConversationSubtitle = ({ conversation }: { conversation: Conversat
   const { t } = useTranslation(['chat', 'common']);
   const { partner, members } = conversation;
   const typingMember = useTypingMember(conversation.id);
-  const isPartnerOnline = useIsPartnerOnline(partner?.id);
+  const isPartnerOnline = useIsPartnerOnline(partner);
   const isOnline = useIsOnline();
   const isConnected = useIsSocketConnected();
 
@@ -26,9 +26,10 @@ export const ConversationSubtitle = ({ conversation }: { conversation: Conversat
     }
     if (members.length === 0) return { text: '' };
     if (!partner) return { text: t('memberCount', { count: members.length }) };
-    if (isPartnerOnline) return { text: t('online'), color: 'green' };
     const role = members.find(({ id }) => id === partner.id)?.role;
-    return { text: role ? t(`common:roles.${role}`) : t('formerMember') };
+    if (!role) return { text: t('formerMember') };
+    if (isPartnerOnline) return { text: t('online'), color: 'green' };
+    return { text: t(`common:roles.${role}`) };
   };
   const { text, color } = getStatus();
 
