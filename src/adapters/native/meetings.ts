@@ -11,6 +11,7 @@ import {
 
 import type { MediaTrack, MeetingAdapters, PeerConnection } from '@/adapters/meetings';
 
+import { captureBroadcast } from './broadcastCapture';
 import {
   NativeTrackView,
   releaseViewStream,
@@ -39,6 +40,8 @@ const takeTrack = (stream: MediaStream) => {
   return track as unknown as MediaTrack;
 };
 
+const captureDisplay = async () => takeTrack(await mediaDevices.getDisplayMedia({}));
+
 class NativePeerConnection extends RTCPeerConnection {
   override close() {
     for (const { track } of this.getReceivers()) if (track) releaseViewStream(track);
@@ -65,12 +68,10 @@ export const nativeMeetingAdapters: MeetingAdapters = {
     },
     captureCamera: async facingMode =>
       takeTrack(await mediaDevices.getUserMedia({ video: { ...CAMERA_SIZE, facingMode } })),
-    captureScreen: async () => {
-      // The capture opens the socket that the iOS broadcast extension then connects to.
-      const track = takeTrack(await mediaDevices.getDisplayMedia({}));
-      showBroadcastPicker();
-      return track;
-    },
+    captureScreen: () =>
+      Platform.OS === 'ios'
+        ? captureBroadcast(showBroadcastPicker, captureDisplay)
+        : captureDisplay(),
     releaseTrack: track => {
       const nativeTrack = track as unknown as MediaStreamTrack;
       releaseViewStream(nativeTrack);
