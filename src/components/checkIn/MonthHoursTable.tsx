@@ -1,7 +1,7 @@
 import { isWeekend, parseISO } from 'date-fns';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import type { SharedValue } from 'react-native-reanimated';
 
 import {
@@ -35,7 +35,11 @@ export const MonthHoursTable = ({ report, rows, onOpenDay, onRefresh }: MonthHou
   const formatter = useDateFormatter();
   const gridStyles = useGridStyles();
   const styles = useStyles();
-  const width = useGridWidths().cellWidth * DAY_WIDTH_FRACTION;
+  const { nameWidth, cellWidth } = useGridWidths();
+  const width = cellWidth * DAY_WIDTH_FRACTION;
+  const visibleDayCount = Math.floor((useWindowDimensions().width - nameWidth) / width);
+  // Today is the last day in view, because later days have no hours.
+  const firstVisibleIndex = Math.max(0, report.days.indexOf(report.today) + 1 - visibleDayCount);
   const columns = report.days.map(day => ({
     day,
     label: formatter.formatPattern(day, 'd MMM'),
@@ -107,7 +111,9 @@ export const MonthHoursTable = ({ report, rows, onOpenDay, onRefresh }: MonthHou
 
   return (
     <FixedColumnGrid
+      key={report.days[0]}
       rows={rows}
+      initialScrollX={firstVisibleIndex * width}
       scrollingWidth={columns.length * width}
       getKey={row => row.person.id}
       renderHeader={renderHeader}

@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { useContext, useState, type ReactElement, type ReactNode } from 'react';
+import { useContext, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, {
   useAnimatedScrollHandler,
@@ -41,6 +41,8 @@ interface FixedColumnGridProps<Item> {
   rows: readonly Item[];
   /** The total width of the cells after the `FixedCell`. */
   scrollingWidth: number;
+  /** Applied when the grid is first laid out. */
+  initialScrollX?: number;
   getKey: (row: Item) => string;
   renderHeader: (scrollX: SharedValue<number>) => ReactNode;
   renderRow: (row: Item, scrollX: SharedValue<number>) => ReactElement;
@@ -49,21 +51,32 @@ interface FixedColumnGridProps<Item> {
 
 /** The header stays in view vertically, and each row's `FixedCell` horizontally. */
 export const FixedColumnGrid = <Item,>(props: FixedColumnGridProps<Item>) => {
-  const { rows, scrollingWidth, getKey, renderHeader, renderRow, onRefresh } = props;
+  const { rows, scrollingWidth, initialScrollX, getKey, renderHeader, renderRow, onRefresh } =
+    props;
   const styles = useGridStyles();
   const { nameWidth } = useGridWidths();
   const windowWidth = useWindowDimensions().width;
   const [height, setHeight] = useState<number>();
   const scrollX = useSharedValue(0);
   const handleScroll = useAnimatedScrollHandler(event => scrollX.set(event.contentOffset.x));
+  const scrollRef = useRef<Animated.ScrollView>(null);
+  const pendingScrollX = useRef(initialScrollX);
+
+  const applyInitialScroll = () => {
+    if (pendingScrollX.current)
+      scrollRef.current?.scrollTo({ x: pendingScrollX.current, animated: false });
+    pendingScrollX.current = undefined;
+  };
 
   return (
     <View style={styles.grid} onLayout={event => setHeight(event.nativeEvent.layout.height)}>
       <Animated.ScrollView
+        ref={scrollRef}
         horizontal
         bounces={false}
         overScrollMode="never"
         onScroll={handleScroll}
+        onContentSizeChange={applyInitialScroll}
         style={StyleSheet.absoluteFill}
       >
         <View style={{ width: Math.max(nameWidth + scrollingWidth, windowWidth), height }}>

@@ -10,8 +10,10 @@ import {
 import { buildId, currentPerson } from '@test/fixtures/organisations';
 import { renderScreen } from '@test/renderScreen';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 
 import { RecordingIndicator } from '@/components/checkIn/RecordingIndicator';
+import { FixedColumnGrid } from '@/components/ui';
 import { POSITION_INTERVAL_MS } from '@/hooks/checkIn/usePositionRecording';
 
 import { CheckInHistoryScreen } from './CheckInHistoryScreen';
@@ -201,6 +203,21 @@ test('a month has a cell for each person and day', async () => {
   });
 
   expect(await screen.findByRole('button', { name: 'Anan, 11 Jan: 3:30' })).toBeOnTheScreen();
+});
+
+test('a month opens scrolled to today', async () => {
+  const days = Array.from(
+    { length: 31 },
+    (_, index) => `2027-01-${String(index + 1).padStart(2, '0')}`
+  );
+  const people = [buildHours(1, 'Anan', [])];
+  const report = { ...checkInWeek, days, today: '2027-01-31', people, pendingCorrectionCount: 0 };
+  await renderScreen(WorkHoursScreen, { routes: { 'GET /check-in/attendance': report } });
+  await screen.findByTestId(`month-row-${people[0].person.id}`);
+
+  const { initialScrollX, scrollingWidth } = screen.UNSAFE_getByType(FixedColumnGrid).props;
+
+  expect(scrollingWidth - initialScrollX).toBeLessThan(Dimensions.get('window').width);
 });
 
 test('without a fix, the screen says so and sends no check-in', async () => {
