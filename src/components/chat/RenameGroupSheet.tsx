@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { Button, FormTextField, Sheet } from '@/components/ui';
+import { TextPromptSheet } from '@/components/ui';
 import { useApiMutation } from '@/hooks/api/useApiMutation';
 import { useMembership } from '@/hooks/app/useMembership';
-import { useValidatedForm } from '@/hooks/forms/useValidatedForm';
 import { renameConversationMutation } from '@/services/api/generated/@tanstack/react-query.gen';
 import type { ConversationDetail } from '@/services/api/generated/types.gen';
 import { zConversationRename } from '@/services/api/generated/zod.gen';
@@ -15,22 +14,21 @@ interface RenameGroupSheetProps {
 }
 
 export const RenameGroupSheet = ({ conversation, isOpen, onClose }: RenameGroupSheetProps) => {
-  const { t } = useTranslation(['chat', 'common']);
+  const { t } = useTranslation('chat');
   const { orgId } = useMembership();
-  const { form, showRefusal } = useValidatedForm(zConversationRename, { name: conversation.name });
-  const rename = useApiMutation({
-    ...renameConversationMutation(),
-    showRefusal,
-    onSuccess: onClose,
-  });
-  const submit = form.handleSubmit(body =>
-    rename.mutate({ path: { orgId, conversationId: conversation.id }, body })
-  );
+  const path = { orgId, conversationId: conversation.id };
+  const rename = useApiMutation({ ...renameConversationMutation(), onSuccess: onClose });
 
   return (
-    <Sheet title={t('info.rename')} isOpen={isOpen} onClose={onClose}>
-      <FormTextField control={form.control} name="name" label={t('groupName')} />
-      <Button label={t('common:save')} isBusy={rename.isPending} onPress={submit} />
-    </Sheet>
+    <TextPromptSheet
+      title={t('info.rename')}
+      label={t('groupName')}
+      schema={zConversationRename.shape.name}
+      defaultText={conversation.name}
+      isOpen={isOpen}
+      isBusy={rename.isPending}
+      onClose={onClose}
+      onSubmit={name => rename.mutate({ path, body: { name } })}
+    />
   );
 };

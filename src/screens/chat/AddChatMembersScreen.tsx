@@ -7,6 +7,7 @@ import { Banner, Button, Screen } from '@/components/ui';
 import { useApiMutation } from '@/hooks/api/useApiMutation';
 import { useMembership } from '@/hooks/app/useMembership';
 import { useConversationQuery } from '@/hooks/chat/useChatQueries';
+import { useDiscardGuard } from '@/hooks/forms/useDiscardGuard';
 import type { ScreenProps } from '@/routes';
 import { addConversationMembersMutation } from '@/services/api/generated/@tanstack/react-query.gen';
 import { toggleItem } from '@/utils/collections';
@@ -17,9 +18,13 @@ export const AddChatMembersScreen = ({ navigation, route }: ScreenProps<'AddChat
   const path = { orgId: useMembership().orgId, conversationId };
   const conversation = useConversationQuery(conversationId).data;
   const [userIds, setUserIds] = useState<string[]>([]);
+  const allowLeave = useDiscardGuard(userIds.length > 1);
   const addition = useApiMutation({
     ...addConversationMembersMutation(),
-    onSuccess: () => navigation.goBack(),
+    onSuccess: () => {
+      allowLeave();
+      navigation.goBack();
+    },
   });
 
   return (

@@ -7,6 +7,7 @@ import { Button, Chip, ChipRow, FormTextField, Screen, Sheet } from '@/component
 import { useApiMutation } from '@/hooks/api/useApiMutation';
 import { useMembership } from '@/hooks/app/useMembership';
 import { useClientId } from '@/hooks/forms/useClientId';
+import { useDiscardGuard } from '@/hooks/forms/useDiscardGuard';
 import { useValidatedForm } from '@/hooks/forms/useValidatedForm';
 import type { ScreenProps } from '@/routes';
 import { createConversationMutation } from '@/services/api/generated/@tanstack/react-query.gen';
@@ -21,16 +22,18 @@ export const NewChatScreen = ({ navigation }: ScreenProps<'NewChat'>) => {
   const [members, setMembers] = useState<Member[]>([]);
   const [isNaming, setIsNaming] = useState(false);
   const { form, showRefusal } = useValidatedForm(zConversationRename, { name: '' });
+  const isGroup = members.length > 1;
+  const allowLeave = useDiscardGuard(isGroup);
   const creation = useApiMutation({
     ...createConversationMutation(),
     showRefusal,
     onSuccess: conversation => {
       setIsNaming(false);
+      allowLeave();
       navigation.replace('Conversation', { conversationId: conversation.id });
     },
   });
   const memberIds = members.map(member => member.id);
-  const isGroup = members.length > 1;
 
   const toggleMember = (member: Member) =>
     setMembers(
