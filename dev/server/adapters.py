@@ -29,6 +29,7 @@ class ConsolePushSender:
 
     def __init__(self, delegate: PushSender) -> None:
         self.delegate = delegate
+        self.reaches_closed_app = delegate.reaches_closed_app
 
     async def register(self, token: PushToken) -> None:
         print(f"Push token registered for {token.user_id}", flush=True)

@@ -33,6 +33,9 @@ test('manager', async ({ openApp, signInDemo, capture, text }) => {
   await pressTab(page, text.forms.builder.build);
   await pressButton(page, /ประเภทการลา/);
   await capture(page, 'question');
+  await pressButton(page, text.common.done);
+  await pressButton(page, /จำนวนวัน/);
+  await capture(page, 'number-question');
 });
 
 test('empty', async ({ api, openApp, capture, text }) => {

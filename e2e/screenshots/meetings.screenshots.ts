@@ -98,3 +98,15 @@ test('refusals', async ({ api, openApp, capture, text }) => {
   await openLink(earlyPage, `meetings/${meeting.id}`);
   await capture(earlyPage, 'not-started');
 });
+
+base('call without a media server', async ({ api, openApp, capture, text }) => {
+  const company = await api.createOrganisation('work');
+  const callee = await company.addMember('member', 'ปวีณา คงเจริญ');
+  const page = await openApp(company.admin);
+  await openLink(page, `chats/${await createConversation(company.admin, [callee])}`);
+  await pressButton(page, text.meetings.call.voice);
+  await findText(page, text.meetings.errors.media_unavailable).waitFor();
+  await capture(page, 'call-failed');
+  await pressButton(page, text.common.done);
+  await capture(page, 'call-failed-entry');
+});

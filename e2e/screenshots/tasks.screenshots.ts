@@ -2,6 +2,7 @@ import type { Route } from '@playwright/test';
 
 import { test } from './fixtures';
 import { fillField, openLink, pressButton, pressTab } from '../support/actions';
+import { createCompany, createTask } from '../support/work';
 
 test('member', async ({ openApp, signInDemo, capture, text }) => {
   const page = await openApp(await signInDemo('member'));
@@ -36,6 +37,21 @@ test('manager', async ({ openApp, signInDemo, capture, text }) => {
   await capture(page, 'form');
   await page.getByRole('button', { name: `${text.tasks.assignee}:` }).click();
   await capture(page, 'assignee');
+});
+
+test('personal and unassigned', async ({ api, openApp, capture }) => {
+  const { admin, manager, member } = await createCompany(api);
+  await createTask(manager, manager, 'เตรียมวาระประชุมทีม');
+  await createTask(manager, member, 'สรุปยอดขายประจำเดือน');
+  await admin.callApi('DELETE', `/members/${member.userId}`);
+  const page = await openApp(manager);
+  await openLink(page, 'tasks');
+  await capture(page, 'unassigned-list');
+  await pressButton(page, /สรุปยอดขาย/);
+  await capture(page, 'unassigned');
+  await openLink(page, 'tasks');
+  await pressButton(page, /เตรียมวาระ/);
+  await capture(page, 'personal');
 });
 
 test('empty, loading and failed', async ({ api, openApp, capture, text }) => {

@@ -34,6 +34,7 @@ async def create_form(
             "type": field_type,
             "required": True,
             "options": options,
+            "minimum": 0.5 if field_type == "number" else None,
         }
         for label, field_type, options in fields
     ]

@@ -84,6 +84,7 @@ def upgrade() -> None:
                 "text",
                 "file",
                 "call",
+                "failedCall",
                 "deleted",
                 "renamed",
                 "added",

@@ -28,6 +28,7 @@ def upgrade() -> None:
         sa.Column("description", sa.Text(), nullable=False),
         sa.Column("assignee_id", sa.Uuid(), nullable=False),
         sa.Column("creator_id", sa.Uuid(), nullable=False),
+        sa.Column("needs_assignee", sa.Boolean(), server_default=sa.false(), nullable=False),
         sa.Column(
             "priority",
             sa.Enum(
@@ -112,6 +113,7 @@ def upgrade() -> None:
                 "create",
                 "edit",
                 "reassign",
+                "unassign",
                 "start",
                 "submit",
                 "approve",

@@ -28,6 +28,9 @@ class PushPayload(ServerEvent):
 
 
 class PushSender(Protocol):
+    # While False, the phone schedules task reminders itself.
+    reaches_closed_app: bool
+
     async def register(self, token: PushToken) -> None: ...
 
     async def unregister_token(self, token: PushToken) -> None: ...
@@ -37,6 +40,8 @@ class PushSender(Protocol):
 
 class SocketPushSender:
     """Delivers to a running app over its socket, which is addressed by user and needs no token."""
+
+    reaches_closed_app = False
 
     def __init__(self, socket_manager: socketio.AsyncManager) -> None:
         self.socket_manager = socket_manager

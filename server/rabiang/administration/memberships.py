@@ -11,6 +11,7 @@ from rabiang.administration.errors import AdministrationErrorCode
 from rabiang.administration.models import StaffInvitation
 from rabiang.core.errors import ConflictError
 from rabiang.core.unit_of_work import UnitOfWork
+from rabiang.domains import import_domain_modules
 from rabiang.organisations.caller import Caller
 from rabiang.organisations.members import announce_membership_change
 from rabiang.organisations.models import Membership, MembershipStatus, OrganisationType, Role
@@ -86,6 +87,8 @@ async def end_memberships(uow: UnitOfWork, org_id: UUID, user_ids: Sequence[UUID
     await cancel_activation_codes(uow, user_ids)
     school_login_ids = select(User.id).where(User.id.in_(user_ids), User.email.is_(None))
     await revoke_sessions(uow, LoginSession.user_id.in_(school_login_ids))
+    for module in import_domain_modules("departure"):
+        await module.handle_departures(uow, org_id, user_ids)
 
 
 async def end_membership(uow: UnitOfWork, org_id: UUID, user_id: UUID) -> None:

@@ -21,6 +21,8 @@ class ChatMessageKind(StrEnum):
     TEXT = "text"
     FILE = "file"
     CALL = "call"
+    # The media server could not connect it.
+    FAILED_CALL = "failedCall"
     DELETED = "deleted"
     # Changes to a group, made by the sender. A rename holds the new name as its text.
     RENAMED = "renamed"

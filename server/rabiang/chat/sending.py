@@ -162,6 +162,7 @@ async def post_call_entry(
     *,
     is_video: bool,
     is_missed: bool,
+    has_failed: bool = False,
 ) -> None:
     """Record a call in the conversation. It checks no access, so that a sweep can use it."""
     access = await find_conversation(uow, org_id, conversation_id, lock=True)
@@ -171,7 +172,7 @@ async def post_call_entry(
     draft = MessageDraft(
         initiator_id,
         initiator.display_name,
-        ChatMessageKind.CALL,
+        ChatMessageKind.FAILED_CALL if has_failed else ChatMessageKind.CALL,
         is_video=is_video,
         is_missed=is_missed,
     )

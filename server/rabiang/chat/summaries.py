@@ -16,7 +16,6 @@ from rabiang.chat.groups import list_group_actions
 from rabiang.chat.history import load_previews
 from rabiang.chat.models import (
     CONTENT_KINDS,
-    ChatMessageKind,
     Conversation,
     ConversationKind,
     ConversationMember,
@@ -53,10 +52,7 @@ UNREAD_MESSAGES = (
         Message.conversation_id == Conversation.id,
         Message.sequence > READ_SEQUENCE,
         Message.sender_id != BoundCaller.user_id,
-        or_(
-            Message.kind.in_(CONTENT_KINDS),
-            and_(Message.kind == ChatMessageKind.CALL, Message.is_missed),
-        ),
+        or_(Message.kind.in_(CONTENT_KINDS), Message.is_missed),
     )
     .order_by(Message.sequence.desc())
     .limit(MAX_UNREAD_COUNT)

@@ -13,17 +13,33 @@ MIN_YEAR = 1900
 MAX_YEAR = 2200
 
 
-def build_answer_error(field: FormTemplateField, code: FormErrorCode) -> InvalidInputError:
+def build_answer_error(
+    field: FormTemplateField, code: FormErrorCode, **params: str
+) -> InvalidInputError:
     return InvalidInputError(
-        code, f"invalid answer to field_id={field.id} of type={field.type}", field=str(field.id)
+        code,
+        f"invalid answer to field_id={field.id} of type={field.type}",
+        field=str(field.id),
+        params=params,
     )
+
+
+def require_within_limits(field: FormTemplateField, number: float) -> None:
+    if field.minimum is not None and number < field.minimum:
+        code = FormErrorCode.FORM_NUMBER_TOO_SMALL
+        raise build_answer_error(field, code, minimum=f"{field.minimum:.15g}")
+    if field.maximum is not None and number > field.maximum:
+        code = FormErrorCode.FORM_NUMBER_TOO_LARGE
+        raise build_answer_error(field, code, maximum=f"{field.maximum:.15g}")
 
 
 def normalise_number(field: FormTemplateField, text: str) -> str:
     digits = text.translate(THAI_DIGITS)
     if not DECIMAL_NUMBER.fullmatch(digits):
         raise build_answer_error(field, FormErrorCode.FORM_NUMBER_INVALID)
-    return digits.replace(",", "")
+    number_text = digits.replace(",", "")
+    require_within_limits(field, float(number_text))
+    return number_text
 
 
 def normalise_date(field: FormTemplateField, text: str) -> str:

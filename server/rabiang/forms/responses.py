@@ -13,6 +13,7 @@ from rabiang.forms.errors import FormErrorCode
 from rabiang.forms.models import FormResponse, FormResponseStatus, FormTemplate
 from rabiang.forms.routing import SELECT_PENDING_RESPONSE_APPROVER_ID
 from rabiang.forms.schemas import (
+    FormAnswerPreview,
     FormResponseAction,
     FormResponseDecision,
     FormResponseDetail,
@@ -26,6 +27,21 @@ from rabiang.organisations.caller import Caller
 from rabiang.organisations.people import PERSON_COLUMNS, build_person, load_people
 from rabiang.organisations.schemas import Person
 
+PREVIEW_ANSWER_COUNT = 3
+PREVIEW_ANSWER_LENGTH = 80
+
+
+def list_answer_previews(response: FormResponse | AnyRow) -> list[FormAnswerPreview]:
+    answered_fields = [field for field in response.fields if field["id"] in response.answers]
+    return [
+        FormAnswerPreview(
+            label=field["label"],
+            type=field["type"],
+            value=response.answers[field["id"]][:PREVIEW_ANSWER_LENGTH],
+        )
+        for field in answered_fields[:PREVIEW_ANSWER_COUNT]
+    ]
+
 
 def build_response_summary(response: FormResponse | AnyRow, person: Person) -> FormResponseSummary:
     return FormResponseSummary(
@@ -34,6 +50,7 @@ def build_response_summary(response: FormResponse | AnyRow, person: Person) -> F
         person=person,
         status=response.status,
         submitted_at=response.submitted_at,
+        answer_previews=list_answer_previews(response),
     )
 
 
@@ -46,7 +63,7 @@ def build_response_list(caller: BoundCaller, has_template: bool) -> PagedStateme
     )
     statement = (
         select(FormResponse.id, FormResponse.title, FormResponse.status, FormResponse.submitted_at)
-        .add_columns(*PERSON_COLUMNS)
+        .add_columns(FormResponse.fields, FormResponse.answers, *PERSON_COLUMNS)
         .join(FormTemplate, FormTemplate.id == FormResponse.template_id)
         .join(User, User.id == FormResponse.user_id)
         .where(build_visible_response_filter(caller), is_requested)

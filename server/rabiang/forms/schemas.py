@@ -3,7 +3,7 @@ from enum import StrEnum
 from typing import Annotated, Self
 from uuid import UUID
 
-from pydantic import Field, field_validator, model_validator
+from pydantic import ConfigDict, Field, field_validator, model_validator
 
 from rabiang.core.pagination import PageQuery
 from rabiang.core.schemas import ApiModel, ShortText, Title
@@ -16,6 +16,8 @@ SIGNATURE_WIDTH = 600
 SIGNATURE_HEIGHT = 300
 MAX_SIGNATURE_POINT_COUNT = 10_000
 
+NumberLimit = Annotated[float, Field(ge=-1e12, le=1e12)]
+
 
 class FormFieldType(StrEnum):
     TEXT = "text"
@@ -26,11 +28,16 @@ class FormFieldType(StrEnum):
 
 
 class FormTemplateField(ApiModel):
+    # One OpenAPI schema for requests and responses, because the builder edits what it has read.
+    model_config = ConfigDict(json_schema_serialization_defaults_required=False)
+
     id: UUID
     label: Title
     type: FormFieldType
     required: bool
     options: list[Title] = Field(max_length=30)
+    minimum: NumberLimit | None = None
+    maximum: NumberLimit | None = None
 
     @model_validator(mode="after")
     def check_options(self) -> Self:
@@ -38,6 +45,15 @@ class FormTemplateField(ApiModel):
             raise ValueError("options must be non-empty exactly when type=choice")
         if len(set(self.options)) < len(self.options):
             raise ValueError("options must be distinct")
+        return self
+
+    @model_validator(mode="after")
+    def check_limits(self) -> Self:
+        limits = [limit for limit in (self.minimum, self.maximum) if limit is not None]
+        if limits and self.type is not FormFieldType.NUMBER:
+            raise ValueError("minimum and maximum require type=number")
+        if limits != sorted(limits):
+            raise ValueError(f"minimum={self.minimum} exceeds maximum={self.maximum}")
         return self
 
 
@@ -107,12 +123,19 @@ class FormResponseAction(StrEnum):
     WITHDRAW = "withdraw"
 
 
+class FormAnswerPreview(ApiModel):
+    label: str
+    type: FormFieldType
+    value: str = Field(description="The start of the answer")
+
+
 class FormResponseSummary(ApiModel):
     id: UUID
     title: str
     person: Person
     status: FormResponseStatus
     submitted_at: datetime
+    answer_previews: list[FormAnswerPreview] = Field(description="The first answers, in order")
 
 
 class FormResponseDetail(FormResponseSummary):

@@ -11,11 +11,13 @@ from rabiang.chat.models import Conversation, ConversationKind
 from rabiang.chat.push import push_to_conversation
 from rabiang.chat.sending import post_call_entry
 from rabiang.core.events import get_member_room
-from rabiang.core.unit_of_work import UnitOfWork
+from rabiang.core.runtime import Runtime
+from rabiang.core.unit_of_work import UnitOfWork, open_unit_of_work
 from rabiang.meetings.access import lock_visible_room
 from rabiang.meetings.events import CallRinging, CallRingingStopped
 from rabiang.meetings.models import Meeting, MeetingKind, MeetingStatus, Participant
 from rabiang.meetings.notices import build_call_notice
+from rabiang.meetings.room import lock_room
 from rabiang.meetings.schemas import CallOutcome
 from rabiang.meetings.service import add_meeting
 from rabiang.organisations.caller import Caller
@@ -88,6 +90,15 @@ async def start_call(
     notice = build_call_notice(meeting, caller.display_name)
     await push_to_conversation(uow, caller, replace(access, member_ids=list(free_ids)), notice)
     return CallOutcome(meeting_id=meeting.id)
+
+
+async def end_failed_call(runtime: Runtime, meeting_id: UUID) -> None:
+    """End an unanswered call in its own transaction, because the failed join rolls back."""
+    async with open_unit_of_work(runtime) as uow:
+        room = await lock_room(uow, Meeting.id == meeting_id)
+        if room and not room.is_answered():
+            room.has_failed = True
+            await room.end_meeting()
 
 
 async def decline_call(uow: UnitOfWork, caller: Caller, meeting_id: UUID) -> None:

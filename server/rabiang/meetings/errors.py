@@ -9,6 +9,7 @@ class MeetingErrorCode(StrEnum):
     MEETING_FULL = "meeting_full"
     MEETING_HOST_ONLY = "meeting_host_only"
     MEETING_NOT_JOINED = "meeting_not_joined"
+    CALL_FAILED = "call_failed"
     MEDIA_UNAVAILABLE = "media_unavailable"
     PRESENTER_REQUIRED = "presenter_required"
     SCREEN_ALREADY_SHARED = "screen_already_shared"

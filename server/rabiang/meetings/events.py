@@ -35,6 +35,7 @@ class MeetingState(ServerEvent):
     status: MeetingStatus
     live_since: datetime | None
     is_answered: bool = Field(description="Whether anyone but the person who started it has joined")
+    has_failed: bool = Field(description="Whether it is a call that could not be connected")
     participants: list[ParticipantState]
 
 

@@ -28,6 +28,7 @@ class Room:
     meeting: Meeting
     participants: dict[UUID, Participant]
     display_names: dict[UUID, str]
+    has_failed: bool = False
 
     @property
     def media_server(self) -> MediaServer:
@@ -66,6 +67,7 @@ class Room:
             status=meeting.status,
             live_since=meeting.live_since,
             is_answered=self.is_answered(),
+            has_failed=self.has_failed,
             participants=[self.build_participant_state(participant) for participant in present],
         )
         recipients = [*present, *departed]
@@ -133,6 +135,7 @@ class Room:
                 meeting.host_id,
                 is_video=meeting.is_video,
                 is_missed=not self.is_answered(),
+                has_failed=self.has_failed,
             )
 
     async def remove_from_room(self, *participants: Participant) -> None:

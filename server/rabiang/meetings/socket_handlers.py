@@ -4,12 +4,13 @@ from uuid import UUID
 
 from sqlalchemy import func, select
 
-from rabiang.adapters.media import FeedKind, FeedTrack, MediaServerError
+from rabiang.adapters.media import FeedKind, FeedTrack, MediaServerError, MediaSession
 from rabiang.chat.access import require_member
 from rabiang.core.errors import ConflictError
 from rabiang.core.events import get_member_room
 from rabiang.meetings.access import lock_visible_room
 from rabiang.meetings.assignment import open_media_session
+from rabiang.meetings.calls import end_failed_call
 from rabiang.meetings.connection import MeetingConnection, find_connection
 from rabiang.meetings.errors import MeetingErrorCode
 from rabiang.meetings.events import (
@@ -96,6 +97,21 @@ def check_joinable(room: Room, caller: Caller) -> None:
         )
 
 
+async def open_session_or_end_call(room: Room, connection: MeetingConnection) -> MediaSession:
+    """A call that is still ringing ends when the media server fails. Any other room stays."""
+    try:
+        return await open_media_session(room, connection)
+    except MediaServerError as error:
+        if room.meeting.conversation_id is None or room.is_answered():
+            raise
+        # Releases the room's lock.
+        await room.uow.session.rollback()
+        await end_failed_call(room.uow.runtime, connection.meeting_id)
+        raise ConflictError(
+            MeetingErrorCode.CALL_FAILED, f"the media server failed: code={error.code}"
+        ) from error
+
+
 async def join_meeting(request: SocketRequest, join: MeetingJoin) -> MeetingGrant:
     uow, caller = request.uow, request.caller
     room = await lock_visible_room(uow, caller, join.meeting_id)
@@ -106,7 +122,7 @@ async def join_meeting(request: SocketRequest, join: MeetingJoin) -> MeetingGran
     participant = await get_or_add_participant(room, caller)
     connection = MeetingConnection(uow.runtime, request.socket_id, join.meeting_id, caller.user_id)
     with convert_media_errors():
-        connection.media = await open_media_session(room, connection)
+        connection.media = await open_session_or_end_call(room, connection)
     replaced_session_id = participant.media_session_id
     participant.media_session_id = connection.media.session_id
     participant.last_seen_at = await uow.session.scalar(select(func.now()))

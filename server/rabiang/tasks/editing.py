@@ -83,6 +83,7 @@ async def update_task(uow: UnitOfWork, caller: Caller, task: Task, request: Task
             )
         await require_assignable(uow, caller, request.assignee_id)
         task.status = TaskStatus.TODO
+        task.needs_assignee = False
     if "due_at" in changes:
         task.remind_at = get_reminder_time(request.due_at, uow.now)
     await require_attachable_files(uow, caller, request.attachment_ids, task.attachment_ids)

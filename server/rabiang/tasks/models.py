@@ -2,7 +2,16 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import BigInteger, Computed, ForeignKey, Identity, Index, UniqueConstraint, text
+from sqlalchemy import (
+    BigInteger,
+    Computed,
+    ForeignKey,
+    Identity,
+    Index,
+    UniqueConstraint,
+    false,
+    text,
+)
 from sqlalchemy.orm import Mapped, mapped_column
 
 from rabiang.accounts.models import User
@@ -33,6 +42,8 @@ class TaskEventKind(StrEnum):
     CREATE = "create"
     EDIT = "edit"
     REASSIGN = "reassign"
+    # The actor is the assignee who left the organisation.
+    UNASSIGN = "unassign"
     START = "start"
     SUBMIT = "submit"
     APPROVE = "approve"
@@ -72,6 +83,8 @@ class Task(ChangeTracked, Base):
     description: Mapped[str]
     assignee_id: Mapped[UUID] = mapped_column(ForeignKey(User.id))
     creator_id: Mapped[UUID] = mapped_column(ForeignKey(User.id))
+    # Its assignee left, and its creator holds it until they reassign it or start it themselves.
+    needs_assignee: Mapped[bool] = mapped_column(server_default=false())
     priority: Mapped[TaskPriority]
     status: Mapped[TaskStatus]
     due_at: Mapped[datetime | None]

@@ -1,3 +1,4 @@
+from datetime import datetime
 from functools import cache
 from uuid import UUID
 
@@ -31,20 +32,29 @@ SUMMARY_COLUMNS = (
     Task.status,
     Task.due_at,
     Task.remind_at,
+    Task.needs_assignee,
     Task.source_name,
 )
 SORT_KEY = (Task.group_rank, Task.time_rank, Task.priority_rank, Task.id)
 
 
-def build_task_summary(task: Task | AnyRow, assignee: Person) -> TaskSummary:
+def get_local_reminder_time(uow: UnitOfWork, task: Task | AnyRow) -> datetime | None:
+    """None when the server's push reaches a closed app, which would then show both reminders."""
+    if uow.runtime.adapters.push_sender.reaches_closed_app:
+        return None
+    return task.remind_at if task.status in UNSUBMITTED_STATUSES else None
+
+
+def build_task_summary(uow: UnitOfWork, task: Task | AnyRow, assignee: Person) -> TaskSummary:
     return TaskSummary(
         id=task.id,
         title=task.title,
         priority=task.priority,
         status=task.status,
         due_at=task.due_at,
-        remind_at=task.remind_at if task.status in UNSUBMITTED_STATUSES else None,
+        remind_at=get_local_reminder_time(uow, task),
         assignee=assignee,
+        needs_assignee=task.needs_assignee,
         source_name=task.source_name,
     )
 
@@ -87,7 +97,7 @@ async def list_tasks(uow: UnitOfWork, caller: Caller, query: TaskQuery) -> Page[
     rows, next_cursor = await statement.fetch_page(
         uow.session, query, search=search, **get_caller_parameters(caller)
     )
-    summaries = [build_task_summary(row, build_person(caller, row)) for row in rows]
+    summaries = [build_task_summary(uow, row, build_person(caller, row)) for row in rows]
     return Page(items=summaries, next_cursor=next_cursor)
 
 
@@ -115,7 +125,7 @@ async def load_task_detail(uow: UnitOfWork, caller: Caller, task_id: UUID) -> Ta
         for event in events
     ]
     return TaskDetail(
-        **dict(build_task_summary(task, people[task.assignee_id])),
+        **dict(build_task_summary(uow, task, people[task.assignee_id])),
         description=task.description,
         creator=people[task.creator_id],
         attachments=pick_file_refs(file_refs, task.attachment_ids),

@@ -16,6 +16,7 @@ class TaskAction(StrEnum):
     SUBMIT = "submit"
     APPROVE = "approve"
     RETURN = "return"
+    COMPLETE = "complete"
     COMMENT = "comment"
 
 
@@ -58,8 +59,9 @@ class TaskSummary(ApiModel):
     priority: TaskPriority
     status: TaskStatus
     due_at: datetime | None
-    remind_at: datetime | None = Field(description="Null when no reminder is still to come")
+    remind_at: datetime | None = Field(description="When the phone itself should remind, if at all")
     assignee: Person
+    needs_assignee: bool = Field(description="Its assignee left, and its creator holds it")
     source_name: str | None
 
 

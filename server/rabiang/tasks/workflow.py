@@ -9,6 +9,7 @@ from rabiang.core.unit_of_work import UnitOfWork
 from rabiang.files.service import require_attachable_files
 from rabiang.organisations.caller import Caller
 from rabiang.tasks.access import can_manage_task, get_visible_task
+from rabiang.tasks.departure import handle_departures
 from rabiang.tasks.errors import TaskErrorCode
 from rabiang.tasks.events import record_task_event
 from rabiang.tasks.models import UNSUBMITTED_STATUSES, Task, TaskEvent, TaskEventKind, TaskStatus
@@ -19,6 +20,7 @@ SOURCE_STATUSES = {
     TaskAction.SUBMIT: UNSUBMITTED_STATUSES,
     TaskAction.APPROVE: (TaskStatus.SUBMITTED,),
     TaskAction.RETURN: (TaskStatus.SUBMITTED,),
+    TaskAction.COMPLETE: UNSUBMITTED_STATUSES,
     TaskAction.COMMENT: tuple(TaskStatus),
 }
 TARGET_STATUSES = {
@@ -36,6 +38,8 @@ def is_action_permitted(caller: Caller, task: Task, action: TaskAction) -> bool:
             return task.assignee_id == caller.user_id
         case TaskAction.APPROVE | TaskAction.RETURN:
             return can_manage_task(caller, task)
+        case TaskAction.COMPLETE:
+            return task.assignee_id == task.creator_id == caller.user_id
         case TaskAction.COMMENT:
             return True
 
@@ -65,6 +69,18 @@ def validate_action(caller: Caller, task: Task, request: TaskActionRequest) -> N
         )
 
 
+def list_steps(action: TaskAction, status: TaskStatus) -> list[TaskAction]:
+    """The single transitions that `action` consists of, so that no status is skipped."""
+    start_steps = [] if status is TaskStatus.IN_PROGRESS else [TaskAction.START]
+    match action:
+        case TaskAction.SUBMIT:
+            return [*start_steps, TaskAction.SUBMIT]
+        case TaskAction.COMPLETE:
+            return [*start_steps, TaskAction.SUBMIT, TaskAction.APPROVE]
+        case _:
+            return [action]
+
+
 async def apply_action(
     uow: UnitOfWork, caller: Caller, task_id: UUID, request: TaskActionRequest
 ) -> None:
@@ -74,20 +90,25 @@ async def apply_action(
         return
     validate_action(caller, task, request)
     await require_attachable_files(uow, caller, request.file_ids)
-    if request.action is TaskAction.SUBMIT and task.status is not TaskStatus.IN_PROGRESS:
-        await record_task_event(uow, caller, task, TaskEventKind.START)
-    if request.action in TARGET_STATUSES:
-        task.status = TARGET_STATUSES[request.action]
+    *implied_steps, last_step = list_steps(request.action, task.status)
+    for step in implied_steps:
+        await record_task_event(uow, caller, task, TaskEventKind(step))
+    if last_step in TARGET_STATUSES:
+        task.status = TARGET_STATUSES[last_step]
+        task.needs_assignee = False
         task.updated_at = uow.now
     await record_task_event(
         uow,
         caller,
         task,
-        TaskEventKind(request.action),
+        TaskEventKind(last_step),
         event_id=request.id,
         text=request.text,
         file_ids=request.file_ids,
     )
+    if last_step is TaskAction.RETURN:
+        # The assignee may have left since they submitted.
+        await handle_departures(uow, task.org_id, [task.assignee_id])
 
 
 async def delete_comment(uow: UnitOfWork, caller: Caller, task_id: UUID, event_id: UUID) -> None:

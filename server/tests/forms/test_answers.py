@@ -30,6 +30,31 @@ async def test_invalid_answer_is_refused_at_its_field(
     assert (error["code"], error["field"]) == (expected_code, form["fields"][0]["id"])
 
 
+@pytest.mark.parametrize(
+    ("answer", "expected_code"),
+    [
+        ("0.09", "form_number_too_small"),
+        ("0.1", None),
+        ("1,000", None),
+        ("1,000.01", "form_number_too_large"),
+    ],
+)
+async def test_number_limits_are_inclusive(manager, member, answer, expected_code):
+    form = (await save_form(manager, [build_field("number", minimum=0.1, maximum=1000)])).json()
+
+    assert (await submit_form(member, form, answer)).json().get("code") == expected_code
+
+
+async def test_list_previews_the_first_three_answers(manager, member):
+    form = await create_form(manager, "choice", "date", "number", "text")
+    await submit_form(member, form, "Sick", "2027-01-12", "2", "Flu")
+
+    (response,) = (await member.get("/form-responses")).json()["items"]
+
+    values = [preview["value"] for preview in response["answerPreviews"]]
+    assert values == ["Sick", "2027-01-12", "2"]
+
+
 async def test_thai_digits_are_read(manager, member):
     form = await create_form(manager, "number")
 
@@ -90,9 +115,8 @@ async def test_response_keeps_the_fields_as_they_were(manager, member):
 
     await save_form(manager, [build_field("number")], form["id"])
 
-    assert (await member.get(f"/form-responses/{response['id']}")).json()["fields"] == form[
-        "fields"
-    ]
+    detail = (await member.get(f"/form-responses/{response['id']}")).json()
+    assert detail["fields"] == form["fields"]
 
 
 @pytest.mark.parametrize(
@@ -101,6 +125,8 @@ async def test_response_keeps_the_fields_as_they_were(manager, member):
         [],
         [build_field("choice", options=[])],
         [build_field("choice", options=["A", "A"])],
+        [build_field("number", minimum=2, maximum=1)],
+        [build_field("text", minimum=1)],
         [build_field("signature"), build_field("signature")],
     ],
 )
@@ -108,13 +134,26 @@ async def test_malformed_form_is_refused(manager, fields):
     assert (await save_form(manager, fields)).status_code == 422
 
 
-async def test_export_keeps_text_as_text_and_removed_fields(manager, member):
+async def load_exported_answer_cells(manager, form):
+    export = await manager.get(f"/forms/{form['id']}/export")
+    return load_workbook(BytesIO(export.content)).active[2][5:]
+
+
+async def test_export_keeps_text_as_text(manager, member):
     form = await create_form(manager, "text", "number", "number")
     await submit_form(member, form, "=SUM(A1)", "0812345678", "12.5")
-    await save_form(manager, form["fields"][:2], form["id"])
 
-    export = await manager.get(f"/forms/{form['id']}/export")
+    cells = await load_exported_answer_cells(manager, form)
 
-    cells = load_workbook(BytesIO(export.content)).active[2][5:]
     expected_cells = [("=SUM(A1)", "s"), ("0812345678", "s"), (12.5, "n")]
     assert [(cell.value, cell.data_type) for cell in cells] == expected_cells
+
+
+async def test_export_keeps_the_answers_to_removed_fields(manager, member):
+    form = await create_form(manager, "text", "text")
+    await submit_form(member, form, "kept", "removed")
+    await save_form(manager, form["fields"][:1], form["id"])
+
+    cells = await load_exported_answer_cells(manager, form)
+
+    assert [cell.value for cell in cells] == ["kept", "removed"]

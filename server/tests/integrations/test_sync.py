@@ -54,17 +54,24 @@ async def test_task_cannot_be_assigned_outside_the_organisation(system, outsider
     assert (await put_task(system, outsider)).json()["code"] == "member_unavailable"
 
 
-async def test_feed_reports_a_status_change_and_then_a_deletion(system, manager, member):
+async def test_feed_reports_a_status_change(system, manager, member):
     task = await create_task(manager, member)
     cursor = (await read_changes(system, "tasks"))["cursor"]
 
     await apply_action(member, task, "submit")
-    page = await read_changes(system, "tasks", cursor=cursor)
-    await manager.delete(f"/tasks/{task['id']}")
-    last_page = await read_changes(system, "tasks", cursor=page["cursor"])
 
+    page = await read_changes(system, "tasks", cursor=cursor)
     assert [item["status"] for item in page["items"]] == ["submitted"]
-    assert last_page["items"][0]["deletedAt"] is not None
+
+
+async def test_feed_reports_a_deletion(system, manager, member):
+    task = await create_task(manager, member)
+    cursor = (await read_changes(system, "tasks"))["cursor"]
+
+    await manager.delete(f"/tasks/{task['id']}")
+
+    page = await read_changes(system, "tasks", cursor=cursor)
+    assert page["items"][0]["deletedAt"] is not None
 
 
 async def test_change_that_commits_after_a_later_one_is_not_missed(

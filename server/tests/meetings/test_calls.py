@@ -81,6 +81,44 @@ async def test_answered_call_is_not_missed(admin, student, conversation_url, con
     assert await list_missed_flags(student, conversation_url) == [False]
 
 
+async def test_call_that_the_media_server_cannot_connect_is_recorded_as_failed(
+    media_server, admin, student, conversation_url, connect_socket
+):
+    meeting_id = await start_call(admin, conversation_url)
+    media_server.is_available = False
+
+    await join_meeting(await connect_socket(admin), meeting_id)
+
+    messages = (await student.get(f"{conversation_url}/messages")).json()["items"]
+    assert [message["kind"] for message in messages] == ["failedCall"]
+
+
+async def test_waiting_caller_is_told_that_the_answer_failed(
+    media_server, admin, student, conversation_url, connect_socket
+):
+    meeting_id = await start_call(admin, conversation_url)
+    caller_socket = await connect_socket(admin)
+    await join_meeting(caller_socket, meeting_id)
+    await caller_socket.wait_for_event("meeting:state")
+    media_server.is_available = False
+
+    await join_meeting(await connect_socket(student), meeting_id)
+
+    assert (await caller_socket.wait_for_event("meeting:state"))["hasFailed"]
+
+
+async def test_failed_join_leaves_an_answered_call_live(
+    media_server, admin, student, group_url, connect_socket
+):
+    meeting_id = await start_call(admin, group_url)
+    await join_meeting(await connect_socket(student), meeting_id)
+    media_server.is_available = False
+
+    await join_meeting(await connect_socket(admin), meeting_id)
+
+    assert await get_status(admin, meeting_id) == "live"
+
+
 async def test_call_duration_starts_at_the_answer(
     clock, admin, student, conversation_url, connect_socket
 ):

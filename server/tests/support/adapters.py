@@ -29,6 +29,8 @@ class RecordingMailSender:
 
 
 class RecordingPushSender:
+    reaches_closed_app = False
+
     def __init__(self):
         self.tokens = set()
         self.pushes = []

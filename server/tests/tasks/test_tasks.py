@@ -115,6 +115,17 @@ async def test_reminder_push_has_the_time_that_the_phone_scheduled(
     assert pushes[-1][1].remind_at == datetime.fromisoformat(task["remindAt"])
 
 
+async def test_phone_schedules_no_reminder_when_pushes_reach_a_closed_app(
+    manager, member, runtime, monkeypatch
+):
+    monkeypatch.setattr(runtime.adapters.push_sender, "reaches_closed_app", True)
+    await create_task(manager, member, dueAt=DUE_TODAY)
+
+    (task,) = (await member.get("/tasks")).json()["items"]
+
+    assert task["remindAt"] is None
+
+
 async def test_search_finds_the_tasks_of_an_assignee_by_name(company, manager, member):
     await create_task(manager, member, title="other")
     await create_task(manager, await company.add_member(Role.MEMBER, "ปวีณา คงเจริญ"), title="hers")

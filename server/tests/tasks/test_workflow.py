@@ -34,9 +34,9 @@ async def test_manager_can_download_a_submitted_file(task, manager, member):
 
 
 async def test_unsubmitted_task_cannot_be_approved(task, manager):
-    assert (await apply_action(manager, task, "approve")).json()[
-        "code"
-    ] == "task_transition_invalid"
+    response = await apply_action(manager, task, "approve")
+
+    assert response.json()["code"] == "task_transition_invalid"
 
 
 async def test_only_the_assignee_submits(task, manager):
@@ -46,25 +46,33 @@ async def test_only_the_assignee_submits(task, manager):
 async def test_return_needs_a_reason(task, manager, member):
     await apply_action(member, task, "submit")
 
-    assert (await apply_action(manager, task, "return", text=" ")).json()[
-        "code"
-    ] == "task_text_required"
+    response = await apply_action(manager, task, "return", text=" ")
+
+    assert response.json()["code"] == "task_text_required"
 
 
 async def test_manager_cannot_approve_their_own_submission(owner, manager):
     task = await create_task(owner, manager)
     await apply_action(manager, task, "submit")
 
-    assert (await apply_action(manager, task, "approve")).json()[
-        "code"
-    ] == "task_action_not_allowed"
+    response = await apply_action(manager, task, "approve")
+
+    assert response.json()["code"] == "task_action_not_allowed"
 
 
-async def test_member_approves_a_task_that_they_set_themselves(member):
+async def test_personal_task_passes_every_status_in_one_request(member):
     task = await create_task(member, member)
-    await apply_action(member, task, "submit")
 
-    assert (await apply_action(member, task, "approve")).json()["status"] == "approved"
+    detail = (await apply_action(member, task, "complete")).json()
+
+    assert [event["kind"] for event in detail["events"]] == ["create", "start", "submit", "approve"]
+    assert detail["status"] == "approved"
+
+
+async def test_assignee_cannot_complete_a_task_from_someone_else(task, member):
+    response = await apply_action(member, task, "complete")
+
+    assert response.json()["code"] == "task_action_not_allowed"
 
 
 async def test_one_of_two_simultaneous_decisions_is_refused(task, owner, manager, member):

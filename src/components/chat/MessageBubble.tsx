@@ -12,7 +12,7 @@ import { useTranslation } from 'react-i18next';
 import { getNameTone, Icon, IconTile, RemoteImage, Row, Text } from '@/components/ui';
 import { useDateFormatter } from '@/hooks/app/useDateFormatter';
 import { useMembership } from '@/hooks/app/useMembership';
-import { hasContent, useMessagePreviewText } from '@/hooks/chat/useMessagePreviewText';
+import { hasContent, isCallEntry, useMessagePreviewText } from '@/hooks/chat/useMessagePreviewText';
 import type { ChatMessage, FileRef } from '@/services/api/generated/types.gen';
 import { radii, usePalette } from '@/theme';
 
@@ -121,7 +121,7 @@ const MessageBubbleView = (props: MessageBubbleProps) => {
       {replyTo && <Quotation preview={replyTo} isOnGradient={isOnGradient} />}
       {file && <Attachment file={file} />}
       {!!text && <LinkedText text={text} color={isOnGradient ? 'onGradient' : 'text'} />}
-      {kind === 'call' && <CallEntry message={message} />}
+      {isCallEntry(message) && <CallEntry message={message} />}
       {(kind === 'deleted' || (kind === 'file' && !file)) && <DeletionMarker />}
     </Bubble>
   );

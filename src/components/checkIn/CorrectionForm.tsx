@@ -27,7 +27,7 @@ export const CorrectionForm = ({ session }: { session: CheckInSessionDetail }) =
     showRefusal,
     onSuccess: allowLeave,
   });
-  const submit = form.handleSubmit(body =>
+  const submitForm = form.handleSubmit(body =>
     request.mutate({ path: { orgId, sessionId: session.id }, body })
   );
 
@@ -41,7 +41,7 @@ export const CorrectionForm = ({ session }: { session: CheckInSessionDetail }) =
         label={t('correction.reason')}
         multiline
       />
-      <Button label={t('correction.send')} isBusy={request.isPending} onPress={submit} />
+      <Button label={t('correction.send')} isBusy={request.isPending} onPress={submitForm} />
     </Card>
   );
 };

@@ -1,6 +1,5 @@
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Platform } from 'react-native';
 
 import {
   Button,
@@ -15,11 +14,10 @@ import {
 import type { Answers } from '@/hooks/formTemplates/useAnswerForm';
 import type { FormTemplateField } from '@/services/api/generated/types.gen';
 
+import { describeLimits, NUMBER_KEYBOARD } from './numberFields';
 import { SignaturePad } from './SignaturePad';
 
 const MAX_ANSWER_LENGTH = 2_000;
-// The iOS number pads have no minus sign.
-const NUMBER_KEYBOARD = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
 
 interface AnswerFieldProps {
   control: Control<Answers>;
@@ -42,6 +40,7 @@ const AnswerField = ({ control, definition }: AnswerFieldProps) => {
       <TextField
         ref={ref}
         label={label}
+        hint={describeLimits(definition)}
         error={error}
         value={text}
         onChangeText={onChange}

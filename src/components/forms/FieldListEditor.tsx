@@ -10,6 +10,7 @@ import { joinDetails } from '@/utils/text';
 
 import { FieldEditorSheet } from './FieldEditorSheet';
 import { FIELD_STYLES } from './fieldStyles';
+import { describeLimits } from './numberFields';
 
 interface FieldListEditorProps {
   fields: FormTemplateField[];
@@ -54,6 +55,7 @@ export const FieldListEditor = ({ fields, onChange, error }: FieldListEditorProp
                 title={field.label}
                 subtitle={joinDetails(
                   t(`fieldTypes.${field.type}`),
+                  describeLimits(field),
                   field.required && t('builder.required')
                 )}
                 leading={<IconTile {...FIELD_STYLES[field.type]} size={40} />}

@@ -6,6 +6,8 @@ import { useTranslation } from 'react-i18next';
 import { Avatar, EmptyState, IconTile, ListRow, PaginatedList } from '@/components/ui';
 import { useDateFormatter } from '@/hooks/app/useDateFormatter';
 import { useFormResponseListQuery } from '@/hooks/formTemplates/useFormQueries';
+import type { FormAnswerPreview } from '@/services/api/generated/types.gen';
+import { joinDetails } from '@/utils/text';
 
 import { RESPONSE_TONES, ResponseStatusBadge } from './ResponseStatusBadge';
 
@@ -13,7 +15,12 @@ import { RESPONSE_TONES, ResponseStatusBadge } from './ResponseStatusBadge';
 export const ResponseList = ({ templateId }: { templateId?: string }) => {
   const { t } = useTranslation('forms');
   const navigation = useNavigation();
-  const { formatDayAndTime } = useDateFormatter();
+  const { formatDayAndTime, formatPattern } = useDateFormatter();
+
+  const describeAnswer = ({ label, type, value }: FormAnswerPreview) => {
+    if (type === 'date') return formatPattern(value, 'd MMM');
+    return type === 'number' ? `${label} ${value}` : value.replace(/\s+/g, ' ');
+  };
 
   return (
     <PaginatedList
@@ -28,10 +35,15 @@ export const ResponseList = ({ templateId }: { templateId?: string }) => {
           message={t(templateId ? 'noResponses.form' : 'noResponses.own')}
         />
       }
-      renderItem={({ id, title, person, status, submittedAt }) => (
+      renderItem={({ id, title, person, status, submittedAt, answerPreviews }) => (
         <ListRow
           title={templateId ? person.displayName : title}
-          subtitle={formatDayAndTime(submittedAt)}
+          subtitle={[
+            formatDayAndTime(submittedAt),
+            joinDetails(...answerPreviews.map(describeAnswer)),
+          ]
+            .join('\n')
+            .trim()}
           leading={
             templateId ? (
               <Avatar person={person} />

@@ -28,19 +28,19 @@ const buildQuestions = (name: (typeof STARTERS)[number]['name'], t: TFunction<'f
       return [
         buildField('choice', t('starters.leave.kind'), t('starters.leave.kinds').split('\n')),
         buildField('date', t('starters.leave.firstDay')),
-        buildField('number', t('starters.leave.dayCount')),
+        { ...buildField('number', t('starters.leave.dayCount')), minimum: 0.5 },
         buildField('text', t('starters.leave.reason')),
       ];
     case 'expense':
       return [
         buildField('text', t('starters.expense.item')),
         buildField('date', t('starters.expense.day')),
-        buildField('number', t('starters.expense.amount')),
+        { ...buildField('number', t('starters.expense.amount')), minimum: 1 },
       ];
     case 'overtime':
       return [
         buildField('date', t('starters.overtime.day')),
-        buildField('number', t('starters.overtime.hourCount')),
+        { ...buildField('number', t('starters.overtime.hourCount')), minimum: 0.5, maximum: 24 },
         buildField('text', t('starters.overtime.work')),
       ];
   }

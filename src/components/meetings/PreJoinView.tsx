@@ -27,7 +27,7 @@ export const PreJoinView = ({ controls }: { controls: MeetingControls }) => {
           fill
           label={hasFailed ? t('common:retry') : t('join')}
           isBusy={phase.name === 'joining'}
-          onPress={session.join}
+          onPress={session.joinRoom}
         />
       }
     >

@@ -75,7 +75,7 @@ export const RoomControls = ({ controls, isAudioOnly, onAudioOnlyChange }: RoomC
         icon={PhoneOff}
         label={isDirectCall ? t('call.hangUp') : t('controls.leave')}
         variant="danger"
-        onPress={self?.isHost && hasOthers ? () => setOpenSheet('leave') : session.leave}
+        onPress={self?.isHost && hasOthers ? () => setOpenSheet('leave') : session.leaveRoom}
       />
       <ActionSheet
         title={t('common:more')}
@@ -110,7 +110,7 @@ export const RoomControls = ({ controls, isAudioOnly, onAudioOnlyChange }: RoomC
         isOpen={openSheet === 'leave'}
         onClose={closeSheet}
         actions={[
-          { icon: LogOut, label: t('leave.alone'), onPress: session.leave },
+          { icon: LogOut, label: t('leave.alone'), onPress: session.leaveRoom },
           {
             icon: PhoneOff,
             label: t('leave.endForEveryone'),

@@ -1,5 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
+import Check from 'lucide-react-native/icons/check';
 import Send from 'lucide-react-native/icons/send';
+import UserRound from 'lucide-react-native/icons/user-round';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -39,9 +41,38 @@ export const TaskDecisionButtons = ({ task }: { task: TaskDetail }) => {
   );
 };
 
-export const TaskAssigneeButtons = ({ task }: { task: TaskDetail }) => {
+const TaskMainButton = ({ task }: { task: TaskDetail }) => {
   const { t } = useTranslation('tasks');
   const navigation = useNavigation();
+  const { applyAction, isPending } = useTaskAction(task.id);
+
+  if (task.needsAssignee) {
+    const openForm = () => navigation.navigate('TaskForm', { task });
+    return <Button fill icon={UserRound} label={t('unassigned.action')} onPress={openForm} />;
+  }
+  if (task.allowedActions.includes('complete')) {
+    return (
+      <Button
+        fill
+        icon={Check}
+        label={t('complete')}
+        isBusy={isPending}
+        onPress={() => applyAction({ action: 'complete' })}
+      />
+    );
+  }
+  return (
+    <Button
+      fill
+      icon={Send}
+      label={t('submit.action')}
+      onPress={() => navigation.navigate('TaskSubmission', { taskId: task.id, title: task.title })}
+    />
+  );
+};
+
+export const TaskAssigneeButtons = ({ task }: { task: TaskDetail }) => {
+  const { t } = useTranslation('tasks');
   const { applyAction, isPending } = useTaskAction(task.id);
 
   return (
@@ -54,14 +85,7 @@ export const TaskAssigneeButtons = ({ task }: { task: TaskDetail }) => {
           onPress={() => applyAction({ action: 'start' })}
         />
       )}
-      <Button
-        fill
-        icon={Send}
-        label={t('submit.action')}
-        onPress={() =>
-          navigation.navigate('TaskSubmission', { taskId: task.id, title: task.title })
-        }
-      />
+      <TaskMainButton task={task} />
     </>
   );
 };

@@ -7,6 +7,7 @@ import Send from 'lucide-react-native/icons/send';
 import Trash from 'lucide-react-native/icons/trash';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import UserRound from 'lucide-react-native/icons/user-round';
+import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -40,6 +41,7 @@ const EVENT_STYLES: Record<TaskEventKind, { icon: IconSource; tone: Tone }> = {
   create: { icon: Plus, tone: 'gray' },
   edit: { icon: Pencil, tone: 'gray' },
   reassign: { icon: UserRound, tone: 'gray' },
+  unassign: { icon: UserRoundX, tone: 'amber' },
   start: { icon: Play, tone: 'blue' },
   submit: { icon: Send, tone: 'purple' },
   approve: { icon: Check, tone: 'green' },

@@ -27,7 +27,7 @@ export const TaskRow = ({ task }: { task: TaskSummary }) => {
         assignee.id === userId ? task.sourceName : getGivenName(assignee.displayName)
       )}
       leading={<IconTile icon={Flag} tone={PRIORITY_TONES[task.priority]} />}
-      trailing={<TaskStatusBadge status={task.status} />}
+      trailing={<TaskStatusBadge task={task} />}
       onPress={() => navigation.navigate('Task', { taskId: task.id })}
     />
   );

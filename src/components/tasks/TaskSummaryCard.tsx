@@ -24,7 +24,7 @@ export const TaskSummaryCard = ({ task }: { task: TaskDetail }) => {
     <>
       <Card>
         <Row gap="sm" wrap>
-          <TaskStatusBadge status={task.status} />
+          <TaskStatusBadge task={task} />
           <Badge
             tone={PRIORITY_TONES[task.priority]}
             icon={Flag}

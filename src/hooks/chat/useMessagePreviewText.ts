@@ -8,8 +8,11 @@ import { getGivenName } from '@/utils/text';
 export const hasContent = ({ kind }: Pick<ChatMessage, 'kind'>) =>
   kind === 'text' || kind === 'file';
 
+export const isCallEntry = ({ kind }: Pick<ChatMessage, 'kind'>) =>
+  kind === 'call' || kind === 'failedCall';
+
 export const isGroupChange = (message: Pick<ChatMessage, 'kind'>) =>
-  !hasContent(message) && message.kind !== 'call' && message.kind !== 'deleted';
+  !hasContent(message) && !isCallEntry(message) && message.kind !== 'deleted';
 
 /** Returns a function that describes a message in one line. */
 export const useMessagePreviewText = () => {
@@ -25,6 +28,8 @@ export const useMessagePreviewText = () => {
         return 'isImage' in message && message.isImage ? t('photo') : text.replace(/\s+/g, ' ');
       case 'deleted':
         return t('deleted');
+      case 'failedCall':
+        return t('call.failed');
       case 'call':
         if (message.isMissed) return isOwn ? t('call.unanswered') : t('call.missed');
         return message.isVideo ? t('call.video') : t('call.voice');

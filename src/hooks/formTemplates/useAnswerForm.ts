@@ -9,7 +9,15 @@ import { parseTypedNumber } from '@/utils/text';
 /** By field id. An untouched field is undefined. */
 export type Answers = Record<string, string | Stroke[] | undefined>;
 
-const findAnswerError = ({ type, required }: FormTemplateField, answer: Answers[string]) => {
+const findNumberError = ({ minimum, maximum }: FormTemplateField, text: string) => {
+  const number = parseTypedNumber(text);
+  if (Number.isNaN(number)) return t('validation.number');
+  if (number < (minimum ?? -Infinity)) return t('forms:errors.form_number_too_small', { minimum });
+  return number > (maximum ?? Infinity) && t('forms:errors.form_number_too_large', { maximum });
+};
+
+const findAnswerError = (field: FormTemplateField, answer: Answers[string]) => {
+  const { type, required } = field;
   if (type === 'signature') {
     const strokes = Array.isArray(answer) ? answer : [];
     const isExpected = required || strokes.length > 0;
@@ -21,7 +29,7 @@ const findAnswerError = ({ type, required }: FormTemplateField, answer: Answers[
       required &&
       t(type === 'text' || type === 'number' ? 'validation.required' : 'validation.choice')
     );
-  return type === 'number' && Number.isNaN(parseTypedNumber(text)) && t('validation.number');
+  return type === 'number' && findNumberError(field, text);
 };
 
 /** Shows every missing or malformed answer at once. The server checks them again. */

@@ -37,7 +37,7 @@ export const useMeetingSession = (meeting: MeetingDetail) => {
     void localMedia.setMuted(false);
     void localMedia.setMuted(startsQuiet);
     await localMedia.setCameraOn(meeting.isVideo && !startsQuiet);
-    if (isCall(meeting)) session.join();
+    if (isCall(meeting)) session.joinRoom();
   });
 
   /** A call that was never joined would go on ringing. */
@@ -63,7 +63,7 @@ export const useMeetingSession = (meeting: MeetingDetail) => {
     void prepareMedia();
     return () => {
       cancelUnjoinedCall();
-      session.leave();
+      session.leaveRoom();
       stopListening();
       void localMedia.release();
     };

@@ -117,6 +117,7 @@ export const meetings = {
     meeting_full: 'This room is full: it holds {{maxCount}} people',
     meeting_host_only: 'Only the host can do that',
     meeting_not_joined: 'You’re no longer in this room',
+    call_failed: 'The call couldn’t be connected',
     media_unavailable: 'The meeting service isn’t answering. Try again, or tell your admin.',
     presenter_required: 'Ask the host to make you a presenter',
     screen_already_shared: 'Someone else is sharing their screen',

@@ -80,7 +80,7 @@ export const organisations = {
       action: 'Remove from organisation',
       title: 'Remove {{name}}?',
       message:
-        'They lose access at once. Their work is kept, and their open tasks stay theirs until someone reassigns them.',
+        'They lose access at once. Their work is kept, and their open tasks go back to whoever assigned them.',
     },
     deleteLogin: {
       action: 'Delete login',

@@ -12,6 +12,7 @@ export const tasks = {
   sendComment: 'Send comment',
   deleteComment: 'Delete comment',
   start: 'Start',
+  complete: 'Mark as done',
   dueReminder: 'Task due at {{time}}',
   noMatches: 'No tasks match these filters',
   clearFilters: 'Clear filters',
@@ -42,6 +43,7 @@ export const tasks = {
     create: '{{name}} created the task',
     edit: '{{name}} edited the task',
     reassign: '{{name}} reassigned the task',
+    unassign: '{{name}} left the organisation',
     start: '{{name}} started',
     submit: '{{name}} submitted',
     approve: '{{name}} approved',
@@ -68,6 +70,12 @@ export const tasks = {
     reason: 'What needs to change?',
     confirm: 'Return task',
     banner: 'Returned for changes',
+  },
+  unassigned: {
+    badge: 'Reassign',
+    title: 'The assignee has left',
+    message: 'Reassign this task, or start it yourself.',
+    action: 'Reassign',
   },
   delete: { title: 'Delete this task?', message: 'It disappears for everyone, with its comments.' },
   errors: {

@@ -24,7 +24,7 @@ export const discover: typeof english = {
     reader: 'เรื่องราวที่ทุกคนแบ่งปันจะแสดงที่นี่',
   },
   emptyFollowing: {
-    title: 'ติดตามคนที่คุณอยากอ่าน',
+    title: 'ติดตามคนที่คุณสนใจ',
     message: 'แตะชื่อบนโพสต์ แล้วกดติดตามได้เลย',
     action: 'ดูโพสต์ทั้งหมด',
   },
@@ -34,7 +34,7 @@ export const discover: typeof english = {
     placeholder: 'มีเรื่องราว เคล็ดลับ หรือคำถามอะไรอยากแบ่งปันไหม',
     length: '{{length, number}} / {{max, number}}',
     images: 'รูปภาพ (ไม่เกิน 4 รูป)',
-    audience: 'เฉพาะสมาชิกของ{{name}}เท่านั้นที่เห็นโพสต์นี้',
+    audience: 'เฉพาะสมาชิกของ {{name}} เท่านั้นที่เห็นโพสต์นี้',
     publish: 'โพสต์',
   },
   profile: {

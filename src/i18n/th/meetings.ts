@@ -119,6 +119,7 @@ export const meetings: typeof english = {
     meeting_full: 'ห้องเต็มแล้ว รับได้ {{maxCount}} คน',
     meeting_host_only: 'เฉพาะผู้จัดเท่านั้นที่ทำได้',
     meeting_not_joined: 'คุณไม่ได้อยู่ในห้องนี้แล้ว',
+    call_failed: 'เชื่อมต่อสายไม่สำเร็จ',
     media_unavailable: 'ระบบประชุมไม่ตอบสนอง โปรดลองอีกครั้งหรือแจ้งผู้ดูแล',
     presenter_required: 'ขอให้ผู้จัดตั้งคุณเป็นผู้นำเสนอก่อน',
     screen_already_shared: 'มีคนอื่นกำลังแชร์หน้าจออยู่',

@@ -14,6 +14,7 @@ export const tasks: typeof english = {
   sendComment: 'ส่งความคิดเห็น',
   deleteComment: 'ลบความคิดเห็น',
   start: 'เริ่มทำ',
+  complete: 'ทำเสร็จแล้ว',
   dueReminder: 'งานครบกำหนดส่งเวลา {{time}}',
   noMatches: 'ไม่มีงานที่ตรงกับตัวกรอง',
   clearFilters: 'ล้างตัวกรอง',
@@ -44,6 +45,7 @@ export const tasks: typeof english = {
     create: '{{name}} สร้างงาน',
     edit: '{{name}} แก้ไขรายละเอียด',
     reassign: '{{name}} เปลี่ยนผู้รับผิดชอบ',
+    unassign: '{{name}} ออกจากองค์กร',
     start: '{{name}} เริ่มทำงาน',
     submit: '{{name}} ส่งงาน',
     approve: '{{name}} อนุมัติ',
@@ -65,6 +67,12 @@ export const tasks: typeof english = {
     reason: 'ต้องแก้ไขอะไรบ้าง',
     confirm: 'ส่งกลับ',
     banner: 'งานถูกส่งกลับให้แก้ไข',
+  },
+  unassigned: {
+    badge: 'รอมอบหมาย',
+    title: 'ผู้รับผิดชอบออกจากองค์กรแล้ว',
+    message: 'มอบหมายงานนี้ให้คนอื่น หรือเริ่มทำเองก็ได้',
+    action: 'มอบหมายใหม่',
   },
   delete: { title: 'ลบงานนี้ใช่ไหม', message: 'งานและความคิดเห็นจะหายไปสำหรับทุกคน' },
   errors: {

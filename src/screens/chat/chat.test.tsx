@@ -7,6 +7,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { ChatOverlay } from '@/components/chat/ChatOverlay';
 import * as messageListModule from '@/components/chat/MessageList';
 import { RefusalError } from '@/services/api/errors';
+import { setOnlineIds } from '@/store/presence';
 
 import { AddChatMembersScreen } from './AddChatMembersScreen';
 import { ChatListScreen } from './ChatListScreen';
@@ -125,14 +126,29 @@ test('a refused message shows why', async () => {
   expect(await screen.findByText(/Not sent · Your school has turned off chats/)).toBeOnTheScreen();
 });
 
-test('own messages count their readers, and a missed call is named', async () => {
-  await renderInGroup(MessageContextScreen, [
-    buildMessage(2, { kind: 'call', text: '', isMissed: true }),
-    buildMessage(1, { senderId: currentPerson.id }),
-  ]);
+test('own messages count their readers', async () => {
+  await renderInGroup(MessageContextScreen, [buildMessage(1, { senderId: currentPerson.id })]);
 
   expect(await screen.findByText('Read by 1')).toBeOnTheScreen();
-  expect(screen.getByText('Missed call')).toBeOnTheScreen();
+});
+
+test.each([
+  ['call', 'Missed call'],
+  ['failedCall', 'Call couldn’t connect'],
+])('an unanswered entry of kind %s reads "%s"', async (kind, expectedText) => {
+  await renderInGroup(MessageContextScreen, [buildMessage(1, { kind, text: '', isMissed: true })]);
+
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+});
+
+test('a partner who has left is not shown as online', async () => {
+  const direct = { ...group, kind: 'direct', partner: mali, members: group.members.slice(1) };
+  await renderInGroup(ConversationScreen, [buildMessage(1)], direct);
+  await screen.findByText('m1');
+
+  await act(async () => setOnlineIds([mali.id]));
+
+  expect(screen.getByText('Former member')).toBeOnTheScreen();
 });
 
 test('people who were added together are named in one line', async () => {

@@ -76,7 +76,7 @@ export const FormBuilderScreen = ({ navigation, route }: ScreenProps<'FormBuilde
       navigation.goBack();
     },
   });
-  const submit = form.handleSubmit(
+  const submitForm = form.handleSubmit(
     body => save.mutate({ path: { orgId, templateId: template?.id ?? newId }, body }),
     () => setIsPreviewing(false)
   );
@@ -97,7 +97,7 @@ export const FormBuilderScreen = ({ navigation, route }: ScreenProps<'FormBuilde
           fill
           label={template ? t('common:save') : t('builder.publish')}
           isBusy={save.isPending}
-          onPress={submit}
+          onPress={submitForm}
         />
       }
     >

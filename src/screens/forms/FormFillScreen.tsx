@@ -39,7 +39,7 @@ const FormFiller = ({ template, onTemplateChanged, onSubmitted }: FormFillerProp
       onSubmitted(id);
     },
   });
-  const submit = form.handleSubmit(
+  const submitForm = form.handleSubmit(
     answers =>
       submission.mutate({
         path: { orgId, templateId: template.id },
@@ -66,7 +66,7 @@ const FormFiller = ({ template, onTemplateChanged, onSubmitted }: FormFillerProp
           icon={Send}
           label={t('submit')}
           isBusy={submission.isPending}
-          onPress={submit}
+          onPress={submitForm}
         />
       }
     >

@@ -23,7 +23,7 @@ const template: FormTemplateDetail = {
   isEditable: true,
   areResponsesVisible: true,
   fields: [
-    { id: DAYS_FIELD_ID, type: 'number', label: 'Days', required: true, options: [] },
+    { id: DAYS_FIELD_ID, type: 'number', label: 'Days', required: true, options: [], maximum: 30 },
     { id: buildId(52), type: 'signature', label: 'Employee', required: true, options: [] },
   ],
 };
@@ -36,6 +36,10 @@ const response: FormResponseDetail = {
   decidedAt: '2027-01-11T03:00:00Z',
   decisionComment: 'Busy week',
   values: { [DAYS_FIELD_ID]: '2' },
+  answerPreviews: [
+    { type: 'date', label: 'First day', value: '2027-01-18' },
+    { type: 'number', label: 'Days', value: '2' },
+  ],
   signature: null,
   allowedActions: [],
 };
@@ -83,6 +87,30 @@ test('the server’s refusal of an answer is shown, and the answer stays', async
 
   expect(await screen.findByText('Enter a number')).toBeOnTheScreen();
   expect(screen.getByLabelText('Days')).toHaveDisplayValue('๒');
+});
+
+test('a number above the maximum is marked', async () => {
+  await renderScreen(FormFillScreen, { params, routes });
+
+  await submitDays('31');
+
+  expect(await screen.findByText('Enter 30 or less')).toBeOnTheScreen();
+});
+
+test('a question’s minimum cannot exceed its maximum', async () => {
+  await renderScreen(FormBuilderScreen, { params: { template }, routes });
+  fireEvent.press(screen.getByText('Days'));
+
+  fireEvent.changeText(await screen.findByLabelText('Minimum'), '31');
+  fireEvent.press(screen.getByRole('button', { name: 'Done' }));
+
+  expect(await screen.findByText('Can’t be below the minimum')).toBeOnTheScreen();
+});
+
+test('a response’s row summarises its answers', async () => {
+  await renderScreen(FormResponsesScreen, { params, routes });
+
+  expect(await screen.findByText(/18 Jan · Days 2/)).toBeOnTheScreen();
 });
 
 test('a form without questions is not published', async () => {

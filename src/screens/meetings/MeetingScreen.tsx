@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import PhoneOff from 'lucide-react-native/icons/phone-off';
 import Video from 'lucide-react-native/icons/video';
 import { useEffect, useState } from 'react';
@@ -27,6 +28,16 @@ const JoinableMeeting = ({ meeting }: { meeting: MeetingDetail }) => {
     if (reason === 'left') navigation.goBack();
   }, [navigation, reason]);
 
+  if (reason === 'callFailed') {
+    return (
+      <MeetingNotice
+        meetingTitle={meeting.title}
+        icon={CloudAlert}
+        title={t('errors.call_failed')}
+        message={t('errors.media_unavailable')}
+      />
+    );
+  }
   if (reason) {
     const callTitle = controls.room?.isAnswered === false ? t('call.unanswered') : t('call.ended');
     const title = reason === 'ended' && isCall(meeting) ? callTitle : t(`closed.${reason}`);

@@ -1,4 +1,4 @@
-import { createFakeAdapters } from '@test/fakeServices';
+import { createFakeAdapters, createFakeRealtime } from '@test/fakeServices';
 import { buildId, buildPage, currentPerson } from '@test/fixtures/organisations';
 import { renderScreen } from '@test/renderScreen';
 import { act, fireEvent, screen } from '@testing-library/react-native';
@@ -33,14 +33,16 @@ const routes = {
   'GET /members': buildPage([]),
 };
 
+const createFakeRtc = () => ({
+  captureMicrophone: async () => ({ kind: 'audio' }),
+  captureCamera: async () => ({ kind: 'video' }),
+  releaseTrack: jest.fn(),
+  TrackView: View,
+  ScreenCaptureHost: View,
+});
+
 const renderPreJoin = (rtcOverrides = {}) => {
-  const rtc = {
-    captureMicrophone: async () => ({ kind: 'audio' }),
-    captureCamera: async () => ({ kind: 'video' }),
-    releaseTrack: jest.fn(),
-    TrackView: View,
-    ...rtcOverrides,
-  };
+  const rtc = { ...createFakeRtc(), ...rtcOverrides };
   return renderScreen(MeetingScreen, { params, routes, adapters: createFakeAdapters({ rtc }) });
 };
 
@@ -89,6 +91,23 @@ test('with the media server down, joining explains and offers a retry', async ()
 
   expect(await screen.findByText(/meeting service isn’t answering/)).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Retry' })).toBeOnTheScreen();
+});
+
+test('a call that the media server cannot connect says so', async () => {
+  const realtime = createFakeRealtime();
+  realtime.sendEvent.mockRejectedValue(new RefusalError(409, { code: 'call_failed' }));
+
+  await renderScreen(MeetingScreen, {
+    params,
+    realtime,
+    routes: {
+      'GET /meetings/:id': { ...meeting, kind: 'directCall' },
+      'POST /meetings/:id/decline': undefined,
+    },
+    adapters: createFakeAdapters({ rtc: createFakeRtc() }),
+  });
+
+  expect(await screen.findByText('The call couldn’t be connected')).toBeOnTheScreen();
 });
 
 test('a second room does not open while the phone is in one', async () => {

@@ -29,6 +29,7 @@ const ownTask = {
   priority: 'high',
   status: 'todo',
   assignee: currentPerson,
+  needsAssignee: false,
   sourceName: null,
 };
 

@@ -70,7 +70,7 @@ export const TaskFormScreen = ({ navigation, route }: ScreenProps<'TaskForm'>) =
       navigation.goBack();
     },
   });
-  const submit = form.handleSubmit(values => {
+  const submitForm = form.handleSubmit(values => {
     const body = { ...values, attachmentIds: files.fileIds };
     if (task) update.mutate({ path: { orgId, taskId: task.id }, body });
     else create.mutate({ path: { orgId }, body: { id, ...body } });
@@ -86,7 +86,7 @@ export const TaskFormScreen = ({ navigation, route }: ScreenProps<'TaskForm'>) =
           label={task ? t('common:save') : t('form.create')}
           isDisabled={!files.areAllUploaded}
           isBusy={create.isPending || update.isPending}
-          onPress={submit}
+          onPress={submitForm}
         />
       }
     >

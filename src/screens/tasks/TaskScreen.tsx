@@ -1,4 +1,5 @@
 import Undo2 from 'lucide-react-native/icons/undo-2';
+import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import { useTranslation } from 'react-i18next';
 
 import { TaskAssigneeButtons, TaskDecisionButtons } from '@/components/tasks/TaskActionButtons';
@@ -67,6 +68,14 @@ export const TaskScreen = ({ navigation, route }: ScreenProps<'Task'>) => {
                   icon={Undo2}
                   title={t('return.banner')}
                   message={getReturnReason(task)}
+                />
+              )}
+              {task.needsAssignee && (
+                <Banner
+                  tone="amber"
+                  icon={UserRoundX}
+                  title={t('unassigned.title')}
+                  message={t('unassigned.message')}
                 />
               )}
               <TaskSummaryCard task={task} />

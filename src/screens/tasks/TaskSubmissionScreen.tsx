@@ -21,7 +21,7 @@ export const TaskSubmissionScreen = ({ navigation, route }: ScreenProps<'TaskSub
     allowLeave();
     navigation.goBack();
   });
-  const submit = form.handleSubmit(({ text }) =>
+  const submitForm = form.handleSubmit(({ text }) =>
     applyAction({ action: 'submit', text, fileIds: files.fileIds })
   );
 
@@ -37,7 +37,7 @@ export const TaskSubmissionScreen = ({ navigation, route }: ScreenProps<'TaskSub
           label={t('submit.confirm')}
           isDisabled={!files.areAllUploaded}
           isBusy={isPending}
-          onPress={submit}
+          onPress={submitForm}
         />
       }
     >

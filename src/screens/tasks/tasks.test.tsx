@@ -20,6 +20,7 @@ const task: TaskDetail = {
   dueAt: '2020-01-10T10:00:00Z',
   remindAt: null,
   assignee: currentPerson,
+  needsAssignee: false,
   creator: currentPerson,
   sourceName: null,
   sourceUrl: null,
@@ -50,6 +51,25 @@ test('the second of two approvers is told that the task has moved on', async () 
   fireEvent.press(await screen.findByRole('button', { name: 'Approve' }));
 
   expect(await screen.findByText(/status has changed/)).toBeOnTheScreen();
+});
+
+test('a personal task is completed with one request', async () => {
+  const personalTask = { ...task, status: 'todo', allowedActions: ['start', 'submit', 'complete'] };
+  const { calls } = await renderScreen(TaskScreen, {
+    params: { taskId: task.id },
+    routes: { 'GET /tasks/:taskId': personalTask, 'POST /tasks/:taskId/actions': task },
+  });
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Mark as done' }));
+
+  await waitFor(() => expect(calls.flatMap(call => call.body?.action ?? [])).toEqual(['complete']));
+});
+
+test('the list marks a task whose assignee has left', async () => {
+  const unassignedTask = { ...task, status: 'todo', needsAssignee: true };
+  await renderScreen(TaskListScreen, { routes: { 'GET /tasks': buildPage([unassignedTask]) } });
+
+  expect(await screen.findByText('Reassign')).toBeOnTheScreen();
 });
 
 test('a task needs a title', async () => {

@@ -148,7 +148,7 @@ export const createMessageQueue = (options: MessageQueueOptions) => {
   const scheduleRetry = () => {
     if (!isRunning) return;
     clearTimeout(retryTimer);
-    retryTimer = setTimeout(flush, retryDelayMs);
+    retryTimer = setTimeout(flushQueue, retryDelayMs);
     retryDelayMs = Math.min(retryDelayMs * 2, MAX_RETRY_DELAY_MS);
   };
 
@@ -166,7 +166,7 @@ export const createMessageQueue = (options: MessageQueueOptions) => {
     }
   };
 
-  const flush = () => {
+  const flushQueue = () => {
     for (const { conversationId } of store.getState()) void flushConversation(conversationId);
   };
 
@@ -180,17 +180,17 @@ export const createMessageQueue = (options: MessageQueueOptions) => {
       const message = { ...outgoing, clientId: randomUUID(), index: nextIndex++ };
       await AsyncStorage.setItem(keyPrefix + message.clientId, JSON.stringify(message));
       insertMessages([message]);
-      flush();
+      flushQueue();
     },
     retryMessage: async (clientId: string) => {
       await saveChanges(clientId, { refusal: undefined });
-      flush();
+      flushQueue();
     },
     /** Sends now and after each reconnect, until the returned function is called. */
     start: () => {
       isRunning = true;
-      void restoration.then(flush);
-      const unsubscribe = realtime.subscribe('connect', flush);
+      void restoration.then(flushQueue);
+      const unsubscribe = realtime.subscribe('connect', flushQueue);
       return () => {
         isRunning = false;
         unsubscribe();

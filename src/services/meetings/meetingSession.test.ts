@@ -48,7 +48,7 @@ const createSession = () => {
 
 const joinSession = async () => {
   const context = createSession();
-  context.session.join();
+  context.session.joinRoom();
   await flushPromises();
   return context;
 };
@@ -96,7 +96,7 @@ test('unmuting while the join is pending reaches the server', async () => {
   const { session, localMedia, replies, listPayloads } = createSession();
   const grant = replies['meeting:join'];
   replies['meeting:join'] = new Promise(resolve => setTimeout(() => resolve(grant), 100));
-  session.join();
+  session.joinRoom();
 
   await localMedia.setMuted(false);
   await jest.advanceTimersByTimeAsync(100);
@@ -117,7 +117,7 @@ test('leaving during a reconnect tells the server', async () => {
   const { session, realtime, listPayloads } = await joinSession();
   realtime.receiveEvent('meeting:mediaLost', { mediaSessionId: 1 });
 
-  session.leave();
+  session.leaveRoom();
 
   expect(listPayloads('meeting:leave')).toHaveLength(1);
 });

@@ -19,7 +19,7 @@ export const REJOIN_DELAY_MS = 2000;
 export type MeetingPhase =
   | { name: 'preJoin' | 'joining' | 'connected' | 'reconnecting' }
   | { name: 'failed'; message: string }
-  | { name: 'closed'; reason: 'left' | 'ended' | 'removed' | 'joinedElsewhere' };
+  | { name: 'closed'; reason: 'left' | 'ended' | 'removed' | 'joinedElsewhere' | 'callFailed' };
 
 export interface MeetingSessionState {
   phase: MeetingPhase;
@@ -81,11 +81,12 @@ export const createMeetingSession = ({
     const phaseName = getPhaseName();
     if (phaseName === 'closed') return;
     if (code === 'meeting_ended') dropLink({ name: 'closed', reason: 'ended' });
+    else if (code === 'call_failed') dropLink({ name: 'closed', reason: 'callFailed' });
     else if (code === 'not_found') dropLink({ name: 'closed', reason: 'removed' });
     else if (phaseName === 'joining') dropLink({ name: 'failed', message: getErrorMessage(error) });
     else {
       dropLink({ name: 'reconnecting' });
-      rejoinTimer = setTimeout(connect, REJOIN_DELAY_MS);
+      rejoinTimer = setTimeout(connectMedia, REJOIN_DELAY_MS);
     }
   };
 
@@ -103,7 +104,8 @@ export const createMeetingSession = ({
     if (room.meetingId !== meetingId || room.version <= (previousRoom?.version ?? 0)) return;
     store.setState({ room });
     if (getPhaseName() === 'closed') return;
-    if (room.status === 'ended') return dropLink({ name: 'closed', reason: 'ended' });
+    if (room.status === 'ended')
+      return dropLink({ name: 'closed', reason: room.hasFailed ? 'callFailed' : 'ended' });
     if (!link) return;
     const self = findSelf(room);
     // Dropped, moved or removed: the next join tells which.
@@ -153,7 +155,7 @@ export const createMeetingSession = ({
     }
   };
 
-  const connect = async () => {
+  const connectMedia = async () => {
     if (isJoinPending || link) return;
     clearTimeout(rejoinTimer);
     isJoinPending = true;
@@ -168,7 +170,7 @@ export const createMeetingSession = ({
     realtime.sendEvent('meeting:stopSharing', { meetingId }).catch(ignoreFailure);
   };
 
-  const leave = () => {
+  const leaveRoom = () => {
     if (getPhaseName() === 'closed') return;
     if (hasJoined) void sendLeave();
     dropLink({ name: 'closed', reason: 'left' });
@@ -179,7 +181,7 @@ export const createMeetingSession = ({
     const unsubscribeFunctions = [
       realtime.subscribe('meeting:state', applyRoomState),
       realtime.subscribe('disconnect', handleLinkLoss),
-      realtime.subscribe('connect', () => getPhaseName() === 'reconnecting' && connect()),
+      realtime.subscribe('connect', () => getPhaseName() === 'reconnecting' && connectMedia()),
       realtime.subscribe('meeting:mediaLost', ({ mediaSessionId }) => {
         if (mediaSessionId === link?.mediaSessionId) handleLinkLoss();
       }),
@@ -203,12 +205,12 @@ export const createMeetingSession = ({
   return {
     store,
     startListening,
-    leave,
+    leaveRoom,
     stopSharing,
-    join: () => {
+    joinRoom: () => {
       if (getPhaseName() === 'closed') return;
       store.setState({ phase: { name: 'joining' } });
-      void connect();
+      void connectMedia();
     },
     setHandRaised: (isHandRaised: boolean) => link?.updateOwnState({ isHandRaised }),
     setSubscription: (change: SubscriptionChange) => link?.setSubscription(change),
