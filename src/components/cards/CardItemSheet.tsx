@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import {
   Button,
-  ChipFilter,
+  Chip,
   Field,
   FormTextField,
   Row,
@@ -55,7 +55,11 @@ export const CardItemSheet = ({
       <FormTextField control={control} name="text" label={t(`itemLabels.${kind}`)} />
       {kind === 'timetable' && (
         <Field label={t('weekday')}>
-          <ChipFilter options={weekdays} value={weekday.value} onChange={weekday.onChange} />
+          <Row gap="sm" wrap>
+{weekdays.map(({ value, label }) => (
+<Chip key={value} label={label} isSelected={value === weekday.value} onPress={() => weekday.onChange(value)} />
+))}
+</Row>
         </Field>
       )}
       {kind !== 'checklist' && (

@@ -10,12 +10,13 @@ import { CARD_STYLES } from './cardStyles';
 /** A card's title, its progress and what comes next. */
 export const CardSummary = ({ card, onPress }: { card: CardDetail; onPress?: () => void }) => {
   const { t } = useTranslation('cards');
-  const { formatDay } = useDateFormatter();
+  const { formatDay, getDayOffset } = useDateFormatter();
   const { kind, items } = card;
   const isTimetable = kind === 'timetable';
   const doneCount = items.filter(item => item.done).length;
   const progress = t('progress', { done: doneCount, total: items.length });
   const nextItem = items.find(item => item.id === card.nextItemId);
+  const isOverdue = !isTimetable && !!nextItem?.at && getDayOffset(nextItem.at) < 0;
 
   return (
     <Card onPress={onPress}>
@@ -39,7 +40,7 @@ export const CardSummary = ({ card, onPress }: { card: CardDetail; onPress?: () 
       )}
       {!!nextItem?.at && (
         <Text variant="label" color={CARD_STYLES[kind].tone}>
-          {t('nextItem', {
+          {t(isOverdue ? 'overdueItem' : 'nextItem', {
             at: isTimetable ? nextItem.at : formatDay(nextItem.at),
             text: nextItem.text,
           })}

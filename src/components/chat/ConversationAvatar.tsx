@@ -8,6 +8,8 @@ import type { ConversationSummary } from '@/services/api/generated/types.gen';
 import { useIsPartnerOnline } from '@/store/presence';
 import { createStylesHook, radii } from '@/theme';
 
+const DOT_SIZE = 15;
+
 interface ConversationAvatarProps {
   conversation: ConversationSummary;
   size: number;
@@ -18,13 +20,15 @@ export const ConversationAvatar = ({ conversation, size }: ConversationAvatarPro
   const styles = useStyles();
   const { partner, learningArea, name } = conversation;
   const isOnline = useIsPartnerOnline(partner);
+  // Centres the dot on the avatar's edge.
+  const dotInset = (size * (1 - Math.SQRT1_2) - DOT_SIZE) / 2;
 
   if (learningArea) return <IconTile {...LEARNING_AREA_STYLES[learningArea]} size={size} />;
   if (!partner) return <IconTile icon={Users} tone={getNameTone(name)} size={size} />;
   return (
     <View>
       <Avatar person={partner} size={size} />
-      {isOnline && <View role="img" aria-label={t('online')} style={styles.onlineDot} />}
+      {isOnline && <View role="img" aria-label={t('online')} style={[styles.onlineDot, { right: dotInset, bottom: dotInset }]} />}
     </View>
   );
 };
@@ -32,10 +36,8 @@ export const ConversationAvatar = ({ conversation, size }: ConversationAvatarPro
 const useStyles = createStylesHook(palette => ({
   onlineDot: {
     position: 'absolute',
-    right: 0,
-    bottom: 0,
-    width: 15,
-    height: 15,
+    width: DOT_SIZE,
+    height: DOT_SIZE,
     borderRadius: radii.pill,
     borderWidth: 2.5,
     borderColor: palette.surface,

@@ -1,17 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { Card, Column, RemoteImage, Text, Touchable } from '@/components/ui';
 import { useDateFormatter } from '@/hooks/app/useDateFormatter';
 import type { FormResponseDetail, FormTemplateField } from '@/services/api/generated/types.gen';
-import { radii } from '@/theme';
+import { createStylesHook, radii, spacing } from '@/theme';
 import { SIGNATURE_HEIGHT, SIGNATURE_WIDTH } from '@/utils/signatures';
 
 export const ResponseAnswers = ({ response }: { response: FormResponseDetail }) => {
   const { t } = useTranslation('forms');
   const navigation = useNavigation();
   const { formatDate } = useDateFormatter();
+  const styles = useStyles();
   const { signature } = response;
 
   const renderAnswer = ({ id, type }: FormTemplateField) => {
@@ -47,6 +47,14 @@ export const ResponseAnswers = ({ response }: { response: FormResponseDetail }) 
   );
 };
 
-const styles = StyleSheet.create({
-  signature: { aspectRatio: SIGNATURE_WIDTH / SIGNATURE_HEIGHT, borderRadius: radii.input },
-});
+const useStyles = createStylesHook(palette => ({
+  signature: {
+    aspectRatio: SIGNATURE_WIDTH / SIGNATURE_HEIGHT,
+    marginTop: spacing.xs,
+    borderRadius: radii.input,
+    borderWidth: 1,
+    borderColor: palette.border,
+    // Shows while the image loads, when a blank area would look unsigned.
+    backgroundColor: palette.background,
+  },
+}));

@@ -127,6 +127,7 @@ export const MeetingRoom = ({ controls }: { controls: MeetingControls }) => {
           <ParticipantGrid
             tiles={tiles}
             columnCount={sharer || tiles.length > 2 ? 2 : 1}
+            isCompact={!!sharer}
             controls={controls}
           />
         )}

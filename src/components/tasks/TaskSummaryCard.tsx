@@ -40,7 +40,7 @@ export const TaskSummaryCard = ({ task }: { task: TaskDetail }) => {
       <RowGroup>
         <ListRow
           title={task.assignee.displayName}
-          subtitle={t('assignee')}
+          subtitle={t(task.needsAssignee ? 'unassigned.holder' : 'assignee')}
           leading={<Avatar person={task.assignee} />}
         />
         {!!dueAt && (

@@ -12,6 +12,7 @@ export const cards = {
   entryCount_one: '{{count}} entry a week',
   entryCount_other: '{{count}} entries a week',
   nextItem: 'Next: {{at}} · {{text}}',
+  overdueItem: 'Overdue: {{text}}',
   nextToday: 'Next today, at {{at}}',
   nothingNext: 'Nothing more today',
   overdue: 'Overdue · {{day}}',

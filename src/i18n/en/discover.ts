@@ -22,7 +22,7 @@ export const discover = {
     reader: 'Stories that people share will appear here.',
   },
   emptyFollowing: {
-    title: 'Follow people you like to read',
+    title: 'Follow people who interest you',
     message: 'Tap a name on any post, then Follow. Their posts will appear here.',
     action: 'See all posts',
   },

@@ -72,7 +72,8 @@ export const tasks = {
     banner: 'Returned for changes',
   },
   unassigned: {
-    badge: 'Reassign',
+    badge: 'Unassigned',
+    holder: 'Holds it until it’s reassigned',
     title: 'The assignee has left',
     message: 'Reassign this task, or start it yourself.',
     action: 'Reassign',

@@ -14,6 +14,7 @@ export const cards: typeof english = {
   entryCount_one: 'สัปดาห์ละ {{count}} รายการ',
   entryCount_other: 'สัปดาห์ละ {{count}} รายการ',
   nextItem: 'ถัดไป: {{at}} · {{text}}',
+  overdueItem: 'เลยกำหนด: {{text}}',
   nextToday: 'ถัดไปวันนี้ เวลา {{at}}',
   nothingNext: 'วันนี้ไม่มีรายการแล้ว',
   overdue: 'เลยกำหนด · {{day}}',

@@ -20,7 +20,7 @@ export const discover: typeof english = {
   deleteMessage: 'ลบแล้วจะกู้คืนไม่ได้',
   empty: {
     title: 'ยังไม่มีโพสต์',
-    author: 'มาเป็นคนแรกที่แบ่งปันเรื่องราว เคล็ดลับ หรือรูปภาพกัน',
+    author: 'มาเป็นคนแรกที่แบ่งปันเรื่องราวกัน',
     reader: 'เรื่องราวที่ทุกคนแบ่งปันจะแสดงที่นี่',
   },
   emptyFollowing: {

@@ -70,6 +70,7 @@ export const tasks: typeof english = {
   },
   unassigned: {
     badge: 'รอมอบหมาย',
+    holder: 'ดูแลแทนจนกว่าจะมอบหมายใหม่',
     title: 'ผู้รับผิดชอบออกจากองค์กรแล้ว',
     message: 'มอบหมายงานนี้ให้คนอื่น หรือเริ่มทำเองก็ได้',
     action: 'มอบหมายใหม่',

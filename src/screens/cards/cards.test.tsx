@@ -35,6 +35,14 @@ test('the list shows each card’s progress', async () => {
   expect(await screen.findByText('Checklist · 0 of 2 done')).toBeOnTheScreen();
 });
 
+test('the list calls a past follow-up overdue', async () => {
+  const items = [{ ...card.items[0], at: '2020-01-10' }];
+  const followUp = { ...card, kind: 'followup', items, nextItemId: items[0].id };
+  await renderScreen(CardListScreen, { routes: { 'GET /cards': [followUp] } });
+
+  expect(await screen.findByText('Overdue: Invoices')).toBeOnTheScreen();
+});
+
 test('a tick shows at once, and is undone when it cannot be saved', async () => {
   let failRequest;
   await renderCard({

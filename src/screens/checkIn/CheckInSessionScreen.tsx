@@ -12,6 +12,7 @@ import {
   Card,
   Column,
   ListRow,
+  QueryScreen,
   QueryView,
   RowGroup,
   Screen,
@@ -22,12 +23,13 @@ import { useApiMutation } from '@/hooks/api/useApiMutation';
 import { useDateFormatter } from '@/hooks/app/useDateFormatter';
 import { useMembership } from '@/hooks/app/useMembership';
 import { useCheckInSessionQuery } from '@/hooks/checkIn/useCheckInQueries';
+import { useCorrectionForm } from '@/hooks/checkIn/useCorrectionForm';
 import type { ScreenProps } from '@/routes';
 import {
   decideCheckInCorrectionMutation,
   withdrawCheckInCorrectionMutation,
 } from '@/services/api/generated/@tanstack/react-query.gen';
-import type { CorrectionDetail } from '@/services/api/generated/types.gen';
+import type { CheckInSessionDetail, CorrectionDetail } from '@/services/api/generated/types.gen';
 import { askConfirmation } from '@/store/feedback';
 import { formatHours } from '@/utils/workHours';
 
@@ -61,11 +63,16 @@ const CorrectionCard = ({ correction, startAt }: CorrectionCardProps) => {
   );
 };
 
-export const CheckInSessionScreen = ({ route }: ScreenProps<'CheckInSession'>) => {
+interface LoadedSessionProps {
+  session: CheckInSessionDetail;
+  query: ReturnType<typeof useCheckInSessionQuery>;
+}
+
+const LoadedSession = ({ session, query }: LoadedSessionProps) => {
   const { t } = useTranslation('checkIn');
   const { formatDayAndTime } = useDateFormatter();
-  const path = { orgId: useMembership().orgId, sessionId: route.params.sessionId };
-  const query = useCheckInSessionQuery(path.sessionId);
+  const path = { orgId: useMembership().orgId, sessionId: session.id };
+  const correctionForm = useCorrectionForm(session);
   const decision = useApiMutation({
     ...decideCheckInCorrectionMutation(),
     onError: () => query.refetch(),
@@ -74,8 +81,8 @@ export const CheckInSessionScreen = ({ route }: ScreenProps<'CheckInSession'>) =
     ...withdrawCheckInCorrectionMutation(),
     onError: () => query.refetch(),
   });
-  const pendingCorrection =
-    query.data?.allowedActions.includes('decideCorrection') && query.data.correction;
+  const pendingCorrection = session.allowedActions.includes('decideCorrection') && session.correction;
+  const canRequest = session.allowedActions.includes('requestCorrection');
 
   const confirmWithdrawal = async () => {
     const isConfirmed = await askConfirmation({
@@ -94,14 +101,18 @@ export const CheckInSessionScreen = ({ route }: ScreenProps<'CheckInSession'>) =
     />
   );
 
+  const requestButton = canRequest && (
+    <Button fill label={t('correction.send')} isBusy={correctionForm.isPending} onPress={correctionForm.submitForm} />
+  );
+
   return (
     <Screen
       title={t('correction.title')}
-      footer={pendingCorrection && renderDecisionButtons(pendingCorrection)}
+      footer={pendingCorrection ? renderDecisionButtons(pendingCorrection) : requestButton}
     >
       <ScrollContent onRefresh={query.refetch}>
         <QueryView query={query}>
-          {session => (
+          {() => (
             <>
               <RowGroup>
                 <ListRow
@@ -131,13 +142,23 @@ export const CheckInSessionScreen = ({ route }: ScreenProps<'CheckInSession'>) =
                   onPress={confirmWithdrawal}
                 />
               )}
-              {session.allowedActions.includes('requestCorrection') && (
-                <CorrectionForm session={session} />
-              )}
+              {canRequest && <CorrectionForm control={correctionForm.control} />}
             </>
           )}
         </QueryView>
       </ScrollContent>
     </Screen>
+  );
+};
+
+export const CheckInSessionScreen = ({ route }: ScreenProps<'CheckInSession'>) => {
+  const { t } = useTranslation('checkIn');
+  const query = useCheckInSessionQuery(route.params.sessionId);
+
+  // The key resets the form's default end time when a cached session turns out to have ended.
+  return (
+    <QueryScreen query={query} title={t('correction.title')}>
+      {session => <LoadedSession key={`${session.id} ${session.endAt}`} session={session} query={query} />}
+    </QueryScreen>
   );
 };

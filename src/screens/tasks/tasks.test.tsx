@@ -69,7 +69,7 @@ test('the list marks a task whose assignee has left', async () => {
   const unassignedTask = { ...task, status: 'todo', needsAssignee: true };
   await renderScreen(TaskListScreen, { routes: { 'GET /tasks': buildPage([unassignedTask]) } });
 
-  expect(await screen.findByText('Reassign')).toBeOnTheScreen();
+  expect(await screen.findByText('Unassigned')).toBeOnTheScreen();
 });
 
 test('a task needs a title', async () => {
