@@ -1,15 +1,7 @@
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import {
-  Button,
-  Chip,
-  Field,
-  FormTextField,
-  Row,
-  Sheet,
-  WallClockInput,
-} from '@/components/ui';
+import { Button, Chip, Field, FormTextField, Row, Sheet, WallClockInput } from '@/components/ui';
 import { useWeekdays } from '@/hooks/cards/useWeekdays';
 import { useValidatedForm } from '@/hooks/forms/useValidatedForm';
 import type { CardItemSave, CardKind } from '@/services/api/generated/types.gen';
@@ -56,10 +48,15 @@ export const CardItemSheet = ({
       {kind === 'timetable' && (
         <Field label={t('weekday')}>
           <Row gap="sm" wrap>
-{weekdays.map(({ value, label }) => (
-<Chip key={value} label={label} isSelected={value === weekday.value} onPress={() => weekday.onChange(value)} />
-))}
-</Row>
+            {weekdays.map(({ value, label }) => (
+              <Chip
+                key={value}
+                label={label}
+                isSelected={value === weekday.value}
+                onPress={() => weekday.onChange(value)}
+              />
+            ))}
+          </Row>
         </Field>
       )}
       {kind !== 'checklist' && (

@@ -28,7 +28,13 @@ export const ConversationAvatar = ({ conversation, size }: ConversationAvatarPro
   return (
     <View>
       <Avatar person={partner} size={size} />
-      {isOnline && <View role="img" aria-label={t('online')} style={[styles.onlineDot, { right: dotInset, bottom: dotInset }]} />}
+      {isOnline && (
+        <View
+          role="img"
+          aria-label={t('online')}
+          style={[styles.onlineDot, { right: dotInset, bottom: dotInset }]}
+        />
+      )}
     </View>
   );
 };

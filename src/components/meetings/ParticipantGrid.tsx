@@ -60,12 +60,22 @@ interface ParticipantGridProps {
   controls: MeetingControls;
 }
 
-export const ParticipantGrid = ({ tiles, columnCount, isCompact, controls }: ParticipantGridProps) => (
+export const ParticipantGrid = ({
+  tiles,
+  columnCount,
+  isCompact,
+  controls,
+}: ParticipantGridProps) => (
   <Column fill gap="sm">
     {Array.from({ length: Math.ceil(tiles.length / columnCount) }, (_, rowIndex) => (
       <Row key={rowIndex} fill gap="sm" align="stretch">
         {tiles.slice(rowIndex * columnCount, (rowIndex + 1) * columnCount).map(participant => (
-          <ParticipantTile key={participant.userId} participant={participant} controls={controls} placeholder={isCompact ? <CompactAvatar participant={participant} /> : undefined} />
+          <ParticipantTile
+            key={participant.userId}
+            participant={participant}
+            controls={controls}
+            placeholder={isCompact ? <CompactAvatar participant={participant} /> : undefined}
+          />
         ))}
       </Row>
     ))}

@@ -24,11 +24,7 @@ const findAnswerError = (field: FormTemplateField, answer: Answers[string]) => {
     return isExpected && isSignatureBlank(strokes) && t('forms:errors.form_signature_blank');
   }
   const text = typeof answer === 'string' ? answer.trim() : '';
-  if (!text)
-    return (
-      required &&
-      t(type === 'text' || type === 'number' ? 'validation.required' : 'validation.choice')
-    );
+  if (!text) return required && t(type === 'choice' ? 'validation.choice' : 'validation.required');
   return type === 'number' && findNumberError(field, text);
 };
 

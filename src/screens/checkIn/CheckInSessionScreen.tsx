@@ -81,7 +81,8 @@ const LoadedSession = ({ session, query }: LoadedSessionProps) => {
     ...withdrawCheckInCorrectionMutation(),
     onError: () => query.refetch(),
   });
-  const pendingCorrection = session.allowedActions.includes('decideCorrection') && session.correction;
+  const pendingCorrection =
+    session.allowedActions.includes('decideCorrection') && session.correction;
   const canRequest = session.allowedActions.includes('requestCorrection');
 
   const confirmWithdrawal = async () => {
@@ -102,7 +103,12 @@ const LoadedSession = ({ session, query }: LoadedSessionProps) => {
   );
 
   const requestButton = canRequest && (
-    <Button fill label={t('correction.send')} isBusy={correctionForm.isPending} onPress={correctionForm.submitForm} />
+    <Button
+      fill
+      label={t('correction.send')}
+      isBusy={correctionForm.isPending}
+      onPress={correctionForm.submitForm}
+    />
   );
 
   return (
@@ -158,7 +164,9 @@ export const CheckInSessionScreen = ({ route }: ScreenProps<'CheckInSession'>) =
   // The key resets the form's default end time when a cached session turns out to have ended.
   return (
     <QueryScreen query={query} title={t('correction.title')}>
-      {session => <LoadedSession key={`${session.id} ${session.endAt}`} session={session} query={query} />}
+      {session => (
+        <LoadedSession key={`${session.id} ${session.endAt}`} session={session} query={query} />
+      )}
     </QueryScreen>
   );
 };
