@@ -36,6 +36,7 @@ test('states of a query', async ({ openApp, signInDemo, capture, text }) => {
   await capture(page, 'state-error');
   await page.unroute(classListUrl);
   await pressButton(page, text.common.retry);
+  await page.getByRole('button', { name: /^คณิตศาสตร์ 4/ }).waitFor();
   await page.context().setOffline(true);
   await capture(page, 'state-offline');
   await page.context().setOffline(false);

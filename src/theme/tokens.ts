@@ -67,7 +67,7 @@ export const fixedColors = {
   onGradient: '#ffffff',
   gradientOverlay: 'rgba(255, 255, 255, 0.16)',
   gradientOrnament: 'rgba(255, 255, 255, 0.09)',
-  scrim: 'rgba(15, 23, 42, 0.6)',
+  scrim: 'rgba(2, 6, 23, 0.6)',
   mediaBackground: '#000000',
   warningFill: '#eb9f1f',
   dangerFill: '#dc2626',

@@ -59,6 +59,8 @@ const useStyles = createStylesHook(palette => ({
     maxWidth: 380,
     maxHeight: '90%',
     padding: 20,
+    borderWidth: 1,
+    borderColor: palette.border,
     borderRadius: radii.sheet,
     backgroundColor: palette.surface,
   },

@@ -9,7 +9,7 @@ export const notifications: typeof english = {
   dueReminder: 'ครบกำหนดส่งเวลา {{time}} น.',
   empty: {
     title: 'ยังไม่มีการแจ้งเตือน',
-    message: 'งานใหม่ ความคืบหน้า และคำขอต่าง ๆ จะแสดงที่นี่',
+    message: 'งานใหม่ ความคืบหน้า และคำขอ จะแสดงที่นี่',
   },
   permission: {
     title: 'เครื่องนี้ปิดการแจ้งเตือนอยู่',

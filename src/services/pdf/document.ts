@@ -13,7 +13,7 @@ export interface PdfDocument {
 
 const BASE_CSS = `
   * { box-sizing: border-box; -webkit-print-color-adjust: exact; print-color-adjust: exact; }
-  body { margin: 0; font: 11pt/1.55 Sarabun, sans-serif; color: #111827; }
+  body { margin: 0; font: 11pt/1.55 Sarabun, sans-serif; color: #111827; background: #fff; }
   h1 { margin: 0; font-size: 15pt; }
   table { width: 100%; border-collapse: collapse; }
   thead { display: table-header-group; }
