@@ -67,7 +67,7 @@ test('a school imports its roster, hands out slips and moves to the next year', 
     await openLink(page, 'roster-import');
     const file = { name: 'roster.csv', mimeType: 'text/csv', buffer: Buffer.from(ROSTER) };
     await attachFile(page, 'Choose file', file);
-    await expect(findText(page, 'Line 6')).toBeVisible();
+    await expect(findText(page, /^Line 6 · /)).toBeVisible();
     await pressButton(page, 'Import 3 students');
     await pressButton(page, 'Go to homerooms');
   });
