@@ -126,7 +126,7 @@ test('opened documents open again after a restart with no connection', async ({ 
   await page.getByRole('heading').first().waitFor();
   await page.context().setOffline(true);
   await openLink(page, 'library');
-  await pressButton(page, 'Offline');
+  await pressButton(page, 'Saved');
 
   await pressButton(page, /^Leave/);
   await expect(findText(page, 'Ask a week ahead.')).toBeVisible();

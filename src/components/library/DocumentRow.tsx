@@ -59,7 +59,7 @@ export const DocumentRow = ({ document, isCategoryShown, onPress, action }: Docu
           {excerptParts.length > 0 && (
             <HighlightedText variant="secondary" color="text" parts={excerptParts} />
           )}
-          <Text variant="secondary" numberOfLines={1}>
+          <Text variant="secondary" numberOfLines={2}>
             {joinDetails(
               isCategoryShown ? document.category : t(`kinds.${kind}`),
               !!sizeBytes && formatFileSize(sizeBytes),

@@ -48,7 +48,9 @@ export const RatingPicker = <Value,>(props: RatingPickerProps<Value>) => {
 const useStyles = createStylesHook(palette => ({
   options: { flexDirection: 'row', gap: 6 },
   option: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: sizes.control,
     minHeight: sizes.touchTarget,
     paddingHorizontal: spacing.xs,
     justifyContent: 'center',

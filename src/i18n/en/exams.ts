@@ -53,7 +53,7 @@ export const exams = {
     saving: 'Saving…',
     unsentCount_one: '{{count}} answer not sent',
     unsentCount_other: '{{count}} answers not sent',
-    offline: 'You’re offline. Carry on: answers are kept here.',
+    offline: 'Offline. Carry on, answers are kept.',
     timeLeft: '{{time}} left',
     timeWarning_one: '{{count}} minute left',
     timeWarning_other: '{{count}} minutes left',

@@ -133,7 +133,7 @@ export const gradebook = {
     readyMessage_one: '{{count}} student’s report card will be updated.',
     readyMessage_other: '{{count}} students’ report cards will be updated.',
     upToDate: 'Report cards are up to date',
-    publishedAt: 'Last published {{time}}',
+    publishedAt: 'Last published: {{time}}',
     unsettled_one: '{{count}} student has unsettled scores',
     unsettled_other: '{{count}} students have unsettled scores',
     unsettledMessage: 'Enter a score, excuse the item, or give ร or มส.',

@@ -53,7 +53,7 @@ export const library = {
     addDocument: 'Upload a PDF or write an article.',
   },
   saved: {
-    open: 'Offline',
+    open: 'Saved',
     title: 'On this phone',
     subtitle: 'These open without a connection',
     remove: 'Remove {{name}} from this phone',

@@ -1,6 +1,7 @@
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 
 import { GradebookQueryScreen } from '@/components/gradebook/GradebookQueryScreen';
 import { ScoreImportPreviewList } from '@/components/gradebook/ScoreImportPreviewList';
@@ -13,6 +14,7 @@ import {
   SelectField,
   Tabs,
   TextField,
+  useScrollRef,
 } from '@/components/ui';
 import { useApiMutation } from '@/hooks/api/useApiMutation';
 import { useMembership } from '@/hooks/app/useMembership';
@@ -24,9 +26,23 @@ import type { ScreenProps } from '@/routes';
 import { saveGradebookScoresMutation } from '@/services/api/generated/@tanstack/react-query.gen';
 import type { Gradebook } from '@/services/api/generated/types.gen';
 import { showToast } from '@/store/feedback';
+import { spacing } from '@/theme';
 import { formatClassName } from '@/utils/classNames';
 
 const SOURCES = ['paste', 'file'] as const;
+
+/** Scrolls to its children when they appear, which a small screen would leave below the form. */
+const ScrollTarget = ({ children }: { children: ReactNode }) => {
+  const scrollRef = useScrollRef();
+  const scrollIntoView = ({ nativeEvent: { layout } }: LayoutChangeEvent) =>
+    scrollRef?.current?.scrollTo({ y: layout.y - spacing.gap });
+
+  return (
+    <View onLayout={scrollIntoView} style={styles.scrollTarget}>
+      {children}
+    </View>
+  );
+};
 
 type ScoreImportFormProps = ScreenProps<'ScoreImport'> & { gradebook: Gradebook };
 
@@ -136,7 +152,11 @@ const ScoreImportForm = ({ navigation, route, gradebook }: ScoreImportFormProps)
             </Field>
           )}
         </Card>
-        {preview && <ScoreImportPreviewList preview={preview} items={items} />}
+        {preview && (
+          <ScrollTarget>
+            <ScoreImportPreviewList preview={preview} items={items} />
+          </ScrollTarget>
+        )}
       </ScrollContent>
     </Screen>
   );
@@ -148,4 +168,7 @@ export const ScoreImportScreen = (props: ScreenProps<'ScoreImport'>) => (
   </GradebookQueryScreen>
 );
 
-const styles = StyleSheet.create({ pastedText: { maxHeight: 132 } });
+const styles = StyleSheet.create({
+  pastedText: { maxHeight: 132 },
+  scrollTarget: { gap: spacing.gap },
+});

@@ -58,12 +58,14 @@ export const ReportCards = ({ result, report, onPressQuestion }: ReportCardsProp
                 />
               ))}
             </Row>
-            <Text variant="secondary">
-              {joinDetails(
-                t('result.timeTaken', { minutes: Math.max(1, Math.round(elapsedMs / 60_000)) }),
-                classMean !== null && t('result.classMean', { score: classMean })
+            <Column gap="none">
+              <Text variant="secondary">
+                {t('result.timeTaken', { minutes: Math.max(1, Math.round(elapsedMs / 60_000)) })}
+              </Text>
+              {classMean !== null && (
+                <Text variant="secondary">{t('result.classMean', { score: classMean })}</Text>
               )}
-            </Text>
+            </Column>
           </Column>
         </Row>
       </Card>

@@ -56,8 +56,8 @@ export const ItemAnalysisTab = ({ exam }: { exam: ClassExamDetail }) => {
               {joinDetails(
                 answerIndex !== null &&
                   t('keyIs', { label: getChoiceLabel(labelStyle, answerIndex) }),
-                difficulty !== null && `p ${difficulty.toFixed(2)}`,
-                discrimination !== null && `r ${discrimination.toFixed(2)}`
+                difficulty !== null && `p\u00A0${difficulty.toFixed(2)}`,
+                discrimination !== null && `r\u00A0${discrimination.toFixed(2)}`
               )}
             </Text>
           </Column>

@@ -14,7 +14,7 @@ import type { ClassExamDetail, ExamTaker } from '@/services/api/generated/types.
 
 import { LateAnswersCard } from './LateAnswersCard';
 
-const EXTRA_MINUTE_STEPS = [5, 10, 15, 30];
+const EXTRA_MINUTE_STEPS = [5, 10, 30];
 
 interface TakerControlsProps {
   exam: ClassExamDetail;

@@ -56,20 +56,22 @@ export const TakersTab = ({ exam }: { exam: ClassExamDetail }) => {
   const header = (
     <Column>
       <Card>
-        <Row align="flex-start">
-          <Column fill gap="none">
-            <Text variant="strong">{windowText}</Text>
-            <Text variant="secondary">
-              {joinDetails(
-                t('questionCount', { count: exam.questionCount }),
-                t('minutes', { count: exam.durationMinutes }),
-                exam.gradePart && t(`common:gradeParts.${exam.gradePart}`)
-              )}
-            </Text>
-            <Text variant="secondary">{releaseText}</Text>
-          </Column>
-          <Badge tone={PHASE_TONES[exam.phase]} label={t(`schedule.phases.${exam.phase}`)} />
-        </Row>
+        <Column gap="none">
+          <Row align="flex-start">
+            <Column fill>
+              <Text variant="strong">{windowText}</Text>
+            </Column>
+            <Badge tone={PHASE_TONES[exam.phase]} label={t(`schedule.phases.${exam.phase}`)} />
+          </Row>
+          <Text variant="secondary">
+            {joinDetails(
+              t('questionCount', { count: exam.questionCount }),
+              t('minutes', { count: exam.durationMinutes }),
+              exam.gradePart && t(`common:gradeParts.${exam.gradePart}`)
+            )}
+          </Text>
+          <Text variant="secondary">{releaseText}</Text>
+        </Column>
         {takers.length > 0 && (
           <FigureRow
             figures={STATUS_FIGURES.map(({ status, tone }) => ({
