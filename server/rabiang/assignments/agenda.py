@@ -1,6 +1,7 @@
+from functools import cache
 from typing import Any
 
-from sqlalchemy import Select, func, null, select
+from sqlalchemy import Select, bindparam, func, null, select
 
 from rabiang.assignments.models import Assignment, Submission, SubmissionStatus
 from rabiang.assignments.status import IS_OUTSTANDING, STUDENT_DUE_AT, build_submission_join
@@ -8,6 +9,7 @@ from rabiang.classes.models import ClassMember, ClassRole, SchoolClass
 from rabiang.classes.roster import select_member_ids
 from rabiang.core.agenda import AgendaItem, AgendaKind, AgendaRoom, get_agenda_bounds
 from rabiang.core.unit_of_work import UnitOfWork
+from rabiang.organisations.bound_caller import BoundCaller, get_caller_parameters
 from rabiang.organisations.caller import Caller
 from rabiang.organisations.models import Role
 from rabiang.organisations.permissions import Permission
@@ -15,10 +17,10 @@ from rabiang.organisations.permissions import Permission
 MAX_GRADING_ITEM_COUNT = 3
 
 
-def select_own_assignments(caller: Caller, role: ClassRole) -> Select[*tuple[Any, ...]]:
-    """Posted assignments of the unarchived classes in which `caller` has `role`."""
+def select_own_assignments(role: ClassRole) -> Select[*tuple[Any, ...]]:
+    """Posted assignments of the unarchived classes in which the caller has `role`."""
     own_class_ids = select(ClassMember.class_id).where(
-        ClassMember.user_id == caller.user_id, ClassMember.role == role
+        ClassMember.user_id == BoundCaller.user_id, ClassMember.role == role
     )
     return (
         select(
@@ -31,7 +33,7 @@ def select_own_assignments(caller: Caller, role: ClassRole) -> Select[*tuple[Any
         )
         .join(SchoolClass, SchoolClass.id == Assignment.class_id)
         .where(
-            SchoolClass.org_id == caller.org_id,
+            SchoolClass.org_id == BoundCaller.org_id,
             SchoolClass.id.in_(own_class_ids),
             SchoolClass.archived_at.is_(None),
             Assignment.posted_at.is_not(None),
@@ -39,20 +41,22 @@ def select_own_assignments(caller: Caller, role: ClassRole) -> Select[*tuple[Any
     )
 
 
-def select_work_due_soon(uow: UnitOfWork, caller: Caller) -> Select[*tuple[Any, ...]]:
-    start, end = get_agenda_bounds(uow.now, caller.time_zone, includes_tomorrow=True)
+@cache
+def select_work_due_soon() -> Select[*tuple[Any, ...]]:
+    start, end = (bindparam(name, type_=STUDENT_DUE_AT.type) for name in ("start", "end"))
     return (
-        select_own_assignments(caller, ClassRole.STUDENT)
+        select_own_assignments(ClassRole.STUDENT)
         .add_columns(STUDENT_DUE_AT.label("at"), null().label("waiting_count"))
-        .outerjoin(Submission, build_submission_join(caller.user_id))
+        .outerjoin(Submission, build_submission_join(BoundCaller.user_id))
         .where(IS_OUTSTANDING, start <= STUDENT_DUE_AT, end > STUDENT_DUE_AT)
     )
 
 
-def select_work_to_grade(caller: Caller) -> Select[*tuple[Any, ...]]:
-    student_ids = select_member_ids(caller.org_id, Assignment.class_id, ClassRole.STUDENT)
+@cache
+def select_work_to_grade() -> Select[*tuple[Any, ...]]:
+    student_ids = select_member_ids(BoundCaller.org_id, Assignment.class_id, ClassRole.STUDENT)
     return (
-        select_own_assignments(caller, ClassRole.TEACHER)
+        select_own_assignments(ClassRole.TEACHER)
         .add_columns(Assignment.due_at.label("at"), func.count().label("waiting_count"))
         .join(Submission, Submission.assignment_id == Assignment.id)
         .where(
@@ -68,11 +72,13 @@ def select_work_to_grade(caller: Caller) -> Select[*tuple[Any, ...]]:
 async def list_agenda_items(uow: UnitOfWork, caller: Caller) -> list[AgendaItem]:
     """A student's outstanding work due by tomorrow, or a teacher's oldest ungraded work."""
     if caller.role is Role.STUDENT:
-        kind, statement = AgendaKind.ASSIGNMENT, select_work_due_soon(uow, caller)
+        kind, statement = AgendaKind.ASSIGNMENT, select_work_due_soon()
     elif caller.has_permission(Permission.TEACH):
-        kind, statement = AgendaKind.GRADING, select_work_to_grade(caller)
+        kind, statement = AgendaKind.GRADING, select_work_to_grade()
     else:
         return []
+    start, end = get_agenda_bounds(uow.now, caller.time_zone, includes_tomorrow=True)
+    parameters = {**get_caller_parameters(caller), "start": start, "end": end}
     return [
         AgendaItem(
             id=row.id,
@@ -85,5 +91,5 @@ async def list_agenda_items(uow: UnitOfWork, caller: Caller) -> list[AgendaItem]
             learning_area=row.learning_area,
             path=f"assignments/{row.id}",
         )
-        for row in await uow.session.execute(statement)
+        for row in await uow.session.execute(statement, parameters)
     ]
