@@ -159,20 +159,28 @@ async def get_managed_portal(uow: UnitOfWork, caller: Caller) -> ManagedPortal:
     sections = await list_sections(uow, caller)
     total = func.sum(PortalOpenCount.open_count)
     is_recent = PortalOpenCount.day > today - RECENT_OPEN_PERIOD
-    open_counts = (
+    is_managed = and_(PortalItem.org_id == caller.org_id, PortalItem.deleted_at.is_(None))
+    sums = (
         select(
-            func.coalesce(total, 0).label("open_count"),
-            func.coalesce(total.filter(is_recent), 0).label("recent_open_count"),
+            PortalOpenCount.item_id, total.label("total"), total.filter(is_recent).label("recent")
         )
-        .where(PortalOpenCount.item_id == PortalItem.id)
-        .lateral()
+        .join(PortalItem)
+        .where(is_managed)
+        .group_by(PortalOpenCount.item_id)
+        .cte()
+        .prefix_with("MATERIALIZED")
     )
     report_count = select(func.count()).where(BrokenLinkReport.item_id == PortalItem.id)
     rows = await fetch_item_fields(
         uow,
-        select(PortalItem.__table__, open_counts, report_count.label("report_count"))
-        .join_from(PortalItem, open_counts, true())
-        .where(PortalItem.org_id == caller.org_id, PortalItem.deleted_at.is_(None)),
+        select(
+            PortalItem.__table__,
+            func.coalesce(sums.c.total, 0).label("open_count"),
+            func.coalesce(sums.c.recent, 0).label("recent_open_count"),
+            report_count.label("report_count"),
+        )
+        .outerjoin_from(PortalItem, sums, sums.c.item_id == PortalItem.id)
+        .where(is_managed),
     )
     file_ids = (row[name] for row in rows for name in ("media_file_id", "image_file_id"))
     files = await load_file_refs(uow, caller, filter(None, file_ids))
