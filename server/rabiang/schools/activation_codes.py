@@ -4,7 +4,7 @@ from datetime import timedelta
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import select, update
+from sqlalchemy import ARRAY, Uuid, any_, literal, select, update
 from sqlalchemy.dialects.postgresql import insert
 
 from rabiang.accounts.models import LoginSession, User
@@ -49,10 +49,13 @@ async def get_school_code(uow: UnitOfWork, org_id: UUID) -> str:
 
 
 async def cancel_activation_codes(uow: UnitOfWork, student_ids: Sequence[UUID]) -> None:
+    # One array, because `IN` would take a parameter for each student.
+    is_listed = ActivationCode.student_id == any_(literal(list(student_ids), ARRAY(Uuid)))
     await uow.session.execute(
         update(ActivationCode)
-        .where(ActivationCode.student_id.in_(student_ids), ActivationCode.code_hash.is_not(None))
+        .where(is_listed, ActivationCode.code_hash.is_not(None))
         .values(code_hash=None)
+        .execution_options(synchronize_session=False)
     )
 
 
