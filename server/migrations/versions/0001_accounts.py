@@ -84,6 +84,20 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_socket_connections_user_id"), "socket_connections", ["user_id"], unique=False
     )
+    op.create_index(
+        op.f("ix_users_search_name"),
+        "users",
+        ["search_name"],
+        postgresql_using="gin",
+        postgresql_ops={"search_name": "gin_trgm_ops"},
+    )
+    op.create_index(
+        op.f("ix_users_email"),
+        "users",
+        ["email"],
+        postgresql_using="gin",
+        postgresql_ops={"email": "gin_trgm_ops"},
+    )
 
 
 def downgrade() -> None:

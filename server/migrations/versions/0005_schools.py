@@ -135,6 +135,13 @@ def upgrade() -> None:
         ),
     )
     op.create_index(op.f("ix_enrolments_homeroom_id"), "enrolments", ["homeroom_id"], unique=False)
+    op.create_index(
+        op.f("ix_student_records_student_code"),
+        "student_records",
+        ["student_code"],
+        postgresql_using="gin",
+        postgresql_ops={"student_code": "gin_trgm_ops"},
+    )
 
 
 def downgrade() -> None:

@@ -133,6 +133,16 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_task_events")),
     )
     op.create_index(op.f("ix_task_events_task_id"), "task_events", ["task_id"], unique=False)
+    op.create_index(
+        "ix_tasks_approver_order", "tasks", ["creator_id", "org_id", "status", "updated_at", "id"]
+    )
+    op.create_index(
+        op.f("ix_tasks_search_title"),
+        "tasks",
+        ["search_title"],
+        postgresql_using="gin",
+        postgresql_ops={"search_title": "gin_trgm_ops"},
+    )
 
 
 def downgrade() -> None:

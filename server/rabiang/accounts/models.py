@@ -6,6 +6,7 @@ from sqlalchemy import ForeignKey, Index
 from sqlalchemy.orm import Mapped, mapped_column
 
 from rabiang.core.database import Base, PrimaryKey, ThaiSortedText
+from rabiang.core.search import build_trigram_index
 from rabiang.core.text import fold_for_search, remove_name_prefix
 
 
@@ -25,7 +26,11 @@ def build_name_columns(display_name: str) -> dict[str, str]:
 
 class User(Base):
     __tablename__ = "users"
-    __table_args__ = (Index(None, "sort_name", "id"),)
+    __table_args__ = (
+        Index(None, "sort_name", "id"),
+        build_trigram_index("search_name"),
+        build_trigram_index("email"),
+    )
 
     id: Mapped[PrimaryKey]
     # Lower case. Null for a login that a school issued.

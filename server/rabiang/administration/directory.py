@@ -2,7 +2,7 @@ from functools import cache
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Text, Uuid, bindparam, func, or_, select
+from sqlalchemy import Uuid, bindparam, func, select
 
 from rabiang.accounts.models import User
 from rabiang.administration.memberships import ASSIGNABLE_ROLES
@@ -13,8 +13,8 @@ from rabiang.administration.schemas import (
     DirectoryEntry,
     DirectoryQuery,
 )
-from rabiang.core.pagination import Page, PagedStatement
-from rabiang.core.text import fold_for_search
+from rabiang.core.pagination import Page, PagedStatement, SortKey
+from rabiang.core.search import build_pattern_filter, build_search_pages, prepare_search
 from rabiang.core.unit_of_work import UnitOfWork
 from rabiang.organisations.caller import Caller
 from rabiang.organisations.models import Membership, Role
@@ -38,29 +38,36 @@ def build_directory_entry(caller: Caller, row: Any) -> DirectoryEntry:
 
 
 @cache
-def build_directory_list(role: Role | None, has_search: bool, has_homeroom: bool) -> PagedStatement:
+def build_directory_list(
+    role: Role | None, has_search: bool, has_homeroom: bool, has_cursor: bool
+) -> PagedStatement:
     """One homeroom is in roll-number order, and any other list in name order."""
     statement = select_member_records(bindparam("org_id", type_=Uuid))
-    if has_search:
-        search = bindparam("search", type_=Text)
-        columns: list[Any] = [User.search_name, User.email, StudentRecord.student_code]
-        statement = statement.where(or_(*(func.strpos(column, search) > 0 for column in columns)))
+    sort_key: SortKey = [User.sort_name, User.id]
     if role:
         statement = statement.where(Membership.role == role)
     if has_homeroom:
         statement = statement.where(Enrolment.homeroom_id == bindparam("homeroom_id"))
-        return PagedStatement(statement, [func.coalesce(Enrolment.roll_number, 0), User.id])
-    return PagedStatement(statement, [User.sort_name, User.id])
+        sort_key = [func.coalesce(Enrolment.roll_number, 0), User.id]
+    if has_search:
+        matches = [
+            build_pattern_filter(User.search_name) | build_pattern_filter(User.email),
+            build_pattern_filter(StudentRecord.student_code),
+        ]
+        return build_search_pages(statement, sort_key, matches, has_cursor)
+    return PagedStatement(statement, sort_key)
 
 
 async def list_directory(
     uow: UnitOfWork, caller: Caller, query: DirectoryQuery
 ) -> Page[DirectoryEntry]:
     caller.require_permission(Permission.MANAGE_ORGANISATION)
-    search = fold_for_search(query.search)
-    statement = build_directory_list(query.role, bool(search), bool(query.homeroom_id))
+    search = await prepare_search(uow.session, query.search)
+    statement = build_directory_list(
+        query.role, bool(search), bool(query.homeroom_id), bool(query.cursor)
+    )
     rows, next_cursor = await statement.fetch_page(
-        uow.session, query, org_id=caller.org_id, search=search, homeroom_id=query.homeroom_id
+        uow.session, query, org_id=caller.org_id, homeroom_id=query.homeroom_id, **search
     )
     return Page(items=[build_directory_entry(caller, row) for row in rows], next_cursor=next_cursor)
 

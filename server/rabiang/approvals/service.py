@@ -56,7 +56,7 @@ def select_page_candidates(source: AnySelect, has_cursor: bool) -> AnySelect:
     """One page of `source`, bound by the same cursor and limit as the page that contains it."""
     rows = source.subquery()
     paged = PagedStatement(select(rows), [rows.c.requested_at, rows.c.id])
-    page = (paged.later_page if has_cursor else paged.first_page).subquery()
+    page = paged.get_statement(has_cursor).subquery()
     return select(*(page.c[column.name] for column in rows.c))
 
 

@@ -101,7 +101,7 @@ def build_tracking_pages(tracking_filter: TrackingFilter, has_cursor: bool) -> P
     if tracking_filter is not TrackingFilter.ALL:
         roll = join_submissions(roll, User.id).where(CONDITIONS[tracking_filter])
     roll_pages = PagedStatement(roll, ROLL_ORDER)
-    page = (roll_pages.later_page if has_cursor else roll_pages.first_page).subquery()
+    page = roll_pages.get_statement(has_cursor).subquery()
     students = select(*(page.c[column.name] for column in SELECT_ROLL.selected_columns))
     return PagedStatement(
         join_submissions(students.select_from(page), page.c.person_id).add_columns(

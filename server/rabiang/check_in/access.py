@@ -78,7 +78,8 @@ def build_decidable_correction_filter(caller: AnyCaller) -> ColumnElement[bool]:
     conditions = [
         Correction.org_id == caller.org_id,
         Correction.status == CorrectionStatus.PENDING,
-        build_supervised_filter(caller, Correction.user_id),
+        # `IS true` makes PostgreSQL hash the supervised ids, instead of looping over them.
+        build_supervised_filter(caller, Correction.user_id).is_(True),
     ]
     if not caller.has_permission(Permission.MANAGE_ORGANISATION):
         conditions.append(Correction.user_id != caller.user_id)

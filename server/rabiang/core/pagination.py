@@ -68,6 +68,9 @@ class PagedStatement:
         boundary = tuple_(*(bindparam(label.name, type_=label.type) for label in self.labels))
         return self.first_page.where(key < boundary if self.descending else key > boundary)
 
+    def get_statement(self, has_cursor: bool) -> AnySelect:
+        return self.later_page if has_cursor else self.first_page
+
     async def fetch_page(
         self, session: AsyncSession, query: PageQuery, **parameters: object
     ) -> tuple[Sequence[AnyRow], str | None]:
@@ -75,7 +78,7 @@ class PagedStatement:
         if query.cursor:
             values = decode_cursor(query.cursor, [label.type.python_type for label in self.labels])
             parameters.update(zip((label.name for label in self.labels), values, strict=True))
-        statement = self.later_page if query.cursor else self.first_page
+        statement = self.get_statement(bool(query.cursor))
         rows = (
             await session.execute(statement, {**parameters, "row_limit": query.limit + 1})
         ).all()

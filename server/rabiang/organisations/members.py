@@ -6,8 +6,8 @@ from sqlalchemy import select, update
 from rabiang.accounts.models import SocketConnection, User
 from rabiang.accounts.sessions import disconnect_sockets
 from rabiang.core.events import get_user_room
-from rabiang.core.pagination import Page, fetch_page
-from rabiang.core.text import build_search_filter
+from rabiang.core.pagination import Page, PagedStatement
+from rabiang.core.search import build_pattern_filter, prepare_search
 from rabiang.core.unit_of_work import UnitOfWork
 from rabiang.organisations.caller import Caller
 from rabiang.organisations.models import Membership, MembershipStatus
@@ -24,11 +24,12 @@ async def list_members(
         .join(Membership, Membership.user_id == User.id)
         .where(Membership.org_id == caller.org_id, Membership.status == status)
     )
-    if query.search:
-        statement = statement.where(build_search_filter(User.search_name, query.search))
+    if search := await prepare_search(uow.session, query.search):
+        statement = statement.where(build_pattern_filter(User.search_name))
     if query.roles:
         statement = statement.where(Membership.role.in_(query.roles))
-    rows, next_cursor = await fetch_page(uow.session, statement, query, [User.sort_name, User.id])
+    pages = PagedStatement(statement, [User.sort_name, User.id])
+    rows, next_cursor = await pages.fetch_page(uow.session, query, **search)
     members = [Member(**dict(build_person(caller, row)), role=row.role) for row in rows]
     return Page(items=members, next_cursor=next_cursor)
 

@@ -7,6 +7,7 @@ from sqlalchemy.orm import Mapped, mapped_column
 from rabiang.accounts.models import User
 from rabiang.core.curriculum import Level
 from rabiang.core.database import Base, PrimaryKey
+from rabiang.core.search import build_trigram_index
 from rabiang.organisations.models import Organisation
 
 
@@ -56,7 +57,10 @@ class StudentRecord(Base):
     """The school's own ID for a student. It is text, so that leading zeros stay."""
 
     __tablename__ = "student_records"
-    __table_args__ = (UniqueConstraint("org_id", "student_code"),)
+    __table_args__ = (
+        UniqueConstraint("org_id", "student_code"),
+        build_trigram_index("student_code"),
+    )
 
     org_id: Mapped[UUID] = mapped_column(ForeignKey(Organisation.id), primary_key=True)
     student_id: Mapped[UUID] = mapped_column(ForeignKey(User.id), primary_key=True)

@@ -17,6 +17,7 @@ from sqlalchemy.orm import Mapped, mapped_column
 from rabiang.accounts.models import User
 from rabiang.core.change_tracking import ChangeTracked, build_change_indexes
 from rabiang.core.database import Base, PrimaryKey
+from rabiang.core.search import build_trigram_index
 from rabiang.organisations.models import Organisation
 
 
@@ -72,6 +73,8 @@ class Task(ChangeTracked, Base):
         Index("ix_tasks_assignee_order", "org_id", "assignee_id", *SORT_COLUMN_NAMES),
         Index("ix_tasks_creator_order", "org_id", "creator_id", *SORT_COLUMN_NAMES),
         Index(None, "org_id", "status", "updated_at", "id"),
+        Index("ix_tasks_approver_order", "creator_id", "org_id", "status", "updated_at", "id"),
+        build_trigram_index("search_title"),
         Index("ix_tasks_remind_at", "remind_at", postgresql_where=text("remind_at IS NOT NULL")),
         *build_change_indexes(__tablename__),
     )

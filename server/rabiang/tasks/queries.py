@@ -2,11 +2,11 @@ from datetime import datetime
 from functools import cache
 from uuid import UUID
 
-from sqlalchemy import bindparam, func, select
+from sqlalchemy import select
 
 from rabiang.accounts.models import User
 from rabiang.core.pagination import AnyRow, Page, PagedStatement
-from rabiang.core.text import fold_for_search
+from rabiang.core.search import build_pattern_filter, build_search_pages, prepare_search
 from rabiang.core.unit_of_work import UnitOfWork
 from rabiang.files.service import load_file_refs, pick_file_refs
 from rabiang.organisations.bound_caller import BoundCaller, get_caller_parameters
@@ -66,6 +66,7 @@ def build_task_list(
     status: TaskStatus | None,
     priority: TaskPriority | None,
     has_search: bool,
+    has_cursor: bool,
 ) -> PagedStatement:
     statement = (
         select(*SUMMARY_COLUMNS, *PERSON_COLUMNS)
@@ -81,21 +82,23 @@ def build_task_list(
     if priority:
         statement = statement.where(Task.priority == priority)
     if has_search:
-        search = bindparam("search", type_=Task.search_title.type)
-        statement = statement.where(
-            (func.strpos(Task.search_title, search) > 0)
-            | (func.strpos(User.search_name, search) > 0)
-        )
+        matches = [build_pattern_filter(Task.search_title), build_pattern_filter(User.search_name)]
+        return build_search_pages(statement, SORT_KEY, matches, has_cursor)
     return PagedStatement(statement, SORT_KEY)
 
 
 async def list_tasks(uow: UnitOfWork, caller: Caller, query: TaskQuery) -> Page[TaskSummary]:
-    search = fold_for_search(query.search)
+    search = await prepare_search(uow.session, query.search)
     statement = build_task_list(
-        BoundCaller.for_role_of(caller), query.scope, query.status, query.priority, bool(search)
+        BoundCaller.for_role_of(caller),
+        query.scope,
+        query.status,
+        query.priority,
+        bool(search),
+        bool(query.cursor),
     )
     rows, next_cursor = await statement.fetch_page(
-        uow.session, query, search=search, **get_caller_parameters(caller)
+        uow.session, query, **search, **get_caller_parameters(caller)
     )
     summaries = [build_task_summary(uow, row, build_person(caller, row)) for row in rows]
     return Page(items=summaries, next_cursor=next_cursor)

@@ -1,5 +1,7 @@
 import asyncio
 
+import pytest
+
 from rabiang.organisations.models import Role
 from tests.support.schools import (
     build_student,
@@ -31,6 +33,13 @@ async def test_search_finds_a_thai_substring(school, admin):
     await school.add_member(Role.TEACHER, "น้ำฝน แก้วใส")
 
     assert await list_names(admin, search="เเก้ว") == ["น้ำฝน แก้วใส"]
+
+
+@pytest.mark.parametrize("search", ["48213", "82", "ฮ"])
+async def test_search_finds_a_student_by_id_or_name(admin, search):
+    await import_students(admin, build_student("48213", firstName="ฮาน่า"), build_student("555"))
+
+    assert await list_names(admin, search=search, role="student") == ["ด.ช.ฮาน่า ใจดี"]
 
 
 async def test_homeroom_filter(admin):

@@ -133,6 +133,40 @@ async def test_search_finds_the_tasks_of_an_assignee_by_name(company, manager, m
     assert await list_titles(manager, scope="all", search="ปวีณา") == ["hers"]
 
 
+@pytest.mark.parametrize("search", ["ป", "ป่", "ป่า", "่าไ", "าไม้ 5", "5%", "_", "\\"])
+async def test_search_matches_any_substring(manager, member, search):
+    title = "ป่าไม้ 5% a_b\\c"
+    await create_task(manager, member, title=title)
+    await create_task(manager, member, title="ราคา 50")
+
+    assert await list_titles(manager, scope="all", search=search) == [title]
+
+
+async def test_search_pages_merge_title_and_name_matches(company, manager, member):
+    assignee = await company.add_member(Role.MEMBER, "ปวีณา")
+    for day, title, person in [
+        (12, "ปวีณา 1", member),
+        (13, "2", assignee),
+        (14, "ปวีณา 3", assignee),
+    ]:
+        await create_task(manager, person, title=title, dueAt=f"2027-01-{day}T12:00:00Z")
+    titles, params = [], {"scope": "all", "search": "ปวีณา", "limit": 1}
+
+    while params.get("cursor", True):
+        page = (await manager.get("/tasks", params=params)).json()
+        titles += [task["title"] for task in page["items"]]
+        params["cursor"] = page["nextCursor"]
+
+    assert titles == ["ปวีณา 1", "2", "ปวีณา 3"]
+
+
+async def test_search_page_starts_with_the_soonest_match(manager, member):
+    for day in (15, 13, 16, 12, 14):
+        await create_task(manager, member, title=f"report {day}", dueAt=f"2027-01-{day}T12:00:00Z")
+
+    assert await list_titles(manager, scope="all", search="report", limit=1) == ["report 12"]
+
+
 async def test_search_follows_a_changed_title(manager, member):
     task = await create_task(manager, member)
 
