@@ -2,12 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { Button, FormTextField, Text, Touchable } from '@/components/ui';
+import { Button, FieldAction, FormTextField } from '@/components/ui';
 import { useStartSession } from '@/hooks/accounts/useStartSession';
 import { useValidatedForm } from '@/hooks/forms/useValidatedForm';
 import { signIn } from '@/services/api/generated/sdk.gen';
 import { zLoginRequest } from '@/services/api/generated/zod.gen';
-import { spacing } from '@/theme';
 import { fromTrimmedText } from '@/utils/validation';
 
 import { EMAIL_INPUT_PROPS, NEXT_KEY_PROPS, PASSWORD_INPUT_PROPS } from './inputProps';
@@ -26,14 +25,10 @@ export const EmailSignInForm = () => {
   const submitForm = form.handleSubmit(values => session.mutate(values));
 
   const forgotPasswordLink = (
-    <Touchable
-      hitSlop={spacing.gap}
+    <FieldAction
+      label={t('signIn.forgotPassword')}
       onPress={() => navigation.navigate('ForgotPassword', { email: form.getValues('email') })}
-    >
-      <Text variant="label" color="primary">
-        {t('signIn.forgotPassword')}
-      </Text>
-    </Touchable>
+    />
   );
 
   return (

@@ -1,6 +1,5 @@
 import Calendar from 'lucide-react-native/icons/calendar';
 import Clock from 'lucide-react-native/icons/clock';
-import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -9,8 +8,9 @@ import { StyleSheet, View } from 'react-native';
 import { useDateFormatter } from '@/hooks/app/useDateFormatter';
 import { useAdapters } from '@/hooks/app/useServices';
 
-import { Button, IconButton } from './Button';
+import { Button } from './Button';
 import { Field, type FieldProps } from './Field';
+import { FieldAction } from './FieldAction';
 import { PickerButton } from './SelectField';
 import { Sheet } from './Sheet';
 import { Row } from './Stack';
@@ -92,8 +92,12 @@ export const DateTimeField = (props: DateTimeFieldProps) => {
   const date = value && toCalendarDate(value);
   const time = value && formatTime(value);
 
+  const clearAction = isClearable && !!value && (
+    <FieldAction label={t('clear')} onPress={() => onChange(null)} />
+  );
+
   return (
-    <Field {...fieldProps}>
+    <Field {...fieldProps} labelAction={clearAction}>
       <Row gap="sm">
         <View style={styles.date}>
           <WallClockInput
@@ -114,14 +118,6 @@ export const DateTimeField = (props: DateTimeFieldProps) => {
             onChange={newTime => onChange(toInstant(date ?? toCalendarDate(Date.now()), newTime))}
           />
         </View>
-        {isClearable && !!value && (
-          <IconButton
-            icon={X}
-            label={t('clear')}
-            color="mutedText"
-            onPress={() => onChange(null)}
-          />
-        )}
       </Row>
     </Field>
   );

@@ -23,7 +23,9 @@ export const Field = (props: FieldProps & { children: ReactNode }) => {
     <Column gap="xs">
       {!isLabelHidden && (
         <Row justify="space-between">
-          <Text variant="label">{label}</Text>
+          <Column fill>
+            <Text variant="label">{label}</Text>
+          </Column>
           {labelAction}
         </Row>
       )}

@@ -9,6 +9,7 @@ export * from './ConfirmationHost';
 export * from './DateTimeField';
 export * from './EmptyState';
 export * from './Field';
+export * from './FieldAction';
 export * from './FixedColumnGrid';
 export * from './Gradient';
 export * from './Icon';
