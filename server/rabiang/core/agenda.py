@@ -14,6 +14,7 @@ class AgendaKind(StrEnum):
     ASSIGNMENT = "assignment"
     GRADING = "grading"
     EXAM = "exam"
+    CLOSING_EXAM = "closingExam"
     LESSON = "lesson"
     LIVE_MEETING = "liveMeeting"
     MEETING = "meeting"

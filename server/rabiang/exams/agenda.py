@@ -37,16 +37,19 @@ async def list_agenda_items(uow: UnitOfWork, caller: Caller) -> list[AgendaItem]
             ~build_finished_filter(caller.user_id),
         )
     )
-    return [
-        AgendaItem(
-            id=row.id,
-            kind=AgendaKind.EXAM,
-            title=row.title,
-            context=row.name,
-            room=None if is_student else AgendaRoom.model_validate(row),
-            at=row.opens_at if row.opens_at >= start else row.closes_at,
-            learning_area=row.learning_area,
-            path=f"class-exams/{row.id}",
+    items = []
+    for row in rows:
+        is_closing = row.opens_at <= uow.now and row.closes_at is not None
+        items.append(
+            AgendaItem(
+                id=row.id,
+                kind=AgendaKind.CLOSING_EXAM if is_closing else AgendaKind.EXAM,
+                title=row.title,
+                context=row.name,
+                room=None if is_student else AgendaRoom.model_validate(row),
+                at=row.closes_at if is_closing else row.opens_at,
+                learning_area=row.learning_area,
+                path=f"class-exams/{row.id}",
+            )
         )
-        for row in rows
-    ]
+    return items

@@ -23,6 +23,7 @@ const KIND_STYLES: Record<AgendaKind, { icon: IconSource; tone: Tone }> = {
   assignment: { icon: PencilLine, tone: 'amber' },
   grading: { icon: ClipboardCheck, tone: 'amber' },
   exam: { icon: Timer, tone: 'blue' },
+  closingExam: { icon: Timer, tone: 'amber' },
   lesson: { icon: CirclePlay, tone: 'cyan' },
   liveMeeting: { icon: Video, tone: 'red' },
   meeting: { icon: Video, tone: 'indigo' },

@@ -15,6 +15,7 @@ export const home = {
   agenda: {
     assignment: 'Due {{time}}',
     exam: '{{time}}',
+    closingExam: 'Closes {{time}}',
     lesson: 'Due {{time}}',
     liveMeeting: 'Join now',
     meeting: '{{time}}',

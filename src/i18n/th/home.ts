@@ -11,12 +11,13 @@ export const home: typeof english = {
   waitingJoiners_other: 'มี {{count}} คนรอเข้าร่วม',
   approvalsWaiting: 'รอคุณพิจารณา',
   emptyAgenda: {
-    title: 'วันนี้ไม่มีงานค้าง',
+    title: 'วันนี้ไม่มีงานครบกำหนด',
     message: 'งานและนัดหมายใหม่จะแสดงที่นี่',
   },
   agenda: {
     assignment: 'ส่ง {{time}}',
     exam: '{{time}}',
+    closingExam: 'ปิด {{time}}',
     lesson: 'ภายใน {{time}}',
     liveMeeting: 'เข้าร่วม',
     meeting: '{{time}}',

@@ -51,3 +51,10 @@ test('a waiting joiner asks the server for nothing', async () => {
 
   expect(calls).toEqual([]);
 });
+
+test('an open exam says that its time is the closing time', async () => {
+  const agenda = [{ ...home.agenda[0], kind: 'closingExam' }];
+  await renderScreen(HomeScreen, { routes: { 'GET /home': { ...home, agenda } } });
+
+  expect(await screen.findByText(/^Closes /)).toBeOnTheScreen();
+});
