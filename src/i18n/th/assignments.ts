@@ -119,7 +119,7 @@ export const assignments: typeof english = {
     paperHint: 'หากนักเรียนส่งเป็นกระดาษ ให้คะแนนได้เลย',
     return: 'ส่งกลับไปแก้',
     saveAndNext: 'บันทึกและถัดไป',
-    finished: 'บันทึกแล้ว ครบทุกคนในคิว',
+    finished: 'บันทึกแล้ว คนนี้เป็นคนสุดท้ายในรายการ',
     empty: 'ไม่มีงานรอตรวจ',
     clear: 'ล้างคะแนน',
     excuse: 'ยกเว้นงานนี้',

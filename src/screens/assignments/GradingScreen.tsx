@@ -32,6 +32,7 @@ import type {
   AssignmentDetail,
   StudentSubmission,
   TrackingFilter,
+  WorkStatus,
 } from '@/services/api/generated/types.gen';
 
 interface GradingSessionProps {
@@ -40,6 +41,8 @@ interface GradingSessionProps {
   queuedIds: string[];
   firstStudentId: string;
 }
+
+const RETURNABLE_STATUSES: WorkStatus[] = ['submitted', 'graded', 'returned'];
 
 const listFiles = (submission: StudentSubmission | undefined) =>
   (submission && getCurrentVersion(submission)?.files) ?? [];
@@ -103,7 +106,7 @@ const GradingSession = ({ assignment, filter, queuedIds, firstStudentId }: Gradi
               <Button
                 variant="secondary"
                 label={t('grading.return')}
-                isDisabled={!submission}
+                isDisabled={!submission || !RETURNABLE_STATUSES.includes(submission.status)}
                 isBusy={editor.isReturning}
                 onPress={editor.returnWork}
               />

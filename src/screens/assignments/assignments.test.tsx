@@ -110,6 +110,19 @@ test('grading opens on the submission that came with the queue', async () => {
   expect(calls.map(call => call.route)).not.toContain(route);
 });
 
+test.each(['assigned', 'missing', 'excused'])('%s work cannot be returned', async status => {
+  await renderAsTeacher(GradingScreen, {
+    'GET /assignments/:id/queue': {
+      ...gradingQueue,
+      firstSubmission: { ...emptySubmission, status },
+    },
+  });
+
+  await screen.findByText(classStudent.displayName);
+
+  expect(screen.getByRole('button', { name: 'Return' })).toBeDisabled();
+});
+
 test('a refused score keeps the comment', async () => {
   await renderAsTeacher(GradingScreen, {
     'GET /assignments/:id/queue': gradingQueue,
