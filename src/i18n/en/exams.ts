@@ -33,6 +33,8 @@ export const exams = {
   intro: {
     start: 'Start exam',
     notOpen: 'Not open yet',
+    missedTitle: 'You missed this exam',
+    missedMessage: 'Ask your teacher if you can still take it',
     startAgain: 'Try again',
     resume: 'Continue exam',
     history: 'Your attempts',

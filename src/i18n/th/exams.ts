@@ -35,6 +35,8 @@ export const exams: typeof english = {
   intro: {
     start: 'เริ่มทำข้อสอบ',
     notOpen: 'ยังไม่ถึงเวลาสอบ',
+    missedTitle: 'คุณไม่ได้เข้าสอบ',
+    missedMessage: 'หากต้องการสอบย้อนหลัง โปรดแจ้งครูผู้สอน',
     startAgain: 'ทำอีกครั้ง',
     resume: 'ทำต่อ',
     history: 'ประวัติการสอบ',

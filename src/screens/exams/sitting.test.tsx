@@ -84,6 +84,16 @@ describe('sitting', () => {
     expect(await screen.findByRole('button', { name: 'Not open yet' })).toBeDisabled();
   });
 
+  test('a missed exam refers the student to the teacher', async () => {
+    const exam = { ...classExam, phase: 'closed', allowedActions: [] };
+    await renderScreen(ClassExamScreen, {
+      params: examParams,
+      routes: { 'GET /class-exams/:id': exam },
+    });
+
+    expect(await screen.findByText('Ask your teacher if you can still take it')).toBeOnTheScreen();
+  });
+
   test('a past exam shows the best of its attempts', async () => {
     const { startedAt, finishedAt } = examResult;
     const ownAttempts = [40, 90].map(score => ({

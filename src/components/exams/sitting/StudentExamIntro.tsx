@@ -1,8 +1,10 @@
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import CalendarX from 'lucide-react-native/icons/calendar-x';
 import Repeat from 'lucide-react-native/icons/repeat';
 import { useTranslation } from 'react-i18next';
 
 import {
+  Banner,
   Button,
   Card,
   IconTile,
@@ -35,6 +37,7 @@ export const StudentExamIntro = ({ exam, onRefresh }: StudentExamIntroProps) => 
   const canOpen = canResume || exam.allowedActions.includes('start');
   const isUpcoming = exam.phase === 'scheduled';
   const usedCount = exam.ownAttempts.length;
+  const isMissed = exam.phase === 'closed' && usedCount === 0 && !canOpen;
 
   const getActionLabel = () => {
     if (canResume) return t('intro.resume');
@@ -59,6 +62,14 @@ export const StudentExamIntro = ({ exam, onRefresh }: StudentExamIntroProps) => 
     >
       <ScrollContent onRefresh={onRefresh}>
         <ExamCover exam={exam} subtitle={joinDetails(formatClassName(exam), exam.unit)} />
+        {isMissed && (
+          <Banner
+            tone="amber"
+            icon={CalendarX}
+            title={t('intro.missedTitle')}
+            message={t('intro.missedMessage')}
+          />
+        )}
         {!!exam.instructions && (
           <Card>
             <Text variant="strong">{t('form.instructions')}</Text>
