@@ -8,6 +8,8 @@ from rabiang.forms.errors import FormErrorCode
 from rabiang.forms.schemas import FormFieldType, FormTemplateField
 
 DECIMAL_NUMBER = re.compile(r"-?(\d+|\d{1,3}(,\d{3})+)?(\.\d+)?(?<=\d)", re.ASCII)
+# An approver can misread ".5" as 5.
+BARE_DECIMAL_POINT = re.compile(r"(?<!\d)\.")
 MIN_YEAR = 1900
 # Rejects a Buddhist year that was sent as a Gregorian one.
 MAX_YEAR = 2200
@@ -39,7 +41,7 @@ def normalise_number(field: FormTemplateField, text: str) -> str:
         raise build_answer_error(field, FormErrorCode.FORM_NUMBER_INVALID)
     number_text = digits.replace(",", "")
     require_within_limits(field, float(number_text))
-    return number_text
+    return BARE_DECIMAL_POINT.sub("0.", number_text)
 
 
 def normalise_date(field: FormTemplateField, text: str) -> str:

@@ -55,6 +55,14 @@ async def test_list_previews_the_first_three_answers(manager, member):
     assert values == ["Sick", "2027-01-12", "2"]
 
 
+async def test_fraction_is_stored_with_a_leading_zero(manager, member):
+    form = await create_form(manager, "number")
+
+    response = (await submit_form(member, form, ".5")).json()
+
+    assert list(response["values"].values()) == ["0.5"]
+
+
 async def test_thai_digits_are_read(manager, member):
     form = await create_form(manager, "number")
 
