@@ -6,6 +6,7 @@ from sqlalchemy import ColumnElement, SQLColumnExpression
 THAI_DIGITS = str.maketrans("๐๑๒๓๔๕๖๗๘๙", "0123456789")
 # NIKHAHIT + SARA AA is a second way to type SARA AM. The tone mark is on either side of NIKHAHIT.
 DECOMPOSED_SARA_AM = re.compile("\u0e4d([\u0e48-\u0e4b]?)\u0e32")
+TONE_AFTER_SARA_AM = re.compile("\u0e33([\u0e48-\u0e4b])")
 NAME_PREFIX = re.compile(
     r"^(เด็กชาย|เด็กหญิง|ด\.ช\.|ด\.ญ\.|นางสาว|น\.ส\.|นาย|นาง)\s*(?=[ก-ฮเ-ไA-Za-z])"
 )
@@ -15,6 +16,7 @@ def fold_for_search(text: str) -> str:
     """Map the different ways to type the same text to one form, for search and matching."""
     text = unicodedata.normalize("NFC", text).replace("\u200b", "").replace("เเ", "แ")
     text = DECOMPOSED_SARA_AM.sub("\\1\u0e33", text)
+    text = TONE_AFTER_SARA_AM.sub("\\1\u0e33", text)
     return " ".join(text.translate(THAI_DIGITS).casefold().split())
 
 

@@ -18,7 +18,7 @@ def build_unit_pattern(unit: str) -> str:
     """Match each spelling that `fold_for_search` maps to `unit`."""
     if unit.endswith("ำ"):
         tone = unit[:-1]
-        return f"(?:{unit}|\u0e4d{tone}\u0e32|{tone}\u0e4d\u0e32)"
+        return f"(?:{unit}|\u0e33{tone}|\u0e4d{tone}\u0e32|{tone}\u0e4d\u0e32)"
     if unit in "0123456789":
         return f"[{unit}{chr(THAI_ZERO + int(unit))}]"
     return {" ": r"\s+", "แ": "(?:แ|เเ)"}.get(unit) or re.escape(unit)

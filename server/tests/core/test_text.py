@@ -8,6 +8,7 @@ from rabiang.core.text import fold_for_search, remove_name_prefix
     [
         ("น\u0e4d\u0e49\u0e32", "น้ำ"),
         ("น\u0e49\u0e4d\u0e32", "น้ำ"),
+        ("น\u0e33\u0e49", "น้ำ"),
         ("เเมว", "แมว"),
         ("ลา\u200bป่วย", "ลาป่วย"),
         ("ครั้งที่ ๑๒", "ครั้งที่ 12"),
