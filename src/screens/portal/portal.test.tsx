@@ -3,7 +3,7 @@ import { createFakeAdapters } from '@test/fakeServices';
 import { calendarLink, managedCalendarLink } from '@test/fixtures/portal';
 import { renderScreen } from '@test/renderScreen';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { Platform , View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { PortalItemFormScreen } from './PortalItemFormScreen';
 import { PortalItemScreen } from './PortalItemScreen';
