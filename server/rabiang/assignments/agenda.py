@@ -1,3 +1,4 @@
+from datetime import timedelta
 from functools import cache
 from typing import Any
 
@@ -15,6 +16,8 @@ from rabiang.organisations.models import Role
 from rabiang.organisations.permissions import Permission
 
 MAX_GRADING_ITEM_COUNT = 3
+# Older missing work is only on the to-do list.
+MISSING_WORK_PERIOD = timedelta(days=7)
 
 
 def select_own_assignments(role: ClassRole) -> Select[*tuple[Any, ...]]:
@@ -70,19 +73,20 @@ def select_work_to_grade() -> Select[*tuple[Any, ...]]:
 
 
 async def list_agenda_items(uow: UnitOfWork, caller: Caller) -> list[AgendaItem]:
-    """A student's outstanding work due by tomorrow, or a teacher's oldest ungraded work."""
-    if caller.role is Role.STUDENT:
+    """A student's outstanding work up to tomorrow's, or a teacher's oldest ungraded work."""
+    is_student = caller.role is Role.STUDENT
+    if is_student:
         kind, statement = AgendaKind.ASSIGNMENT, select_work_due_soon()
     elif caller.has_permission(Permission.TEACH):
         kind, statement = AgendaKind.GRADING, select_work_to_grade()
     else:
         return []
     start, end = get_agenda_bounds(uow.now, caller.time_zone, includes_tomorrow=True)
-    parameters = {**get_caller_parameters(caller), "start": start, "end": end}
+    parameters = {**get_caller_parameters(caller), "start": start - MISSING_WORK_PERIOD, "end": end}
     return [
         AgendaItem(
             id=row.id,
-            kind=kind,
+            kind=AgendaKind.MISSING_ASSIGNMENT if is_student and row.at < start else kind,
             title=row.title,
             context=row.name,
             room=AgendaRoom.model_validate(row) if kind is AgendaKind.GRADING else None,

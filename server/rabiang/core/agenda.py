@@ -12,6 +12,7 @@ from rabiang.core.schemas import ApiModel
 
 class AgendaKind(StrEnum):
     ASSIGNMENT = "assignment"
+    MISSING_ASSIGNMENT = "missingAssignment"
     GRADING = "grading"
     EXAM = "exam"
     CLOSING_EXAM = "closingExam"

@@ -15,13 +15,15 @@ from rabiang.organisations.people import load_people
 from rabiang.organisations.permissions import Permission
 
 AGENDA_MODULES = import_domain_modules("agenda")
+# The other kinds have rank 0. Missing work must not push out what can still be done in time.
+AGENDA_RANKS = {AgendaKind.LIVE_MEETING: -1, AgendaKind.MISSING_ASSIGNMENT: 1}
 
 
 async def list_agenda(uow: UnitOfWork, caller: Caller) -> list[AgendaItem]:
     items: list[AgendaItem] = []
     for module in AGENDA_MODULES:
         items += await module.list_agenda_items(uow, caller)
-    return sorted(items, key=lambda item: (item.kind is not AgendaKind.LIVE_MEETING, item.at))
+    return sorted(items, key=lambda item: (AGENDA_RANKS.get(item.kind, 0), item.at))
 
 
 async def count_waiting_joiners(uow: UnitOfWork, caller: Caller) -> int:

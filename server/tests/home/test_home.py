@@ -1,3 +1,5 @@
+from datetime import timedelta
+
 from rabiang.organisations.models import Role
 from tests.support.assignments import create_assignment
 from tests.support.exams import create_class_exam
@@ -26,6 +28,23 @@ async def test_agenda_holds_work_due_by_tomorrow_in_the_school_time_zone(
     agenda = (await student.get("/home")).json()["agenda"]
 
     assert [item["title"] for item in agenda] == ["Soon"]
+
+
+async def test_overdue_work_comes_last(teacher, student, school_class, clock):
+    await create_assignment(teacher, school_class, dueAt="2027-01-11T23:59:00+07:00")
+    await create_assignment(teacher, school_class, dueAt="2027-01-13T23:59:00+07:00")
+    clock.advance(timedelta(days=2))
+
+    agenda = (await student.get("/home")).json()["agenda"]
+
+    assert [item["kind"] for item in agenda] == ["assignment", "missingAssignment"]
+
+
+async def test_work_overdue_by_more_than_a_week_is_omitted(teacher, student, school_class, clock):
+    await create_assignment(teacher, school_class, dueAt="2027-01-11T23:59:00+07:00")
+    clock.advance(timedelta(days=8))
+
+    assert (await student.get("/home")).json()["agenda"] == []
 
 
 async def test_students_agenda_holds_tomorrows_exam(teacher, student, school_class):

@@ -21,6 +21,7 @@ import { getGivenName, joinDetails } from '@/utils/text';
 
 const KIND_STYLES: Record<AgendaKind, { icon: IconSource; tone: Tone }> = {
   assignment: { icon: PencilLine, tone: 'amber' },
+  missingAssignment: { icon: PencilLine, tone: 'red' },
   grading: { icon: ClipboardCheck, tone: 'amber' },
   exam: { icon: Timer, tone: 'blue' },
   closingExam: { icon: Timer, tone: 'amber' },

@@ -14,6 +14,7 @@ export const home = {
   },
   agenda: {
     assignment: 'Due {{time}}',
+    missingAssignment: 'Overdue',
     exam: '{{time}}',
     closingExam: 'Closes {{time}}',
     lesson: 'Due {{time}}',

@@ -16,6 +16,7 @@ export const home: typeof english = {
   },
   agenda: {
     assignment: 'ส่ง {{time}}',
+    missingAssignment: 'ค้างส่ง',
     exam: '{{time}}',
     closingExam: 'ปิด {{time}}',
     lesson: 'ภายใน {{time}}',
