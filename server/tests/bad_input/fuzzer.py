@@ -6,6 +6,7 @@ from collections import defaultdict
 from contextlib import contextmanager
 from dataclasses import dataclass, replace
 from random import Random
+from unittest.mock import patch
 from urllib.parse import quote
 from uuid import uuid4
 
@@ -95,7 +96,9 @@ class Fuzzer:
 
         event.listen(self.runtime.engine.sync_engine, "commit", roll_back)
         try:
-            yield
+            # A file's bytes are deleted after the commit, which here leaves its row in place.
+            with patch.object(self.runtime.adapters.file_storage, "delete_file"):
+                yield
         finally:
             event.remove(self.runtime.engine.sync_engine, "commit", roll_back)
 
