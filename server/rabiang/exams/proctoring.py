@@ -56,12 +56,13 @@ def build_taker(
     latest = attempts[-1] if attempts else None
     finished_attempts = [attempt for attempt in attempts if attempt.finished_at]
     best = max(finished_attempts, key=lambda attempt: attempt.correct_count or 0, default=None)
+    refusal = build_student_schedule(exam, allowance).find_start_refusal(len(attempts), now)
     if latest is None:
-        status = ExamTakerStatus.NOT_STARTED
+        is_closed = refusal is ExamErrorCode.EXAM_CLOSED
+        status = ExamTakerStatus.ABSENT if is_closed else ExamTakerStatus.NOT_STARTED
     else:
         status = ExamTakerStatus.FINISHED if latest.finished_at else ExamTakerStatus.IN_PROGRESS
     is_idle = status is not ExamTakerStatus.IN_PROGRESS
-    refusal = build_student_schedule(exam, allowance).find_start_refusal(len(attempts), now)
     has_retake = allowance is not None and allowance.retake_closes_at is not None
     return ExamTaker(
         student=student,

@@ -1,12 +1,13 @@
-from collections.abc import Collection
+from collections.abc import Collection, Sequence
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import select, update
+from sqlalchemy import Select, select, update
 
 from rabiang.accounts.models import SocketConnection, User
 from rabiang.accounts.sessions import disconnect_sockets
 from rabiang.core.events import get_user_room
-from rabiang.core.pagination import Page, PagedStatement
+from rabiang.core.pagination import AnyRow, Page, PagedStatement
 from rabiang.core.search import build_pattern_filter, prepare_search
 from rabiang.core.unit_of_work import UnitOfWork
 from rabiang.organisations.caller import Caller
@@ -16,20 +17,29 @@ from rabiang.organisations.permissions import Permission
 from rabiang.organisations.schemas import JoinerDecision, Member, MemberQuery, MembershipChanged
 
 
-async def list_members(
-    uow: UnitOfWork, caller: Caller, query: MemberQuery, status: MembershipStatus
-) -> Page[Member]:
-    statement = (
-        select(*PERSON_COLUMNS, Membership.role)
-        .join(Membership, Membership.user_id == User.id)
-        .where(Membership.org_id == caller.org_id, Membership.status == status)
-    )
+async def fetch_member_rows(
+    uow: UnitOfWork, statement: Select[*tuple[Any, ...]], query: MemberQuery
+) -> tuple[Sequence[AnyRow], str | None]:
+    """Filter and page `statement`, which joins `User` and `Membership`, in name order."""
     if search := await prepare_search(uow.session, query.search):
         statement = statement.where(build_pattern_filter(User.search_name))
     if query.roles:
         statement = statement.where(Membership.role.in_(query.roles))
     pages = PagedStatement(statement, [User.sort_name, User.id])
-    rows, next_cursor = await pages.fetch_page(uow.session, query, **search)
+    return await pages.fetch_page(uow.session, query, **search)
+
+
+def select_members(org_id: UUID, status: MembershipStatus) -> Select[*tuple[Any, ...]]:
+    return (
+        select(*PERSON_COLUMNS, Membership.role)
+        .join(Membership, Membership.user_id == User.id)
+        .where(Membership.org_id == org_id, Membership.status == status)
+    )
+
+
+async def list_joiners(uow: UnitOfWork, caller: Caller, query: MemberQuery) -> Page[Member]:
+    statement = select_members(caller.org_id, MembershipStatus.INVITED)
+    rows, next_cursor = await fetch_member_rows(uow, statement, query)
     members = [Member(**dict(build_person(caller, row)), role=row.role) for row in rows]
     return Page(items=members, next_cursor=next_cursor)
 

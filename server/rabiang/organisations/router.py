@@ -7,7 +7,6 @@ from rabiang.core.pagination import Page
 from rabiang.core.unit_of_work import RequestUnitOfWork
 from rabiang.organisations import members, service
 from rabiang.organisations.caller import RequestCaller
-from rabiang.organisations.models import MembershipStatus
 from rabiang.organisations.permissions import Permission
 from rabiang.organisations.schemas import (
     JoinedOrganisation,
@@ -32,19 +31,12 @@ async def create_organisation(
     return await service.create_organisation(uow, user.user_id, body)
 
 
-@router.get("/{orgId}/members")
-async def list_members(
-    uow: RequestUnitOfWork, caller: RequestCaller, query: Annotated[MemberQuery, Query()]
-) -> Page[Member]:
-    return await members.list_members(uow, caller, query, MembershipStatus.ACTIVE)
-
-
 @router.get("/{orgId}/joiners")
 async def list_joiners(
     uow: RequestUnitOfWork, caller: RequestCaller, query: Annotated[MemberQuery, Query()]
 ) -> Page[Member]:
     caller.require_permission(Permission.APPROVE_JOINERS)
-    return await members.list_members(uow, caller, query, MembershipStatus.INVITED)
+    return await members.list_joiners(uow, caller, query)
 
 
 @router.post("/{orgId}/joiners/decisions", status_code=204)

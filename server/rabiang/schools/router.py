@@ -3,12 +3,14 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Form, Path, UploadFile
+from fastapi import APIRouter, Form, Path, Query, UploadFile
 
 from rabiang.accounts.schemas import SessionGrant
+from rabiang.core.pagination import Page
 from rabiang.core.unit_of_work import RequestUnitOfWork
 from rabiang.organisations.caller import RequestCaller
-from rabiang.schools import activation_codes, homerooms, logins, roster_import, terms
+from rabiang.organisations.schemas import MemberQuery
+from rabiang.schools import activation_codes, homerooms, logins, members, roster_import, terms
 from rabiang.schools.access import HomeroomId, UserId
 from rabiang.schools.schemas import (
     ActivationSlipBatch,
@@ -16,6 +18,7 @@ from rabiang.schools.schemas import (
     HomeroomDetail,
     HomeroomInput,
     HomeroomListItem,
+    MemberListItem,
     RosterPreview,
     SchoolActivationRequest,
     SchoolLoginRequest,
@@ -36,6 +39,13 @@ async def activate_school_login(
     uow: RequestUnitOfWork, body: SchoolActivationRequest
 ) -> SessionGrant:
     return await logins.activate_login(uow, body)
+
+
+@router.get("/orgs/{orgId}/members")
+async def list_members(
+    uow: RequestUnitOfWork, caller: RequestCaller, query: Annotated[MemberQuery, Query()]
+) -> Page[MemberListItem]:
+    return await members.list_members(uow, caller, query)
 
 
 @router.get("/orgs/{orgId}/terms")

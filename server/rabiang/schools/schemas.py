@@ -8,7 +8,7 @@ from pydantic import Field, StringConstraints
 from rabiang.accounts.schemas import NewPassword, TypedPassword
 from rabiang.core.curriculum import Level
 from rabiang.core.schemas import ApiModel, Title
-from rabiang.organisations.schemas import Person
+from rabiang.organisations.schemas import Member, Person
 
 MAX_ROSTER_ROW_COUNT = 25_000
 MAX_ROOM_NUMBER = 999
@@ -45,6 +45,13 @@ class HomeroomSummary(ApiModel):
     id: UUID
     level: Level
     room_number: int
+
+
+class MemberListItem(Member):
+    """`homeroom` and `rollNumber` are null unless the caller is a teacher or a school's admin."""
+
+    homeroom: HomeroomSummary | None
+    roll_number: int | None
 
 
 class HomeroomListItem(HomeroomSummary):

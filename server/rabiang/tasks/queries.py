@@ -32,6 +32,8 @@ SUMMARY_COLUMNS = (
     Task.status,
     Task.due_at,
     Task.remind_at,
+    Task.assignee_id,
+    Task.creator_id,
     Task.needs_assignee,
     Task.source_name,
 )
@@ -55,6 +57,7 @@ def build_task_summary(uow: UnitOfWork, task: Task | AnyRow, assignee: Person) -
         remind_at=get_local_reminder_time(uow, task),
         assignee=assignee,
         needs_assignee=task.needs_assignee,
+        is_personal=task.creator_id == task.assignee_id,
         source_name=task.source_name,
     )
 

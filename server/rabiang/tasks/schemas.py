@@ -62,6 +62,7 @@ class TaskSummary(ApiModel):
     remind_at: datetime | None = Field(description="When the phone itself should remind, if at all")
     assignee: Person
     needs_assignee: bool = Field(description="Its assignee left, and its creator holds it")
+    is_personal: bool = Field(description="Its creator is its assignee")
     source_name: str | None
 
 

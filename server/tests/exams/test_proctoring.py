@@ -123,3 +123,12 @@ async def test_allowance_needs_a_student_of_the_class(teacher, outsider, exam_id
     response = await teacher.put(f"/class-exams/{exam_id}/students/{outsider.user_id}/retake")
 
     assert response.status_code == 404
+
+
+@pytest.mark.parametrize(("minutes", "expected"), [(59, "notStarted"), (60, "absent")])
+async def test_student_without_an_attempt_is_absent_after_closing(
+    student, teacher, closing_exam_id, clock, minutes, expected
+):
+    clock.advance(timedelta(minutes=minutes))
+
+    assert (await get_taker(teacher, closing_exam_id))["status"] == expected

@@ -1,6 +1,7 @@
 import pytest
 
 from rabiang.organisations.models import Role
+from tests.support.schools import place_student, save_homeroom
 
 NAMES_IN_THAI_ORDER = ["นายกมล", "เกษม", "ไก่", "ด.ญ.ขวัญ", "อนันต์"]
 
@@ -35,3 +36,22 @@ async def test_list_uses_two_statements(admin, named_students, record_statements
         await admin.get("/members")
 
     assert len(statements) == 2
+
+
+@pytest.fixture
+async def enrolled_student(admin, student):
+    homeroom_id = await save_homeroom(admin, room_number=3)
+    await place_student(admin, student.user_id, homeroom_id, rollNumber=7)
+    return student
+
+
+async def test_teacher_sees_homeroom_and_roll_number(teacher, enrolled_student):
+    [member] = (await teacher.get("/members", params={"roles": "student"})).json()["items"]
+
+    assert (member["homeroom"]["roomNumber"], member["rollNumber"]) == (3, 7)
+
+
+async def test_student_sees_no_homeroom_or_roll_number(enrolled_student):
+    [member] = (await enrolled_student.get("/members", params={"roles": "student"})).json()["items"]
+
+    assert (member["homeroom"], member["rollNumber"]) == (None, None)

@@ -112,3 +112,12 @@ async def test_task_is_hidden_from_colleagues_and_outsiders(task, colleague, out
     responses = [await client.get(f"/tasks/{task['id']}") for client in (colleague, outsider)]
 
     assert [response.status_code for response in responses] == [404, 404]
+
+
+async def test_only_a_self_assigned_task_is_personal(task, member):
+    personal_task = await create_task(member, member)
+
+    items = (await member.get("/tasks")).json()["items"]
+
+    expected = {task["id"]: False, personal_task["id"]: True}
+    assert {item["id"]: item["isPersonal"] for item in items} == expected

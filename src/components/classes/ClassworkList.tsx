@@ -1,3 +1,4 @@
+import { isFuture } from 'date-fns';
 import Check from 'lucide-react-native/icons/check';
 import CirclePlay from 'lucide-react-native/icons/circle-play';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
@@ -65,13 +66,16 @@ const ClassworkRow = ({ item, canRemind }: { item: ClassworkItem; canRemind: boo
   const isInProgress =
     kind === 'assignment' && !!item.postedAt && !!progress?.studentCount && !isComplete(progress);
   const averageScore = isInProgress ? null : (progress?.averageScore ?? null);
+  const isOpenExam = kind === 'exam' && !!item.dueAt && isFuture(item.dueAt);
 
   return (
     <Column gap="none">
       <ListRow
         title={item.title}
         subtitle={joinDetails(
-          averageScore !== null && item.dueAt ? formatDay(item.dueAt) : formatClassworkTime(item),
+          averageScore !== null && item.dueAt && !isOpenExam
+            ? formatDay(item.dueAt)
+            : formatClassworkTime(item),
           averageScore !== null &&
             t('average', { score: averageScore, maxScore: kind === 'exam' ? 100 : maxScore }),
           averageScore === null &&

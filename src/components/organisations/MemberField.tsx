@@ -17,6 +17,7 @@ import {
 } from '@/components/ui';
 import { useMemberListQuery } from '@/hooks/organisations/useMemberQueries';
 import type { Person, Role } from '@/services/api/generated/types.gen';
+import { formatMemberDetails } from '@/utils/members';
 
 interface MemberFieldProps extends FieldProps {
   value: Person | null;
@@ -62,7 +63,7 @@ export const MemberField = ({
                   key={member.id}
                   role="radio"
                   title={member.displayName}
-                  subtitle={t(`roles.${member.role}`)}
+                  subtitle={formatMemberDetails(member)}
                   leading={<Avatar person={member} />}
                   isChecked={member.id === value?.id}
                   onPress={() => pickPerson(member)}

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Avatar, ChoiceRow, EmptyState, PaginatedList, SearchField } from '@/components/ui';
 import { useMemberListQuery } from '@/hooks/organisations/useMemberQueries';
 import type { Member, Role } from '@/services/api/generated/types.gen';
+import { formatMemberDetails } from '@/utils/members';
 
 interface MemberPickerProps {
   selectedIds: readonly string[];
@@ -50,7 +51,7 @@ export const MemberPicker = (props: MemberPickerProps) => {
         <ChoiceRow
           role={isSingleChoice ? 'radio' : 'checkbox'}
           title={member.displayName}
-          subtitle={t(`roles.${member.role}`)}
+          subtitle={formatMemberDetails(member)}
           leading={<Avatar person={member} />}
           isChecked={selectedIds.includes(member.id) || lockedIds.includes(member.id)}
           isDisabled={lockedIds.includes(member.id)}

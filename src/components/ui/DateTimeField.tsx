@@ -22,7 +22,7 @@ interface WallClockInputProps {
   /** `yyyy-MM-dd` or `HH:mm`. */
   value: string | null;
   /** Where the picker starts while `value` is null. The default is now. */
-  initialValue?: string;
+  getInitialValue?: () => string;
   onChange: (value: string) => void;
   isInvalid?: boolean;
 }
@@ -32,7 +32,7 @@ export const WallClockInput = ({
   mode,
   label,
   value,
-  initialValue,
+  getInitialValue,
   onChange,
   isInvalid,
 }: WallClockInputProps) => {
@@ -44,7 +44,7 @@ export const WallClockInput = ({
 
   const openPicker = () => {
     const formatNow = mode === 'date' ? formatter.toCalendarDate : formatter.formatTime;
-    setPickedValue(value ?? initialValue ?? formatNow(Date.now()));
+    setPickedValue(value ?? getInitialValue?.() ?? formatNow(Date.now()));
     setIsOpen(true);
   };
   const closePicker = () => setIsOpen(false);
@@ -82,15 +82,30 @@ interface DateTimeFieldProps extends FieldProps {
   onChange: (value: string | null) => void;
   /** The time that goes with the first picked date, and at which the time picker starts. */
   defaultTime?: string;
+  /** Replaces `defaultTime` when the date is today and `defaultTime` has passed. */
+  fallbackTime?: string;
   isClearable?: boolean;
 }
 
 export const DateTimeField = (props: DateTimeFieldProps) => {
-  const { value, onChange, defaultTime = '23:59', isClearable, ...fieldProps } = props;
+  const {
+    value,
+    onChange,
+    defaultTime = '23:59',
+    fallbackTime,
+    isClearable,
+    ...fieldProps
+  } = props;
   const { t } = useTranslation();
   const { toCalendarDate, formatTime, toInstant } = useDateFormatter();
   const date = value && toCalendarDate(value);
   const time = value && formatTime(value);
+
+  const getDefaultTime = (calendarDate: string | null) => {
+    const now = Date.now();
+    const isToday = !calendarDate || calendarDate === toCalendarDate(now);
+    return fallbackTime && isToday && formatTime(now) >= defaultTime ? fallbackTime : defaultTime;
+  };
 
   const clearAction = isClearable && !!value && (
     <FieldAction label={t('clear')} onPress={() => onChange(null)} />
@@ -105,7 +120,7 @@ export const DateTimeField = (props: DateTimeFieldProps) => {
             label={`${props.label} (${t('date')})`}
             value={date}
             isInvalid={!!props.error}
-            onChange={newDate => onChange(toInstant(newDate, time ?? defaultTime))}
+            onChange={newDate => onChange(toInstant(newDate, time ?? getDefaultTime(newDate)))}
           />
         </View>
         <View style={styles.time}>
@@ -113,7 +128,7 @@ export const DateTimeField = (props: DateTimeFieldProps) => {
             mode="time"
             label={`${props.label} (${t('time')})`}
             value={time}
-            initialValue={defaultTime}
+            getInitialValue={() => getDefaultTime(date)}
             isInvalid={!!props.error}
             onChange={newTime => onChange(toInstant(date ?? toCalendarDate(Date.now()), newTime))}
           />

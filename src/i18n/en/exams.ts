@@ -35,6 +35,8 @@ export const exams = {
     notOpen: 'Not open yet',
     missedTitle: 'You missed this exam',
     missedMessage: 'Ask your teacher if you can still take it',
+    shortTimeTitle: 'You have {{duration}} at most',
+    shortTimeMessage: 'The exam closes at {{time}}, so you won’t get the full time',
     startAgain: 'Try again',
     resume: 'Continue exam',
     history: 'Your attempts',
@@ -154,6 +156,7 @@ export const exams = {
     },
     statuses: {
       notStarted: 'Not started',
+      absent: 'Absent',
       inProgress: 'In progress',
       finished: 'Finished',
     },

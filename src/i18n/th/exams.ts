@@ -37,6 +37,8 @@ export const exams: typeof english = {
     notOpen: 'ยังไม่ถึงเวลาสอบ',
     missedTitle: 'คุณไม่ได้เข้าสอบ',
     missedMessage: 'หากต้องการสอบย้อนหลัง โปรดแจ้งครูผู้สอน',
+    shortTimeTitle: 'มีเวลาทำไม่เกิน {{duration}}',
+    shortTimeMessage: 'การสอบปิดเวลา {{time}} จึงได้เวลาไม่เต็มตามที่กำหนด',
     startAgain: 'ทำอีกครั้ง',
     resume: 'ทำต่อ',
     history: 'ประวัติการสอบ',
@@ -156,6 +158,7 @@ export const exams: typeof english = {
     },
     statuses: {
       notStarted: 'ยังไม่เริ่ม',
+      absent: 'ขาดสอบ',
       inProgress: 'กำลังทำ',
       finished: 'ส่งแล้ว',
     },

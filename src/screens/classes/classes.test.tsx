@@ -71,6 +71,16 @@ test('classwork shows how much is waiting to be marked', async () => {
   expect(await screen.findByText('1 to mark')).toBeOnTheScreen();
 });
 
+test('an open exam shows its closing time beside the average', async () => {
+  const progress = { ...exerciseSummary.progress, doneCount: 1, averageScore: 80 };
+  const exam = { ...exerciseSummary, kind: 'exam', dueAt: '2099-01-12T03:00:00Z', progress };
+  await renderAsTeacher(ClassDetailScreen, {
+    'GET /classes/:classId/classwork': buildPage([{ ...exam, standing: null }]),
+  });
+
+  expect(await screen.findByText(/^Closes 12 Jan 2099 10:00 · .*80/)).toBeOnTheScreen();
+});
+
 test('the class form refuses credits that are not a number', async () => {
   await renderAsTeacher(ClassFormScreen);
 
@@ -110,6 +120,15 @@ test('nobody can be added until someone is chosen', async () => {
   await renderAsTeacher(AddClassMembersScreen, {}, { role: 'teacher' });
 
   expect(await screen.findByRole('button', { name: 'Add people' })).toBeDisabled();
+});
+
+test('a student to add is listed with room and roll number', async () => {
+  const homeroom = { id: buildId(111), level: 'M2', roomNumber: 3 };
+  const member = { ...classStudent, role: 'student', homeroom, rollNumber: 7 };
+  const routes = { 'GET /members': buildPage([member]) };
+  await renderAsTeacher(AddClassMembersScreen, routes, { role: 'student' });
+
+  expect(await screen.findByText('M2/3 · No. 7')).toBeOnTheScreen();
 });
 
 test('closing a half-typed resource asks first', async () => {

@@ -84,6 +84,16 @@ describe('sitting', () => {
     expect(await screen.findByRole('button', { name: 'Not open yet' })).toBeDisabled();
   });
 
+  test('the intro warns when the closing time shortens the duration', async () => {
+    const exam = { ...classExam, closesAt: '2027-01-11T02:02:00Z' };
+    await renderScreen(ClassExamScreen, {
+      params: examParams,
+      routes: { 'GET /class-exams/:id': exam },
+    });
+
+    expect(await screen.findByText(/^You have 2 min.* at most$/)).toBeOnTheScreen();
+  });
+
   test('a missed exam refers the student to the teacher', async () => {
     const exam = { ...classExam, phase: 'closed', allowedActions: [] };
     await renderScreen(ClassExamScreen, {

@@ -13,6 +13,7 @@ import {
   Screen,
   ScrollContent,
   Tabs,
+  Text,
 } from '@/components/ui';
 import { useApiMutation } from '@/hooks/api/useApiMutation';
 import { useMembership } from '@/hooks/app/useMembership';
@@ -131,9 +132,13 @@ export const TaskFormScreen = ({ navigation, route }: ScreenProps<'TaskForm'>) =
             label={t('dueAt')}
             hint={t('form.reminderHint')}
             defaultTime="17:00"
+            fallbackTime="23:59"
             isClearable
           />
         </Card>
+        {assigneeId.field.value === userId && (
+          <Text variant="secondary">{t('form.visibilityHint')}</Text>
+        )}
       </ScrollContent>
     </Screen>
   );

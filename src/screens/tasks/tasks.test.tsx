@@ -1,7 +1,10 @@
+import { pressButton } from '@test/actions';
 import { createRefusal } from '@test/fakeApi';
+import { createFakeAdapters } from '@test/fakeServices';
 import { buildId, buildPage, currentPerson } from '@test/fixtures/organisations';
 import { renderScreen } from '@test/renderScreen';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { View } from 'react-native';
 
 import { ApprovalsScreen } from '@/screens/approvals/ApprovalsScreen';
 import type { TaskDetail } from '@/services/api/generated/types.gen';
@@ -21,6 +24,7 @@ const task: TaskDetail = {
   remindAt: null,
   assignee: currentPerson,
   needsAssignee: false,
+  isPersonal: false,
   creator: currentPerson,
   sourceName: null,
   sourceUrl: null,
@@ -70,6 +74,43 @@ test('the list marks a task whose assignee has left', async () => {
   await renderScreen(TaskListScreen, { routes: { 'GET /tasks': buildPage([unassignedTask]) } });
 
   expect(await screen.findByText('Unassigned')).toBeOnTheScreen();
+});
+
+test('a finished personal task reads as done', async () => {
+  const personalTask = { ...task, status: 'approved', isPersonal: true, allowedActions: [] };
+  await renderScreen(TaskScreen, {
+    params: { taskId: task.id },
+    routes: { 'GET /tasks/:taskId': personalTask },
+  });
+
+  expect(await screen.findByText('Done')).toBeOnTheScreen();
+});
+
+test('the form says who else sees a personal task', async () => {
+  await renderScreen(TaskFormScreen);
+
+  expect(screen.getByText('Managers and admins can see this task too.')).toBeOnTheScreen();
+});
+
+describe('the default due time', () => {
+  afterEach(() => jest.mocked(Date.now).mockRestore());
+
+  test.each([
+    ['16:30', '17:00'],
+    ['17:30', '23:59'],
+  ])('at %s is %s for a task due today', async (currentTime, expected) => {
+    jest.spyOn(Date, 'now').mockReturnValue(Date.parse(`2027-01-11T${currentTime}+07:00`));
+    await renderScreen(TaskFormScreen, {
+      adapters: createFakeAdapters({ dateTimePicker: { presentation: 'inline', Picker: View } }),
+    });
+    await pressButton('Due (Date): Date');
+
+    await pressButton('Done');
+
+    expect(
+      await screen.findByRole('button', { name: `Due (Time): ${expected}` })
+    ).toBeOnTheScreen();
+  });
 });
 
 test('a task needs a title', async () => {

@@ -91,6 +91,7 @@ class ClassExamDetail(ClassLabel):
 
 class ExamTakerStatus(StrEnum):
     NOT_STARTED = "notStarted"
+    ABSENT = "absent"
     IN_PROGRESS = "inProgress"
     FINISHED = "finished"
 

@@ -22,6 +22,7 @@ import { joinDetails } from '@/utils/text';
 
 import { AttemptHistory } from './AttemptHistory';
 import { ExamCover } from './ExamCover';
+import { ShortTimeBanner } from './ShortTimeBanner';
 import { SittingRules } from './SittingRules';
 
 interface StudentExamIntroProps {
@@ -70,6 +71,7 @@ export const StudentExamIntro = ({ exam, onRefresh }: StudentExamIntroProps) => 
             message={t('intro.missedMessage')}
           />
         )}
+        {(canOpen || isUpcoming) && !canResume && <ShortTimeBanner exam={exam} />}
         {!!exam.instructions && (
           <Card>
             <Text variant="strong">{t('form.instructions')}</Text>

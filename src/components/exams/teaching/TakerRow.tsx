@@ -16,6 +16,7 @@ const TakerStatus = ({ taker, questionCount }: TakerStatusProps) => {
   const { t } = useTranslation('exams');
 
   if (taker.status === 'notStarted') return <Badge label={t('teacher.statuses.notStarted')} />;
+  if (taker.status === 'absent') return <Badge tone="amber" label={t('teacher.statuses.absent')} />;
   if (taker.status === 'inProgress') {
     return (
       <Column gap="xs" align="flex-end" style={styles.progress}>

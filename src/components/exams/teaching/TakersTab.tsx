@@ -27,6 +27,7 @@ import { TakerRow } from './TakerRow';
 const PHASE_TONES = { scheduled: 'blue', open: 'green', closed: 'gray' } as const;
 const STATUS_FIGURES = [
   { status: 'notStarted', tone: 'gray' },
+  { status: 'absent', tone: 'amber' },
   { status: 'inProgress', tone: 'blue' },
   { status: 'finished', tone: 'green' },
 ] as const;
@@ -42,6 +43,12 @@ export const TakersTab = ({ exam }: { exam: ClassExamDetail }) => {
   const { takers = [], questionCount = 0 } = query.data ?? {};
   const selected = takers.find(taker => taker.student.id === selectedId);
   const lateTakers = takers.filter(taker => taker.lateAnswers?.status === 'pending');
+  const hiddenIfZeroStatus = exam.phase === 'closed' ? 'notStarted' : 'absent';
+  const figures = STATUS_FIGURES.flatMap(({ status, tone }) => {
+    const value = takers.filter(taker => taker.status === status).length;
+    if (status === hiddenIfZeroStatus && value === 0) return [];
+    return { tone, value, label: t(`teacher.statuses.${status}`) };
+  });
 
   const openTaker = (studentId: string | undefined) => {
     setSelectedId(studentId);
@@ -72,15 +79,7 @@ export const TakersTab = ({ exam }: { exam: ClassExamDetail }) => {
           </Text>
           <Text variant="secondary">{releaseText}</Text>
         </Column>
-        {takers.length > 0 && (
-          <FigureRow
-            figures={STATUS_FIGURES.map(({ status, tone }) => ({
-              tone,
-              label: t(`teacher.statuses.${status}`),
-              value: takers.filter(taker => taker.status === status).length,
-            }))}
-          />
-        )}
+        {takers.length > 0 && <FigureRow figures={figures} />}
       </Card>
       {lateTakers.length > 0 && (
         <Banner
