@@ -86,6 +86,8 @@ export const useAssignmentForm = ({ classId, source, isReuse }: AssignmentFormOp
           kind: 'success',
           message: t(scheduledAt ? 'form.scheduled' : 'form.draftSaved'),
         });
+      } else if (!edited?.postedAt) {
+        showToast({ kind: 'success', message: t('form.posted') });
       }
       allowLeave();
       navigation.goBack();

@@ -72,6 +72,7 @@ export const assignments = {
     assign: 'Assign',
     schedule: 'Schedule',
     saveDraft: 'Save draft',
+    posted: 'Assignment posted',
     draftSaved: 'Draft saved',
     scheduled: 'Assignment scheduled',
   },

@@ -72,6 +72,7 @@ export const assignments: typeof english = {
     assign: 'มอบหมาย',
     schedule: 'ตั้งเวลา',
     saveDraft: 'บันทึกร่าง',
+    posted: 'มอบหมายงานแล้ว',
     draftSaved: 'บันทึกฉบับร่างแล้ว',
     scheduled: 'ตั้งเวลามอบหมายแล้ว',
   },

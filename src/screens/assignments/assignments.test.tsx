@@ -150,6 +150,21 @@ test('a reused assignment keeps its title and needs a new due date', async () =>
   expect(screen.getByRole('button', { name: 'Due (Date): Date' })).toBeOnTheScreen();
 });
 
+test('posting an assignment is confirmed', async () => {
+  await renderAsTeacher(
+    AssignmentFormScreen,
+    {
+      'GET /assignments/:assignmentId': { ...exercise, postedAt: null },
+      'PUT /assignments/:assignmentId': exercise,
+    },
+    { classId: exercise.classId, assignmentId: exercise.id }
+  );
+
+  await pressButton('Assign');
+
+  expect(await screen.findByText('Assignment posted')).toBeOnTheScreen();
+});
+
 test('an empty due time is picked starting from the end of the day', async () => {
   await renderScreen(AssignmentFormScreen, {
     params: { classId: exercise.classId },
