@@ -25,6 +25,8 @@ test('without the server, Home opens from the cache and offers a retry', async (
   await page.waitForFunction(() => JSON.stringify(localStorage).includes('Ada Admin'));
 
   await page.route('**/orgs/**', route => route.abort());
+  // A socket that connects makes the app refresh by itself, before Retry is pressed.
+  await page.routeWebSocket(/socket\.io/, socket => socket.close());
   await page.reload();
 
   await expect(findText(page, 'Hello Ada')).toBeVisible();
