@@ -36,7 +36,7 @@ const renderInGroup = (Screen, messages = [buildMessage(1)], conversation = grou
       'GET /conversations/:id': conversation,
       'GET /conversations/:id/messages': () => buildPage([...messages]),
       'PUT /conversations/:id/read': undefined,
-      'GET /members': buildPage([mali]),
+      'GET /members': buildPage([{ ...mali, homeroom: null, rollNumber: null }]),
     },
   });
 };

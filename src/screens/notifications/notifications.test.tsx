@@ -24,6 +24,7 @@ const unreadItem = {
 };
 
 const ownTask = {
+  isPersonal: false,
   id: buildId(40),
   title: 'Price list',
   priority: 'high',

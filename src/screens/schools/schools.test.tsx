@@ -79,7 +79,11 @@ test('a room number in use is refused beside its field', async () => {
 test('the teacher picker marks the current teacher', async () => {
   await renderScreen(HomeroomTeacherScreen, {
     params: { homeroom },
-    routes: { 'GET /members': buildPage([{ ...currentPerson, role: 'teacher' }]) },
+    routes: {
+      'GET /members': buildPage([
+        { ...currentPerson, role: 'teacher', homeroom: null, rollNumber: null },
+      ]),
+    },
   });
 
   expect(await screen.findByRole('radio', { name: /Somsri/ })).toBeChecked();
