@@ -56,17 +56,19 @@ def select_assignment_counts(work_ids: ColumnElement[bool]) -> AnySelect:
         .subquery("former")
     )
 
-    def subtract(total: SQLColumnExpression[int], name: str) -> ColumnElement[int]:
+    def subtract_former(total: SQLColumnExpression[int], name: str) -> ColumnElement[int]:
         return total - func.coalesce(former.c[name], ZERO)
 
-    graded_count = subtract(SubmissionTotals.graded_count, "graded")
-    score_sum = cast(subtract(SubmissionTotals.score_sum, "score_sum"), Numeric)
+    graded_count = subtract_former(SubmissionTotals.graded_count, "graded")
+    score_sum = cast(subtract_former(SubmissionTotals.score_sum, "score_sum"), Numeric)
     return (
         select(
             SubmissionTotals.assignment_id.label("work_id"),
-            (graded_count + subtract(SubmissionTotals.excused_count, "excused")).label("done"),
-            subtract(SubmissionTotals.submitted_count, "submitted").label("waiting"),
-            subtract(SubmissionTotals.returned_count, "returned").label("returned"),
+            (graded_count + subtract_former(SubmissionTotals.excused_count, "excused")).label(
+                "done"
+            ),
+            subtract_former(SubmissionTotals.submitted_count, "submitted").label("waiting"),
+            subtract_former(SubmissionTotals.returned_count, "returned").label("returned"),
             (score_sum / func.nullif(graded_count, ZERO)).label("average_score"),
         )
         .outerjoin(former, former.c.assignment_id == SubmissionTotals.assignment_id)
