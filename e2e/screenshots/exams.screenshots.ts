@@ -6,7 +6,7 @@ import { test } from './fixtures';
 import { holdRequests } from './loading';
 import { confirmDialog, fillField, openLink, pressButton, pressTab } from '../support/actions';
 import type { Member } from '../support/api';
-import { createMathsClass, setExam } from '../support/exams';
+import { createClassroom, createMathsClass, setExam } from '../support/exams';
 
 const FINISHED_EXAM = 'สอบย่อย: พีทาโกรัส';
 const OPEN_EXAM = 'สอบท้ายหน่วย: พีทาโกรัส';
@@ -199,4 +199,30 @@ test('loading and failure', async ({ openApp, signInDemo, capture }) => {
   await capture(page, 'loading', { isLoading: true });
   await failRequests();
   await capture(page, 'error');
+});
+
+test('an exam that closes soon', async ({ api, openApp, capture, text: { exams } }) => {
+  const { teacher, student, classId } = await createClassroom(api);
+  const closesAt = new Date(Date.now() + 180_000);
+  const page = await openApp(student);
+  await page.clock.install();
+  await page.reload();
+  await openLink(page, await setExam(teacher, classId, PASSAGE_QUESTIONS, { closesAt }));
+  await capture(page, 'short-time');
+  await pressButton(page, exams.intro.start);
+  await page.getByRole('timer').waitFor();
+  await page.route('**/finish', () => undefined);
+  await page.clock.fastForward('03:05');
+  await page.getByText(exams.ended.savedTitle).waitFor();
+  await capture(page, 'time-up');
+});
+
+test('a closed exam with an absent student', async ({ api, openApp, capture }) => {
+  const { teacher, classId } = await createClassroom(api);
+  const page = await openApp(teacher);
+  const closesAt = new Date(Date.now() + 3_000);
+  const examPath = await setExam(teacher, classId, PASSAGE_QUESTIONS, { closesAt });
+  await page.waitForTimeout(3_000);
+  await openLink(page, examPath);
+  await capture(page, 'absent');
 });
