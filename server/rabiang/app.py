@@ -5,6 +5,7 @@ import socketio
 from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 
+from rabiang.classwork import router as classwork_routes
 from rabiang.core import router as system_routes
 from rabiang.core.error_handlers import register_error_handlers
 from rabiang.core.errors import ErrorResponse
@@ -36,8 +37,9 @@ def create_api() -> FastAPI:
         generate_unique_id_function=lambda route: route.name,
         responses={"4XX": {"model": ErrorResponse, "description": "The request was refused"}},
     )
-    # Routes are tried in order, and an exam's attempts cause the heaviest load.
-    for module in [attempt_routes, system_routes, *import_domain_modules("router")]:
+    # Routes are tried in order, so the most frequent come first.
+    modules = [attempt_routes, classwork_routes, system_routes, *import_domain_modules("router")]
+    for module in dict.fromkeys(modules):
         api.include_router(module.router)
     return api
 

@@ -1,11 +1,13 @@
 """A class's work by unit: the newest unit first, and the newest work first within it."""
 
 from collections.abc import Sequence
+from functools import cache
 from uuid import UUID
 
 from sqlalchemy import CTE, Subquery, func, select, true, tuple_, union_all
 
-from rabiang.classes.access import get_class_access
+from rabiang.classes.access import get_class_access, get_required_role, select_visible_class
+from rabiang.classes.models import ClassRole
 from rabiang.classes.parameters import CLASS_ID
 from rabiang.classwork.paging import (
     AFTER_ALL_TIMES,
@@ -19,9 +21,12 @@ from rabiang.classwork.paging import (
 from rabiang.classwork.progress import select_with_progress
 from rabiang.classwork.schemas import ClassworkItem
 from rabiang.classwork.sources import STUDENT_SOURCES, TEACHER_SOURCES
+from rabiang.core.errors import NotFoundError
 from rabiang.core.pagination import AnySelect, Page, PagedStatement, PageQuery
 from rabiang.core.unit_of_work import UnitOfWork
+from rabiang.organisations.bound_caller import get_caller_parameters
 from rabiang.organisations.caller import Caller
+from rabiang.organisations.reader import Reader
 
 MAX_UNIT_COUNT = 30
 FIRST_BOUNDARY = bind_first_boundary(AFTER_ALL_TIMES, "", AFTER_ALL_TIMES, ANY_ID)
@@ -68,14 +73,19 @@ def select_page(sources: Sequence[AnySelect]) -> CTE:
     return rows.order_by(*(column.desc() for column in sort_key)).limit(ROW_LIMIT).cte("page")
 
 
-def build_classwork_pages(statement: AnySelect) -> PagedStatement:
+@cache
+def build_classwork_pages(role: ClassRole | None) -> PagedStatement:
+    """The statement has no rows unless the class is visible with `role`."""
+    if role is ClassRole.STUDENT:
+        statement = select(select_page(STUDENT_SOURCES))
+    else:
+        statement = select_with_progress(select_page(TEACHER_SOURCES))
+    statement = statement.where(select_visible_class(role).exists())
     work = statement.selected_columns
     sort_key = [work.started_at, work.unit, work.created_at, work.id]
     return PagedStatement(statement, sort_key, descending=True)
 
 
-TEACHER_PAGES = build_classwork_pages(select_with_progress(select_page(TEACHER_SOURCES)))
-STUDENT_PAGES = build_classwork_pages(select(select_page(STUDENT_SOURCES)))
 UNIT_TIMES = select_unit_times(TEACHER_SOURCES)
 SELECT_UNIT_NAMES = (
     select(UNIT_TIMES.c.unit)
@@ -86,21 +96,24 @@ SELECT_UNIT_NAMES = (
 )
 
 
-async def list_classwork(
-    uow: UnitOfWork, caller: Caller, class_id: UUID, query: PageQuery
-) -> Page[ClassworkItem]:
-    access = await get_class_access(uow, caller, class_id)
-    pages = TEACHER_PAGES if access.is_teacher else STUDENT_PAGES
-    rows, next_cursor = await pages.fetch_page(
-        uow.session,
+async def list_classwork(reader: Reader, class_id: UUID, query: PageQuery) -> Page[ClassworkItem]:
+    caller = reader.caller
+    role = get_required_role(caller)
+    parameters = {**get_caller_parameters(caller), "class_id": class_id}
+    rows, next_cursor = await build_classwork_pages(role).fetch_page(
+        reader.connection,
         query,
         org_id=caller.org_id,
-        class_id=class_id,
         student_id=caller.user_id,
-        now=uow.now,
+        now=reader.now,
+        **parameters,
         **FIRST_BOUNDARY,
     )
-    detail_field = "progress" if access.is_teacher else "standing"
+    if not rows:
+        visible_classes = await reader.connection.execute(select_visible_class(role), parameters)
+        if visible_classes.first() is None:
+            raise NotFoundError(f"class_id={class_id} not found")
+    detail_field = "standing" if role is ClassRole.STUDENT else "progress"
     items = [{**work, detail_field: work} for work in convert_to_dicts(rows)]
     return Page[ClassworkItem](items=items, next_cursor=next_cursor)
 

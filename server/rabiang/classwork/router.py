@@ -1,25 +1,27 @@
 from typing import Annotated
 
-from fastapi import APIRouter, Query
+from fastapi import APIRouter, Query, Request
 
 from rabiang.classes.access import ClassId
 from rabiang.classwork import deletion, listing, stream, to_do
 from rabiang.classwork.schemas import ClassStreamEntry, ClassworkItem, ToDoItem, ToDoQuery
 from rabiang.core.pagination import Page, PageQuery
 from rabiang.core.unit_of_work import RequestUnitOfWork
-from rabiang.organisations.caller import RequestCaller
+from rabiang.organisations.caller import RequestCaller, RequestClaim
+from rabiang.organisations.reader import open_reader
 
 router = APIRouter(prefix="/orgs/{orgId}", tags=["classwork"])
 
 
 @router.get("/classes/{classId}/classwork")
 async def list_classwork(
-    uow: RequestUnitOfWork,
-    caller: RequestCaller,
+    request: Request,
+    claim: RequestClaim,
     class_id: ClassId,
     query: Annotated[PageQuery, Query()],
 ) -> Page[ClassworkItem]:
-    return await listing.list_classwork(uow, caller, class_id, query)
+    async with open_reader(request.app.state.runtime, claim) as reader:
+        return await listing.list_classwork(reader, class_id, query)
 
 
 @router.get("/classes/{classId}/units")
@@ -41,9 +43,10 @@ async def list_class_stream(
 
 @router.get("/to-do")
 async def list_to_do_items(
-    uow: RequestUnitOfWork, caller: RequestCaller, query: Annotated[ToDoQuery, Query()]
+    request: Request, claim: RequestClaim, query: Annotated[ToDoQuery, Query()]
 ) -> Page[ToDoItem]:
-    return await to_do.list_to_do_items(uow, caller, query)
+    async with open_reader(request.app.state.runtime, claim) as reader:
+        return await to_do.list_to_do_items(reader, query)
 
 
 @router.delete("/classes/{classId}", status_code=204)

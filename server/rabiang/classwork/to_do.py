@@ -35,9 +35,8 @@ from rabiang.classwork.schemas import ToDoItem, ToDoQuery, ToDoSection
 from rabiang.classwork.sources import STUDENT_SOURCES
 from rabiang.core.clock import get_day_bounds, get_local_date
 from rabiang.core.pagination import Page, PagedStatement
-from rabiang.core.unit_of_work import UnitOfWork
-from rabiang.organisations.caller import Caller
 from rabiang.organisations.models import Role
+from rabiang.organisations.reader import Reader
 
 DONE_STATUSES = [WorkStatus.SUBMITTED.value, WorkStatus.GRADED.value, WorkStatus.EXCUSED.value]
 OPEN_SECTIONS = [section for section in ToDoSection if section is not ToDoSection.DONE]
@@ -114,20 +113,21 @@ UPCOMING_PAGES = build_to_do_pages(descending=False)
 HISTORY_PAGES = build_to_do_pages(descending=True)
 
 
-async def list_to_do_items(uow: UnitOfWork, caller: Caller, query: ToDoQuery) -> Page[ToDoItem]:
+async def list_to_do_items(reader: Reader, query: ToDoQuery) -> Page[ToDoItem]:
     """Soonest first, except that a list of only finished work has the latest first."""
+    caller = reader.caller
     if caller.role is not Role.STUDENT:
         return Page(items=[], next_cursor=None)
-    _, end_of_today = get_day_bounds(get_local_date(uow.now, caller.time_zone), caller.time_zone)
+    _, end_of_today = get_day_bounds(get_local_date(reader.now, caller.time_zone), caller.time_zone)
     is_history = query.sections == [ToDoSection.DONE]
     pages = HISTORY_PAGES if is_history else UPCOMING_PAGES
     rows, next_cursor = await pages.fetch_page(
-        uow.session,
+        reader.connection,
         query,
         org_id=caller.org_id,
         sections=query.sections or OPEN_SECTIONS,
         student_id=caller.user_id,
-        now=uow.now,
+        now=reader.now,
         end_of_today=end_of_today,
         end_of_week=end_of_today + WEEK,
         **bind_first_boundary(AFTER_ALL_TIMES if is_history else BEFORE_ALL_TIMES, ANY_ID),

@@ -6,7 +6,7 @@ from typing import Any, Generic, TypeVar
 from pydantic import Field, TypeAdapter
 from pydantic_core import from_json, to_json
 from sqlalchemy import Label, Row, Select, SQLColumnExpression, bindparam, tuple_
-from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
 
 from rabiang.core.errors import CoreErrorCode, InvalidInputError
 from rabiang.core.schemas import ApiModel
@@ -72,7 +72,7 @@ class PagedStatement:
         return self.later_page if has_cursor else self.first_page
 
     async def fetch_page(
-        self, session: AsyncSession, query: PageQuery, **parameters: object
+        self, executor: AsyncSession | AsyncConnection, query: PageQuery, **parameters: object
     ) -> tuple[Sequence[AnyRow], str | None]:
         """Return one page and the cursor of the next. `parameters` bind the statement's own."""
         if query.cursor:
@@ -80,7 +80,7 @@ class PagedStatement:
             parameters.update(zip((label.name for label in self.labels), values, strict=True))
         statement = self.get_statement(bool(query.cursor))
         rows = (
-            await session.execute(statement, {**parameters, "row_limit": query.limit + 1})
+            await executor.execute(statement, {**parameters, "row_limit": query.limit + 1})
         ).all()
         if len(rows) <= query.limit:
             return rows, None

@@ -1,10 +1,12 @@
 from dataclasses import dataclass, field
+from datetime import datetime
 from typing import Annotated
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
 from fastapi import Depends, Path, Request
 from sqlalchemy import and_, bindparam
+from sqlalchemy.ext.asyncio import AsyncConnection
 
 from rabiang.accounts.authentication import (
     SELECT_LIVE_SESSION,
@@ -16,6 +18,7 @@ from rabiang.accounts.models import LoginSession, User
 from rabiang.accounts.tokens import decode_access_token
 from rabiang.core.errors import ForbiddenError, NotFoundError
 from rabiang.core.file_urls import build_file_url
+from rabiang.core.runtime import Runtime
 from rabiang.core.unit_of_work import RequestUnitOfWork, UnitOfWork
 from rabiang.organisations.models import (
     Membership,
@@ -83,10 +86,12 @@ class Caller:
         return build_file_url(self.secret_key, file_id, self.membership_id, thumbnail=thumbnail)
 
 
-async def load_caller(uow: UnitOfWork, login_session_id: UUID, org_id: UUID) -> Caller:
+async def check_claim(
+    runtime: Runtime, connection: AsyncConnection, claim: CallerClaim, now: datetime
+) -> Caller:
     """Check the login session and the membership in one statement."""
-    parameters = {"login_session_id": login_session_id, "org_id": org_id, "now": uow.now}
-    connection = await uow.session.connection()
+    org_id = claim.org_id
+    parameters = {"login_session_id": claim.login_session_id, "org_id": org_id, "now": now}
     row = (await connection.execute(SELECT_CALLER, parameters)).one_or_none()
     if row is None:
         raise build_session_ended_error()
@@ -102,8 +107,13 @@ async def load_caller(uow: UnitOfWork, login_session_id: UUID, org_id: UUID) -> 
         org_id=org_id,
         org_type=row.org_type,
         time_zone=ZoneInfo(row.time_zone),
-        secret_key=uow.runtime.secret_key,
+        secret_key=runtime.secret_key,
     )
+
+
+async def load_caller(uow: UnitOfWork, login_session_id: UUID, org_id: UUID) -> Caller:
+    claim = CallerClaim(login_session_id, org_id)
+    return await check_claim(uow.runtime, await uow.session.connection(), claim, uow.now)
 
 
 async def provide_claim(

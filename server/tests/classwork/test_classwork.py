@@ -128,6 +128,24 @@ async def test_admin_of_another_school_finds_nothing(outsider, school_class, pat
     assert (await outsider.get(f"/classes/{school_class['id']}/{path}")).status_code == 404
 
 
+@pytest.mark.parametrize("role", [Role.TEACHER, Role.STUDENT, Role.EDITOR])
+async def test_work_is_hidden_from_a_member_outside_the_class(school, teacher, school_class, role):
+    await create_assignment(teacher, school_class)
+    member = await school.add_member(role)
+
+    assert (await member.get(f"/classes/{school_class['id']}/classwork")).status_code == 404
+
+
+async def test_work_is_hidden_from_an_admin_of_another_school(outsider, teacher, school_class):
+    await create_assignment(teacher, school_class)
+
+    assert (await outsider.get(f"/classes/{school_class['id']}/classwork")).status_code == 404
+
+
+async def test_class_without_work_has_an_empty_list(student, school_class):
+    assert await list_items(student, f"/classes/{school_class['id']}/classwork") == []
+
+
 @pytest.mark.parametrize(
     "path",
     ["/classes/{id}/classwork", "/classes/{id}/stream", "/classes/{id}/members", "/to-do"],
