@@ -19,7 +19,7 @@ def load_secret_key() -> str:
 
 def load_development_settings() -> Settings:
     defaults = {
-        "DATABASE_URL": "postgresql://localhost/rabiang",
+        "DATABASE_URL": "postgresql:///rabiang",
         "REDIS_URL": "redis://localhost",
         "SECRET_KEY": load_secret_key(),
         "PUBLIC_URL": "http://localhost:8000",

@@ -9,7 +9,7 @@ from alembic import command
 from alembic.config import Config
 from sqlalchemy import make_url
 
-SERVER_URL = os.environ.get("DATABASE_URL", "postgresql://localhost/rabiang")
+SERVER_URL = os.environ.get("DATABASE_URL", "postgresql:///rabiang")
 ALEMBIC_INI = Path(__file__).parents[2] / "alembic.ini"
 
 
