@@ -2,6 +2,7 @@
 
 import asyncio
 import os
+from unittest.mock import AsyncMock
 from uuid import uuid4
 
 import pytest
@@ -9,6 +10,7 @@ import pytest
 from rabiang.app import create_app
 from rabiang.production import create_production_adapters
 from rabiang.sweeps import create_celery
+from rabiang.tasks import jobs as task_jobs
 from tests.support.members import create_client
 
 
@@ -28,10 +30,12 @@ async def test_rate_limits_count_in_redis(settings):
     assert [response.status_code for response in responses] == [204] * 5 + [429]
 
 
-async def test_scheduled_task_runs_every_sweep(settings):
+async def test_scheduled_task_runs_the_sweeps(settings, monkeypatch):
+    sweep = AsyncMock()
+    monkeypatch.setattr(task_jobs, "SWEEPS", [sweep])
     celery = create_celery(settings, create_production_adapters(settings))
     task = celery.tasks[celery.conf.beat_schedule["run_sweeps"]["task"]]
 
-    result = await asyncio.to_thread(task.apply)
+    await asyncio.to_thread(task.apply, throw=True)
 
-    assert result.state == "SUCCESS"
+    sweep.assert_awaited_once()
