@@ -55,7 +55,7 @@ export interface FileStore {
 /** Each method resolves to an empty list when the user cancels. */
 export interface FilePicker {
   pickDocuments(options: { mimes?: string[]; isMultiple: boolean }): Promise<TemporaryFile[]>;
-  /** Resolves to JPEGs whose longer side is at most 2,000 pixels. */
+  /** Resolves to images of at most 2,000 pixels a side. A PNG stays one, and the rest become JPEGs. */
   pickPhotos(options: { isMultiple: boolean }): Promise<TemporaryFile[]>;
   /** Resolves to at most one video of the photo library. */
   pickVideo(): Promise<TemporaryFile[]>;

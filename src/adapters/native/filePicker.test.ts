@@ -8,7 +8,7 @@ jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-file-system', () => ({ File: jest.fn(() => ({ size: 1 })) }));
 jest.mock('expo-image-manipulator', () => ({
   ImageManipulator: { manipulate: jest.fn() },
-  SaveFormat: { JPEG: 'jpeg' },
+  SaveFormat: { JPEG: 'jpeg', PNG: 'png' },
 }));
 jest.mock('expo-image-picker', () => ({
   launchImageLibraryAsync: jest.fn(),
@@ -16,7 +16,8 @@ jest.mock('expo-image-picker', () => ({
 }));
 
 const pickPhoto = async asset => {
-  const image = { saveAsync: async () => ({ uri: 'file:///resized.jpg' }), release: jest.fn() };
+  const saveAsync = async ({ format }) => ({ uri: `file:///resized.${format}` });
+  const image = { saveAsync, release: jest.fn() };
   const context = { resize: jest.fn(), renderAsync: async () => image, release: jest.fn() };
   ImageManipulator.manipulate.mockReturnValue(context);
   ImagePicker.launchImageLibraryAsync.mockResolvedValue({ canceled: false, assets: [asset] });
@@ -40,6 +41,12 @@ test('a HEIC photo becomes a JPEG', async () => {
   const { photo } = await pickPhoto({ width: 800, height: 600, fileName: 'IMG_1.HEIC' });
 
   expect(photo).toMatchObject({ name: 'IMG_1.jpg', mime: 'image/jpeg' });
+});
+
+test('a PNG stays one, and so keeps its transparency', async () => {
+  const { photo } = await pickPhoto({ fileName: 'logo.png', mimeType: 'image/png' });
+
+  expect(photo).toMatchObject({ uri: 'file:///resized.png', name: 'logo.png', mime: 'image/png' });
 });
 
 test('a video of the photo library keeps its name and type', async () => {

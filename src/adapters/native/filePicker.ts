@@ -7,24 +7,28 @@ import type { FilePicker, TemporaryFile } from '@/adapters/files';
 
 const MAX_PHOTO_SIDE = 2000;
 const PHOTO_QUALITY = 0.8;
+const JPEG = { format: SaveFormat.JPEG, extension: 'jpg', mime: 'image/jpeg' };
+const PNG = { format: SaveFormat.PNG, extension: 'png', mime: 'image/png' };
 
-const convertToJpeg = async (asset: ImagePicker.ImagePickerAsset): Promise<TemporaryFile> => {
+const convertPhoto = async (asset: ImagePicker.ImagePickerAsset): Promise<TemporaryFile> => {
+  // In a JPEG, Android paints the transparent ground of a logo or a diagram black.
+  const { format, extension, mime } = asset.mimeType === PNG.mime ? PNG : JPEG;
   const context = ImageManipulator.manipulate(asset.uri);
   if (Math.max(asset.width, asset.height) > MAX_PHOTO_SIDE) {
     context.resize({ [asset.width > asset.height ? 'width' : 'height']: MAX_PHOTO_SIDE });
   }
   const image = await context.renderAsync();
-  const { uri } = await image.saveAsync({ format: SaveFormat.JPEG, compress: PHOTO_QUALITY });
+  const { uri } = await image.saveAsync({ format, compress: PHOTO_QUALITY });
   image.release();
   context.release();
   const baseName = asset.fileName?.replace(/\.[^.]+$/, '') ?? 'photo';
-  return { uri, name: `${baseName}.jpg`, mime: 'image/jpeg', sizeBytes: new File(uri).size };
+  return { uri, name: `${baseName}.${extension}`, mime, sizeBytes: new File(uri).size };
 };
 
 const convertPhotos = async (result: ImagePicker.ImagePickerResult) => {
   const photos: TemporaryFile[] = [];
   // One at a time: a decoded camera photo takes about 50 MB.
-  for (const asset of result.assets ?? []) photos.push(await convertToJpeg(asset));
+  for (const asset of result.assets ?? []) photos.push(await convertPhoto(asset));
   return photos;
 };
 
