@@ -22,6 +22,8 @@ export const nativePrinter: CoreAdapters['printer'] = {
         bottom: MARGIN_POINTS,
         left: MARGIN_POINTS,
       },
+      // Android's web view would apply the phone's font size, and change the page layout.
+      textZoom: 100,
     });
     const namedFile = new File(Paths.cache, toSafeFileName(`${name}.pdf`));
     await new File(uri).move(namedFile, { overwrite: true });
