@@ -10,6 +10,8 @@ jest.mock('@react-native-firebase/crashlytics', () => ({
 }));
 
 const error = new Error('failure');
+const enablePromiseRejectionTracker = jest.fn();
+global.HermesInternal = { enablePromiseRejectionTracker };
 
 beforeEach(() => jest.clearAllMocks());
 
@@ -17,6 +19,15 @@ test('an error goes to Crashlytics', () => {
   getApps.mockReturnValue([{ name: '[DEFAULT]' }]);
 
   createCrashReporter().recordError(error);
+
+  expect(recordError).toHaveBeenCalledWith('crashlytics', error);
+});
+
+test('an unhandled rejection goes to Crashlytics', () => {
+  getApps.mockReturnValue([{ name: '[DEFAULT]' }]);
+  createCrashReporter();
+
+  enablePromiseRejectionTracker.mock.lastCall[0].onUnhandled(1, error);
 
   expect(recordError).toHaveBeenCalledWith('crashlytics', error);
 });
