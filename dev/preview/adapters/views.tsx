@@ -1,4 +1,5 @@
 import type { DateTimePickerProps, PdfViewProps, VideoPlayerProps } from '@/adapters/core';
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useRef } from 'react';
 
 const FILL = { flex: 1, width: '100%', minHeight: 0, border: 0 };
@@ -24,6 +25,7 @@ const resolveSource = async (uri: string, headers?: Record<string, string>) =>
 export const BrowserVideoPlayer = (props: VideoPlayerProps) => {
   const { uri, headers, startSeconds = 0, playbackRate = 1, onProgress, onEnd, onError } = props;
   const videoRef = useRef<HTMLVideoElement>(null);
+  const isFocused = useIsFocused();
 
   const loadSource = useEffectEvent((sourceUri: string) =>
     resolveSource(sourceUri, headers).then(
@@ -35,6 +37,9 @@ export const BrowserVideoPlayer = (props: VideoPlayerProps) => {
   useEffect(() => {
     Object.assign(videoRef.current ?? {}, { playbackRate, defaultPlaybackRate: playbackRate });
   }, [playbackRate]);
+  useEffect(() => {
+    if (!isFocused) videoRef.current?.pause();
+  }, [isFocused]);
 
   return (
     <video

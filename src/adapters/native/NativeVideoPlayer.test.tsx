@@ -1,26 +1,42 @@
 import { EventEmitter } from 'node:events';
 
+import { useIsFocused } from '@react-navigation/native';
 import { act, render, screen } from '@testing-library/react-native';
 import { useVideoPlayer } from 'expo-video';
 
 import { NativeVideoPlayer } from './NativeVideoPlayer';
 
+jest.mock('@react-navigation/native', () => ({ useIsFocused: jest.fn() }));
 jest.mock('expo-video', () => ({ useVideoPlayer: jest.fn(), VideoView: 'VideoView' }));
 
+const buildPlayerView = props => (
+  <NativeVideoPlayer uri="file:///video.mp4" onError={jest.fn()} {...props} />
+);
+
 const renderPlayer = (props = {}) => {
+  const setRate = jest.fn();
   const emitter = new EventEmitter();
   const player = {
     duration: 60,
     playing: false,
+    get playbackRate() {
+      return 1;
+    },
+    set playbackRate(rate) {
+      setRate(rate);
+    },
     play: jest.fn(),
+    pause: jest.fn(),
     addListener: (name, listener) => {
       emitter.on(name, listener);
       return { remove: () => emitter.off(name, listener) };
     },
   };
   useVideoPlayer.mockReturnValue(player);
-  render(<NativeVideoPlayer uri="file:///video.mp4" onError={jest.fn()} {...props} />);
-  return { player, emitEvent: (name, payload) => act(() => void emitter.emit(name, payload)) };
+  useIsFocused.mockReturnValue(true);
+  render(buildPlayerView(props));
+  const emitEvent = (name, payload) => act(() => void emitter.emit(name, payload));
+  return { player, setRate, emitEvent };
 };
 
 test('playback starts from startSeconds once the source has loaded', () => {
@@ -30,6 +46,22 @@ test('playback starts from startSeconds once the source has loaded', () => {
 
   expect(player.currentTime).toBe(24);
   expect(player.play).toHaveBeenCalledTimes(1);
+});
+
+test.each([
+  [1, []],
+  [1.5, [[1.5]]],
+])('playbackRate=%d sets the player’s rate only when it differs', (playbackRate, expectedCalls) => {
+  expect(renderPlayer({ playbackRate }).setRate.mock.calls).toEqual(expectedCalls);
+});
+
+test('playback pauses when another screen covers the player', () => {
+  const { player } = renderPlayer();
+  useIsFocused.mockReturnValue(false);
+
+  screen.rerender(buildPlayerView());
+
+  expect(player.pause).toHaveBeenCalledTimes(1);
 });
 
 test('a wide video goes full screen in landscape', () => {

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEventListener } from 'expo';
 import { useVideoPlayer, VideoView, type VideoPlayer } from 'expo-video';
 import { useEffect, useState } from 'react';
@@ -12,21 +13,27 @@ const seekPlayer = (player: VideoPlayer, seconds: number) => {
 };
 
 const setPlaybackRate = (player: VideoPlayer, playbackRate: number) => {
-  player.playbackRate = playbackRate;
+  // On iOS, setting any rate starts playback, which must wait for the seek to `startSeconds`.
+  if (player.playbackRate !== playbackRate) player.playbackRate = playbackRate;
 };
 
 export const NativeVideoPlayer = (props: VideoPlayerProps) => {
   const { uri, headers, startSeconds = 0, playbackRate = 1, onProgress, onEnd, onError } = props;
+  const isFocused = useIsFocused();
   const [isLandscape, setIsLandscape] = useState(false);
   const player = useVideoPlayer({ uri, headers }, createdPlayer => {
     createdPlayer.timeUpdateEventInterval = PROGRESS_INTERVAL_SECONDS;
   });
 
   useEffect(() => setPlaybackRate(player, playbackRate), [player, playbackRate]);
+  // A covered screen stays mounted, and its sound would play over a call.
+  useEffect(() => {
+    if (!isFocused) player.pause();
+  }, [isFocused, player]);
   useEventListener(player, 'sourceLoad', ({ availableVideoTracks }) => {
     setIsLandscape(availableVideoTracks.some(({ size }) => size.width > size.height));
     seekPlayer(player, startSeconds);
-    player.play();
+    if (isFocused) player.play();
   });
   useEventListener(player, 'timeUpdate', ({ currentTime }) => {
     if (player.playing) onProgress?.(currentTime, player.duration);
