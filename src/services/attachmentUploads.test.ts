@@ -1,3 +1,4 @@
+import { changeAppState } from '@test/actions';
 import { createFakeAdapters } from '@test/fakeServices';
 
 import { initialiseI18n } from '@/i18n';
@@ -46,6 +47,16 @@ test('a stalled upload fails', async () => {
   await jest.advanceTimersByTimeAsync(STALL_TIMEOUT_MS);
 
   expect(getAttachment().status).toBe('failed');
+});
+
+test('time in the background does not count as a stall', async () => {
+  const { getAttachment } = startUpload();
+
+  await changeAppState('background');
+  await jest.advanceTimersByTimeAsync(STALL_TIMEOUT_MS);
+  await changeAppState('active');
+
+  expect(getAttachment().status).toBe('uploading');
 });
 
 test('a retry sends the same file id', async () => {

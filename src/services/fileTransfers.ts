@@ -1,3 +1,4 @@
+import { AppState } from 'react-native';
 import type { z } from 'zod';
 
 import type { Adapters } from '@/adapters';
@@ -12,7 +13,7 @@ import { buildLocalPath } from './localFiles';
 
 const XLSX_MIME = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
 
-// A transfer has no overall timeout. It fails only when no byte moves for this long.
+// A transfer has no overall timeout. It fails only when no byte moves for this long on screen.
 export const STALL_TIMEOUT_MS = 60_000;
 const STORAGE_FULL_STATUS = 507;
 
@@ -22,19 +23,26 @@ const abortWhenStalled = async <Result>(
 ) => {
   const controller = new AbortController();
   const abortTransfer = () => controller.abort();
-  let timer = setTimeout(abortTransfer, STALL_TIMEOUT_MS);
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  const restartTimer = () => {
+    clearTimeout(timer);
+    // iOS goes on uploading for a suspended app, and reports no progress until the app resumes.
+    if (AppState.currentState !== 'background') timer = setTimeout(abortTransfer, STALL_TIMEOUT_MS);
+  };
+  restartTimer();
+  const appStateSubscription = AppState.addEventListener('change', restartTimer);
   signal?.addEventListener('abort', abortTransfer);
   try {
     return await runTransfer({
       signal: controller.signal,
       onProgress: fraction => {
-        clearTimeout(timer);
-        timer = setTimeout(abortTransfer, STALL_TIMEOUT_MS);
+        restartTimer();
         onProgress?.(fraction);
       },
     });
   } finally {
     clearTimeout(timer);
+    appStateSubscription.remove();
     signal?.removeEventListener('abort', abortTransfer);
   }
 };
