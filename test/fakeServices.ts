@@ -7,7 +7,7 @@ export const createFakeAdapters = (overrides = {}) => ({
   apiUrl: 'http://localhost',
   secureStore: { getItem: jest.fn(), setItem: jest.fn(), deleteItem: jest.fn() },
   crashReporter: { recordError: jest.fn() },
-  system: { openSettings: jest.fn(), shareText: jest.fn() },
+  system: { openSettings: jest.fn(), setTheme: jest.fn(), shareText: jest.fn() },
   fileStore: {
     importFile: jest.fn(),
     writeFile: jest.fn(),

@@ -44,6 +44,8 @@ export interface CoreAdapters {
   };
   system: {
     openSettings(): Promise<void>;
+    /** Styles the keyboard, the navigation bar and the system's dialogs. */
+    setTheme(theme: 'system' | 'light' | 'dark'): void;
     shareText(text: string): Promise<void>;
   };
   fileStore: FileStore;
@@ -59,6 +61,6 @@ export interface CoreAdapters {
   };
   /** Fills its parent. */
   PdfView: ComponentType<PdfViewProps>;
-  /** Fills its parent, with the platform's controls. Plays audio too. */
+  /** Fills its parent, with the platform's controls. Plays audio too. Pauses under another screen. */
   VideoPlayer: ComponentType<VideoPlayerProps>;
 }

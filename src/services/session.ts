@@ -41,7 +41,8 @@ export const replaceOrganisation = (changed: JoinedOrganisation) => {
 
 export const restoreSession = async (adapters: Adapters) => {
   const [token] = await Promise.all([
-    adapters.secureStore.getItem(TOKEN_KEY),
+    // Android's keystore can fail to decrypt. Signing in again replaces the token.
+    adapters.secureStore.getItem(TOKEN_KEY).catch(adapters.crashReporter.recordError),
     useSessionStore.persist.rehydrate(),
   ]);
   // The iOS keychain outlives an uninstall, so a token counts only together with its user.

@@ -20,10 +20,14 @@ export interface Services {
   realtime: RealtimeConnection;
 }
 
-const restoreLanguage = async () => {
+const restorePreferences = async ({ system }: Adapters) => {
   await usePreferences.persist.rehydrate();
   await initialiseI18n(usePreferences.getState().language);
-  usePreferences.subscribe(({ language }) => void changeLanguage(language));
+  system.setTheme(usePreferences.getState().theme);
+  usePreferences.subscribe(({ language, theme }) => {
+    void changeLanguage(language);
+    system.setTheme(theme);
+  });
   z.config({ customError: translateValidationIssue });
 };
 
@@ -42,6 +46,10 @@ export const startServices = async (adapters: Adapters): Promise<Services> => {
   configureHttpClient(adapters);
   const services = { adapters, realtime: createRealtimeConnection(adapters) };
   watchDeviceState(services);
-  await Promise.all([restoreLanguage(), restoreSession(adapters), loadFonts(fontAssets)]);
+  await Promise.all([
+    restorePreferences(adapters),
+    restoreSession(adapters),
+    loadFonts(fontAssets),
+  ]);
   return services;
 };

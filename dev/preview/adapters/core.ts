@@ -53,6 +53,8 @@ export const createBrowserCoreAdapters = (apiUrl: string): CoreAdapters => ({
   },
   system: {
     openSettings: async () => alert('On a phone, this opens the app’s settings.'),
+    // A page cannot style the browser's own keyboard and dialogs.
+    setTheme: () => undefined,
     shareText: text => navigator.clipboard.writeText(text),
   },
   fileStore: browserFileStore,

@@ -1,30 +1,38 @@
-import DateTimePicker from '@react-native-community/datetimepicker';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { format, parse } from 'date-fns';
-import { Platform } from 'react-native';
+import { useEffect, useEffectEvent } from 'react';
 
 import type { DateTimePickerProps } from '@/adapters/core';
 import { usePalette } from '@/theme';
 
 const PATTERNS = { date: 'yyyy-MM-dd', time: 'HH:mm' };
 
-export const NativeDateTimePicker = (props: DateTimePickerProps) => {
-  const { mode, value, language, onChange, onCancel } = props;
-  const { isDark } = usePalette();
+/** The library's Android component resets the dialog's selection whenever a callback prop changes. */
+export const AndroidPickerDialog = ({ mode, value, onChange, onCancel }: DateTimePickerProps) => {
+  const handleChange = useEffectEvent(onChange);
+  const handleCancel = useEffectEvent(onCancel);
 
-  return (
-    <DateTimePicker
-      mode={mode}
-      value={parse(value, PATTERNS[mode], new Date())}
-      onValueChange={(_event, date) => onChange(format(date, PATTERNS[mode]))}
-      onDismiss={onCancel}
-      {...Platform.select({
-        ios: {
-          display: 'spinner' as const,
-          locale: language === 'th' ? 'th-TH' : 'en-GB',
-          themeVariant: isDark ? ('dark' as const) : ('light' as const),
-        },
-        android: { is24Hour: true },
-      })}
-    />
-  );
+  useEffect(() => {
+    DateTimePickerAndroid.open({
+      mode,
+      value: parse(value, PATTERNS[mode], new Date()),
+      is24Hour: true,
+      onValueChange: (_event, date) => handleChange(format(date, PATTERNS[mode])),
+      onDismiss: () => handleCancel(),
+    });
+    return () => void DateTimePickerAndroid.dismiss(mode);
+  }, [mode, value]);
+
+  return null;
 };
+
+export const IosPickerWheel = ({ mode, value, language, onChange }: DateTimePickerProps) => (
+  <DateTimePicker
+    mode={mode}
+    value={parse(value, PATTERNS[mode], new Date())}
+    onValueChange={(_event, date) => onChange(format(date, PATTERNS[mode]))}
+    display="spinner"
+    locale={language === 'th' ? 'th-TH' : 'en-GB'}
+    themeVariant={usePalette().isDark ? 'dark' : 'light'}
+  />
+);

@@ -1,18 +1,20 @@
 import NetInfo from '@react-native-community/netinfo';
 import * as SecureStore from 'expo-secure-store';
-import { Linking, Platform, Share } from 'react-native';
+import { Appearance, Linking, Platform, Share } from 'react-native';
 
 import type { CoreAdapters } from '@/adapters/core';
 
 import { createCrashReporter } from './crashReporter';
 import { nativeFilePicker } from './filePicker';
 import { nativeFileStore } from './fileStore';
-import { NativeDateTimePicker } from './NativeDateTimePicker';
+import { AndroidPickerDialog, IosPickerWheel } from './NativeDateTimePicker';
 import { NativePdfView } from './NativePdfView';
 import { NativeVideoPlayer } from './NativeVideoPlayer';
 import { nativePrinter } from './printer';
 
 const APP_URL_PREFIX = 'rabiang://';
+// iOS can launch the app while the phone is locked. A backup must not carry the token to another phone.
+const KEYCHAIN_OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
 
 const subscribeToConnectivity = (listener: (isOnline: boolean) => void) => {
   // The reachability test polls a Google host, and says nothing about our server.
@@ -33,7 +35,7 @@ export const createNativeCoreAdapters = (apiUrl: string): CoreAdapters => ({
   apiUrl,
   secureStore: {
     getItem: SecureStore.getItemAsync,
-    setItem: SecureStore.setItemAsync,
+    setItem: (key, value) => SecureStore.setItemAsync(key, value, KEYCHAIN_OPTIONS),
     deleteItem: SecureStore.deleteItemAsync,
   },
   crashReporter: createCrashReporter(),
@@ -41,6 +43,7 @@ export const createNativeCoreAdapters = (apiUrl: string): CoreAdapters => ({
   deepLinks: { subscribe: subscribeToDeepLinks },
   system: {
     openSettings: () => Linking.openSettings(),
+    setTheme: theme => Appearance.setColorScheme(theme === 'system' ? 'unspecified' : theme),
     shareText: async message => {
       await Share.share({ message });
     },
@@ -48,10 +51,10 @@ export const createNativeCoreAdapters = (apiUrl: string): CoreAdapters => ({
   fileStore: nativeFileStore,
   filePicker: nativeFilePicker,
   printer: nativePrinter,
-  dateTimePicker: {
-    presentation: Platform.OS === 'android' ? 'dialog' : 'inline',
-    Picker: NativeDateTimePicker,
-  },
+  dateTimePicker:
+    Platform.OS === 'android'
+      ? { presentation: 'dialog', Picker: AndroidPickerDialog }
+      : { presentation: 'inline', Picker: IosPickerWheel },
   PdfView: NativePdfView,
   VideoPlayer: NativeVideoPlayer,
 });
