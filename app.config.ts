@@ -2,6 +2,14 @@ import type { ExpoConfig } from 'expo/config';
 
 const APPLICATION_ID = 'app.rabiang';
 const BRAND_COLOR = '#126dcc';
+// Expo's template and the libraries declare these for features that the app does not use.
+const UNUSED_PERMISSIONS = [
+  'DOWNLOAD_WITHOUT_NOTIFICATION',
+  'READ_EXTERNAL_STORAGE',
+  'SYSTEM_ALERT_WINDOW',
+  'USE_BIOMETRIC',
+  'USE_FINGERPRINT',
+];
 
 const {
   API_URL,
@@ -32,7 +40,11 @@ const createAppConfig = (apiUrl: string): ExpoConfig => ({
     appleTeamId: APPLE_TEAM_ID,
     supportsTablet: true,
     googleServicesFile: GOOGLE_SERVICES_PLIST,
-    infoPlist: { CFBundleAllowMixedLocalizations: true },
+    infoPlist: {
+      CFBundleAllowMixedLocalizations: true,
+      // For "Save Image" in the share sheet and the in-app browser.
+      NSPhotoLibraryAddUsageDescription: 'Rabiang saves the pictures and videos that you choose.',
+    },
   },
   android: {
     package: APPLICATION_ID,
@@ -40,7 +52,7 @@ const createAppConfig = (apiUrl: string): ExpoConfig => ({
     allowBackup: false,
     adaptiveIcon: { foregroundImage: './assets/mark.png', backgroundColor: BRAND_COLOR },
     googleServicesFile: GOOGLE_SERVICES_JSON,
-    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
+    blockedPermissions: UNUSED_PERMISSIONS.map(name => `android.permission.${name}`),
   },
   plugins: [
     [

@@ -30,6 +30,7 @@ const EXPECTED_TEXT = {
     'permission.CAMERA',
     'permission.RECORD_AUDIO',
     'permission.FOREGROUND_SERVICE_MEDIA_PROJECTION',
+    'permission.READ_EXTERNAL_STORAGE" tools:node="remove"',
     'permission.SYSTEM_ALERT_WINDOW" tools:node="remove"',
     'android:scheme="rabiang"',
     '<queries>',
@@ -42,12 +43,16 @@ const EXPECTED_TEXT = {
     'NSCameraUsageDescription',
     'NSLocationWhenInUseUsageDescription',
     'NSMicrophoneUsageDescription',
+    'NSPhotoLibraryAddUsageDescription',
     'RTCAppGroupIdentifier',
     '<string>app.rabiang.broadcast</string>',
     '<string>audio</string>',
   ],
   'ios/Rabiang/Rabiang.entitlements': ['group.app.rabiang'],
-  'ios/Rabiang/Supporting/th.lproj/InfoPlist.strings': ['NSCameraUsageDescription'],
+  'ios/Rabiang/Supporting/th.lproj/InfoPlist.strings': [
+    'NSCameraUsageDescription',
+    'NSPhotoLibraryAddUsageDescription',
+  ],
   'ios/Rabiang.xcodeproj/project.pbxproj': ['app.rabiang.broadcast'],
 };
 const FORBIDDEN_TEXT = {
