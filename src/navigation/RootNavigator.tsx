@@ -71,9 +71,9 @@ export const RootNavigator = ({ stage }: { stage: SessionStage }) => {
               />
             ))}
           </Stack.Navigator>
-          {stage === 'active' &&
-            DOMAINS.map(({ Overlay }, index) => Overlay && <Overlay key={index} />)}
         </BottomSheetModalProvider>
+        {stage === 'active' &&
+          DOMAINS.map(({ Overlay }, index) => Overlay && <Overlay key={index} />)}
         <ToastHost />
       </Frame>
       <ConfirmationHost />

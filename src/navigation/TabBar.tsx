@@ -15,9 +15,14 @@ interface TabBarProps extends BottomTabBarProps {
 export const TabBar = ({ tabs, state, navigation, insets }: TabBarProps) => {
   const { t } = useTranslation();
   const styles = useStyles();
+  const paddingStyle = {
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+    paddingBottom: insets.bottom,
+  };
 
   return (
-    <BottomBar role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+    <BottomBar role="tablist" style={[styles.bar, paddingStyle]}>
       {tabs.map(({ name, icon, Badge }) => {
         const isSelected = state.routes[state.index]?.name === name;
         const color = isSelected ? 'primary' : 'mutedText';

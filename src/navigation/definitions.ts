@@ -34,7 +34,7 @@ export interface DomainNavigation<Params = Partial<RootStackParamList>> {
     [Name in keyof Params]: ScreenDefinition<ScreenProps<Name & keyof RootStackParamList>>;
   };
   tabs?: Partial<Record<TabName, TabDefinition>>;
-  /** Mounted above the screens while a membership is active, for queues and app-wide listeners. */
+  /** Mounted above screens and sheets while a membership is active, for queues and app-wide listeners. */
   Overlay?: ComponentType;
 }
 

@@ -2,7 +2,7 @@ import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import { useContext, type ReactNode } from 'react';
+import { useContext, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
@@ -14,7 +14,7 @@ import { createStylesHook, sizes, spacing, usePalette } from '@/theme';
 import { Banner } from './Banner';
 import { BottomBar } from './BottomBar';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
-import { BottomInsetContext } from './ScrollContent';
+import { BottomInsetContext, FooterHeightContext } from './ScrollContent';
 import { Row } from './Stack';
 
 interface ScreenProps extends ScreenHeaderProps {
@@ -39,10 +39,11 @@ export const Screen = (props: ScreenProps) => {
   const insets = useSafeAreaInsets();
   const hasTabBar = useContext(BottomTabBarHeightContext) !== undefined;
   const homeBarInset = hasTabBar ? 0 : insets.bottom;
+  const [footerHeight, setFooterHeight] = useState(0);
   const bodyInset = footer ? 0 : homeBarInset;
 
   return (
-    <View style={styles.screen}>
+    <View style={[styles.screen, { paddingLeft: insets.left, paddingRight: insets.right }]}>
       {isFocused && <StatusBar style={isDark || hasLightStatusBar ? 'light' : 'dark'} />}
       {header ?? <ScreenHeader {...props} />}
       {!isOnline && offlineMessage !== null && (
@@ -57,7 +58,7 @@ export const Screen = (props: ScreenProps) => {
         <BottomInsetContext
           value={bodyInset + (floatingAction ? sizes.control + spacing.gutter : 0)}
         >
-          {children}
+          <FooterHeightContext value={footer ? footerHeight : 0}>{children}</FooterHeightContext>
         </BottomInsetContext>
         {!!floatingAction && (
           <BottomBar style={[styles.floating, { paddingBottom: bodyInset + spacing.gutter }]}>
@@ -68,7 +69,11 @@ export const Screen = (props: ScreenProps) => {
       {!!footer && (
         <KeyboardStickyView offset={{ opened: homeBarInset }} style={styles.footer}>
           <BottomBar style={[styles.footerBar, { paddingBottom: homeBarInset + spacing.gap }]}>
-            <Row>{footer}</Row>
+            <Row
+              onLayout={event => setFooterHeight(event.nativeEvent.layout.height + 2 * spacing.gap)}
+            >
+              {footer}
+            </Row>
           </BottomBar>
         </KeyboardStickyView>
       )}

@@ -9,11 +9,14 @@ import { useAnimatedRef, type AnimatedRef } from 'react-native-reanimated';
 import { useIsOnline } from '@/hooks/app/useIsOnline';
 import { sizes, spacing, usePalette } from '@/theme';
 
-// The footer rides on the keyboard, so a focused field must clear both.
-const KEYBOARD_CLEARANCE = 110;
+// Shows the lower edge of a focused field, and the line of its hint or error.
+const FIELD_CLEARANCE = 48;
 
 /** The space that `Screen` needs at the end of its content: the home bar and a floating button. */
 export const BottomInsetContext = createContext(0);
+
+/** The height of `Screen`'s footer above an open keyboard. A focused field must clear both. */
+export const FooterHeightContext = createContext(0);
 
 const ScrollRefContext = createContext<AnimatedRef<KeyboardAwareScrollViewRef> | undefined>(
   undefined
@@ -64,7 +67,7 @@ export const ScrollContent = ({ children, onRefresh, isScrollEnabled }: ScrollCo
   return (
     <KeyboardAwareScrollView
       ref={scrollRef}
-      bottomOffset={KEYBOARD_CLEARANCE}
+      bottomOffset={useContext(FooterHeightContext) + FIELD_CLEARANCE}
       keyboardShouldPersistTaps="handled"
       scrollEnabled={isScrollEnabled}
       refreshControl={useRefreshControl(onRefresh)}

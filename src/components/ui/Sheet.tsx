@@ -4,6 +4,7 @@ import {
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
+import { useIsFocused } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
 import { createContext, useEffect, useRef, type ComponentProps, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -58,25 +59,33 @@ export const Sheet = ({ title, isOpen, hasUnsavedChanges, onClose, children }: S
   const { height } = useWindowDimensions();
   const modalRef = useRef<BottomSheetModal>(null);
   const isPresented = useRef(false);
+  // A call or a notification can open another screen, which the sheet would cover.
+  const isShown = useIsFocused() && isOpen;
 
   useEffect(() => {
-    if (isOpen) {
+    if (isShown) {
       Keyboard.dismiss();
       modalRef.current?.present();
     } else if (isPresented.current) {
       modalRef.current?.dismiss();
     }
-    isPresented.current = isOpen;
-  }, [isOpen]);
+    isPresented.current = isShown;
+  }, [isShown]);
 
   useEffect(() => {
-    if (isOpen) return addToToastLayout('openSheetCount', 1);
-  }, [isOpen]);
+    if (isShown) return addToToastLayout('openSheetCount', 1);
+  }, [isShown]);
 
   const requestClose = async () => {
     if (!hasUnsavedChanges || (await confirmDiscard())) onClose();
   };
-  useAndroidBack(isOpen, requestClose);
+  useAndroidBack(isShown, requestClose);
+
+  const paddingStyle = {
+    paddingLeft: insets.left + spacing.gutter,
+    paddingRight: insets.right + spacing.gutter,
+    paddingBottom: insets.bottom + spacing.gutter,
+  };
 
   const handleDismiss = () => {
     // Dismissed by a gesture. After a close through `isOpen`, the owner may have another sheet open.
@@ -102,12 +111,7 @@ export const Sheet = ({ title, isOpen, hasUnsavedChanges, onClose, children }: S
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
         <PaletteContext value={palette}>
           <IsInSheetContext value>
-            <Column
-              role="dialog"
-              aria-modal
-              aria-label={title}
-              style={[styles.content, { paddingBottom: insets.bottom + spacing.gutter }]}
-            >
+            <Column role="dialog" aria-modal aria-label={title} style={paddingStyle}>
               <Row justify="space-between" style={styles.header}>
                 <Text role="heading" variant="header">
                   {title}
@@ -162,6 +166,5 @@ export const ActionSheet = ({ actions, ...sheetProps }: ActionSheetProps) => (
 const useStyles = createStylesHook(palette => ({
   background: { backgroundColor: palette.surface, borderRadius: radii.sheet },
   handle: { width: 40, backgroundColor: palette.border },
-  content: { paddingHorizontal: spacing.gutter },
   header: { marginRight: -spacing.gap, marginBottom: -spacing.sm },
 }));

@@ -1,0 +1,37 @@
+import { useNavigation, useRoute } from '@react-navigation/native';
+import { pressButton } from '@test/actions';
+import { renderScreen } from '@test/renderScreen';
+import { screen } from '@testing-library/react-native';
+
+import { useToastLayout } from '@/store/toastLayout';
+
+import { Button } from './Button';
+import { Sheet } from './Sheet';
+
+const ScreenWithSheet = () => {
+  const navigation = useNavigation();
+  if (useRoute().params?.isSecond) return <Button label="Return" onPress={navigation.goBack} />;
+  return (
+    <Sheet title="Options" isOpen onClose={jest.fn()}>
+      <Button label="Open" onPress={() => navigation.push('Subject', { isSecond: true })} />
+    </Sheet>
+  );
+};
+
+const countShownSheets = () => useToastLayout.getState().openSheetCount;
+
+beforeEach(async () => {
+  await renderScreen(ScreenWithSheet);
+  await pressButton('Open');
+  await screen.findByText('Return');
+});
+
+test('an open sheet does not cover the next screen', () => {
+  expect(countShownSheets()).toBe(0);
+});
+
+test('an open sheet returns with its screen', async () => {
+  await pressButton('Return');
+
+  expect(countShownSheets()).toBe(1);
+});
