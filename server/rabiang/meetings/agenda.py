@@ -1,6 +1,6 @@
 from sqlalchemy import or_, select
 
-from rabiang.core.agenda import AgendaItem, AgendaKind
+from rabiang.core.agenda import AgendaItem, AgendaKind, AgendaRoom
 from rabiang.core.clock import get_day_bounds, get_local_date
 from rabiang.core.unit_of_work import UnitOfWork
 from rabiang.meetings.models import Meeting, MeetingStatus, Participant
@@ -11,6 +11,7 @@ from rabiang.meetings.service import (
     select_visible_meetings,
 )
 from rabiang.organisations.caller import Caller
+from rabiang.organisations.permissions import Permission
 
 
 async def list_agenda_items(uow: UnitOfWork, caller: Caller) -> list[AgendaItem]:
@@ -24,12 +25,14 @@ async def list_agenda_items(uow: UnitOfWork, caller: Caller) -> list[AgendaItem]
             or_(Meeting.status == MeetingStatus.LIVE, Meeting.start_at < day_end),
         )
     )
+    is_teacher = caller.has_permission(Permission.TEACH)
     return [
         AgendaItem(
             id=row.Meeting.id,
             kind=AgendaKind.LIVE_MEETING if row.Meeting.live_since else AgendaKind.MEETING,
             title=row.Meeting.title,
             context=row.display_name,
+            room=AgendaRoom.model_validate(row) if row.level and is_teacher else None,
             at=row.Meeting.start_at,
             path=get_meeting_path(row.Meeting),
         )

@@ -14,7 +14,7 @@ from rabiang.meetings.events import MeetingMediaLost, MeetingOffer, MeetingSpeak
 from rabiang.meetings.models import Meeting, Participant
 from rabiang.meetings.room import Room, lock_room
 
-# The server beats on the phone's behalf, because Android pauses a backgrounded app's timers.
+# The server sends the heartbeat, because a backgrounded app's timers may be paused.
 HEARTBEAT_INTERVAL_SECONDS = 5
 
 logger = structlog.get_logger()

@@ -33,7 +33,7 @@ async def send_reminders(uow: UnitOfWork) -> None:
         await notify_about_meeting(uow, meeting, user_ids, "reminder")
 
 
-async def drop_silent_participants(uow: UnitOfWork) -> None:
+async def remove_timed_out_participants(uow: UnitOfWork) -> None:
     """Covers a lost phone and a crashed API process alike: both stop the heartbeat."""
     cutoff = (await uow.session.execute(select(func.now()))).scalar_one() - PRESENCE_TIMEOUT
     meeting_ids = await uow.session.scalars(
@@ -45,9 +45,9 @@ async def drop_silent_participants(uow: UnitOfWork) -> None:
     for meeting_id in meeting_ids.all():
         room = await lock_room(uow, Meeting.id == meeting_id)
         present = room.list_present() if room else []
-        silent = [each for each in present if each.last_seen_at and each.last_seen_at < cutoff]
-        if room and silent:
-            await room.remove_from_room(*silent)
+        timed_out = [each for each in present if each.last_seen_at and each.last_seen_at < cutoff]
+        if room and timed_out:
+            await room.remove_from_room(*timed_out)
 
 
 async def end_unattended_rooms(uow: UnitOfWork) -> None:
@@ -74,4 +74,4 @@ async def end_unattended_rooms(uow: UnitOfWork) -> None:
             await room.end_meeting()
 
 
-SWEEPS = [send_reminders, drop_silent_participants, end_unattended_rooms]
+SWEEPS = [send_reminders, remove_timed_out_participants, end_unattended_rooms]

@@ -3,9 +3,8 @@ from uuid import UUID
 
 from sqlalchemy import select
 
-from rabiang.accounts.models import Language, User
 from rabiang.classes.access import get_class_access, get_editable_class
-from rabiang.classes.models import ClassRole, SchoolClass
+from rabiang.classes.models import ClassRole
 from rabiang.classes.roster import select_member_ids
 from rabiang.core.clock import get_day_bounds
 from rabiang.core.unit_of_work import UnitOfWork
@@ -14,16 +13,6 @@ from rabiang.meetings.models import Meeting, MeetingKind, MeetingStatus, Partici
 from rabiang.meetings.notices import notify_about_meeting
 from rabiang.meetings.service import add_meeting
 from rabiang.organisations.caller import Caller
-
-
-def format_lesson_title(school_class: SchoolClass, language: Language) -> str:
-    """Return "คณิตศาสตร์ 4 · ม.2/1", as the app's `formatClassName` does. A title is stored text."""
-    room: str = school_class.level
-    if language is Language.THAI:
-        room = room.replace("P", "ป.").replace("M", "ม.")
-    if school_class.room_number:
-        room = f"{room}/{school_class.room_number}"
-    return f"{school_class.name} · {room}"
 
 
 async def find_live_lesson_id(uow: UnitOfWork, caller: Caller, class_id: UUID) -> UUID | None:
@@ -48,12 +37,11 @@ async def start_lesson(uow: UnitOfWork, caller: Caller, class_id: UUID) -> UUID:
     student_ids = set(
         await uow.session.scalars(select_member_ids(caller.org_id, class_id, ClassRole.STUDENT))
     )
-    host = await uow.session.get_one(User, caller.user_id)
     meeting = Meeting(
         org_id=caller.org_id,
         host_id=caller.user_id,
         kind=MeetingKind.LESSON,
-        title=format_lesson_title(school_class, host.language),
+        title=school_class.name,
         status=MeetingStatus.LIVE,
         class_id=class_id,
         start_at=uow.now,

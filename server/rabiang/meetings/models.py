@@ -1,4 +1,4 @@
-from datetime import datetime
+from datetime import datetime, timedelta
 from enum import StrEnum
 from uuid import UUID
 
@@ -12,6 +12,7 @@ from rabiang.core.database import Base, PrimaryKey
 from rabiang.organisations.models import Organisation
 
 IS_LIVE = text("status = 'live'")
+EARLY_JOIN_WINDOW = timedelta(minutes=15)
 
 
 class MeetingKind(StrEnum):

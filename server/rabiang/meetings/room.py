@@ -1,6 +1,6 @@
 """A meeting and its participants under a row lock, and changes that the media server follows."""
 
-from collections.abc import Awaitable, Callable
+from collections.abc import Awaitable, Callable, Iterable
 from dataclasses import dataclass
 from functools import partial
 from uuid import UUID
@@ -13,7 +13,13 @@ from rabiang.chat.sending import post_call_entry
 from rabiang.core.events import get_member_room
 from rabiang.core.unit_of_work import UnitOfWork
 from rabiang.meetings.events import MeetingListChanged, MeetingState, ParticipantState
-from rabiang.meetings.models import Meeting, MeetingKind, MeetingStatus, Participant
+from rabiang.meetings.models import (
+    EARLY_JOIN_WINDOW,
+    Meeting,
+    MeetingKind,
+    MeetingStatus,
+    Participant,
+)
 
 
 def clear_media_state(participant: Participant) -> None:
@@ -76,13 +82,16 @@ class Room:
         )
         return state
 
+    def broadcast_list_change(self, user_ids: Iterable[UUID]) -> None:
+        self.uow.emit_event(
+            MeetingListChanged(meeting_id=self.meeting.id, status=self.meeting.status),
+            (get_member_room(self.meeting.org_id, user_id) for user_id in user_ids),
+        )
+
     def set_status(self, status: MeetingStatus) -> None:
         self.meeting.status = status
         self.meeting.live_since = self.uow.now if status is MeetingStatus.LIVE else None
-        self.uow.emit_event(
-            MeetingListChanged(meeting_id=self.meeting.id, status=status),
-            (get_member_room(self.meeting.org_id, user_id) for user_id in self.participants),
-        )
+        self.broadcast_list_change(self.participants)
 
     def set_muted(self, participant: Participant, is_muted: bool) -> None:
         participant.is_muted = is_muted
@@ -147,6 +156,9 @@ class Room:
         self.disconnect_participants(*participants)
         if self.list_present():
             return
+        if self.uow.now < self.meeting.start_at - EARLY_JOIN_WINDOW and not self.is_answered():
+            # A host who only tried the room ahead of time must not cancel the meeting.
+            self.participants[self.meeting.host_id].first_joined_at = None
         # A guest who gave up waiting must not end a meeting or lesson before its host arrives.
         has_host_joined = any(
             each.is_host and each.first_joined_at for each in self.participants.values()

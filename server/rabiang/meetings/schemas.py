@@ -4,6 +4,7 @@ from uuid import UUID
 
 from pydantic import Field
 
+from rabiang.core.curriculum import Level
 from rabiang.core.schemas import ApiModel, Instant, Title
 from rabiang.meetings.models import MeetingKind, MeetingStatus
 from rabiang.organisations.schemas import Person
@@ -29,6 +30,8 @@ class MeetingSummary(ApiModel):
     start_at: datetime
     host: Person
     class_id: UUID | None
+    level: Level | None = Field(description="Of a lesson's class. The app adds it to the title")
+    room_number: int | None
     present_count: int
     allowed_actions: list[MeetingAction]
 

@@ -19,6 +19,7 @@ from sqlalchemy import (
 )
 
 from rabiang.accounts.models import User
+from rabiang.classes.models import SchoolClass
 from rabiang.core.errors import ConflictError, NotFoundError
 from rabiang.core.pagination import Page, PagedStatement, PageQuery
 from rabiang.core.unit_of_work import UnitOfWork
@@ -31,6 +32,7 @@ from rabiang.meetings.access import (
 from rabiang.meetings.errors import MeetingErrorCode
 from rabiang.meetings.models import (
     CALL_KINDS,
+    EARLY_JOIN_WINDOW,
     IS_LIVE,
     Meeting,
     MeetingKind,
@@ -44,7 +46,6 @@ from rabiang.organisations.bound_caller import AnyCaller, BoundCaller, get_calle
 from rabiang.organisations.caller import Caller
 from rabiang.organisations.people import PERSON_COLUMNS, build_person, load_people
 
-EARLY_JOIN_WINDOW = timedelta(minutes=15)
 # The form proposes the current time, which has passed by the time that it is saved.
 PAST_START_TOLERANCE = timedelta(hours=1)
 # A meeting that nobody opened leaves the list this long after its start time.
@@ -82,8 +83,15 @@ def select_visible_meetings(caller: AnyCaller) -> Select[*tuple[Any, ...]]:
         .scalar_subquery()
     )
     return (
-        select(Meeting, present_count.label("present_count"), *PERSON_COLUMNS)
+        select(
+            Meeting,
+            present_count.label("present_count"),
+            SchoolClass.level,
+            SchoolClass.room_number,
+            *PERSON_COLUMNS,
+        )
         .join(User, User.id == Meeting.host_id)
+        .outerjoin(SchoolClass, SchoolClass.id == Meeting.class_id)
         .where(build_visible_meeting_filter(caller))
     )
 
@@ -104,6 +112,8 @@ def build_meeting_summary(
         start_at=meeting.start_at,
         host=build_person(caller, row),
         class_id=meeting.class_id,
+        level=row.level,
+        room_number=row.room_number,
         present_count=row.present_count,
         allowed_actions=allowed_actions,
     )
@@ -226,6 +236,7 @@ async def update_meeting(
         meeting.start_at = draft.start_at
         meeting.reminded_at = None
         await notify_about_meeting(uow, meeting, old_ids & new_ids, "rescheduled", caller.time_zone)
+    room.broadcast_list_change(old_ids | new_ids)
     await notify_about_meeting(uow, meeting, new_ids - old_ids, "invited", caller.time_zone)
 
 

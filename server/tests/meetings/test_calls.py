@@ -1,5 +1,4 @@
 from datetime import datetime, timedelta
-from uuid import uuid4
 
 import pytest
 
@@ -10,8 +9,7 @@ from tests.support.meetings import get_status, join_meeting
 
 @pytest.fixture
 async def conversation_url(admin, student):
-    body = {"id": str(uuid4()), "memberIds": [student.user_id]}
-    return f"/conversations/{(await admin.post('/conversations', json=body)).json()['id']}"
+    return f"/conversations/{await create_conversation(admin, [student])}"
 
 
 @pytest.fixture
@@ -30,7 +28,7 @@ async def list_missed_flags(member, conversation_url):
     return [message["isMissed"] for message in messages]
 
 
-async def test_callee_hears_the_ring(admin, student, conversation_url, connect_socket):
+async def test_callee_gets_the_ringing_event(admin, student, conversation_url, connect_socket):
     socket = await connect_socket(student)
 
     meeting_id = await start_call(admin, conversation_url)
@@ -157,5 +155,7 @@ async def test_callee_in_another_room_is_busy(admin, conversation_url, guest_soc
     assert await start_call(admin, conversation_url) is None
 
 
-async def test_calling_each_other_at_once_makes_one_call(admin, student, conversation_url):
-    assert await start_call(admin, conversation_url) == await start_call(student, conversation_url)
+async def test_calling_back_during_a_ring_joins_the_same_call(admin, student, conversation_url):
+    meeting_id = await start_call(admin, conversation_url)
+
+    assert await start_call(student, conversation_url) == meeting_id

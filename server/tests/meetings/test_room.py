@@ -8,7 +8,13 @@ from rabiang.meetings.connection import find_connection
 from rabiang.meetings.models import Participant
 from rabiang.organisations.models import Role
 from rabiang.sweeps import run_sweeps
-from tests.support.meetings import get_status, join_meeting, publish_feed
+from tests.support.meetings import (
+    TOMORROW,
+    get_status,
+    join_meeting,
+    publish_feed,
+    schedule_meeting,
+)
 
 
 async def age_heartbeats(runtime, seconds):
@@ -45,6 +51,30 @@ async def test_guest_who_leaves_before_the_host_arrives_does_not_end_it(
     await guest_socket.call("meeting:leave", {"meetingId": meeting["id"]})
 
     assert await get_status(teacher, meeting["id"]) == "scheduled"
+
+
+async def test_host_who_tries_the_room_a_day_early_leaves_it_scheduled(
+    teacher, student, connect_socket
+):
+    meeting_id = (await schedule_meeting(teacher, [student], TOMORROW)).json()["id"]
+    socket = await connect_socket(teacher)
+    await join_meeting(socket, meeting_id)
+
+    await socket.call("meeting:leave", {"meetingId": meeting_id})
+
+    assert await get_status(teacher, meeting_id) == "scheduled"
+
+
+async def test_meeting_that_is_held_a_day_early_ends(teacher, student, connect_socket):
+    meeting_id = (await schedule_meeting(teacher, [student], TOMORROW)).json()["id"]
+    sockets = [await connect_socket(member) for member in (teacher, student)]
+    for socket in sockets:
+        await join_meeting(socket, meeting_id)
+
+    for socket in sockets:
+        await socket.call("meeting:leave", {"meetingId": meeting_id})
+
+    assert await get_status(teacher, meeting_id) == "ended"
 
 
 async def test_student_who_leaves_before_the_teacher_arrives_does_not_end_the_lesson(
@@ -135,9 +165,10 @@ async def test_taking_back_presenter_ends_the_share(
 
 async def test_share_ends_when_its_connection_closes(runtime, meeting, host_socket):
     await publish_feed(host_socket, meeting["id"], "screen")
+    [feed_id] = await list_screen_feed_ids(runtime)
     connection = await find_connection(runtime, host_socket.get_sid())
 
-    await connection.handle_screen_ended(f"screen-{connection.media.session_id}")
+    await connection.handle_screen_ended(feed_id)
 
     assert await list_screen_feed_ids(runtime) == []
 
@@ -157,11 +188,31 @@ async def test_two_shares_that_connect_at_once_leave_the_later(
 
 
 async def test_mute_everyone_spares_the_host(
-    media_server, teacher, meeting, host_socket, guest_socket
+    runtime, teacher, student, meeting, host_socket, guest_socket
 ):
     await teacher.post(f"/meetings/{meeting['id']}/mute", json={})
 
+    async with open_unit_of_work(runtime) as uow:
+        muted_ids = await uow.session.scalars(
+            select(Participant.user_id).where(Participant.is_muted)
+        )
+    assert [str(user_id) for user_id in muted_ids] == [student.user_id]
+
+
+async def test_muting_a_guest_mutes_their_feed_on_the_media_server(
+    media_server, teacher, student, meeting, host_socket, guest_socket
+):
+    await teacher.post(f"/meetings/{meeting['id']}/mute", json={"userId": student.user_id})
+
     assert media_server.calls == ["mute_feed"]
+
+
+async def test_full_room_refuses_a_join(monkeypatch, student, meeting, host_socket, connect_socket):
+    monkeypatch.setattr("rabiang.meetings.socket_handlers.MAX_PRESENT_COUNT", 1)
+
+    reply = await join_meeting(await connect_socket(student), meeting["id"])
+
+    assert reply["error"]["code"] == "meeting_full"
 
 
 async def test_removal_destroys_the_media_session(

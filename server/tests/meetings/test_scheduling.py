@@ -1,32 +1,9 @@
-import hmac
-from base64 import b64encode
 from datetime import timedelta
-from uuid import uuid4
 
-from pydantic import SecretStr
-
-from rabiang.meetings.turn import issue_ice_servers
-from rabiang.organisations.models import Role
 from rabiang.sweeps import run_sweeps
-from tests.support.meetings import join_meeting, schedule_meeting
+from tests.support.meetings import TOMORROW, join_meeting, schedule_meeting
 
 YESTERDAY = "2027-01-10T09:00:00+07:00"
-TOMORROW = "2027-01-12T09:00:00+07:00"
-
-
-async def test_student_who_joins_the_class_during_a_lesson_finds_it_listed(
-    school, teacher, school_class
-):
-    await teacher.post(f"/classes/{school_class['id']}/live-lesson")
-    newcomer = await school.add_member("student")
-
-    await teacher.post(
-        f"/classes/{school_class['id']}/students", json={"userIds": [newcomer.user_id]}
-    )
-
-    assert [each["kind"] for each in (await newcomer.get("/meetings")).json()["items"]] == [
-        "lesson"
-    ]
 
 
 async def test_repeated_save_makes_one_meeting(teacher, student, meeting):
@@ -71,6 +48,28 @@ async def test_uninviting_hides_the_meeting(teacher, student, meeting):
     assert (await student.get(f"/meetings/{meeting['id']}")).status_code == 404
 
 
+async def test_edit_refreshes_an_invitees_list(teacher, student, meeting, connect_socket):
+    socket = await connect_socket(student)
+
+    await schedule_meeting(teacher, [], meeting_id=meeting["id"])
+
+    assert (await socket.wait_for_event("meeting:listChanged"))["meetingId"] == meeting["id"]
+
+
+async def test_cancelling_notifies_the_invitees(teacher, student, meeting, pushes):
+    pushes.clear()
+
+    await teacher.delete(f"/meetings/{meeting['id']}")
+
+    assert [str(user_id) for user_id, _ in pushes] == [student.user_id]
+
+
+async def test_live_meeting_cannot_be_edited(teacher, meeting, host_socket):
+    response = await schedule_meeting(teacher, [], meeting_id=meeting["id"])
+
+    assert response.json()["code"] == "meeting_already_started"
+
+
 async def test_guest_cannot_open_the_room_a_day_early(teacher, student, connect_socket):
     meeting = (await schedule_meeting(teacher, [student], TOMORROW)).json()
 
@@ -95,38 +94,3 @@ async def test_list_uses_two_statements(teacher, student, meeting, record_statem
         await student.get("/meetings")
 
     assert len(statements) == 2
-
-
-async def test_starting_a_lesson_twice_opens_one_room(teacher, school_class):
-    url = f"/classes/{school_class['id']}/live-lesson"
-
-    first, second = [(await teacher.post(url)).json() for _ in range(2)]
-
-    assert first == second
-
-
-async def test_student_of_another_class_cannot_see_the_lesson(school, teacher, school_class):
-    lesson = (await teacher.post(f"/classes/{school_class['id']}/live-lesson")).json()
-    other_student = await school.add_member(Role.STUDENT)
-
-    assert (await other_student.get(f"/meetings/{lesson['meetingId']}")).status_code == 404
-
-
-async def test_lesson_attendance_lists_who_joined(teacher, student, school_class, connect_socket):
-    url = f"/classes/{school_class['id']}/live-lesson"
-    await join_meeting(await connect_socket(student), (await teacher.post(url)).json()["meetingId"])
-
-    attendance = await teacher.get(f"{url}-attendance", params={"day": "2027-01-11"})
-
-    assert attendance.json() == {"studentIds": [student.user_id]}
-
-
-async def test_turn_credential_is_the_hmac_of_the_username(runtime, clock):
-    overrides = {"turn_urls": ["turn:turn.example.com"], "turn_secret": SecretStr("shared")}
-
-    [server] = issue_ice_servers(runtime.settings.model_copy(update=overrides), uuid4(), clock.time)
-
-    assert (
-        server.credential
-        == b64encode(hmac.digest(b"shared", server.username.encode(), "sha1")).decode()
-    )

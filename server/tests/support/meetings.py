@@ -1,5 +1,7 @@
 from uuid import uuid4
 
+TOMORROW = "2027-01-12T09:00:00+07:00"
+
 
 async def schedule_meeting(host, invitees, start_at="2027-01-11T09:05:00+07:00", meeting_id=None):
     body = {

@@ -1,12 +1,7 @@
 import { useEffect, useState } from 'react';
 
 import { Text } from '@/components/ui';
-
-const formatElapsed = (totalSeconds: number) => {
-  const hours = Math.floor(totalSeconds / 3600);
-  const minutesAndSeconds = new Date(totalSeconds * 1000).toISOString().slice(14, 19);
-  return hours > 0 ? `${hours}:${minutesAndSeconds}` : minutesAndSeconds;
-};
+import { formatDuration } from '@/utils/durations';
 
 /** Its own component, so that a tick redraws nothing else. */
 export const ElapsedTime = ({ since }: { since: string }) => {
@@ -18,8 +13,6 @@ export const ElapsedTime = ({ since }: { since: string }) => {
   }, []);
 
   return (
-    <Text variant="secondary">
-      {formatElapsed(Math.max(0, Math.floor((now - Date.parse(since)) / 1000)))}
-    </Text>
+    <Text variant="secondary">{formatDuration(Math.max(0, now - Date.parse(since)) / 1000)}</Text>
   );
 };

@@ -14,6 +14,7 @@ import type { MeetingControls } from '@/hooks/meetings/useMeetingSession';
 import { useRoomLayout } from '@/hooks/meetings/useRoomLayout';
 import { askConfirmation } from '@/store/feedback';
 import { spacing } from '@/theme';
+import { formatMeetingTitle } from '@/utils/meetings';
 import { getGivenName } from '@/utils/text';
 
 import { CallStage } from './CallStage';
@@ -82,7 +83,7 @@ export const MeetingRoom = ({ controls }: { controls: MeetingControls }) => {
   return (
     <Screen
       variant="modal"
-      title={meeting.title}
+      title={formatMeetingTitle(meeting)}
       subtitle={
         callStatus
           ? t(meeting.isVideo ? 'call.video' : 'call.voice')

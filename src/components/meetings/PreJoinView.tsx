@@ -6,7 +6,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Banner, Button, IconTile, Row, Screen, ScrollContent, Text } from '@/components/ui';
-import { isCall, type MeetingControls } from '@/hooks/meetings/useMeetingSession';
+import type { MeetingControls } from '@/hooks/meetings/useMeetingSession';
+import { formatMeetingTitle, isCall } from '@/utils/meetings';
 
 import { MediaPermissionBanner, MediaToggles } from './MediaToggles';
 import { VideoTile } from './VideoTile';
@@ -19,7 +20,7 @@ export const PreJoinView = ({ controls }: { controls: MeetingControls }) => {
   return (
     <Screen
       variant="modal"
-      title={meeting.title}
+      title={formatMeetingTitle(meeting)}
       subtitle={isCall(meeting) ? undefined : t('hostedBy', { name: meeting.host.displayName })}
       offlineMessage={t('needsConnection')}
       footer={

@@ -20,6 +20,7 @@ import { useDateFormatter } from '@/hooks/app/useDateFormatter';
 import { useMeetingListQuery } from '@/hooks/meetings/useMeetingQueries';
 import type { ScreenProps } from '@/routes';
 import type { MeetingSummary } from '@/services/api/generated/types.gen';
+import { formatMeetingTitle } from '@/utils/meetings';
 import { joinDetails } from '@/utils/text';
 
 export const MeetingListScreen = ({ navigation }: ScreenProps<'MeetingList'>) => {
@@ -37,7 +38,7 @@ export const MeetingListScreen = ({ navigation }: ScreenProps<'MeetingList'>) =>
     const isLive = meeting.status === 'live';
     return (
       <ListRow
-        title={title}
+        title={formatMeetingTitle(meeting)}
         subtitle={joinDetails(
           isLive ? t('presentCount', { count: presentCount }) : formatTime(startAt),
           host.displayName

@@ -12,11 +12,12 @@ import { PreJoinView } from '@/components/meetings/PreJoinView';
 import { QueryScreen } from '@/components/ui';
 import { useDateFormatter } from '@/hooks/app/useDateFormatter';
 import { useMeetingQuery } from '@/hooks/meetings/useMeetingQueries';
-import { isCall, useMeetingSession } from '@/hooks/meetings/useMeetingSession';
+import { useMeetingSession } from '@/hooks/meetings/useMeetingSession';
 import type { ScreenProps } from '@/routes';
 import type { MeetingDetail } from '@/services/api/generated/types.gen';
 import { useActiveMeeting } from '@/store/activeMeeting';
 import { darkPalette, PaletteContext } from '@/theme';
+import { isCall } from '@/utils/meetings';
 
 const JoinableMeeting = ({ meeting }: { meeting: MeetingDetail }) => {
   const { t } = useTranslation('meetings');
@@ -31,7 +32,7 @@ const JoinableMeeting = ({ meeting }: { meeting: MeetingDetail }) => {
   if (reason === 'callFailed') {
     return (
       <MeetingNotice
-        meetingTitle={meeting.title}
+        meeting={meeting}
         icon={CloudAlert}
         title={t('errors.call_failed')}
         message={t('errors.media_unavailable')}
@@ -41,7 +42,7 @@ const JoinableMeeting = ({ meeting }: { meeting: MeetingDetail }) => {
   if (reason) {
     const callTitle = controls.room?.isAnswered === false ? t('call.unanswered') : t('call.ended');
     const title = reason === 'ended' && isCall(meeting) ? callTitle : t(`closed.${reason}`);
-    return <MeetingNotice meetingTitle={meeting.title} icon={PhoneOff} title={title} />;
+    return <MeetingNotice meeting={meeting} icon={PhoneOff} title={title} />;
   }
   // A call has no pre-join step, unless joining it fails.
   const isCallStarting = isCall(meeting) && controls.phase.name !== 'failed';
@@ -61,7 +62,7 @@ const ExclusiveMeeting = ({ meeting }: { meeting: MeetingDetail }) => {
   if (!isInOtherRoom) return <JoinableMeeting meeting={meeting} />;
   return (
     <MeetingNotice
-      meetingTitle={meeting.title}
+      meeting={meeting}
       icon={Video}
       title={t('inOtherRoom.title')}
       message={t('inOtherRoom.message')}
@@ -75,11 +76,11 @@ const UnavailableMeeting = ({ meeting }: { meeting: MeetingDetail }) => {
 
   if (meeting.status === 'ended') {
     const title = isCall(meeting) ? t('call.ended') : t('closed.ended');
-    return <MeetingNotice meetingTitle={meeting.title} icon={PhoneOff} title={title} />;
+    return <MeetingNotice meeting={meeting} icon={PhoneOff} title={title} />;
   }
   return (
     <MeetingNotice
-      meetingTitle={meeting.title}
+      meeting={meeting}
       icon={CalendarClock}
       title={formatDayAndTime(meeting.startAt)}
       message={t('errors.meeting_not_started')}
