@@ -65,8 +65,10 @@ export interface RtcAdapter {
   playAudio(track: MediaTrack): () => void;
   /** Routes the audio, keeps the screen awake and the call alive in the background, until stopped. */
   startCallSession(options: { isVideo: boolean; notificationText: string }): () => void;
-  setSpeakerOn(isOn: boolean): void;
-  startRingtone(): () => void;
+  /** Null restores the session's own route: a headset, or else the speaker for video only. */
+  forceSpeaker(isOn: boolean | null): void;
+  /** Also stops after `seconds` on Android, which pauses a backgrounded app's timers. */
+  startRingtone(seconds: number): () => void;
   /** The tone that a caller hears until the call is answered. */
   startRingback(): () => void;
   /** Fills its parent. */

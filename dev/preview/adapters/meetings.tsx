@@ -54,7 +54,7 @@ export const browserMeetingAdapters: MeetingAdapters = {
       return () => audio.remove();
     },
     startCallSession: skipPhoneFeature,
-    setSpeakerOn: skipPhoneFeature,
+    forceSpeaker: skipPhoneFeature,
     startRingtone: skipPhoneFeature,
     startRingback: skipPhoneFeature,
     TrackView: BrowserTrackView,

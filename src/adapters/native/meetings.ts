@@ -1,6 +1,5 @@
-import { requireOptionalNativeModule } from 'expo';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
-import { PermissionsAndroid, Platform, Vibration } from 'react-native';
+import { PermissionsAndroid, Platform } from 'react-native';
 import InCallManager from 'react-native-incall-manager';
 import {
   mediaDevices,
@@ -12,6 +11,7 @@ import {
 import type { MediaTrack, MeetingAdapters, PeerConnection } from '@/adapters/meetings';
 
 import { captureBroadcast } from './broadcastCapture';
+import { startCallService } from './callService';
 import {
   NativeTrackView,
   releaseViewStream,
@@ -21,16 +21,18 @@ import {
 
 const KEEP_AWAKE_TAG = 'meeting';
 const CAMERA_SIZE = { width: 960, height: 540, frameRate: 24 };
-const RING_WITHOUT_TIME_LIMIT = -1;
-// InCallManager would vibrate only once.
-const NO_VIBRATION = 0;
-const RING_VIBRATION_PATTERN_MS = [0, 800, 1200];
+const VIBRATION_MS = 800;
+const VIBRATION_PERIOD_MS = 2000;
 const ANDROID_12_API_LEVEL = 31;
 
-/** modules/call-service. It exists only on Android: iOS uses the `audio` background mode. */
-const callService = requireOptionalNativeModule<{ start(text: string): void; stop(): void }>(
-  'CallService'
-);
+/** InCallManager plays a pattern once, so it must last as long as the ring. */
+const buildVibrationPattern = (seconds: number) => {
+  const periods = Array.from({ length: (seconds * 1000) / VIBRATION_PERIOD_MS }, () => [
+    VIBRATION_MS,
+    VIBRATION_PERIOD_MS - VIBRATION_MS,
+  ]);
+  return [0, ...periods.flat()];
+};
 
 const takeTrack = (stream: MediaStream) => {
   const [track] = stream.getTracks();
@@ -82,22 +84,19 @@ export const nativeMeetingAdapters: MeetingAdapters = {
     playAudio: () => () => undefined,
     startCallSession: ({ isVideo, notificationText }) => {
       InCallManager.start({ media: isVideo ? 'video' : 'audio' });
-      callService?.start(notificationText);
+      const stopCallService = startCallService(notificationText);
       void activateKeepAwakeAsync(KEEP_AWAKE_TAG);
       return () => {
         InCallManager.stop();
-        callService?.stop();
+        stopCallService();
         void deactivateKeepAwake(KEEP_AWAKE_TAG);
       };
     },
-    setSpeakerOn: isOn => InCallManager.setForceSpeakerphoneOn(isOn),
-    startRingtone: () => {
-      InCallManager.startRingtone('_DEFAULT_', NO_VIBRATION, 'default', RING_WITHOUT_TIME_LIMIT);
-      Vibration.vibrate(RING_VIBRATION_PATTERN_MS, true);
-      return () => {
-        InCallManager.stopRingtone();
-        Vibration.cancel();
-      };
+    // The library documents null, which its types leave out.
+    forceSpeaker: isOn => InCallManager.setForceSpeakerphoneOn(isOn as boolean),
+    startRingtone: seconds => {
+      InCallManager.startRingtone('_DEFAULT_', buildVibrationPattern(seconds), 'default', seconds);
+      return () => InCallManager.stopRingtone();
     },
     startRingback: () => {
       InCallManager.startRingback('_DTMF_');

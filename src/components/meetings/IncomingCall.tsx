@@ -1,3 +1,4 @@
+import { StatusBar } from 'expo-status-bar';
 import Phone from 'lucide-react-native/icons/phone';
 import PhoneOff from 'lucide-react-native/icons/phone-off';
 import Video from 'lucide-react-native/icons/video';
@@ -30,7 +31,7 @@ export const IncomingCall = ({ call, onDismiss }: { call: CallRinging; onDismiss
 
   useEffect(() => {
     Keyboard.dismiss();
-    const stopRingtone = rtc.startRingtone();
+    const stopRingtone = rtc.startRingtone(ringSeconds);
     const timer = setTimeout(handleTimeout, ringSeconds * 1000);
     return () => {
       stopRingtone();
@@ -50,6 +51,7 @@ export const IncomingCall = ({ call, onDismiss }: { call: CallRinging; onDismiss
 
   return (
     <PaletteContext value={darkPalette}>
+      <StatusBar style="light" />
       <Column
         role="alertdialog"
         accessibilityViewIsModal

@@ -10,7 +10,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ActionSheet } from '@/components/ui';
-import { useAdapters } from '@/hooks/app/useServices';
 import { useHostActions } from '@/hooks/meetings/useHostActions';
 import type { MeetingControls } from '@/hooks/meetings/useMeetingSession';
 import { getErrorMessage } from '@/services/api/errors';
@@ -28,10 +27,9 @@ interface RoomControlsProps {
 export const RoomControls = ({ controls, isAudioOnly, onAudioOnlyChange }: RoomControlsProps) => {
   const { t } = useTranslation(['meetings', 'common']);
   const { meeting, session, localMedia, media, self, screenTrack } = controls;
-  const { rtc } = useAdapters();
+  const { isSpeakerOn, toggleSpeaker } = controls;
   const host = useHostActions(meeting.id);
   const [openSheet, setOpenSheet] = useState<'more' | 'leave' | null>(null);
-  const [isSpeakerOn, setIsSpeakerOn] = useState(meeting.isVideo);
   const isDirectCall = meeting.kind === 'directCall';
   const hasOthers = (controls.room?.participants.length ?? 0) > 1;
   const speakerLabel = isSpeakerOn ? t('controls.useEarpiece') : t('controls.useSpeaker');
@@ -41,11 +39,6 @@ export const RoomControls = ({ controls, isAudioOnly, onAudioOnlyChange }: RoomC
     session
       .startSharing()
       .catch(error => showToast({ kind: 'error', message: getErrorMessage(error) }));
-
-  const toggleSpeaker = () => {
-    rtc.setSpeakerOn(!isSpeakerOn);
-    setIsSpeakerOn(!isSpeakerOn);
-  };
 
   const toggleAudioOnly = () => {
     if (!isAudioOnly) void localMedia.setCameraOn(false);

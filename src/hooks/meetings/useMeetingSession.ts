@@ -1,5 +1,6 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AppState } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useMembership } from '@/hooks/app/useMembership';
@@ -12,8 +13,9 @@ import { createMeetingSession } from '@/services/meetings/meetingSession';
 import { ignoreFailure } from '@/services/session';
 import { useActiveMeeting } from '@/store/activeMeeting';
 import { showToast } from '@/store/feedback';
+import { isCall } from '@/utils/meetings';
 
-export const isCall = ({ kind }: MeetingDetail) => kind === 'directCall' || kind === 'groupCall';
+import { useCallAudio } from './useCallAudio';
 
 /** Opens the microphone and camera at mount, joins a call at once, and leaves at unmount. */
 export const useMeetingSession = (meeting: MeetingDetail) => {
@@ -30,13 +32,14 @@ export const useMeetingSession = (meeting: MeetingDetail) => {
   const isClosed = state.phase.name === 'closed';
   const isActive = isInRoom || state.phase.name === 'joining';
   const isRinging = isInRoom && isCall(meeting) && !state.room?.isAnswered;
-  const notificationText = t('ongoing');
+  const audio = useCallAudio({ isVideo: meeting.isVideo, isInRoom, isRinging });
 
   const prepareMedia = useEffectEvent(async () => {
-    const startsQuiet = meeting.kind === 'lesson' && meeting.host.id !== userId;
+    const isLessonGuest = meeting.kind === 'lesson' && meeting.host.id !== userId;
+    // Unmuting captures the microphone, so a guest's permission prompt also comes before the join.
     void localMedia.setMuted(false);
-    void localMedia.setMuted(startsQuiet);
-    await localMedia.setCameraOn(meeting.isVideo && !startsQuiet);
+    void localMedia.setMuted(isLessonGuest);
+    await localMedia.setCameraOn(meeting.isVideo && !isLessonGuest);
     if (isCall(meeting)) session.joinRoom();
   });
 
@@ -73,17 +76,17 @@ export const useMeetingSession = (meeting: MeetingDetail) => {
     if (isClosed) void localMedia.release();
   }, [isClosed, localMedia]);
 
+  // Both systems take the camera from a backgrounded app, and Android does not give it back.
   useEffect(() => {
-    if (isInRoom)
-      return services.adapters.rtc.startCallSession({ isVideo: meeting.isVideo, notificationText });
-  }, [isInRoom, meeting.isVideo, notificationText, services]);
-
-  useEffect(() => {
-    if (isRinging) return services.adapters.rtc.startRingback();
-  }, [isRinging, services]);
+    const subscription = AppState.addEventListener('change', appState => {
+      if (appState === 'background') void localMedia.pauseCamera();
+      if (appState === 'active') void localMedia.resumeCamera();
+    });
+    return () => subscription.remove();
+  }, [localMedia]);
 
   const self = state.room?.participants.find(participant => participant.userId === userId);
-  return { ...state, meeting, session, localMedia, media, self, isInRoom, isRinging };
+  return { ...state, ...audio, meeting, session, localMedia, media, self, isInRoom, isRinging };
 };
 
 export type MeetingControls = ReturnType<typeof useMeetingSession>;

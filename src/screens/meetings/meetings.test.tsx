@@ -1,3 +1,4 @@
+import { changeAppState } from '@test/actions';
 import { createFakeAdapters, createFakeRealtime } from '@test/fakeServices';
 import { buildId, buildPage, currentPerson } from '@test/fixtures/organisations';
 import { renderScreen } from '@test/renderScreen';
@@ -21,6 +22,8 @@ const meeting = {
   startAt: '2027-01-11T02:00:00Z',
   host: currentPerson,
   classId: null,
+  level: null,
+  roomNumber: null,
   presentCount: 2,
   allowedActions: ['join'],
   inviteeIds: [],
@@ -54,6 +57,14 @@ test('the list shows how many people are in a live room', async () => {
   expect(await screen.findByText(/2 people in the room/)).toBeOnTheScreen();
 });
 
+test('a lesson is titled in the app’s language', async () => {
+  const lesson = { ...meeting, kind: 'lesson', title: 'Maths 4', level: 'M2', roomNumber: 1 };
+
+  await renderScreen(MeetingListScreen, { routes: { 'GET /meetings': buildPage([lesson]) } });
+
+  expect(await screen.findByText('Maths 4 · M2/1')).toBeOnTheScreen();
+});
+
 test('a new meeting needs a title', async () => {
   await renderScreen(NewMeetingScreen, { routes });
 
@@ -80,6 +91,15 @@ test('stopping the video releases the camera', async () => {
   fireEvent.press(await screen.findByRole('button', { name: 'Stop video' }));
 
   await screen.findByRole('button', { name: 'Start video' });
+  expect(adapters.rtc.releaseTrack).toHaveBeenCalledWith({ kind: 'video' });
+});
+
+test('the camera is released in the background', async () => {
+  const { adapters } = await renderPreJoin();
+  await screen.findByRole('button', { name: 'Stop video' });
+
+  await changeAppState('background');
+
   expect(adapters.rtc.releaseTrack).toHaveBeenCalledWith({ kind: 'video' });
 });
 

@@ -22,6 +22,7 @@ export const createLocalMedia = (rtc: RtcAdapter) => {
     isCameraDenied: false,
   }));
   let lastChange: Promise<unknown> = Promise.resolve();
+  let isCameraPaused = false;
 
   /** Captures take time, so changes run in order and a late one cannot undo a newer one. */
   const enqueueChange = (change: () => unknown) => (lastChange = lastChange.then(change));
@@ -38,6 +39,7 @@ export const createLocalMedia = (rtc: RtcAdapter) => {
 
   const applyCamera = async (isOn: boolean) => {
     const { camera: previousCamera, facingMode } = store.getState();
+    isCameraPaused = false;
     store.setState({ camera: null });
     // A phone cannot open two cameras, and an open one keeps the system's indicator lit.
     if (previousCamera) rtc.releaseTrack(previousCamera);
@@ -50,6 +52,13 @@ export const createLocalMedia = (rtc: RtcAdapter) => {
     store,
     setMuted: (isMuted: boolean) => enqueueChange(() => applyMuted(isMuted)),
     setCameraOn: (isOn: boolean) => enqueueChange(() => applyCamera(isOn)),
+    pauseCamera: () =>
+      enqueueChange(async () => {
+        if (!store.getState().camera) return;
+        await applyCamera(false);
+        isCameraPaused = true;
+      }),
+    resumeCamera: () => enqueueChange(() => isCameraPaused && applyCamera(true)),
     flipCamera: () =>
       enqueueChange(() => {
         store.setState(({ facingMode }) => ({
@@ -60,6 +69,7 @@ export const createLocalMedia = (rtc: RtcAdapter) => {
     release: () =>
       enqueueChange(() => {
         const { microphone, camera } = store.getState();
+        isCameraPaused = false;
         store.setState({ microphone: null, camera: null });
         for (const track of [microphone, camera]) if (track) rtc.releaseTrack(track);
       }),
