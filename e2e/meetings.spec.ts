@@ -1,6 +1,6 @@
-import { randomUUID } from 'node:crypto';
-
 import { confirmDialog, fillField, findText, openLink, pressButton } from './support/actions';
+import { createConversation } from './support/chat';
+import { createClass } from './support/classes';
 import { expect } from './support/fixtures';
 import { expectMovingVideo, JANUS_TIMEOUT_SECONDS, test } from './support/meetings';
 import { isJanusInstalled } from '../dev/scripts/janus';
@@ -53,10 +53,13 @@ test('after a network change there is one tile, with media both ways', async ({ 
   }
 });
 
-test('the host mutes a guest, and then removes them', async ({ room }) => {
+test('the host mutes a guest', async ({ room }) => {
   await manageGuest(room.host, 'Mute');
-  await expect(room.guest.getByRole('button', { name: 'Unmute' })).toBeVisible();
 
+  await expect(room.guest.getByRole('button', { name: 'Unmute' })).toBeVisible();
+});
+
+test('the host removes a guest', async ({ room }) => {
   await manageGuest(room.host, 'Remove from the room');
   await confirmDialog(room.host, 'Remove');
 
@@ -93,18 +96,7 @@ test('a new meeting appears for its invitee', async ({ api, openApp }) => {
 test('a student joins a started lesson from Home', async ({ api, openApp }) => {
   const school = await api.createOrganisation('school');
   const studentMember = await school.addMember('student', 'Nicha');
-  const classId = randomUUID();
-  const body = {
-    id: classId,
-    name: 'Maths 4',
-    level: 'M2',
-    learningArea: 'mathematics',
-    subject: 'Maths',
-  };
-  await school.admin.callApi('POST', '/classes', body);
-  await school.admin.callApi('POST', `/classes/${classId}/students`, {
-    userIds: [studentMember.userId],
-  });
+  const classId = await createClass(school.admin, [studentMember]);
   const [teacher, student] = await Promise.all([openApp(school.admin), openApp(studentMember)]);
 
   await openLink(teacher, `classes/${classId}`);
@@ -119,17 +111,32 @@ test('a student joins a started lesson from Home', async ({ api, openApp }) => {
 test('a video call rings, connects and ends for both', async ({ api, openApp }) => {
   const company = await api.createOrganisation('work');
   const calleeMember = await company.addMember('member', 'Gus Guest');
-  const conversation = await company.admin.callApi('POST', '/conversations', {
-    id: randomUUID(),
-    memberIds: [calleeMember.userId],
-  });
+  const conversationId = await createConversation(company.admin, [calleeMember]);
   const [caller, callee] = await Promise.all([openApp(company.admin), openApp(calleeMember)]);
 
-  await openLink(caller, `chats/${conversation.id}`);
+  await openLink(caller, `chats/${conversationId}`);
   await pressButton(caller, 'Video call');
   await pressButton(callee, 'Accept');
   await expectMovingVideo(caller.getByTestId(`tile-${calleeMember.userId}`));
   await pressButton(callee, 'Hang up');
 
   await expect(findText(caller, 'Call ended')).toBeVisible();
+});
+
+test('a call can be answered while a sheet is open', async ({ api, openApp }) => {
+  const company = await api.createOrganisation('work');
+  const calleeMember = await company.addMember('member', 'Gus Guest');
+  const conversationId = await createConversation(company.admin, [calleeMember]);
+  const [caller, callee] = await Promise.all([openApp(company.admin), openApp(calleeMember)]);
+  await pressButton(callee, 'Meeting rooms');
+  await pressButton(callee, 'New meeting');
+  await pressButton(callee, /^Starts \(Date\)/);
+  await callee.getByRole('dialog').waitFor();
+
+  await openLink(caller, `chats/${conversationId}`);
+  await pressButton(caller, 'Voice call');
+  await pressButton(callee, 'Accept');
+
+  await expect(callee.getByTestId(`tile-${company.admin.userId}`)).toBeVisible();
+  await expect(callee.getByRole('dialog')).toBeHidden();
 });

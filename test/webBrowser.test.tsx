@@ -87,12 +87,19 @@ test('a visit starts without the local storage of the last one', async () => {
   expect(mockDeleteAllData).toHaveBeenCalledTimes(1);
 });
 
-test('an intent address is blocked with a message, and is not handed to the system', async () => {
-  const { openUrl } = await openBrowser();
+test('a blocked address is explained', async () => {
+  await openBrowser();
 
   await requestUrl('intent://scan#Intent;end');
 
   expect(screen.getByText('That link was blocked because it isn’t safe')).toBeOnTheScreen();
+});
+
+test('an intent address is not handed to the system', async () => {
+  const { openUrl } = await openBrowser();
+
+  await requestUrl('intent://scan#Intent;end');
+
   expect(openUrl).not.toHaveBeenCalled();
   expect(Linking.canOpenURL).not.toHaveBeenCalled();
 });

@@ -2,6 +2,7 @@ import { test as base } from './fixtures';
 import { isJanusInstalled } from '../../dev/scripts/janus';
 import { findText, openLink, pressButton } from '../support/actions';
 import { createConversation } from '../support/chat';
+import { createClass } from '../support/classes';
 import { expectMovingVideo, provideJanus, scheduleMeeting } from '../support/meetings';
 
 const test = base.extend({ serverEnv: [provideJanus, { scope: 'worker' }] });
@@ -15,6 +16,17 @@ test('list and form', async ({ api, openApp, signInDemo, capture, text }) => {
   const emptyPage = await openApp((await api.createOrganisation('work')).admin);
   await openLink(emptyPage, 'meetings');
   await capture(emptyPage, 'empty');
+});
+
+test('live lesson', async ({ api, openApp, capture }) => {
+  const school = await api.createOrganisation('school');
+  const teacher = await school.addMember('teacher', 'สมศรี ใจงาม');
+  const student = await school.addMember('student', 'ณิชา แสงทอง');
+  const classId = await createClass(teacher, [student], 'คณิตศาสตร์ 4');
+  await teacher.callApi('POST', `/classes/${classId}/live-lesson`);
+  const page = await openApp(student);
+  await openLink(page, 'meetings');
+  await capture(page, 'live-lesson');
 });
 
 test('room', async ({ openApp, signInDemo, capture, text }) => {

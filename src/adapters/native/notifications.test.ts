@@ -19,6 +19,8 @@ jest.mock('expo-notifications', () => ({
 const { notifier } = nativeNotificationAdapters;
 const target = { orgId: 'org', path: 'assignments/1' };
 
+beforeEach(() => jest.clearAllMocks());
+
 test.each([
   [{ granted: true, canAskAgain: true }, 'granted'],
   [{ granted: false, canAskAgain: true }, 'undetermined'],
@@ -35,23 +37,35 @@ test('a build without a push service has no token', async () => {
   expect(await notifier.getPushToken()).toBeNull();
 });
 
-test('a reminder replaces the earlier ones and carries its target', async () => {
-  await notifier.replaceReminders([{ ...target, title: 'Due', body: '3.2', showAt: 1_000 }]);
+test('replacing the reminders cancels the earlier ones', async () => {
+  await notifier.replaceReminders([]);
 
   expect(Notifications.cancelAllScheduledNotificationsAsync).toHaveBeenCalled();
+});
+
+test('a reminder is scheduled for its time, with its target', async () => {
+  await notifier.replaceReminders([{ ...target, title: 'Due', body: '3.2', showAt: 1_000 }]);
+
   expect(Notifications.scheduleNotificationAsync.mock.lastCall[0]).toMatchObject({
     content: { data: target },
     trigger: { type: 'date', date: 1_000 },
   });
 });
 
-test('the tap that launched the app is reported and then cleared', () => {
-  const response = { notification: { request: { content: { data: target } } } };
-  Notifications.getLastNotificationResponse.mockReturnValue(response);
+describe('the tap that launched the app', () => {
   const listener = jest.fn();
 
-  notifier.subscribeToTaps(listener);
+  beforeEach(() => {
+    const response = { notification: { request: { content: { data: target } } } };
+    Notifications.getLastNotificationResponse.mockReturnValue(response);
+    notifier.subscribeToTaps(listener);
+  });
 
-  expect(listener).toHaveBeenCalledWith(target);
-  expect(Notifications.clearLastNotificationResponse).toHaveBeenCalled();
+  test('is reported', () => {
+    expect(listener).toHaveBeenCalledWith(target);
+  });
+
+  test('is cleared for the next subscriber', () => {
+    expect(Notifications.clearLastNotificationResponse).toHaveBeenCalled();
+  });
 });
