@@ -9,7 +9,7 @@ import Volume2 from 'lucide-react-native/icons/volume-2';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ActionSheet } from '@/components/ui';
+import { ActionSheet, Row } from '@/components/ui';
 import { useHostActions } from '@/hooks/meetings/useHostActions';
 import type { MeetingControls } from '@/hooks/meetings/useMeetingSession';
 import { getErrorMessage } from '@/services/api/errors';
@@ -46,7 +46,7 @@ export const RoomControls = ({ controls, isAudioOnly, onAudioOnlyChange }: RoomC
   };
 
   return (
-    <>
+    <Row fill gap="none">
       <MediaToggles controls={controls} />
       {isDirectCall ? (
         <RoundControl
@@ -112,6 +112,6 @@ export const RoomControls = ({ controls, isAudioOnly, onAudioOnlyChange }: RoomC
           },
         ]}
       />
-    </>
+    </Row>
   );
 };

@@ -113,7 +113,7 @@ export const DateTimeField = (props: DateTimeFieldProps) => {
 
   return (
     <Field {...fieldProps} labelAction={clearAction}>
-      <Row gap="sm">
+      <Row gap="sm" wrap>
         <View style={styles.date}>
           <WallClockInput
             mode="date"
@@ -155,4 +155,5 @@ export const FormDateTimeField = <Values extends FieldValues>({
   );
 };
 
-const styles = StyleSheet.create({ date: { flex: 4 }, time: { flex: 3 } });
+// Sized by their text, so that with large text the time moves below the date.
+const styles = StyleSheet.create({ date: { flexGrow: 4 }, time: { flexGrow: 3 } });

@@ -2,6 +2,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState, type ReactNode } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import type { Option } from './Chip';
 import { Field, useInputStyles, type FieldProps } from './Field';
@@ -33,11 +34,9 @@ export const PickerButton = (props: PickerButtonProps) => {
     <Touchable
       aria-label={`${label}: ${shownText}`}
       onPress={onPress}
-      style={[inputStyles.box, isInvalid && inputStyles.invalid]}
+      style={[inputStyles.box, styles.pickerButton, isInvalid && inputStyles.invalid]}
     >
-      <Column fill>
-        <Text color={valueText ? 'text' : 'mutedText'}>{shownText}</Text>
-      </Column>
+      <Text color={valueText ? 'text' : 'mutedText'}>{shownText}</Text>
       <Icon source={icon} color="mutedText" />
     </Touchable>
   );
@@ -128,3 +127,5 @@ export const FormSelectField = <Values extends FieldValues, Value>({
     />
   );
 };
+
+const styles = StyleSheet.create({ pickerButton: { justifyContent: 'space-between' } });
