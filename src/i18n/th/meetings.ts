@@ -5,7 +5,7 @@ export const meetings: typeof english = {
   create: 'นัดประชุม',
   edit: 'แก้ไขการประชุม',
   editNamed: 'แก้ไข {{title}}',
-  liveNow: 'กำลังประชุม',
+  liveNow: 'เปิดอยู่ตอนนี้',
   join: 'เข้าร่วม',
   joinFailed: 'เข้าร่วมไม่สำเร็จ',
   hostedBy: 'จัดโดย {{name}}',

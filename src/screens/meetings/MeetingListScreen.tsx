@@ -36,13 +36,11 @@ export const MeetingListScreen = ({ navigation }: ScreenProps<'MeetingList'>) =>
   const renderMeeting = (meeting: MeetingSummary) => {
     const { id: meetingId, title, host, presentCount, startAt } = meeting;
     const isLive = meeting.status === 'live';
+    const presentText = presentCount > 0 && t('presentCount', { count: presentCount });
     return (
       <ListRow
         title={formatMeetingTitle(meeting)}
-        subtitle={joinDetails(
-          isLive ? t('presentCount', { count: presentCount }) : formatTime(startAt),
-          host.displayName
-        )}
+        subtitle={joinDetails(isLive ? presentText : formatTime(startAt), host.displayName)}
         leading={
           <IconTile icon={isLive ? Video : CalendarClock} tone={isLive ? 'red' : 'indigo'} />
         }

@@ -57,6 +57,14 @@ test('the list shows how many people are in a live room', async () => {
   expect(await screen.findByText(/2 people in the room/)).toBeOnTheScreen();
 });
 
+test('the list shows no count for a live room that is still empty', async () => {
+  const page = buildPage([{ ...meeting, presentCount: 0 }]);
+
+  await renderScreen(MeetingListScreen, { routes: { 'GET /meetings': page } });
+
+  expect(await screen.findByText(currentPerson.displayName)).toBeOnTheScreen();
+});
+
 test('a lesson is titled in the app’s language', async () => {
   const lesson = { ...meeting, kind: 'lesson', title: 'Maths 4', level: 'M2', roomNumber: 1 };
 
