@@ -13,7 +13,7 @@ import { buildLocalPath } from './localFiles';
 
 const XLSX_MIME = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
 
-// A transfer has no overall timeout. It fails only when no byte moves for this long on screen.
+// A transfer has no overall timeout. It fails after this much foreground time without progress.
 export const STALL_TIMEOUT_MS = 60_000;
 const STORAGE_FULL_STATUS = 507;
 
