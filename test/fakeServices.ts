@@ -15,6 +15,7 @@ export const createFakeAdapters = (overrides = {}) => ({
     getSize: jest.fn(async () => null),
     getUri: jest.fn(async path => `file:///${path}`),
     deleteDirectory: jest.fn(),
+    deleteTemporaryFiles: jest.fn(),
     uploadFile: jest.fn(),
     downloadFile: jest.fn(),
     shareFile: jest.fn(),

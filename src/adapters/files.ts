@@ -44,6 +44,8 @@ export interface FileStore {
   getSize(path: string): Promise<number | null>;
   getUri(path: string): Promise<string>;
   deleteDirectory(path: string): Promise<void>;
+  /** Deletes what the pickers and the printer have left in the cache. */
+  deleteTemporaryFiles(): Promise<void>;
   /** Sends the multipart field `file`. Resolves with any HTTP status. */
   uploadFile(request: UploadRequest): Promise<{ status: number; body: string }>;
   /** Rejects on a status other than 2xx, and leaves no partial file at `path`. */

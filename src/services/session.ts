@@ -72,6 +72,7 @@ export const eraseSession = async (adapters: Adapters, userId: string) => {
   await Promise.all([
     eraseUserKeys(userId),
     adapters.fileStore.deleteDirectory(getUserDirectory(userId)),
+    adapters.fileStore.deleteTemporaryFiles(),
     Image.clearDiskCache(),
     Image.clearMemoryCache(),
   ]);

@@ -53,6 +53,9 @@ export const browserFileStore: FileStore = {
     await Promise.all(requests.map(request => cache.delete(request)));
   },
 
+  // A browser's pickers and print dialog leave no files.
+  deleteTemporaryFiles: async () => undefined,
+
   uploadFile: async ({ url, headers, file, fields, signal, onProgress }) => {
     const content = new File([await readBlob(file.path)], file.name, { type: file.mime });
     const response = await axios.postForm(

@@ -4,6 +4,13 @@ import { shareAsync } from 'expo-sharing';
 
 import type { FileStore } from '@/adapters/files';
 
+// Where the libraries write, under the cache directory.
+const TEMPORARY_DIRECTORY_NAMES = ['DocumentPicker', 'ImageManipulator', 'ImagePicker', 'Print'];
+
+const deleteIfPresent = (directory: Directory) => {
+  if (directory.exists) directory.delete();
+};
+
 const getFile = (path: string) => new File(Paths.document, path);
 
 const createDestination = (path: string) => {
@@ -27,10 +34,10 @@ export const nativeFileStore: FileStore = {
 
   getUri: async path => getFile(path).uri,
 
-  deleteDirectory: async path => {
-    const directory = new Directory(Paths.document, path);
-    if (directory.exists) directory.delete();
-  },
+  deleteDirectory: async path => deleteIfPresent(new Directory(Paths.document, path)),
+
+  deleteTemporaryFiles: async () =>
+    TEMPORARY_DIRECTORY_NAMES.forEach(name => deleteIfPresent(new Directory(Paths.cache, name))),
 
   uploadFile: ({ url, headers, file, fields, signal, onProgress }) =>
     getFile(file.path).upload(url, {

@@ -1,4 +1,4 @@
-import { File, Paths } from 'expo-file-system';
+import { File } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 
@@ -25,8 +25,9 @@ export const nativePrinter: CoreAdapters['printer'] = {
       // Android's web view would apply the phone's font size, and change the page layout.
       textZoom: 100,
     });
-    const namedFile = new File(Paths.cache, toSafeFileName(`${name}.pdf`));
-    await new File(uri).move(namedFile, { overwrite: true });
+    const printedFile = new File(uri);
+    const namedFile = new File(printedFile.parentDirectory, toSafeFileName(`${name}.pdf`));
+    await printedFile.move(namedFile, { overwrite: true });
     await shareAsync(namedFile.uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' });
   },
 };
