@@ -33,6 +33,13 @@ const scaleText = (fontScale: number) => {
   });
 };
 
+/** A lazy image would be captured blank. A broken one is captured as it is. */
+const decodeImages = async () => {
+  const images = [...document.images];
+  images.forEach(image => (image.loading = 'eager'));
+  await Promise.allSettled(images.map(image => image.decode()));
+};
+
 export interface ScreenshotOptions {
   fontScale: number;
 }
@@ -62,6 +69,7 @@ export const test = base.extend<ScreenshotFixtures>({
           page.getByRole('progressbar', { name: text.common.loading, exact: true })
         ).toHaveCount(0);
       }
+      await page.evaluate(decodeImages);
       if (fontScale !== 1) {
         await page.evaluate(scaleText, fontScale);
         await page.waitForTimeout(SETTLE_DELAY_MS);
