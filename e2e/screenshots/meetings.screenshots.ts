@@ -29,6 +29,16 @@ test('live lesson', async ({ api, openApp, capture }) => {
   await capture(page, 'live-lesson');
 });
 
+test('cancelled meeting', async ({ api, openApp, capture }) => {
+  const company = await api.createOrganisation('work');
+  const invitee = await company.addMember('member', 'ปวีณา คงเจริญ');
+  const meeting = await scheduleMeeting(company.admin, [invitee], 'ประชุมทีมประจำสัปดาห์');
+  await company.admin.callApi('DELETE', `/meetings/${meeting.id}`);
+  const page = await openApp(invitee);
+  await openLink(page, `meetings/${meeting.id}`);
+  await capture(page, 'cancelled');
+});
+
 test('room', async ({ openApp, signInDemo, capture, text }) => {
   test.skip(!isJanusInstalled(), 'Janus is not on PATH');
   const { controls } = text.meetings;

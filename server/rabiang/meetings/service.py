@@ -52,7 +52,7 @@ PAST_START_TOLERANCE = timedelta(hours=1)
 UNOPENED_MEETING_LIFETIME = timedelta(hours=12)
 
 LIVE_LESSON_IDS = select(Meeting.id).where(IS_LIVE, Meeting.class_id.is_not(None)).correlate(None)
-SELECT_PARTICIPANT_IDS = select(Participant.user_id).where(
+SELECT_PARTICIPANTS = select(Participant.user_id, Participant.first_joined_at).where(
     Participant.meeting_id == bindparam("meeting_id")
 )
 
@@ -150,13 +150,20 @@ async def get_meeting_detail(uow: UnitOfWork, caller: Caller, meeting_id: UUID) 
     if row is None:
         raise NotFoundError(f"meeting_id={meeting_id} not found")
     summary = build_meeting_summary(caller, row, uow.now)
-    user_ids = set(await uow.session.scalars(SELECT_PARTICIPANT_IDS, {"meeting_id": meeting_id}))
+    participants = (
+        await uow.session.execute(SELECT_PARTICIPANTS, {"meeting_id": meeting_id})
+    ).all()
+    user_ids = {participant.user_id for participant in participants}
+    was_joined = any(participant.first_joined_at for participant in participants)
     partner = None
     if summary.kind is MeetingKind.DIRECT_CALL:
         (partner,) = (await load_people(uow, caller, user_ids - {caller.user_id})).values()
         summary.title = partner.display_name
     return MeetingDetail(
-        **dict(summary), invitee_ids=sorted(user_ids - {summary.host.id}), partner=partner
+        **dict(summary),
+        invitee_ids=sorted(user_ids - {summary.host.id}),
+        partner=partner,
+        is_cancelled=summary.status is MeetingStatus.ENDED and not was_joined,
     )
 
 

@@ -64,6 +64,18 @@ async def test_cancelling_notifies_the_invitees(teacher, student, meeting, pushe
     assert [str(user_id) for user_id, _ in pushes] == [student.user_id]
 
 
+async def test_invitee_sees_that_a_meeting_was_cancelled(teacher, student, meeting):
+    await teacher.delete(f"/meetings/{meeting['id']}")
+
+    assert (await student.get(f"/meetings/{meeting['id']}")).json()["isCancelled"]
+
+
+async def test_meeting_that_took_place_is_not_cancelled(teacher, meeting, host_socket):
+    (await teacher.post(f"/meetings/{meeting['id']}/end")).raise_for_status()
+
+    assert not (await teacher.get(f"/meetings/{meeting['id']}")).json()["isCancelled"]
+
+
 async def test_live_meeting_cannot_be_edited(teacher, meeting, host_socket):
     response = await schedule_meeting(teacher, [], meeting_id=meeting["id"])
 

@@ -91,6 +91,7 @@ export const meetings = {
   closed: {
     left: 'You left the room',
     ended: 'This meeting has ended',
+    cancelled: 'This meeting was cancelled',
     removed: 'The host removed you from this room',
     joinedElsewhere: 'You joined on another device',
   },

@@ -93,6 +93,7 @@ export const meetings: typeof english = {
   closed: {
     left: 'คุณออกจากห้องแล้ว',
     ended: 'การประชุมจบแล้ว',
+    cancelled: 'การประชุมนี้ถูกยกเลิกแล้ว',
     removed: 'ผู้จัดนำคุณออกจากห้องนี้',
     joinedElsewhere: 'คุณเข้าร่วมจากอุปกรณ์อื่นแล้ว',
   },

@@ -75,7 +75,8 @@ const UnavailableMeeting = ({ meeting }: { meeting: MeetingDetail }) => {
   const { formatDayAndTime } = useDateFormatter();
 
   if (meeting.status === 'ended') {
-    const title = isCall(meeting) ? t('call.ended') : t('closed.ended');
+    const meetingTitle = meeting.isCancelled ? t('closed.cancelled') : t('closed.ended');
+    const title = isCall(meeting) ? t('call.ended') : meetingTitle;
     return <MeetingNotice meeting={meeting} icon={PhoneOff} title={title} />;
   }
   return (

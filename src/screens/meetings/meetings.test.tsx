@@ -28,6 +28,7 @@ const meeting = {
   allowedActions: ['join'],
   inviteeIds: [],
   partner: null,
+  isCancelled: false,
 };
 const params = { meetingId: meeting.id };
 const routes = {
@@ -145,4 +146,12 @@ test('a second room does not open while the phone is in one', async () => {
   await act(async () => useActiveMeeting.setState({ meetingId: buildId(11) }));
 
   expect(screen.getByText('You’re in another room')).toBeOnTheScreen();
+});
+
+test('a cancelled meeting says so', async () => {
+  const cancelled = { ...meeting, status: 'ended', isCancelled: true, allowedActions: [] };
+
+  await renderScreen(MeetingScreen, { params, routes: { 'GET /meetings/:id': cancelled } });
+
+  expect(await screen.findByText('This meeting was cancelled')).toBeOnTheScreen();
 });
