@@ -175,3 +175,20 @@ test('a class that was made by mistake is deleted', async ({ api, openApp }) => 
   await expect(page.getByRole('tab', { name: 'Classes', selected: true })).toBeVisible();
   await expect(findText(page, 'Science 4')).toBeHidden();
 });
+
+test('a student’s open class list follows the roster', async ({ api, openApp }) => {
+  const { teacher, nicha, classId } = await createSchoolWithClass(api);
+  const page = await openApp(nicha);
+  await pressTab(page, 'Classes');
+  const classCard = page.getByRole('button', { name: /Maths 4/ });
+  await classCard.waitFor();
+  // The socket joins the member's room after the first render, and misses earlier events.
+  await expect(async () => {
+    await teacher.callApi('DELETE', `/classes/${classId}/members/${nicha.userId}`);
+    await expect(findText(page, 'No classes yet')).toBeVisible({ timeout: 2_000 });
+  }).toPass();
+
+  await teacher.callApi('POST', `/classes/${classId}/students`, { userIds: [nicha.userId] });
+
+  await expect(classCard).toBeVisible();
+});

@@ -7,13 +7,13 @@ from rabiang.administration.errors import AdministrationErrorCode
 from rabiang.administration.memberships import ASSIGNABLE_ROLES
 from rabiang.administration.schemas import OrganisationSettings, OrganisationUpdate
 from rabiang.core.errors import InvalidInputError
-from rabiang.core.events import get_member_room
 from rabiang.core.unit_of_work import UnitOfWork
 from rabiang.organisations.caller import Caller
+from rabiang.organisations.members import emit_membership_change
 from rabiang.organisations.models import Membership, Organisation, OrganisationType
 from rabiang.organisations.people import list_member_ids_with
 from rabiang.organisations.permissions import Permission
-from rabiang.organisations.schemas import JoinedOrganisation, MembershipChanged
+from rabiang.organisations.schemas import JoinedOrganisation
 from rabiang.organisations.service import (
     INVITE_CODE_LENGTH,
     build_joined_organisation,
@@ -92,6 +92,5 @@ async def rotate_invite_code(uow: UnitOfWork, caller: Caller) -> JoinedOrganisat
     organisation.invite_code = generate_code(INVITE_CODE_LENGTH)
     # Approvers' phones show the code, and refresh it on this event.
     approver_ids = await list_member_ids_with(uow, caller.org_id, Permission.APPROVE_JOINERS)
-    rooms = [get_member_room(caller.org_id, user_id) for user_id in approver_ids]
-    uow.emit_event(MembershipChanged(org_id=caller.org_id), rooms)
+    emit_membership_change(uow, caller.org_id, approver_ids)
     return await build_reply(uow, caller, organisation)

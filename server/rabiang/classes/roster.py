@@ -2,7 +2,16 @@ from collections.abc import Collection
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Select, SQLColumnExpression, and_, delete, func, literal, select
+from sqlalchemy import (
+    ColumnElement,
+    Select,
+    SQLColumnExpression,
+    and_,
+    delete,
+    func,
+    literal,
+    select,
+)
 from sqlalchemy.dialects.postgresql import insert
 
 from rabiang.accounts.models import User
@@ -20,6 +29,7 @@ from rabiang.core.errors import ConflictError, NotFoundError
 from rabiang.core.pagination import AnySelect, PagedStatement, PageQuery
 from rabiang.core.unit_of_work import UnitOfWork
 from rabiang.organisations.caller import Caller
+from rabiang.organisations.members import emit_membership_change
 from rabiang.organisations.models import Membership, MembershipStatus, Role
 from rabiang.organisations.people import PERSON_COLUMNS, build_person, require_active_members
 from rabiang.schools.models import Enrolment, Homeroom, Term
@@ -145,6 +155,7 @@ async def add_members(
         ),
         [{"class_id": class_id, "user_id": user_id, "role": role} for user_id in set(user_ids)],
     )
+    emit_membership_change(uow, caller.org_id, user_ids)
 
 
 async def insert_homeroom_students(
@@ -160,11 +171,13 @@ async def insert_homeroom_students(
             Membership.role == Role.STUDENT,
         )
     )
-    await uow.session.execute(
+    added_ids = await uow.session.scalars(
         insert(ClassMember)
         .from_select(["class_id", "user_id", "role"], students)
         .on_conflict_do_nothing()
+        .returning(ClassMember.user_id)
     )
+    emit_membership_change(uow, school_class.org_id, added_ids)
 
 
 async def add_homeroom(uow: UnitOfWork, caller: Caller, class_id: UUID, homeroom_id: UUID) -> None:
@@ -198,3 +211,14 @@ async def remove_member(uow: UnitOfWork, caller: Caller, class_id: UUID, user_id
         .from_select(["class_id", "user_id"], select(removed))
         .on_conflict_do_nothing()
     )
+    emit_membership_change(uow, caller.org_id, [user_id])
+
+
+async def emit_class_list_change(
+    uow: UnitOfWork, org_id: UUID, class_filter: ColumnElement[bool]
+) -> None:
+    """Emit `membership:changed` to the members of the classes that match `class_filter`."""
+    user_ids = await uow.session.scalars(
+        select(ClassMember.user_id).join(SchoolClass).where(class_filter).distinct()
+    )
+    emit_membership_change(uow, org_id, user_ids)

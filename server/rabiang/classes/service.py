@@ -14,7 +14,7 @@ from rabiang.classes.access import (
 from rabiang.classes.errors import ClassErrorCode
 from rabiang.classes.models import ClassMember, ClassRole, SchoolClass
 from rabiang.classes.parameters import CLASS_ID
-from rabiang.classes.roster import insert_homeroom_students
+from rabiang.classes.roster import emit_class_list_change, insert_homeroom_students
 from rabiang.classes.schemas import (
     ClassAction,
     ClassCreate,
@@ -187,3 +187,4 @@ async def set_class_archived(
     access = await get_class_access(uow, caller, class_id)
     access.require_teacher()
     access.school_class.archived_at = uow.now if is_archived else None
+    await emit_class_list_change(uow, caller.org_id, SchoolClass.id == class_id)

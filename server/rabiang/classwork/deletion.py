@@ -10,6 +10,7 @@ from rabiang.classes.access import get_editable_class
 from rabiang.classes.errors import ClassErrorCode
 from rabiang.classes.models import Announcement, AnnouncementComment, RollCall, SchoolClass
 from rabiang.classes.parameters import CLASS_ID
+from rabiang.classes.roster import emit_class_list_change
 from rabiang.core.errors import ConflictError
 from rabiang.core.unit_of_work import UnitOfWork
 from rabiang.exams.models import ClassExam, ExamAttempt
@@ -50,5 +51,6 @@ async def delete_class(uow: UnitOfWork, caller: Caller, class_id: UUID) -> None:
         await uow.session.execute(statement, parameters)
     if await uow.session.scalar(SELECT_HAS_RECORDS, parameters):
         raise ConflictError(ClassErrorCode.CLASS_HAS_RECORDS, f"class_id={class_id} has records")
+    await emit_class_list_change(uow, caller.org_id, SchoolClass.id == class_id)
     await uow.session.execute(delete(Conversation).where(Conversation.class_id == class_id))
     await uow.session.execute(delete(SchoolClass).where(SchoolClass.id == class_id))

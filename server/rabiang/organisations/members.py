@@ -1,4 +1,4 @@
-from collections.abc import Collection, Sequence
+from collections.abc import Collection, Iterable, Sequence
 from typing import Any
 from uuid import UUID
 
@@ -6,7 +6,7 @@ from sqlalchemy import Select, select, update
 
 from rabiang.accounts.models import SocketConnection, User
 from rabiang.accounts.sessions import disconnect_sockets
-from rabiang.core.events import get_user_room
+from rabiang.core.events import get_member_room, get_user_room
 from rabiang.core.pagination import AnyRow, Page, PagedStatement
 from rabiang.core.search import build_pattern_filter, prepare_search
 from rabiang.core.unit_of_work import UnitOfWork
@@ -42,6 +42,12 @@ async def list_joiners(uow: UnitOfWork, caller: Caller, query: MemberQuery) -> P
     rows, next_cursor = await fetch_member_rows(uow, statement, query)
     members = [Member(**dict(build_person(caller, row)), role=row.role) for row in rows]
     return Page(items=members, next_cursor=next_cursor)
+
+
+def emit_membership_change(uow: UnitOfWork, org_id: UUID, user_ids: Iterable[UUID]) -> None:
+    """Make the users' open apps refetch their organisations and mark every query stale."""
+    rooms = {get_member_room(org_id, user_id) for user_id in user_ids}
+    uow.emit_event(MembershipChanged(org_id=org_id), rooms)
 
 
 async def announce_membership_change(

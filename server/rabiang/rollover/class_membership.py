@@ -7,6 +7,7 @@ from sqlalchemy.dialects.postgresql import insert
 
 from rabiang.classes.models import ClassMember, ClassRole, SchoolClass
 from rabiang.core.unit_of_work import UnitOfWork
+from rabiang.organisations.members import emit_membership_change
 from rabiang.schools.enrolments import Placement
 
 
@@ -32,3 +33,4 @@ async def join_homeroom_classes(
     ]
     if members:
         await uow.session.execute(insert(ClassMember).on_conflict_do_nothing(), members)
+        emit_membership_change(uow, org_id, (arrival.student_id for arrival in arrivals))

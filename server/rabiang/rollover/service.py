@@ -1,6 +1,7 @@
 from sqlalchemy import ColumnElement, and_, func, select, update
 
 from rabiang.classes.models import SchoolClass
+from rabiang.classes.roster import emit_class_list_change
 from rabiang.core.clock import get_local_date
 from rabiang.core.errors import ConflictError
 from rabiang.core.unit_of_work import UnitOfWork
@@ -65,6 +66,7 @@ async def start_next_term(uow: UnitOfWork, caller: Caller, request: RolloverRequ
     next_term = build_next_term(term)
     if next_term.academic_year != term.academic_year:
         await promote_students(uow, caller.org_id, term.academic_year, request.outcomes)
+    await emit_class_list_change(uow, caller.org_id, build_open_class_filter(caller))
     await uow.session.execute(
         update(SchoolClass).where(build_open_class_filter(caller)).values(archived_at=uow.now)
     )
