@@ -6,6 +6,7 @@ class AssignmentErrorCode(StrEnum):
     ALREADY_SUBMITTED = "already_submitted"
     SUBMISSION_CHANGED = "submission_changed"
     SUBMISSION_NOT_WITHDRAWABLE = "submission_not_withdrawable"
+    SUBMISSION_NOT_RETURNABLE = "submission_not_returnable"
     SCORE_OUT_OF_RANGE = "score_out_of_range"
     MAX_SCORE_BELOW_SCORES = "max_score_below_scores"
     RETURN_COMMENT_REQUIRED = "return_comment_required"

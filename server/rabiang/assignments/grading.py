@@ -22,6 +22,7 @@ from rabiang.core.unit_of_work import UnitOfWork
 from rabiang.organisations.caller import Caller
 
 DECIDED_STATUSES = (*SETTLED_STATUSES, SubmissionStatus.RETURNED)
+UNRETURNABLE_STATUSES = (SubmissionStatus.UNSUBMITTED, SubmissionStatus.EXCUSED)
 
 
 async def lock_student_submission(
@@ -37,6 +38,14 @@ def is_stale(submission: Submission, caller: Caller, revision: int | None) -> bo
     if revision is None:
         return submission.decided_by not in (None, caller.user_id)
     return revision != submission.revision
+
+
+def require_current_revision(submission: Submission, caller: Caller, revision: int | None) -> None:
+    if is_stale(submission, caller, revision):
+        raise ConflictError(
+            AssignmentErrorCode.SUBMISSION_CHANGED,
+            f"revision={revision} is not the current revision={submission.revision}",
+        )
 
 
 def get_ungraded_status(submission: Submission) -> SubmissionStatus:
@@ -58,11 +67,7 @@ def apply_feedback(
     outcome = (status, score, submission.comment if feedback.comment is None else feedback.comment)
     if (submission.status, submission.score, submission.comment) == outcome:
         return False
-    if is_stale(submission, caller, feedback.revision):
-        raise ConflictError(
-            AssignmentErrorCode.SUBMISSION_CHANGED,
-            f"revision={feedback.revision} is not the current revision={submission.revision}",
-        )
+    require_current_revision(submission, caller, feedback.revision)
     submission.status, submission.score, submission.comment = outcome
     submission.decided_by = caller.user_id if status in DECIDED_STATUSES else None
     submission.revision += 1
@@ -98,6 +103,13 @@ async def return_submission(
     submission, assignment, school_class = await lock_student_submission(
         uow, caller, assignment_id, student_id
     )
+    if submission.status in UNRETURNABLE_STATUSES:
+        # On `submission_changed`, the app shows the excusal or withdrawal that the teacher missed.
+        require_current_revision(submission, caller, feedback.revision)
+        raise ConflictError(
+            AssignmentErrorCode.SUBMISSION_NOT_RETURNABLE,
+            f"the submission has status={submission.status}",
+        )
     if not feedback.comment:
         raise InvalidInputError(
             AssignmentErrorCode.RETURN_COMMENT_REQUIRED, "comment is empty", field="comment"

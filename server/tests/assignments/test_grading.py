@@ -11,6 +11,7 @@ from tests.support.assignments import (
     update_assignment,
     withdraw_work,
 )
+from tests.support.gradebook import GradebookClient
 
 
 async def test_paper_work_is_graded_without_a_submission(student, teacher, assignment):
@@ -69,9 +70,34 @@ async def test_grade_without_a_comment_keeps_the_comment(student, teacher, assig
 async def test_return_needs_a_comment(student, teacher, assignment):
     await submit_work(student, assignment)
 
-    assert (await return_work(teacher, assignment, student, comment=" ")).json()[
-        "field"
-    ] == "comment"
+    response = await return_work(teacher, assignment, student, comment=" ")
+
+    assert response.json()["field"] == "comment"
+
+
+async def test_excused_work_cannot_be_returned(student, teacher, school_class, assignment):
+    await submit_work(student, assignment)
+    gradebook = GradebookClient(teacher, school_class)
+    await gradebook.save_scores(assignment["id"], {student: None}, is_excused=True)
+
+    response = await return_work(teacher, assignment, student)
+
+    assert response.json()["code"] == "submission_not_returnable"
+
+
+async def test_unsubmitted_work_cannot_be_returned(student, teacher, assignment):
+    response = await return_work(teacher, assignment, student)
+
+    assert response.json()["code"] == "submission_not_returnable"
+
+
+async def test_return_of_work_withdrawn_since_reports_the_change(student, teacher, assignment):
+    revision = (await submit_work(student, assignment)).json()["revision"]
+    await withdraw_work(student, assignment)
+
+    response = await return_work(teacher, assignment, student, revision=revision)
+
+    assert response.json()["code"] == "submission_changed"
 
 
 async def test_return_removes_the_score(student, teacher, assignment):

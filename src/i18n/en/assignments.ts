@@ -190,6 +190,7 @@ export const assignments = {
     already_submitted: 'You’ve already submitted this work',
     submission_changed: 'Not saved: this work changed while you were marking it',
     submission_not_withdrawable: 'This work has been marked, so it can’t be withdrawn',
+    submission_not_returnable: 'Only submitted or marked work can be returned',
     score_out_of_range: 'Enter a score from 0 to {{maxScore}}',
     max_score_below_scores: 'A student already has {{topScore}}, so the maximum can’t be lower',
     return_comment_required: 'Tell the student what to revise',

@@ -189,6 +189,7 @@ export const assignments: typeof english = {
     already_submitted: 'คุณส่งงานนี้ไปแล้ว',
     submission_changed: 'ยังไม่ได้บันทึก เพราะงานนี้เปลี่ยนไประหว่างที่ตรวจ',
     submission_not_withdrawable: 'ครูตรวจงานนี้แล้ว จึงยกเลิกการส่งไม่ได้',
+    submission_not_returnable: 'ส่งกลับไปแก้ได้เฉพาะงานที่ส่งแล้วหรือตรวจแล้ว',
     score_out_of_range: 'ใส่คะแนนตั้งแต่ 0 ถึง {{maxScore}}',
     max_score_below_scores: 'มีนักเรียนได้ {{topScore}} คะแนนแล้ว คะแนนเต็มจึงต่ำกว่านี้ไม่ได้',
     return_comment_required: 'บอกนักเรียนด้วยว่าต้องแก้อะไร',
