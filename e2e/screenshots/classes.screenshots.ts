@@ -13,9 +13,7 @@ test('teacher', async ({ openApp, signInDemo, capture, text: { classes, common }
   await pressButton(page, common.close);
   await pressButton(page, common.more);
   await capture(page, 'menu');
-  await pressButton(page, classes.deletion.action);
-  await capture(page, 'delete');
-  await confirmDialog(page, common.cancel);
+  await pressButton(page, common.close);
 
   await pressTab(page, classes.tabs.stream);
   await capture(page, 'stream');
@@ -85,6 +83,11 @@ test('empty and archived', async ({ api, openApp, capture, text: { classes, comm
   await capture(page, 'empty-classwork');
   await pressTab(page, classes.tabs.stream);
   await capture(page, 'empty-stream');
+  await pressButton(page, common.more);
+  await capture(page, 'empty-menu');
+  await pressButton(page, classes.deletion.action);
+  await capture(page, 'delete');
+  await confirmDialog(page, common.cancel);
   await pressButton(page, common.more);
   await pressButton(page, classes.archive.action);
   await page.getByRole('alertdialog').getByRole('button', { name: classes.archive.action }).click();

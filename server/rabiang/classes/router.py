@@ -1,3 +1,5 @@
+"""Routes that return a `ClassDetail` are in `classwork`, which adds its `delete` action."""
+
 from typing import Annotated
 from uuid import UUID
 
@@ -13,8 +15,6 @@ from rabiang.classes.schemas import (
     AnnouncementUpdate,
     ClassComment,
     ClassCommentCreate,
-    ClassCreate,
-    ClassDetail,
     ClassHomeroomAddition,
     ClassListQuery,
     ClassMemberAddition,
@@ -22,7 +22,6 @@ from rabiang.classes.schemas import (
     ClassResourceSave,
     ClassRoster,
     ClassSummary,
-    ClassUpdate,
     RollCallDetail,
     RollCallSave,
     RollCallSummary,
@@ -43,27 +42,6 @@ async def list_classes(
     uow: RequestUnitOfWork, caller: RequestCaller, query: Annotated[ClassListQuery, Query()]
 ) -> Page[ClassSummary]:
     return await service.list_classes(uow, caller, query)
-
-
-@router.post("/classes", status_code=201)
-async def create_class(
-    uow: RequestUnitOfWork, caller: RequestCaller, body: ClassCreate
-) -> ClassDetail:
-    return await service.create_class(uow, caller, body)
-
-
-@router.get("/classes/{classId}")
-async def get_class(
-    uow: RequestUnitOfWork, caller: RequestCaller, class_id: ClassId
-) -> ClassDetail:
-    return await service.get_class_detail(uow, caller, class_id)
-
-
-@router.put("/classes/{classId}")
-async def update_class(
-    uow: RequestUnitOfWork, caller: RequestCaller, class_id: ClassId, body: ClassUpdate
-) -> ClassDetail:
-    return await service.update_class(uow, caller, class_id, body)
 
 
 @router.post("/classes/{classId}/archive", status_code=204)

@@ -23,6 +23,7 @@ CommentText = Annotated[
 class ClassAction(StrEnum):
     MANAGE = "manage"
     RESTORE = "restore"
+    DELETE = "delete"
 
 
 class ClassListQuery(PageQuery):

@@ -11,6 +11,7 @@ from rabiang.classes.errors import ClassErrorCode
 from rabiang.classes.models import Announcement, AnnouncementComment, RollCall, SchoolClass
 from rabiang.classes.parameters import CLASS_ID
 from rabiang.classes.roster import emit_class_list_change
+from rabiang.classes.schemas import ClassAction, ClassDetail
 from rabiang.core.errors import ConflictError
 from rabiang.core.unit_of_work import UnitOfWork
 from rabiang.exams.models import ClassExam, ExamAttempt
@@ -42,6 +43,14 @@ SELECT_HAS_RECORDS = select(
         exists().where(Meeting.class_id == CLASS_ID),
     )
 )
+
+
+async def add_delete_action(uow: UnitOfWork, detail: ClassDetail) -> ClassDetail:
+    """Allow `delete` when the caller manages the class and it has no records."""
+    can_manage = ClassAction.MANAGE in detail.allowed_actions
+    if can_manage and not await uow.session.scalar(SELECT_HAS_RECORDS, {"class_id": detail.id}):
+        detail.allowed_actions.append(ClassAction.DELETE)
+    return detail
 
 
 async def delete_class(uow: UnitOfWork, caller: Caller, class_id: UUID) -> None:

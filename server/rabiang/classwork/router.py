@@ -2,7 +2,9 @@ from typing import Annotated
 
 from fastapi import APIRouter, Query, Request
 
+from rabiang.classes import service as classes
 from rabiang.classes.access import ClassId
+from rabiang.classes.schemas import ClassCreate, ClassDetail, ClassUpdate
 from rabiang.classwork import deletion, listing, stream, to_do
 from rabiang.classwork.schemas import ClassStreamEntry, ClassworkItem, ToDoItem, ToDoQuery
 from rabiang.core.pagination import Page, PageQuery
@@ -47,6 +49,30 @@ async def list_to_do_items(
 ) -> Page[ToDoItem]:
     async with open_reader(request.app.state.runtime, claim) as reader:
         return await to_do.list_to_do_items(reader, query)
+
+
+@router.post("/classes", status_code=201)
+async def create_class(
+    uow: RequestUnitOfWork, caller: RequestCaller, body: ClassCreate
+) -> ClassDetail:
+    detail = await classes.create_class(uow, caller, body)
+    return await deletion.add_delete_action(uow, detail)
+
+
+@router.get("/classes/{classId}")
+async def get_class(
+    uow: RequestUnitOfWork, caller: RequestCaller, class_id: ClassId
+) -> ClassDetail:
+    detail = await classes.get_class_detail(uow, caller, class_id)
+    return await deletion.add_delete_action(uow, detail)
+
+
+@router.put("/classes/{classId}")
+async def update_class(
+    uow: RequestUnitOfWork, caller: RequestCaller, class_id: ClassId, body: ClassUpdate
+) -> ClassDetail:
+    detail = await classes.update_class(uow, caller, class_id, body)
+    return await deletion.add_delete_action(uow, detail)
 
 
 @router.delete("/classes/{classId}", status_code=204)

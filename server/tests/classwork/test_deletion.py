@@ -24,6 +24,24 @@ async def test_class_with_only_set_work_is_deleted(teacher, school_class):
     assert (await teacher.get("/classes")).json()["items"] == []
 
 
+async def list_allowed_actions(member, school_class):
+    return (await member.get(f"/classes/{school_class['id']}")).json()["allowedActions"]
+
+
+async def test_class_without_records_offers_deletion(teacher, school_class):
+    assert await list_allowed_actions(teacher, school_class) == ["manage", "delete"]
+
+
+async def test_class_with_a_record_does_not_offer_deletion(teacher, school_class):
+    await save_roll_call(teacher, school_class)
+
+    assert await list_allowed_actions(teacher, school_class) == ["manage"]
+
+
+async def test_student_is_not_offered_deletion(student, school_class):
+    assert await list_allowed_actions(student, school_class) == []
+
+
 async def test_student_cannot_delete_a_class(student, school_class):
     assert (await delete_class(student, school_class)).status_code == 403
 

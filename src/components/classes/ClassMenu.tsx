@@ -33,6 +33,7 @@ export const ClassMenu = ({ schoolClass }: { schoolClass: ClassDetail }) => {
   });
   const { openClassChat } = useOpenClassChat(classId);
   const canManage = allowedActions.includes('manage');
+  const canDelete = allowedActions.includes('delete');
 
   const confirmArchive = async () => {
     const isConfirmed = await askConfirmation({
@@ -74,8 +75,13 @@ export const ClassMenu = ({ schoolClass }: { schoolClass: ClassDetail }) => {
           icon: Pencil,
           onPress: () => navigation.navigate('ClassForm', { classId }),
         },
-        canManage && { label: t('archive.action'), icon: Archive, onPress: confirmArchive },
         canManage && {
+          label: t('archive.action'),
+          description: canDelete ? undefined : t('deletion.unavailable'),
+          icon: Archive,
+          onPress: confirmArchive,
+        },
+        canDelete && {
           label: t('deletion.action'),
           icon: Trash,
           isDestructive: true,

@@ -43,6 +43,7 @@ export const classes = {
     action: 'Delete class',
     question: 'Delete {{name}}?',
     effect: 'Its announcements, assignments and exams are deleted too. This can’t be undone.',
+    unavailable: 'It has students’ records, so it can’t be deleted',
   },
   archive: {
     title: 'Archived classes',

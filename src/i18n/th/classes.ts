@@ -45,6 +45,7 @@ export const classes: typeof english = {
     action: 'ลบห้องเรียน',
     question: 'ลบ {{name}} ไหม',
     effect: 'ประกาศ งาน และข้อสอบของห้องนี้จะถูกลบไปด้วย และกู้คืนไม่ได้',
+    unavailable: 'มีข้อมูลของนักเรียนแล้ว จึงลบไม่ได้',
   },
   archive: {
     title: 'ห้องเรียนที่เก็บถาวร',

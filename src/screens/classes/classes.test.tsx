@@ -81,6 +81,17 @@ test('an open exam shows its closing time beside the average', async () => {
   expect(await screen.findByText(/^Closes 12 Jan 2099 10:00 · .*80/)).toBeOnTheScreen();
 });
 
+test('a class with records offers Archive in place of Delete', async () => {
+  await renderAsTeacher(ClassDetailScreen);
+
+  await pressButton('More');
+
+  expect(
+    await screen.findByRole('button', { name: /^Archive class.*can’t be deleted/ })
+  ).toBeOnTheScreen();
+  expect(screen.queryByText('Delete class')).toBeNull();
+});
+
 test('the class form refuses credits that are not a number', async () => {
   await renderAsTeacher(ClassFormScreen);
 
