@@ -47,6 +47,12 @@ test('teacher', async ({ openApp, signInDemo, capture, text: { classes, common }
   await pressButton(page, classes.people.addRole.teacher);
   await capture(page, 'add-members');
   await pressButton(page, common.close);
+  await pressButton(page, classes.people.add);
+  await pressButton(page, classes.people.addRole.student);
+  await page.getByRole('checkbox', { disabled: false }).first().click();
+  await capture(page, 'add-students');
+  await pressButton(page, common.close);
+  await confirmDialog(page, common.discard.confirm);
   await pressButton(page, new RegExp(`^${classes.rollCall.title}`));
   await capture(page, 'roll-calls');
   await pressButton(page, classes.rollCall.take);

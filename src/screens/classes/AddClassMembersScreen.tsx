@@ -7,6 +7,7 @@ import { Button, EmptyState, Screen } from '@/components/ui';
 import { useApiMutation } from '@/hooks/api/useApiMutation';
 import { useMembership } from '@/hooks/app/useMembership';
 import { useWholeRosterQuery } from '@/hooks/classes/useClassQueries';
+import { useDiscardGuard } from '@/hooks/forms/useDiscardGuard';
 import type { ScreenProps } from '@/routes';
 import {
   addClassStudentsMutation,
@@ -21,7 +22,11 @@ export const AddClassMembersScreen = ({ navigation, route }: ScreenProps<'AddCla
   const { classId, role } = route.params;
   const { teachers, items: students } = useWholeRosterQuery(classId);
   const [userIds, setUserIds] = useState<string[]>([]);
-  const onSuccess = () => navigation.goBack();
+  const allowLeave = useDiscardGuard(userIds.length > 0);
+  const onSuccess = () => {
+    allowLeave();
+    navigation.goBack();
+  };
   const studentAddition = useApiMutation({ ...addClassStudentsMutation(), onSuccess });
   const teacherAddition = useApiMutation({ ...addClassTeachersMutation(), onSuccess });
   const addition = role === 'student' ? studentAddition : teacherAddition;

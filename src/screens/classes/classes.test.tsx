@@ -8,6 +8,7 @@ import {
 } from '@test/fixtures/classes';
 import { buildId, buildPage, currentPerson } from '@test/fixtures/organisations';
 import { renderScreen } from '@test/renderScreen';
+import { withPreviousScreen } from '@test/withPreviousScreen';
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { AddClassMembersScreen } from './AddClassMembersScreen';
@@ -140,6 +141,17 @@ test('a student to add is listed with room and roll number', async () => {
   await renderAsTeacher(AddClassMembersScreen, routes, { role: 'student' });
 
   expect(await screen.findByText('M2/3 · No. 7')).toBeOnTheScreen();
+});
+
+test('closing with a student chosen asks first', async () => {
+  const member = { ...classStudent, id: buildId(114), role: 'student', homeroom: null };
+  const routes = { 'GET /members': buildPage([member]) };
+  await renderAsTeacher(withPreviousScreen(AddClassMembersScreen), routes, { role: 'student' });
+  fireEvent.press(await screen.findByRole('checkbox'));
+
+  await pressButton('Close');
+
+  expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
 });
 
 test('closing a half-typed resource asks first', async () => {
