@@ -12,6 +12,7 @@ import {
 } from '@test/fixtures/classes';
 import { buildId, buildPage, currentPerson, school } from '@test/fixtures/organisations';
 import { renderScreen } from '@test/renderScreen';
+import { withPreviousScreen } from '@test/withPreviousScreen';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { View } from 'react-native';
 
@@ -152,7 +153,7 @@ test('a reused assignment keeps its title and needs a new due date', async () =>
 
 test('posting an assignment is confirmed', async () => {
   await renderAsTeacher(
-    AssignmentFormScreen,
+    withPreviousScreen(AssignmentFormScreen),
     {
       'GET /assignments/:assignmentId': { ...exercise, postedAt: null },
       'PUT /assignments/:assignmentId': exercise,
