@@ -192,3 +192,19 @@ test('a student’s open class list follows the roster', async ({ api, openApp }
 
   await expect(classCard).toBeVisible();
 });
+
+test('a co-teacher who leaves a class returns to the class list', async ({ api, openApp }) => {
+  const { school, teacher, classId } = await createSchoolWithClass(api);
+  const coTeacher = await school.addMember('teacher', 'Wipa Rungrueang');
+  await teacher.callApi('POST', `/classes/${classId}/teachers`, { userIds: [coTeacher.userId] });
+  const page = await openApp(coTeacher);
+  await pressTab(page, 'Classes');
+  await pressButton(page, /Maths 4/);
+  await pressTab(page, 'People');
+
+  await pressButton(page, /Wipa/);
+  await pressButton(page, 'Remove from class');
+  await confirmDialog(page, 'Remove');
+
+  await expect(findText(page, 'No classes yet')).toBeVisible();
+});

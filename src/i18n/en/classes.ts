@@ -155,7 +155,10 @@ export const classes = {
     },
     remove: 'Remove from class',
     removeQuestion: 'Remove {{name}}?',
-    removeEffect: 'Their work and scores are kept, and come back if you add them again.',
+    removeEffect: {
+      student: 'Their work and scores are kept, and come back if you add them again.',
+      teacher: 'The work that they set and the scores that they gave stay in the class.',
+    },
   },
   rollCall: {
     title: 'Roll call',

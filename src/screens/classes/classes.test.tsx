@@ -93,6 +93,15 @@ test('a class with records offers Archive in place of Delete', async () => {
   expect(screen.queryByText('Delete class')).toBeNull();
 });
 
+test('the only teacher’s row has no menu', async () => {
+  await renderAsTeacher(ClassDetailScreen);
+
+  fireEvent.press(await screen.findByRole('tab', { name: 'People' }));
+
+  await screen.findByText(currentPerson.displayName);
+  expect(screen.queryByRole('button', { name: /Somsri/ })).toBeNull();
+});
+
 test('the class form refuses credits that are not a number', async () => {
   await renderAsTeacher(ClassFormScreen);
 
