@@ -80,6 +80,13 @@ test('student', async ({ openApp, signInDemo, capture }) => {
   await capture(page, 'offline');
 });
 
+test('editor', async ({ api, openApp, capture }) => {
+  const school = await api.createOrganisation('school');
+  const page = await openApp(await school.addMember('editor', 'มาลี ศรีสุข'));
+  await openLink(page, 'classes');
+  await capture(page, 'empty-other-role');
+});
+
 test('empty and archived', async ({ api, openApp, capture, text: { classes, common } }) => {
   const { admin } = await api.createOrganisation('school');
   const page = await openApp(admin);

@@ -23,6 +23,7 @@ export const classes = {
     openArchive: 'See earlier classes',
     teacher: 'Create a class to set work and teach online',
     student: 'Your classes appear here when a teacher adds you',
+    otherRole: 'Classes are for teachers and students. To teach, ask an admin to change your role',
   },
   form: {
     name: 'Class name',

@@ -55,6 +55,15 @@ test('a teacher without classes is offered to create one', async () => {
   expect(await screen.findByRole('button', { name: 'Create class' })).toBeOnTheScreen();
 });
 
+test('an editor is told that classes are for teachers and students', async () => {
+  await renderScreen(ClassListScreen, {
+    organisation: { role: 'editor' },
+    routes: { 'GET /classes': buildPage([]) },
+  });
+
+  expect(await screen.findByText(/^Classes are for teachers and students/)).toBeOnTheScreen();
+});
+
 test('an archived class is listed with its homeroom', async () => {
   await renderAsTeacher(ArchivedClassesScreen, { 'GET /classes': buildPage([mathsClass]) });
 
