@@ -8,7 +8,7 @@ from rabiang.assignments.access import get_visible_assignment, lock_submission, 
 from rabiang.assignments.models import Assignment, PrivateComment, Submission
 from rabiang.assignments.notices import Notice, send_notice
 from rabiang.classes.access import ClassAccess
-from rabiang.classes.comments import build_class_comment
+from rabiang.classes.comments import build_class_comment, can_delete_comment
 from rabiang.classes.models import ClassRole
 from rabiang.classes.roster import list_member_ids, require_class_student
 from rabiang.classes.schemas import ClassComment, ClassCommentCreate
@@ -37,11 +37,6 @@ def emit_thread_change(
     uow.emit_event(event, (get_member_room(caller.org_id, user_id) for user_id in user_ids))
 
 
-def can_delete_comment(caller: Caller, access: ClassAccess, author_id: UUID) -> bool:
-    is_archived = access.school_class.archived_at is not None
-    return not is_archived and (access.is_teacher or author_id == caller.user_id)
-
-
 async def get_thread_access(
     uow: UnitOfWork, caller: Caller, assignment_id: UUID, student_id: UUID
 ) -> tuple[Assignment, ClassAccess]:
@@ -63,12 +58,7 @@ async def list_private_comments(
         .where(Submission.assignment_id == assignment_id, Submission.student_id == student_id)
     )
     rows, next_cursor = await fetch_page(uow.session, statement, query, sort_key)
-    comments = [
-        build_class_comment(
-            caller, row, can_delete=can_delete_comment(caller, access, row.person_id)
-        )
-        for row in rows
-    ]
+    comments = [build_class_comment(caller, access, row) for row in rows]
     return Page(items=comments, next_cursor=next_cursor)
 
 

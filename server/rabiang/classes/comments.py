@@ -6,7 +6,12 @@ from uuid import UUID
 from sqlalchemy import select
 
 from rabiang.accounts.models import User
-from rabiang.classes.announcements import NOTIFICATION_BODY_LENGTH, get_visible_announcement
+from rabiang.classes.access import ClassAccess
+from rabiang.classes.announcements import (
+    NOTIFICATION_BODY_LENGTH,
+    get_announcement_path,
+    get_visible_announcement,
+)
 from rabiang.classes.models import AnnouncementComment
 from rabiang.classes.schemas import ClassComment, ClassCommentCreate
 from rabiang.core.errors import NotFoundError
@@ -18,14 +23,19 @@ from rabiang.organisations.caller import Caller
 from rabiang.organisations.people import PERSON_COLUMNS, build_person
 
 
-def build_class_comment(caller: Caller, row: Any, *, can_delete: bool) -> ClassComment:
+def can_delete_comment(caller: Caller, access: ClassAccess, author_id: UUID) -> bool:
+    is_archived = access.school_class.archived_at is not None
+    return not is_archived and (access.is_teacher or author_id == caller.user_id)
+
+
+def build_class_comment(caller: Caller, access: ClassAccess, row: Any) -> ClassComment:
     """`row` has `id`, `text`, `created_at` and `PERSON_COLUMNS`."""
     return ClassComment(
         id=row.id,
         author=build_person(caller, row),
         text=row.text,
         created_at=row.created_at,
-        can_delete=can_delete,
+        can_delete=can_delete_comment(caller, access, row.person_id),
     )
 
 
@@ -40,12 +50,7 @@ async def list_comments(
         .where(AnnouncementComment.announcement_id == announcement_id)
     )
     rows, next_cursor = await fetch_page(uow.session, statement, query, sort_key)
-    comments = [
-        build_class_comment(
-            caller, row, can_delete=access.is_teacher or row.person_id == caller.user_id
-        )
-        for row in rows
-    ]
+    comments = [build_class_comment(caller, access, row) for row in rows]
     return Page(items=comments, next_cursor=next_cursor)
 
 
@@ -70,7 +75,7 @@ async def create_comment(
             title_th=f"{caller.display_name} แสดงความคิดเห็นในประกาศของคุณ",
             title_en=f"{caller.display_name} commented on your announcement",
             body=request.text[:NOTIFICATION_BODY_LENGTH],
-            path=f"announcements/{announcement_id}",
+            path=get_announcement_path(announcement_id),
         )
         await notify_members(uow, caller.org_id, [announcement.author_id], content)
 
@@ -79,11 +84,12 @@ async def delete_comment(
     uow: UnitOfWork, caller: Caller, announcement_id: UUID, comment_id: UUID
 ) -> None:
     _, access = await get_visible_announcement(uow, caller, announcement_id)
+    access.require_unarchived()
     comment = await uow.session.get(AnnouncementComment, comment_id)
     if (
         comment is None
         or comment.announcement_id != announcement_id
-        or not (access.is_teacher or comment.author_id == caller.user_id)
+        or not can_delete_comment(caller, access, comment.author_id)
     ):
         raise NotFoundError(f"comment_id={comment_id} not found")
     await uow.session.delete(comment)

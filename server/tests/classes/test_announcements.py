@@ -57,12 +57,30 @@ async def test_student_cannot_delete_the_comment_of_another(teacher, student, an
     assert (await student.delete(await create_comment(teacher, announcement))).status_code == 404
 
 
+async def list_comments(member, announcement):
+    return (await member.get(f"/announcements/{announcement['id']}/comments")).json()["items"]
+
+
 async def test_teacher_deletes_a_students_comment(teacher, student, announcement):
     await teacher.delete(await create_comment(student, announcement))
 
-    assert (await teacher.get(f"/announcements/{announcement['id']}/comments")).json()[
-        "items"
-    ] == []
+    assert await list_comments(teacher, announcement) == []
+
+
+async def test_comment_in_an_archived_class_cannot_be_deleted(teacher, student, announcement):
+    comment_url = await create_comment(student, announcement)
+    await teacher.post(f"/classes/{announcement['classId']}/archive")
+
+    assert (await student.delete(comment_url)).json()["code"] == "class_archived"
+
+
+async def test_comment_in_an_archived_class_does_not_offer_deletion(teacher, student, announcement):
+    await create_comment(student, announcement)
+    await teacher.post(f"/classes/{announcement['classId']}/archive")
+
+    [comment] = await list_comments(student, announcement)
+
+    assert comment["canDelete"] is False
 
 
 @pytest.mark.parametrize(("method", "path"), [("GET", ""), ("DELETE", ""), ("GET", "/comments")])
