@@ -84,10 +84,10 @@ export const useAnnouncementQuery = (announcementId: string) => {
 
 export const useAnnouncementCommentsQuery = (announcementId: string) => {
   const { orgId } = useMembership();
-  return usePagedQuery(
-    listAnnouncementCommentsInfiniteOptions({
-      path: { orgId, announcementId },
-      query: { limit: COMMENT_PAGE_SIZE },
-    })
-  );
+  const options = listAnnouncementCommentsInfiniteOptions({
+    path: { orgId, announcementId },
+    query: { limit: COMMENT_PAGE_SIZE },
+  });
+  useRefreshOnNotification(options.queryKey);
+  return usePagedQuery(options);
 };

@@ -3,6 +3,7 @@ import { keepPreviousData } from '@tanstack/react-query';
 import { usePagedQuery } from '@/hooks/api/useApiQuery';
 import { useMembership } from '@/hooks/app/useMembership';
 import { useSettledValue } from '@/hooks/app/useSettledValue';
+import { useRefreshOnNotification } from '@/hooks/approvals/useRefreshOnNotification';
 import {
   listJoinersInfiniteOptions,
   listMembersInfiniteOptions,
@@ -21,5 +22,6 @@ export const useMemberListQuery = (search: string, roles?: Role[]) => {
 export const useJoinerListQuery = () => {
   const { orgId } = useMembership();
   const options = listJoinersInfiniteOptions({ path: { orgId }, query: { limit: 100 } });
+  useRefreshOnNotification(options.queryKey);
   return usePagedQuery({ ...options, staleTime: 0 });
 };

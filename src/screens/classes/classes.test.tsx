@@ -9,7 +9,7 @@ import {
 import { buildId, buildPage, currentPerson } from '@test/fixtures/organisations';
 import { renderScreen } from '@test/renderScreen';
 import { withPreviousScreen } from '@test/withPreviousScreen';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { AddClassMembersScreen } from './AddClassMembersScreen';
 import { AnnouncementFormScreen } from './AnnouncementFormScreen';
@@ -202,6 +202,21 @@ test('a web address in an announcement is a link', async () => {
   await renderAsTeacher(AnnouncementScreen, routes, { announcementId: announcement.id });
 
   expect(await screen.findByRole('link', { name: 'https://example.com/a' })).toBeOnTheScreen();
+});
+
+test('an open announcement shows a new comment', async () => {
+  const comment = { ...announcement, text: 'How long?', canDelete: false };
+  const pages = [buildPage([]), buildPage([comment])];
+  const { realtime } = await renderAsTeacher(
+    AnnouncementScreen,
+    { 'GET /announcements/:announcementId/comments': () => pages.shift() },
+    { announcementId: announcement.id }
+  );
+  await screen.findByText('No comments yet');
+
+  act(() => realtime.receiveEvent('notification:new'));
+
+  expect(await screen.findByText('How long?')).toBeOnTheScreen();
 });
 
 test('a read-only announcement has no comment field', async () => {

@@ -9,7 +9,7 @@ import {
   slipBatch,
 } from '@test/fixtures/schools';
 import { renderScreen } from '@test/renderScreen';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { useSessionStore } from '@/store/session';
 
@@ -96,6 +96,16 @@ test('a blank organisation name is refused', async () => {
   await pressButton('Save');
 
   expect(await screen.findByRole('alert')).toHaveTextContent('Fill this in');
+});
+
+test('an open list of join requests shows a new one', async () => {
+  const pages = [buildPage([]), buildPage([schoolLogin])];
+  const { realtime } = await renderAsAdmin(JoinersScreen, { 'GET /joiners': () => pages.shift() });
+  await screen.findByText('Nobody is waiting');
+
+  act(() => realtime.receiveEvent('notification:new'));
+
+  expect(await screen.findByText(schoolLogin.displayName)).toBeOnTheScreen();
 });
 
 test('a changed invite code replaces the stored one', async () => {
