@@ -65,6 +65,9 @@ test('homerooms', async ({ openApp, signInDemo, capture, text }) => {
   await pressButton(page, common.close);
   await pressButton(page, /วิภา/);
   await capture(page, 'homeroom');
+  await pressButton(page, common.more);
+  await capture(page, 'homeroom-menu');
+  await pressButton(page, common.close);
   await pressButton(page, /วิภา/);
   await capture(page, 'homeroom-teacher');
   await pressButton(page, common.close);

@@ -103,6 +103,8 @@ async def get_homeroom_detail(uow: UnitOfWork, caller: Caller, homeroom_id: UUID
     allowed_actions = []
     if caller.has_permission(Permission.MANAGE_ALL_CLASSES):
         allowed_actions.append(HomeroomAction.MANAGE)
+        if not students:
+            allowed_actions.append(HomeroomAction.DELETE)
     if any(student.login_state is LoginState.NOT_ACTIVATED for student in students):
         allowed_actions.append(HomeroomAction.PRINT_SLIPS)
     return HomeroomDetail(

@@ -80,6 +80,7 @@ class HomeroomStudent(Person):
 class HomeroomAction(StrEnum):
     MANAGE = "manage"
     PRINT_SLIPS = "printSlips"
+    DELETE = "delete"
 
 
 class HomeroomDetail(HomeroomListItem):

@@ -57,7 +57,30 @@ async def test_homeroom_lists_its_students_in_roll_order(admin, teacher):
     homeroom = await read_json(teacher, f"/homerooms/{homeroom_id}")
 
     assert [student["studentCode"] for student in homeroom["students"]] == ["102", "101"]
+
+
+async def test_homeroom_teacher_is_offered_only_slips(admin, teacher):
+    homeroom_id = await save_homeroom(admin, teacher=teacher)
+    await place_student(admin, uuid4(), homeroom_id)
+
+    homeroom = await read_json(teacher, f"/homerooms/{homeroom_id}")
+
     assert homeroom["allowedActions"] == ["printSlips"]
+
+
+async def test_empty_homeroom_offers_deletion(admin):
+    homeroom = await read_json(admin, f"/homerooms/{await save_homeroom(admin)}")
+
+    assert "delete" in homeroom["allowedActions"]
+
+
+async def test_homeroom_with_students_does_not_offer_deletion(admin):
+    homeroom_id = await save_homeroom(admin)
+    await place_student(admin, uuid4(), homeroom_id)
+
+    homeroom = await read_json(admin, f"/homerooms/{homeroom_id}")
+
+    assert "delete" not in homeroom["allowedActions"]
 
 
 async def test_homeroom_with_students_cannot_be_deleted(admin):

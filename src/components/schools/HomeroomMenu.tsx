@@ -1,26 +1,23 @@
 import { useNavigation } from '@react-navigation/native';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import Pencil from 'lucide-react-native/icons/pencil';
-import Trash from 'lucide-react-native/icons/trash-2';
+import Trash from 'lucide-react-native/icons/trash';
 import UserPlus from 'lucide-react-native/icons/user-plus';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ActionSheet, IconButton } from '@/components/ui';
+import { MoreMenu } from '@/components/ui';
 import { useApiMutation } from '@/hooks/api/useApiMutation';
 import { useMembership } from '@/hooks/app/useMembership';
 import { deleteHomeroomMutation } from '@/services/api/generated/@tanstack/react-query.gen';
-import type { HomeroomListItem } from '@/services/api/generated/types.gen';
+import type { HomeroomDetail } from '@/services/api/generated/types.gen';
 import { askConfirmation } from '@/store/feedback';
 import { formatLevelAndRoom } from '@/utils/classNames';
 
-export const HomeroomMenu = ({ homeroom }: { homeroom: HomeroomListItem }) => {
+export const HomeroomMenu = ({ homeroom }: { homeroom: HomeroomDetail }) => {
   const { t } = useTranslation(['schools', 'common']);
   const navigation = useNavigation();
   const { orgId } = useMembership();
   const name = formatLevelAndRoom(homeroom);
-  const [isOpen, setIsOpen] = useState(false);
   const homeroomId = homeroom.id;
   const deletion = useApiMutation({
     ...deleteHomeroomMutation(),
@@ -37,36 +34,31 @@ export const HomeroomMenu = ({ homeroom }: { homeroom: HomeroomListItem }) => {
   };
 
   return (
-    <>
-      <IconButton icon={Ellipsis} label={t('common:more')} onPress={() => setIsOpen(true)} />
-      <ActionSheet
-        title={name}
-        isOpen={isOpen}
-        onClose={() => setIsOpen(false)}
-        actions={[
-          {
-            label: t('student.add'),
-            icon: UserPlus,
-            onPress: () => navigation.navigate('SchoolStudentForm', { homeroomId }),
-          },
-          {
-            label: t('roster.title'),
-            icon: FileSpreadsheet,
-            onPress: () => navigation.navigate('RosterImport', { homeroomId }),
-          },
-          {
-            label: t('homerooms.edit'),
-            icon: Pencil,
-            onPress: () => navigation.navigate('HomeroomForm', { homeroom }),
-          },
-          {
-            label: t('homerooms.delete'),
-            icon: Trash,
-            isDestructive: true,
-            onPress: deleteHomeroom,
-          },
-        ]}
-      />
-    </>
+    <MoreMenu
+      title={name}
+      actions={[
+        {
+          label: t('student.add'),
+          icon: UserPlus,
+          onPress: () => navigation.navigate('SchoolStudentForm', { homeroomId }),
+        },
+        {
+          label: t('roster.title'),
+          icon: FileSpreadsheet,
+          onPress: () => navigation.navigate('RosterImport', { homeroomId }),
+        },
+        {
+          label: t('homerooms.edit'),
+          icon: Pencil,
+          onPress: () => navigation.navigate('HomeroomForm', { homeroom }),
+        },
+        homeroom.allowedActions.includes('delete') && {
+          label: t('homerooms.delete'),
+          icon: Trash,
+          isDestructive: true,
+          onPress: deleteHomeroom,
+        },
+      ]}
+    />
   );
 };

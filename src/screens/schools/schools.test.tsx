@@ -42,6 +42,18 @@ test('a teacher sees only their own homerooms', async () => {
   expect(screen.queryByText('M2/2')).toBeNull();
 });
 
+test('a homeroom with students has no Delete', async () => {
+  await renderScreen(HomeroomDetailScreen, {
+    params: { homeroomId: homeroom.id },
+    routes: { 'GET /homerooms/:id': { ...homeroom, allowedActions: ['manage'] } },
+  });
+
+  await pressButton('More');
+
+  await screen.findByText('Edit homeroom');
+  expect(screen.queryByText('Delete homeroom')).toBeNull();
+});
+
 const printSlips = async () => {
   const { adapters } = await renderScreen(HomeroomDetailScreen, {
     params: { homeroomId: homeroom.id },
