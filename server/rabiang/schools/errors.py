@@ -6,6 +6,7 @@ class SchoolErrorCode(StrEnum):
     HOMEROOM_EXISTS = "homeroom_exists"
     HOMEROOM_NOT_EMPTY = "homeroom_not_empty"
     STUDENT_CODE_TAKEN = "student_code_taken"
+    STUDENT_CODE_OF_REMOVED_LOGIN = "student_code_of_removed_login"
     STUDENT_CODE_REQUIRED = "student_code_required"
     ROSTER_HEADER_MISSING = "roster_header_missing"
     SCHOOL_LOGIN_REQUIRED = "school_login_required"

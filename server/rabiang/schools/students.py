@@ -66,22 +66,29 @@ def require_student_code(request: SchoolStudentInput) -> str:
 async def require_unused_student_code(
     uow: UnitOfWork, org_id: UUID, student_id: UUID, student_code: str
 ) -> None:
-    holder_name = await uow.session.scalar(
-        select(User.display_name)
+    result = await uow.session.execute(
+        select(User.display_name, User.email, Membership.status)
         .join(StudentRecord, StudentRecord.student_id == User.id)
+        .join(Membership, Membership.user_id == User.id)
         .where(
+            Membership.org_id == org_id,
             StudentRecord.org_id == org_id,
             StudentRecord.student_id != student_id,
             build_student_code_filter(student_code),
         )
     )
-    if holder_name:
-        raise ConflictError(
-            SchoolErrorCode.STUDENT_CODE_TAKEN,
-            f"student_code={student_code} belongs to another student",
-            field="studentCode",
-            params={"name": holder_name},
-        )
+    holder = result.first()
+    if holder is None:
+        return
+    is_removed_login = holder.email is None and holder.status is MembershipStatus.REMOVED
+    raise ConflictError(
+        SchoolErrorCode.STUDENT_CODE_OF_REMOVED_LOGIN
+        if is_removed_login
+        else SchoolErrorCode.STUDENT_CODE_TAKEN,
+        f"student_code={student_code} belongs to another student",
+        field="studentCode",
+        params={"name": holder.display_name},
+    )
 
 
 async def update_student(

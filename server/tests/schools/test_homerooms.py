@@ -109,6 +109,16 @@ async def test_student_id_in_use_is_refused(admin):
     assert response.json()["code"] == "student_code_taken"
 
 
+async def test_student_id_of_a_removed_login_has_its_own_error(admin):
+    homeroom_id, user_id = await save_homeroom(admin), uuid4()
+    await place_student(admin, user_id, homeroom_id)
+    await admin.delete(f"/members/{user_id}")
+
+    response = await place_student(admin, uuid4(), homeroom_id)
+
+    assert response.json()["code"] == "student_code_of_removed_login"
+
+
 async def test_school_cannot_rename_an_email_account(admin, student):
     await place_student(admin, student.user_id, await save_homeroom(admin), displayName="Other")
 

@@ -170,6 +170,8 @@ export const schools = {
     homeroom_exists: 'This homeroom already exists',
     homeroom_not_empty: 'Move this homeroom’s students out first',
     student_code_taken: 'This student ID belongs to {{name}}',
+    student_code_of_removed_login:
+      'This student ID belongs to {{name}}, who has left. To bring them back, import a list with this ID.',
     student_code_required: 'The student needs an ID to sign in',
     roster_header_missing: 'We couldn’t find the heading row. It needs “Student ID” and “Name”.',
     school_login_required: 'This person signs in with their own e-mail',

@@ -168,6 +168,8 @@ export const schools: typeof english = {
     homeroom_exists: 'มีห้องนี้อยู่แล้ว',
     homeroom_not_empty: 'โปรดย้ายนักเรียนออกจากห้องนี้ก่อน',
     student_code_taken: 'เลขประจำตัวนี้เป็นของ {{name}}',
+    student_code_of_removed_login:
+      'เลขประจำตัวนี้เป็นของ {{name}} ซึ่งออกไปแล้ว หากจะรับกลับ ให้นำเข้ารายชื่อที่มีเลขประจำตัวนี้',
     student_code_required: 'ต้องมีเลขประจำตัวเพื่อใช้เข้าสู่ระบบ',
     roster_header_missing: 'ไม่พบหัวตาราง ต้องมีคอลัมน์ “เลขประจำตัว” และ “ชื่อ”',
     school_login_required: 'คนนี้เข้าสู่ระบบด้วยอีเมลของตัวเอง',
