@@ -46,3 +46,14 @@ test('profile', async ({ openApp, signInDemo, capture, text }) => {
   await pressButton(page, text.accounts.signOut.action);
   await capture(page, 'sign-out');
 });
+
+test('last admin', async ({ api, openApp, capture, text }) => {
+  const { admin } = await api.createOrganisation('work');
+  const page = await openApp(admin);
+  await openLink(page, 'profile');
+  await page.getByText(text.organisations.lastAdmin.beforeLeaving).scrollIntoViewIfNeeded();
+  await capture(page, 'profile-last-admin');
+  await openLink(page, 'people');
+  await pressButton(page, /Ada/);
+  await capture(page, 'person-last-admin');
+});

@@ -18,7 +18,7 @@ from rabiang.core.search import build_pattern_filter, build_search_pages, prepar
 from rabiang.core.unit_of_work import UnitOfWork
 from rabiang.organisations.caller import Caller
 from rabiang.organisations.models import Membership, Role
-from rabiang.organisations.people import build_person
+from rabiang.organisations.people import build_person, is_last_admin
 from rabiang.organisations.permissions import Permission
 from rabiang.schools.access import get_supervised_member, select_member_records
 from rabiang.schools.models import ActivationCode, Enrolment, StudentRecord
@@ -72,11 +72,14 @@ async def list_directory(
     return Page(items=[build_directory_entry(caller, row) for row in rows], next_cursor=next_cursor)
 
 
-def list_allowed_actions(caller: Caller, entry: DirectoryEntry) -> list[DirectoryAction]:
+async def list_allowed_actions(
+    uow: UnitOfWork, caller: Caller, entry: DirectoryEntry
+) -> list[DirectoryAction]:
     is_admin = caller.has_permission(Permission.MANAGE_ORGANISATION)
     is_school_login = entry.email is None
+    is_only_admin = entry.role is Role.ADMIN and await is_last_admin(uow, caller.org_id, entry.id)
     is_allowed = {
-        DirectoryAction.CHANGE_ROLE: is_admin and not is_school_login,
+        DirectoryAction.CHANGE_ROLE: is_admin and not is_school_login and not is_only_admin,
         DirectoryAction.EDIT_STUDENT: is_admin and entry.role is Role.STUDENT,
         DirectoryAction.RESET_LOGIN: is_school_login,
         DirectoryAction.REMOVE: is_admin and entry.id != caller.user_id,
@@ -99,5 +102,5 @@ async def get_directory_detail(uow: UnitOfWork, caller: Caller, user_id: UUID) -
         **dict(entry),
         last_activation_code=ActivationCodeRecord.model_validate(last_code) if last_code else None,
         assignable_roles=ASSIGNABLE_ROLES[caller.org_type],
-        allowed_actions=list_allowed_actions(caller, entry),
+        allowed_actions=await list_allowed_actions(uow, caller, entry),
     )

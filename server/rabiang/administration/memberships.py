@@ -15,7 +15,7 @@ from rabiang.domains import import_domain_modules
 from rabiang.organisations.caller import Caller
 from rabiang.organisations.members import announce_membership_change
 from rabiang.organisations.models import Membership, MembershipStatus, OrganisationType, Role
-from rabiang.organisations.people import list_member_ids_with
+from rabiang.organisations.people import is_last_admin
 from rabiang.organisations.permissions import Permission, list_roles_with
 from rabiang.organisations.service import lock_organisation, require_email_account
 from rabiang.schools.access import get_supervised_member
@@ -41,7 +41,7 @@ def require_assignable_role(caller: Caller, role: Role) -> None:
 async def require_another_admin(uow: UnitOfWork, org_id: UUID, user_id: UUID) -> None:
     """Refuse when `user_id` is the only admin. The lock stops two admins demoting each other."""
     organisation = await lock_organisation(uow, org_id)
-    if await list_member_ids_with(uow, org_id, Permission.MANAGE_ORGANISATION) == [user_id]:
+    if await is_last_admin(uow, org_id, user_id):
         raise ConflictError(
             AdministrationErrorCode.LAST_ADMIN,
             f"user_id={user_id} is the last admin of org_id={org_id}",

@@ -53,6 +53,10 @@ async def list_member_ids_with(uow: UnitOfWork, org_id: UUID, permission: Permis
     return list(user_ids)
 
 
+async def is_last_admin(uow: UnitOfWork, org_id: UUID, user_id: UUID) -> bool:
+    return await list_member_ids_with(uow, org_id, Permission.MANAGE_ORGANISATION) == [user_id]
+
+
 async def require_active_members(
     uow: UnitOfWork, org_id: UUID, user_ids: Iterable[UUID], roles: Collection[Role] = tuple(Role)
 ) -> None:

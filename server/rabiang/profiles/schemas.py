@@ -1,3 +1,5 @@
+from pydantic import Field
+
 from rabiang.accounts.models import Language
 from rabiang.accounts.schemas import NewPassword, TypedPassword
 from rabiang.core.schemas import ApiModel, Title
@@ -22,3 +24,4 @@ class OwnProfile(ApiModel):
     school_code: str | None
     homeroom: HomeroomSummary | None
     roll_number: int | None
+    is_last_admin: bool = Field(description="The last admin cannot leave")

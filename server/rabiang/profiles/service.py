@@ -12,7 +12,8 @@ from rabiang.core.errors import ConflictError
 from rabiang.core.rate_limits import consume_rate_limit
 from rabiang.core.unit_of_work import UnitOfWork
 from rabiang.organisations.caller import Caller
-from rabiang.organisations.people import build_person
+from rabiang.organisations.models import Role
+from rabiang.organisations.people import build_person, is_last_admin
 from rabiang.profiles.errors import ProfileErrorCode
 from rabiang.profiles.pictures import replace_picture
 from rabiang.profiles.schemas import AccountUpdate, OwnProfile, PasswordChange
@@ -25,12 +26,14 @@ PASSWORD_CHECK_LIMIT = parse("10 per 15 minutes")
 async def get_own_profile(uow: UnitOfWork, caller: Caller) -> OwnProfile:
     statement = select_member_records(caller.org_id).where(User.id == caller.user_id)
     row = (await uow.session.execute(statement)).one()
+    is_admin = caller.role is Role.ADMIN
     return OwnProfile(
         photo_url=build_person(caller, row).photo_url,
         student_code=row.student_code,
         school_code=None if row.email else await get_school_code(uow, caller.org_id),
         homeroom=row.Homeroom,
         roll_number=row.roll_number,
+        is_last_admin=is_admin and await is_last_admin(uow, caller.org_id, caller.user_id),
     )
 
 

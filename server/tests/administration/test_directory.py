@@ -62,11 +62,26 @@ async def test_role_change_applies_at_once(admin, student, connect_socket):
     assert (await student.get("/joiners")).status_code == 200
 
 
-async def test_last_admin_cannot_be_demoted_or_leave(admin):
-    demotion = await admin.put(f"/members/{admin.user_id}/role", json={"role": "teacher"})
-    departure = await admin.delete(f"/members/{admin.user_id}")
+async def test_last_admin_cannot_be_demoted(admin):
+    response = await admin.put(f"/members/{admin.user_id}/role", json={"role": "teacher"})
 
-    assert [demotion.json()["code"], departure.json()["code"]] == ["last_admin", "last_admin"]
+    assert response.json()["code"] == "last_admin"
+
+
+async def test_last_admin_cannot_leave(admin):
+    assert (await admin.delete(f"/members/{admin.user_id}")).json()["code"] == "last_admin"
+
+
+async def test_last_admin_is_not_offered_a_role_change(admin):
+    assert (await read_json(admin, f"/directory/{admin.user_id}"))["allowedActions"] == []
+
+
+async def test_one_of_two_admins_is_offered_a_role_change(school, admin):
+    await school.add_member(Role.ADMIN)
+
+    detail = await read_json(admin, f"/directory/{admin.user_id}")
+
+    assert detail["allowedActions"] == ["changeRole"]
 
 
 async def test_two_admins_cannot_both_leave(school, admin):

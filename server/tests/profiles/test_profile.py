@@ -3,6 +3,7 @@ from io import BytesIO
 import pytest
 from PIL import Image
 
+from rabiang.organisations.models import Role
 from tests.support.members import create_client
 from tests.support.schools import PASSWORD, create_school_login, read_json, sign_up_member
 
@@ -82,3 +83,10 @@ async def test_members_can_read_the_logo(admin, student):
     [organisation] = await read_json(student.root, "/orgs")
 
     assert (await student.root.get(organisation["logoUrl"])).status_code == 200
+
+
+@pytest.mark.parametrize(("other_role", "expected"), [(Role.TEACHER, True), (Role.ADMIN, False)])
+async def test_profile_tells_the_last_admin(school, admin, other_role, expected):
+    await school.add_member(other_role)
+
+    assert (await read_json(admin, "/profile"))["isLastAdmin"] is expected

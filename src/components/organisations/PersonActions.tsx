@@ -6,7 +6,7 @@ import UserMinus from 'lucide-react-native/icons/user-minus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { IconTile, ListRow, OptionSheet, RowGroup } from '@/components/ui';
+import { Banner, IconTile, ListRow, OptionSheet, RowGroup } from '@/components/ui';
 import { useApiMutation } from '@/hooks/api/useApiMutation';
 import { useMembership } from '@/hooks/app/useMembership';
 import {
@@ -58,6 +58,16 @@ export const PersonActions = ({ person }: { person: DirectoryDetail }) => {
     if (isConfirmed) (action === 'remove' ? removal : deletion).mutate({ path });
   };
 
+  if (person.role === 'admin' && !isAllowed('changeRole')) {
+    return (
+      <Banner
+        tone="purple"
+        icon={Shield}
+        title={t('lastAdmin.title')}
+        message={t('lastAdmin.message')}
+      />
+    );
+  }
   if (!isAllowed('changeRole') && !isAllowed('editStudent')) return null;
 
   return (

@@ -55,6 +55,11 @@ export const organisations = {
     title: 'Leave {{name}}?',
     message: 'You’ll need approval to come back.',
   },
+  lastAdmin: {
+    title: 'You’re the only admin',
+    message: 'To change your role or leave, make someone else an admin first.',
+    beforeLeaving: 'Make someone else an admin first',
+  },
   roleDescriptions: {
     admin: 'Manages people and settings, and can do everything else',
     teacher: 'Runs classes, sets work and gives grades',

@@ -25,7 +25,7 @@ import {
   Screen,
   ScrollContent,
 } from '@/components/ui';
-import { useAccountQuery } from '@/hooks/accounts/useAccountQueries';
+import { useAccountQuery, useOwnProfileQuery } from '@/hooks/accounts/useAccountQueries';
 import { useSignOut } from '@/hooks/accounts/useSignOut';
 import { useMembership } from '@/hooks/app/useMembership';
 import { useLeaveOrganisation } from '@/hooks/organisations/useLeaveOrganisation';
@@ -42,6 +42,7 @@ export const ProfileScreen = () => {
   const account = accountQuery.data;
   const isActive = organisation.status === 'active';
   const hasEmail = !!account?.email;
+  const isLastAdmin = !!useOwnProfileQuery().data?.isLastAdmin;
 
   return (
     <Screen variant="tab" title={t('common:tabs.Profile')}>
@@ -112,8 +113,10 @@ export const ProfileScreen = () => {
           {hasEmail && isActive && (
             <ListRow
               title={t('organisations:leave.action')}
+              titleColor={isLastAdmin ? 'mutedText' : 'text'}
+              subtitle={isLastAdmin ? t('organisations:lastAdmin.beforeLeaving') : undefined}
               leading={<IconTile icon={DoorOpen} tone="gray" size={36} />}
-              onPress={leaveOrganisation}
+              onPress={isLastAdmin ? undefined : leaveOrganisation}
             />
           )}
           {hasEmail && (

@@ -66,25 +66,31 @@ test('a wrong activation code is refused beside its field', async () => {
   expect(await screen.findByRole('alert')).toHaveTextContent(/ask your teacher/);
 });
 
-const renderSchoolLoginProfile = async () => {
-  await renderScreen(ProfileScreen, {
+const renderProfile = (email, profile) =>
+  renderScreen(ProfileScreen, {
     routes: {
-      'GET /me': {
-        ...currentPerson,
-        email: null,
-        language: 'en',
-        createdAt: '2027-01-01T00:00:00Z',
-      },
+      'GET /me': { ...currentPerson, email, language: 'en', createdAt: '2027-01-01T00:00:00Z' },
       'GET /profile': {
         photoUrl: null,
-        schoolCode: 'K7M2QX',
-        studentCode: '04202',
+        schoolCode: null,
+        studentCode: null,
         homeroom: null,
         rollNumber: null,
+        isLastAdmin: false,
+        ...profile,
       },
     },
   });
-};
+
+const renderSchoolLoginProfile = () =>
+  renderProfile(null, { schoolCode: 'K7M2QX', studentCode: '04202' });
+
+test('the last admin is told why they cannot leave', async () => {
+  await renderProfile('somsri@example.com', { isLastAdmin: true });
+
+  expect(await screen.findByText('Make someone else an admin first')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /^Leave organisation/ })).toBeNull();
+});
 
 test('a school login sees its codes', async () => {
   await renderSchoolLoginProfile();

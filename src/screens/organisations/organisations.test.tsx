@@ -64,6 +64,17 @@ test('a homeroom teacher has no admin actions', async () => {
   expect(screen.queryByText('Remove from organisation')).toBeNull();
 });
 
+test('the last admin is told why their role is fixed', async () => {
+  const person = { ...schoolLogin, role: 'admin', allowedActions: [] };
+
+  await renderScreen(PersonDetailScreen, {
+    params: { userId: person.id },
+    routes: { 'GET /directory/:id': person },
+  });
+
+  expect(await screen.findByText('You’re the only admin')).toBeOnTheScreen();
+});
+
 test('a mistyped address among several is named', async () => {
   await renderAsAdmin(StaffInvitationsScreen);
 
