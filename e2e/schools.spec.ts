@@ -196,3 +196,13 @@ test('a join request arrives live, and opens bulk approval', async ({ api, openA
 
   await expect(findText(page, 'Nobody is waiting')).toBeVisible();
 });
+
+test('a joiner who cancels their request can enter another code', async ({ api, openApp }) => {
+  const school = await api.createOrganisation('school');
+  const page = await openApp(await school.addMember('student', 'Nicha', 'invited'));
+
+  await pressButton(page, 'Cancel request');
+  await confirmDialog(page, 'Cancel request');
+
+  await expect(page.getByRole('textbox', { name: 'Invite code' })).toBeVisible();
+});

@@ -21,9 +21,12 @@ test('organisation switcher', async ({ openApp, signInDemo, capture }) => {
   await capture(page, 'switcher');
 });
 
-test('waiting for approval', async ({ api, openApp, capture }) => {
+test('waiting for approval', async ({ api, openApp, capture, text }) => {
   const school = await api.createOrganisation('school', 'โรงเรียนบ้านสวน');
-  await capture(await openApp(await school.addMember('student', 'ธนา', 'invited')), 'waiting');
+  const page = await openApp(await school.addMember('student', 'ธนา', 'invited'));
+  await capture(page, 'waiting');
+  await pressButton(page, text.organisations.waiting.cancel);
+  await capture(page, 'waiting-cancel');
 });
 
 test('states of a query', async ({ openApp, signInDemo, capture, text }) => {

@@ -1,11 +1,13 @@
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import select, update
 
+from rabiang.core.errors import NotFoundError
 from rabiang.core.unit_of_work import UnitOfWork
 from rabiang.notifications.delivery import NotificationContent, notify_members
 from rabiang.notifications.models import Notification, NotificationCategory
-from rabiang.organisations.models import MembershipStatus
+from rabiang.organisations.members import announce_membership_change
+from rabiang.organisations.models import Membership, MembershipStatus
 from rabiang.organisations.people import list_member_ids_with
 from rabiang.organisations.permissions import Permission
 from rabiang.organisations.schemas import JoinedOrganisation
@@ -42,3 +44,15 @@ async def join_with_invite_code(
     if organisation.status is MembershipStatus.INVITED:
         await notify_approvers(uow, organisation)
     return organisation
+
+
+async def cancel_join_request(uow: UnitOfWork, user_id: UUID, org_id: UUID) -> None:
+    membership_id = await uow.session.scalar(
+        update(Membership)
+        .filter_by(org_id=org_id, user_id=user_id, status=MembershipStatus.INVITED)
+        .values(status=MembershipStatus.REMOVED)
+        .returning(Membership.id)
+    )
+    if membership_id is None:
+        raise NotFoundError(f"the caller has no join request in org_id={org_id}")
+    await announce_membership_change(uow, org_id, [user_id])

@@ -35,6 +35,13 @@ async def join_organisation(
     return await joining.join_with_invite_code(uow, user.user_id, body.invite_code)
 
 
+@router.delete("/me/join-requests/{orgId}", status_code=204)
+async def cancel_join_request(
+    uow: RequestUnitOfWork, user: RequestUser, org_id: Annotated[UUID, Path(alias="orgId")]
+) -> None:
+    await joining.cancel_join_request(uow, user.user_id, org_id)
+
+
 @router.post("/invitations/preview")
 async def preview_staff_invitation(
     uow: RequestUnitOfWork, _user: RequestUser, body: StaffInvitationToken

@@ -70,3 +70,15 @@ async def test_code_guesses_are_rate_limited(outsider, company):
         await join_organisation(outsider, "WRONG123")
 
     assert (await join_organisation(outsider, company.invite_code)).status_code == 429
+
+
+async def test_cancelled_join_request_leaves_the_list(teacher, school):
+    joiner = await school.add_member(Role.STUDENT, status=MembershipStatus.INVITED)
+
+    await joiner.root.delete(f"/me/join-requests/{school.id}")
+
+    assert (await teacher.get("/joiners")).json()["items"] == []
+
+
+async def test_active_member_has_no_join_request_to_cancel(admin):
+    assert (await admin.root.delete(f"/me/join-requests/{admin.org_id}")).status_code == 404

@@ -34,6 +34,9 @@ export const organisations = {
   waiting: {
     title: 'Waiting for approval',
     message: '{{name}} has your request. You’ll get in as soon as it’s approved.',
+    cancel: 'Cancel request',
+    cancelTitle: 'Cancel your request to join {{name}}?',
+    keep: 'Keep waiting',
   },
   joiners: {
     title: 'Join requests',

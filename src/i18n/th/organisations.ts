@@ -36,6 +36,9 @@ export const organisations: typeof english = {
   waiting: {
     title: 'รอการอนุมัติ',
     message: 'ส่งคำขอถึง {{name}} แล้ว คุณจะเข้าใช้งานได้ทันทีที่ได้รับอนุมัติ',
+    cancel: 'ยกเลิกคำขอ',
+    cancelTitle: 'ยกเลิกคำขอเข้าร่วม {{name}} ไหม',
+    keep: 'รอต่อไป',
   },
   joiners: {
     title: 'คำขอเข้าร่วม',

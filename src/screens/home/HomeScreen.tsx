@@ -1,6 +1,3 @@
-import Hourglass from 'lucide-react-native/icons/hourglass';
-import School from 'lucide-react-native/icons/school';
-import UserCheck from 'lucide-react-native/icons/user-check';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useTranslation } from 'react-i18next';
 
@@ -8,9 +5,9 @@ import { UnreadChatsCard } from '@/components/chat/UnreadChatsCard';
 import { AgendaList } from '@/components/home/AgendaList';
 import { HomeHeader } from '@/components/home/HomeHeader';
 import { HomeTiles } from '@/components/home/HomeTiles';
+import { PendingJoinRequest } from '@/components/organisations/PendingJoinRequest';
 import { SetupChecklistCard } from '@/components/organisations/SetupChecklistCard';
 import {
-  EmptyState,
   IconTile,
   ListRow,
   QueryView,
@@ -25,20 +22,6 @@ import { useHomeQuery } from '@/hooks/home/useHomeQuery';
 import type { Home } from '@/services/api/generated/types.gen';
 import { refreshOrganisations } from '@/services/session';
 import { openPath } from '@/store/pendingLink';
-
-const WaitingState = () => {
-  const { t } = useTranslation('organisations');
-  const { organisation } = useMembership();
-
-  return (
-    <EmptyState
-      icon={Hourglass}
-      accentIcons={[School, UserCheck]}
-      title={t('waiting.title')}
-      message={t('waiting.message', { name: organisation.name })}
-    />
-  );
-};
 
 const HomeContent = ({ home }: { home: Home }) => {
   const { t } = useTranslation(['home', 'common']);
@@ -81,7 +64,7 @@ export const HomeScreen = () => {
     >
       <ScrollContent onRefresh={isWaiting ? refreshOrganisations : query.refetch}>
         {isWaiting ? (
-          <WaitingState />
+          <PendingJoinRequest />
         ) : (
           <QueryView query={query}>{home => <HomeContent home={home} />}</QueryView>
         )}
