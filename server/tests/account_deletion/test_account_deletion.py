@@ -27,6 +27,11 @@ async def test_deletion_erases_credentials_and_name(runtime, member):
     async with open_unit_of_work(runtime) as uow:
         user = await uow.session.get(User, member.user_id)
     assert (user.email, user.password_hash, user.display_name) == (None, None, "บัญชีที่ถูกลบ")
+
+
+async def test_deletion_ends_the_session(member):
+    await delete_account(member)
+
     assert (await member.root.get("/me")).status_code == 401
 
 
@@ -41,7 +46,7 @@ async def test_last_admin_of_a_team_must_appoint_another(company, member):
     assert (await delete_account(member)).json()["code"] == "last_admin"
 
 
-async def test_only_member_can_go_and_the_invite_code_ends(company, member, outsider):
+async def test_deleting_the_only_member_invalidates_the_invite_code(company, member, outsider):
     await company.update_membership(member, role=Role.ADMIN)
 
     await delete_account(member)

@@ -62,7 +62,7 @@ async def test_repeated_wrong_passwords_lock_out_new_devices(account, anonymous)
     assert response.status_code == 429
 
 
-async def test_lockout_spares_a_device_that_has_signed_in_before(account, anonymous):
+async def test_lockout_excludes_a_device_that_has_signed_in_before(account, anonymous):
     await exhaust_sign_in_limit(anonymous)
 
     response = await anonymous.post("/auth/login", json={**CREDENTIALS, "deviceId": DEVICE_ID})

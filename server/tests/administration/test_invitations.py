@@ -59,18 +59,24 @@ async def test_link_ends_with_its_senders_role(invite_teacher, school, admin):
 async def test_school_login_cannot_accept(app, invite_teacher, admin):
     student = await create_school_login(app, admin)
 
-    assert (await accept_token(student, await invite_teacher()))[
-        "code"
-    ] == "school_login_restricted"
+    error = await accept_token(student, await invite_teacher())
+
+    assert error["code"] == "school_login_restricted"
 
 
-async def test_members_and_repeated_addresses_get_no_mail(admin, teacher, mails):
-    member_email = (await read_json(teacher.root, "/me"))["email"]
-    body = {"emails": [member_email, "A@example.com", "a@example.com"], "role": "teacher"}
+async def test_member_gets_no_mail(admin, teacher, mails):
+    body = {"emails": [(await read_json(teacher.root, "/me"))["email"]], "role": "teacher"}
 
     response = await admin.post("/invitations", json=body)
 
-    assert response.json() == {"sentCount": 1, "existingMemberCount": 1}
+    assert (response.json(), mails) == ({"sentCount": 0, "existingMemberCount": 1}, [])
+
+
+async def test_repeated_address_gets_one_mail(admin, mails):
+    body = {"emails": ["A@example.com", "a@example.com"], "role": "teacher"}
+
+    await admin.post("/invitations", json=body)
+
     assert [mail.recipient for mail in mails] == ["a@example.com"]
 
 

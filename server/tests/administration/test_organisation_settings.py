@@ -1,19 +1,14 @@
-from uuid import UUID
-
-from sqlalchemy import select
-
-from rabiang.accounts.models import LoginSession
-from rabiang.administration.checklist import get_setup_checklist
-from rabiang.core.unit_of_work import open_unit_of_work
-from rabiang.organisations.caller import load_caller
-from tests.support.schools import build_student, create_activation, import_students, save_homeroom
+from tests.support.schools import (
+    build_student,
+    create_activation,
+    import_students,
+    read_json,
+    save_homeroom,
+)
 
 
-async def load_checklist(runtime, member):
-    async with open_unit_of_work(runtime) as uow:
-        statement = select(LoginSession.id).filter_by(user_id=member.user_id)
-        caller = await load_caller(uow, await uow.session.scalar(statement), UUID(member.org_id))
-        return await get_setup_checklist(uow, caller)
+async def load_checklist(member):
+    return (await read_json(member, "/home"))["setupChecklist"]
 
 
 async def test_name_and_time_zone_are_saved(admin):
@@ -46,22 +41,22 @@ async def test_teacher_cannot_rotate_the_invite_code(teacher):
     assert (await teacher.post("/invite-code")).status_code == 403
 
 
-async def test_checklist_follows_the_setup(runtime, admin):
+async def test_checklist_follows_the_setup(admin):
     await import_students(admin, build_student())
 
-    checklist = await load_checklist(runtime, admin)
+    checklist = await load_checklist(admin)
 
-    assert [step.kind for step in checklist.steps if step.is_done] == ["importRoster"]
+    assert [step["kind"] for step in checklist["steps"] if step["isDone"]] == ["importRoster"]
 
 
-async def test_complete_checklist_is_hidden(runtime, admin, teacher):
+async def test_complete_checklist_is_hidden(admin, teacher):
     await save_homeroom(admin, teacher=teacher)
     await create_activation(admin)
 
-    assert await load_checklist(runtime, admin) is None
+    assert await load_checklist(admin) is None
 
 
-async def test_dismissed_checklist_is_hidden(runtime, admin):
+async def test_dismissed_checklist_is_hidden(admin):
     await admin.delete("/setup-checklist")
 
-    assert await load_checklist(runtime, admin) is None
+    assert await load_checklist(admin) is None

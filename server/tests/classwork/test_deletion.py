@@ -46,31 +46,31 @@ async def test_student_cannot_delete_a_class(student, school_class):
     assert (await delete_class(student, school_class)).status_code == 403
 
 
-async def test_submission_keeps_the_class(teacher, student, school_class):
+async def test_submission_blocks_deletion(teacher, student, school_class):
     await submit_work(student, await create_assignment(teacher, school_class))
 
     assert (await delete_class(teacher, school_class)).json()["code"] == "class_has_records"
 
 
-async def test_exam_attempt_keeps_the_class(teacher, student, school_class):
+async def test_exam_attempt_blocks_deletion(teacher, student, school_class):
     await start_attempt(student, await create_class_exam(teacher, school_class))
 
     assert (await delete_class(teacher, school_class)).json()["code"] == "class_has_records"
 
 
-async def test_term_score_keeps_the_class(teacher, student, school_class):
+async def test_term_score_blocks_deletion(teacher, student, school_class):
     await GradebookClient(teacher, school_class).save_result(student, termScore=70)
 
     assert (await delete_class(teacher, school_class)).json()["code"] == "class_has_records"
 
 
-async def test_roll_call_keeps_the_class(teacher, school_class):
+async def test_roll_call_blocks_deletion(teacher, school_class):
     await save_roll_call(teacher, school_class)
 
     assert (await delete_class(teacher, school_class)).json()["code"] == "class_has_records"
 
 
-async def test_comment_keeps_the_class(teacher, student, school_class):
+async def test_comment_blocks_deletion(teacher, student, school_class):
     announcement = await create_announcement(teacher, school_class)
     comment = {"id": str(uuid4()), "text": "รับทราบครับ"}
     await student.post(f"/announcements/{announcement['id']}/comments", json=comment)
@@ -78,7 +78,7 @@ async def test_comment_keeps_the_class(teacher, student, school_class):
     assert (await delete_class(teacher, school_class)).json()["code"] == "class_has_records"
 
 
-async def test_chat_message_keeps_the_class(teacher, school_class, connect_socket):
+async def test_chat_message_blocks_deletion(teacher, school_class, connect_socket):
     conversation = (await teacher.put(f"/classes/{school_class['id']}/conversation")).json()
     await send_message(await connect_socket(teacher), conversation["id"])
 
@@ -91,16 +91,16 @@ async def test_class_with_an_empty_chat_is_deleted(teacher, school_class):
     assert (await delete_class(teacher, school_class)).status_code == 204
 
 
-async def test_column_score_keeps_the_class(teacher, student, school_class):
+async def test_column_score_blocks_deletion(teacher, student, school_class):
     gradebook = GradebookClient(teacher, school_class)
     await gradebook.save_scores(await gradebook.add_column(), {student: 7})
 
     assert (await delete_class(teacher, school_class)).json()["code"] == "class_has_records"
 
 
-async def test_published_entry_keeps_the_class(teacher, student, runtime):
+async def test_published_entry_blocks_deletion(teacher, student, runtime):
     gradebook = await publish_scores(teacher, {student: 70})
-    # The term score would keep the class by itself.
+    # The term score would block the deletion by itself.
     async with open_unit_of_work(runtime) as uow:
         await uow.session.execute(delete(TermResult))
 
@@ -109,7 +109,7 @@ async def test_published_entry_keeps_the_class(teacher, student, runtime):
     assert response.json()["code"] == "class_has_records"
 
 
-async def test_live_lesson_keeps_the_class(teacher, school_class):
+async def test_live_lesson_blocks_deletion(teacher, school_class):
     await teacher.post(f"/classes/{school_class['id']}/live-lesson")
 
     assert (await delete_class(teacher, school_class)).json()["code"] == "class_has_records"

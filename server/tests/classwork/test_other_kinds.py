@@ -10,15 +10,17 @@ async def get_only_item(member, school_class):
     return item
 
 
-async def test_finished_exam_is_counted_and_shows_the_student_no_score(
-    teacher, student, school_class
-):
-    exam_id = await create_class_exam(teacher, school_class)
-
-    await sit_exam(student, exam_id, [0])
+async def test_finished_exam_is_counted(teacher, student, school_class):
+    await sit_exam(student, await create_class_exam(teacher, school_class), [0])
 
     assert (await get_only_item(teacher, school_class))["progress"]["doneCount"] == 1
+
+
+async def test_finished_exam_shows_the_student_no_score(teacher, student, school_class):
+    await sit_exam(student, await create_class_exam(teacher, school_class), [0])
+
     standing = (await get_only_item(student, school_class))["standing"]
+
     assert (standing["status"], standing["score"]) == ("submitted", None)
 
 

@@ -32,7 +32,7 @@ async def test_extended_work_is_sorted_by_its_new_due_time(student, assignments)
     assert await list_due_days(student) == [11, 12, 13, 14, 15, 16, 10]
 
 
-async def test_open_work_is_found_behind_done_work(student, assignments):
+async def test_open_work_is_listed_when_earlier_work_is_done(student, assignments):
     for assignment in assignments[:5]:
         await submit_work(student, assignment)
 

@@ -16,10 +16,15 @@ async def notify_member(runtime, member):
         await notify_members(uow, UUID(member.org_id), [UUID(member.user_id)], CONTENT)
 
 
-async def test_push_is_in_the_language_of_the_recipient(runtime, student, pushes):
+@pytest.mark.parametrize(("language", "expected_title"), [("th", "งานใหม่"), ("en", "New work")])
+async def test_push_is_in_the_language_of_the_recipient(
+    runtime, student, pushes, language, expected_title
+):
+    await student.root.patch("/me", json={"language": language})
+
     await notify_member(runtime, student)
 
-    assert [payload.title for _, payload in pushes] == ["งานใหม่"]
+    assert [payload.title for _, payload in pushes] == [expected_title]
 
 
 async def test_removed_member_gets_no_push(runtime, school, student, pushes):
@@ -30,7 +35,7 @@ async def test_removed_member_gets_no_push(runtime, school, student, pushes):
     assert pushes == []
 
 
-async def test_open_app_hears_of_the_notification(runtime, student, connect_socket):
+async def test_notification_is_emitted_to_the_member(runtime, student, connect_socket):
     socket = await connect_socket(student)
 
     await notify_member(runtime, student)
@@ -50,16 +55,24 @@ async def test_muted_category_reaches_the_inbox_without_a_push(runtime, student,
     assert (pushes, len(await list_inbox(student))) == ([], 1)
 
 
-async def test_inbox_is_newest_first_in_two_statements(runtime, student, clock, record_statements):
+async def test_inbox_is_newest_first(runtime, student, clock):
     await notify_member(runtime, student)
     clock.advance(timedelta(days=1))
     await notify_member(runtime, student)
 
-    with record_statements() as statements:
-        items = await list_inbox(student)
+    items = await list_inbox(student)
 
-    days = [item["createdAt"][:10] for item in items]
-    assert (days, len(statements)) == (["2027-01-12", "2027-01-11"], 2)
+    assert [item["createdAt"][:10] for item in items] == ["2027-01-12", "2027-01-11"]
+
+
+async def test_inbox_uses_two_statements(runtime, student, record_statements):
+    for _ in range(2):
+        await notify_member(runtime, student)
+
+    with record_statements() as statements:
+        await list_inbox(student)
+
+    assert len(statements) == 2
 
 
 async def test_reading_one_leaves_the_others_unread(runtime, student):
@@ -75,9 +88,15 @@ async def test_reading_one_leaves_the_others_unread(runtime, student):
 async def test_inbox_is_private(runtime, student, admin):
     await notify_member(runtime, student)
 
-    await admin.post("/notifications/read", json={})
+    assert await list_inbox(admin) == []
 
-    assert (await list_inbox(admin), (await list_inbox(student))[0]["readAt"]) == ([], None)
+
+async def test_reading_all_leaves_other_inboxes_unread(runtime, student, admin):
+    await notify_member(runtime, student)
+
+    (await admin.post("/notifications/read", json={})).raise_for_status()
+
+    assert (await list_inbox(student))[0]["readAt"] is None
 
 
 def list_token_owners(runtime):

@@ -34,20 +34,27 @@ async def test_school_login_cannot_change_its_name(app, admin):
     assert response.json()["code"] == "name_set_by_school"
 
 
-async def test_password_change_ends_the_other_sessions(app, anonymous, member):
+async def change_password(member):
+    body = {"currentPassword": PASSWORD, "newPassword": "new password"}
+    (await member.root.put("/me/password", json=body)).raise_for_status()
+
+
+async def test_changed_password_signs_in(anonymous, member):
+    await change_password(member)
+
+    response = await anonymous.post("/auth/login", json=CREDENTIALS | {"password": "new password"})
+
+    assert response.status_code == 200
+
+
+async def test_password_change_ends_only_the_other_sessions(app, anonymous, member):
     grant = (await anonymous.post("/auth/login", json=CREDENTIALS)).json()
     other_phone = create_client(app, grant["accessToken"])
 
-    await member.root.put(
-        "/me/password", json={"currentPassword": PASSWORD, "newPassword": "x" * 8}
-    )
+    await change_password(member)
 
-    responses = [
-        await member.root.get("/me"),
-        await other_phone.get("/me"),
-        await anonymous.post("/auth/login", json=CREDENTIALS | {"password": "x" * 8}),
-    ]
-    assert [response.status_code for response in responses] == [200, 401, 200]
+    responses = [await client.get("/me") for client in (member.root, other_phone)]
+    assert [response.status_code for response in responses] == [200, 401]
 
 
 async def test_wrong_current_password_is_shown_at_its_field(member):

@@ -20,15 +20,24 @@ async def test_term_cannot_end_before_it_starts(admin):
     assert (response.status_code, response.json()["field"]) == (422, "endsOn")
 
 
-async def test_homerooms_are_in_school_order(admin, record_statements):
+async def test_homerooms_are_in_school_order(admin):
     for level, room_number in [("M1", 10), ("M1", 2), ("P6", 1)]:
         await save_homeroom(admin, level, room_number)
 
-    with record_statements() as statements:
-        homerooms = await read_json(admin, "/homerooms")
+    homerooms = await read_json(admin, "/homerooms")
 
     rooms = [(homeroom["level"], homeroom["roomNumber"]) for homeroom in homerooms]
-    assert (rooms, len(statements)) == ([("P6", 1), ("M1", 2), ("M1", 10)], 2)
+    assert rooms == [("P6", 1), ("M1", 2), ("M1", 10)]
+
+
+async def test_homeroom_list_uses_two_statements(admin, teacher, record_statements):
+    for room_number in (1, 2):
+        await save_homeroom(admin, room_number=room_number, teacher=teacher)
+
+    with record_statements() as statements:
+        await read_json(admin, "/homerooms")
+
+    assert len(statements) == 2
 
 
 async def test_room_number_is_unique_in_its_level(admin):

@@ -27,7 +27,7 @@ async def test_slip_sets_a_password_that_signs_in(anonymous, activation):
     assert (await anonymous.post("/auth/school-login", json=activation)).status_code == 200
 
 
-async def test_codes_are_read_as_children_type_them(anonymous, activation):
+async def test_codes_accept_thai_digits_lower_case_and_hyphens(anonymous, activation):
     code = activation["activationCode"].lower()
     typed = {"studentCode": "๐๔๒๐๑ ", "activationCode": f"{code[:4]}-{code[4:]}"}
 
@@ -73,17 +73,28 @@ async def test_slips_leave_out_activated_students(app, admin):
     assert response.json()["slips"] == []
 
 
-async def test_new_code_from_the_homeroom_teacher_replaces_the_login(
-    app, anonymous, admin, teacher
-):
-    await save_homeroom(admin, teacher=teacher)
-    activation = await create_activation(admin)
+async def test_new_code_ends_the_students_sessions(app, admin):
+    student = await create_school_login(app, admin)
+
+    await admin.post(f"/school-logins/{student.user_id}/reset")
+
+    assert (await student.get("/homerooms")).status_code == 401
+
+
+async def test_new_code_clears_the_password(app, anonymous, admin, activation):
     student = await activate_login(app, admin, activation)
+
+    await admin.post(f"/school-logins/{student.user_id}/reset")
+
+    assert (await anonymous.post("/auth/school-login", json=activation)).status_code == 401
+
+
+async def test_new_code_from_the_homeroom_teacher_activates(app, anonymous, admin, teacher):
+    await save_homeroom(admin, teacher=teacher)
+    student = await create_school_login(app, admin)
 
     batch = (await teacher.post(f"/school-logins/{student.user_id}/reset")).json()
 
-    assert (await student.get("/homerooms")).status_code == 401
-    assert (await anonymous.post("/auth/school-login", json=activation)).status_code == 401
     assert (await anonymous.post(ACTIVATION_URL, json=build_activation(batch))).status_code == 200
 
 
@@ -116,10 +127,17 @@ async def test_email_account_cannot_be_taken_over_with_a_code(admin, student):
     assert response.json()["code"] == "school_login_required"
 
 
-async def test_removed_student_is_signed_out_for_good(app, anonymous, admin, activation):
-    student = await activate_login(app, admin, activation)
+async def test_removed_student_is_signed_out(app, admin):
+    student = await create_school_login(app, admin)
 
     await admin.delete(f"/members/{student.user_id}")
 
     assert (await student.root.get("/me")).status_code == 401
+
+
+async def test_removed_student_cannot_sign_in(app, anonymous, admin, activation):
+    student = await activate_login(app, admin, activation)
+
+    await admin.delete(f"/members/{student.user_id}")
+
     assert (await anonymous.post("/auth/school-login", json=activation)).status_code == 401
