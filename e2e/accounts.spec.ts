@@ -70,18 +70,26 @@ test('a revoked session returns to Sign in', async ({ api, openApp }) => {
   await expect(page.getByRole('button', { name: 'Sign in' })).toBeVisible();
 });
 
-test('a new name and photo show on the profile', async ({ api, openApp }) => {
+test('a new name shows on the profile', async ({ api, openApp }) => {
+  const { admin } = await api.createOrganisation('work');
+  const page = await openApp(admin);
+  await pressTab(page, 'Profile');
+
+  await pressButton(page, 'Edit name');
+  await fillField(page, 'Full name', 'Ada Lovelace');
+  await pressButton(page, 'Save');
+
+  await expect(findText(page, 'Ada Lovelace')).toBeVisible();
+});
+
+test('a new photo shows on the profile', async ({ api, openApp }) => {
   const { admin } = await api.createOrganisation('work');
   const page = await openApp(admin);
   await pressTab(page, 'Profile');
 
   await pressButton(page, 'Change photo');
   await attachFile(page, 'Photos', 'assets/icon.png');
-  await pressButton(page, 'Edit name');
-  await fillField(page, 'Full name', 'Ada Lovelace');
-  await pressButton(page, 'Save');
 
-  await expect(findText(page, 'Ada Lovelace')).toBeVisible();
   await expect(page.getByRole('button', { name: 'Change photo' }).locator('img')).toBeVisible();
 });
 

@@ -41,13 +41,22 @@ test('a draft is posted to two classes and reaches the to-do list', async ({ api
   await expect(studentPage.getByRole('button', { name: /^Essay/ })).toHaveCount(2);
 });
 
+test('empty work is refused at the answer', async ({ api, openApp }) => {
+  const { teacher, nicha, classId } = await createSchoolWithClass(api);
+  const assignmentId = await createAssignment(teacher, classId);
+  const page = await openApp(nicha);
+  await openLink(page, `assignments/${assignmentId}`);
+
+  await pressButton(page, 'Submit');
+
+  await expect(findText(page, 'Type an answer or attach a file')).toBeVisible();
+});
+
 test('work survives a failed submit and a restart, and is sent once', async ({ api, openApp }) => {
   const { teacher, nicha, classId } = await createSchoolWithClass(api);
   const assignmentId = await createAssignment(teacher, classId);
   const page = await openApp(nicha);
   await openLink(page, `assignments/${assignmentId}`);
-  await pressButton(page, 'Submit');
-  await expect(findText(page, 'Type an answer or attach a file')).toBeVisible();
 
   await fillField(page, 'Your answer', 'x = 13');
   await page.route('**/files', route => route.abort(), { times: 1 });

@@ -140,15 +140,23 @@ test('a refused score keeps the comment', async () => {
   expect(screen.getByDisplayValue('Neat work')).toBeOnTheScreen();
 });
 
-test('a reused assignment keeps its title and needs a new due date', async () => {
-  await renderAsTeacher(
+const renderReusedAssignment = () =>
+  renderAsTeacher(
     AssignmentFormScreen,
     {},
     { classId: exercise.classId, sourceAssignmentId: exercise.id }
   );
 
+test('a reused assignment keeps its title', async () => {
+  await renderReusedAssignment();
+
   expect(await screen.findByDisplayValue('Exercise 3.2')).toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: 'Due (Date): Date' })).toBeOnTheScreen();
+});
+
+test('a reused assignment has no due date', async () => {
+  await renderReusedAssignment();
+
+  expect(await screen.findByRole('button', { name: 'Due (Date): Date' })).toBeOnTheScreen();
 });
 
 test('posting an assignment is confirmed', async () => {

@@ -118,16 +118,19 @@ test('a push from the socket is presented', async () => {
   expect(adapters.notifier.present).toHaveBeenCalledWith(push);
 });
 
-test('work is reminded two hours before it is due, unless that has passed', async () => {
+test('work is reminded two hours before it is due', async () => {
   const now = Date.now();
-  const items = [
-    buildToDoItem(buildId(11), now + HOUR_MS),
-    buildToDoItem(buildId(12), now + 5 * HOUR_MS),
-  ];
+  const items = [buildToDoItem(buildId(12), now + 5 * HOUR_MS)];
 
   expect(await listScheduledReminders(true, items)).toMatchObject([
     { path: `assignments/${buildId(12)}`, showAt: now + 3 * HOUR_MS },
   ]);
+});
+
+test('work that is due within two hours gets no reminder', async () => {
+  const items = [buildToDoItem(buildId(11), Date.now() + HOUR_MS)];
+
+  expect(await listScheduledReminders(true, items)).toEqual([]);
 });
 
 test.each([
