@@ -1,6 +1,8 @@
 from datetime import timedelta
 from uuid import UUID
 
+import pytest
+
 from rabiang.core.unit_of_work import open_unit_of_work
 from rabiang.notifications.delivery import NotificationContent, notify_members
 from rabiang.notifications.models import NotificationCategory
