@@ -9,12 +9,12 @@ const PreviousScreen = ({ navigation }) => {
 };
 
 /** For `renderScreen`: pushes `Screen` above another one, so that `goBack` has a target. */
-export const withPreviousScreen = Screen =>
-  function StackWithPreviousScreen({ route }) {
-    return (
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
-        <Stack.Screen name="Previous" component={PreviousScreen} />
-        <Stack.Screen name="Pushed" component={Screen} initialParams={route.params} />
-      </Stack.Navigator>
-    );
-  };
+export const withPreviousScreen = Screen => {
+  const StackWithPreviousScreen = ({ route }) => (
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Screen name="Previous" component={PreviousScreen} />
+      <Stack.Screen name="Pushed" component={Screen} initialParams={route.params} />
+    </Stack.Navigator>
+  );
+  return StackWithPreviousScreen;
+};
