@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
-import { useDateFormatter } from '@/hooks/app/useDateFormatter';
+import { useShortDateFormatter } from '@/hooks/classes/useShortDateFormatter';
 import type { TrackedSubmission } from '@/services/api/generated/types.gen';
 import { joinDetails } from '@/utils/text';
 
 /** Returns a function that gives the line under a student's name, such as "No. 7 · Sent Today 07:12". */
 export const useSubmissionDescription = () => {
   const { t } = useTranslation(['assignments', 'common']);
-  const { formatDayAndTime } = useDateFormatter();
+  const { formatShortDayAndTime } = useShortDateFormatter();
 
   return function describeSubmission({
     student,
@@ -19,9 +19,11 @@ export const useSubmissionDescription = () => {
   }: TrackedSubmission) {
     return joinDetails(
       student.rollNumber !== null && t('common:rollNumber', { number: student.rollNumber }),
-      firstSubmittedAt && t('sentAt', { time: formatDayAndTime(firstSubmittedAt) }),
+      firstSubmittedAt && t('sentAt', { time: formatShortDayAndTime(firstSubmittedAt) }),
       late && status !== 'submitted' && t('status.late'),
-      !firstSubmittedAt && isExtended && t('extension.until', { time: formatDayAndTime(dueAt) })
+      !firstSubmittedAt &&
+        isExtended &&
+        t('extension.until', { time: formatShortDayAndTime(dueAt) })
     );
   };
 };

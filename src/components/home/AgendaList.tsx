@@ -13,6 +13,7 @@ import { useTranslation } from 'react-i18next';
 import { LEARNING_AREA_STYLES } from '@/components/curriculum/learningAreas';
 import { Badge, Button, IconTile, ListRow, RowGroup, type IconSource } from '@/components/ui';
 import { useDateFormatter } from '@/hooks/app/useDateFormatter';
+import { useShortDateFormatter } from '@/hooks/classes/useShortDateFormatter';
 import type { AgendaItem, AgendaKind } from '@/services/api/generated/types.gen';
 import { openPath } from '@/store/pendingLink';
 import type { Tone } from '@/theme';
@@ -39,10 +40,11 @@ const COLLAPSED_ROW_COUNT = 3;
 
 const AgendaRow = ({ item }: { item: AgendaItem }) => {
   const { t } = useTranslation('home');
-  const { formatTime, formatDay, getDayOffset } = useDateFormatter();
+  const { formatTime, getDayOffset } = useDateFormatter();
+  const { formatShortDay } = useShortDateFormatter();
   const { room } = item;
   const { icon, tone } = KIND_STYLES[item.kind];
-  const time = getDayOffset(item.at) === 0 ? formatTime(item.at) : formatDay(item.at);
+  const time = getDayOffset(item.at) === 0 ? formatTime(item.at) : formatShortDay(item.at);
   const isDueTomorrow = DUE_KINDS.includes(item.kind) && getDayOffset(item.at) === 1;
   const label = isDueTomorrow
     ? t('dueTomorrow')

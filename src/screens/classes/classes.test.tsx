@@ -91,6 +91,17 @@ test('an open exam shows its closing time beside the average', async () => {
   expect(await screen.findByText(/^Closes 12 Jan 2099 10:00 · .*80/)).toBeOnTheScreen();
 });
 
+test('a due date next week has no year', async () => {
+  const dueAt = new Date(Date.now() + 7 * 24 * 60 * 60 * 1000).toISOString();
+  const item = { ...exerciseSummary, dueAt, progress: null, standing: null };
+
+  await renderAsTeacher(ClassDetailScreen, {
+    'GET /classes/:classId/classwork': buildPage([item]),
+  });
+
+  expect(await screen.findByText(/^Due \d+ \w+ \d\d:\d\d$/)).toBeOnTheScreen();
+});
+
 test('a class with records offers Archive in place of Delete', async () => {
   await renderAsTeacher(ClassDetailScreen);
 
