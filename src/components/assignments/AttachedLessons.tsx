@@ -1,6 +1,8 @@
 import Check from 'lucide-react-native/icons/check';
+import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { LessonRow } from '@/components/content/LessonRow';
 import {
@@ -16,6 +18,7 @@ import {
 import { useWholeRosterQuery } from '@/hooks/classes/useClassQueries';
 import type { AssignmentDetail } from '@/services/api/generated/types.gen';
 import { openPath } from '@/store/pendingLink';
+import { spacing } from '@/theme';
 
 interface FinishedStudentsButtonProps {
   classId: string;
@@ -37,11 +40,11 @@ const FinishedStudentsButton = ({
   return (
     <>
       <Button
-        variant="outline"
+        variant="link"
         isCompact
-        icon={Check}
-        label={`${finishedIds.length}/${studentCount}`}
-        accessibilityLabel={t('finishedCount', { doneCount: finishedIds.length, studentCount })}
+        icon={Users}
+        style={styles.finishedButton}
+        label={t('finishedCount', { doneCount: finishedIds.length, studentCount })}
         onPress={() => setIsOpen(true)}
       />
       <Sheet title={title} isOpen={isOpen} onClose={() => setIsOpen(false)}>
@@ -77,23 +80,25 @@ export const AttachedLessons = ({
 }) => (
   <RowGroup>
     {lessons.map(({ lesson, finishedStudentIds }) => (
-      <LessonRow
-        key={lesson.id}
-        lesson={lesson}
-        onPress={() => openPath(`lessons/${lesson.id}`)}
-        trailing={progress ? null : undefined}
-        actions={
-          progress &&
-          finishedStudentIds && (
-            <FinishedStudentsButton
-              classId={classId}
-              title={lesson.title}
-              finishedIds={finishedStudentIds}
-              studentCount={progress.studentCount}
-            />
-          )
-        }
-      />
+      <Column key={lesson.id} gap="none">
+        <LessonRow
+          lesson={lesson}
+          onPress={() => openPath(`lessons/${lesson.id}`)}
+          trailing={progress ? null : undefined}
+        />
+        {progress && finishedStudentIds && (
+          <FinishedStudentsButton
+            classId={classId}
+            title={lesson.title}
+            finishedIds={finishedStudentIds}
+            studentCount={progress.studentCount}
+          />
+        )}
+      </Column>
     ))}
   </RowGroup>
 );
+
+const styles = StyleSheet.create({
+  finishedButton: { alignSelf: 'flex-end', marginTop: -spacing.sm, marginBottom: spacing.xs },
+});
