@@ -8,6 +8,7 @@ import { CheckInCard } from '@/components/checkIn/CheckInCard';
 import { NotificationBell } from '@/components/notifications/NotificationBell';
 import { OrganisationSheet } from '@/components/organisations/OrganisationSheet';
 import { Avatar, Column, Gradient, Icon, Row, Text, Touchable } from '@/components/ui';
+import { useAccountQuery } from '@/hooks/accounts/useAccountQueries';
 import { useMembership } from '@/hooks/app/useMembership';
 import type { Home } from '@/services/api/generated/types.gen';
 import { sizes, spacing } from '@/theme';
@@ -24,7 +25,9 @@ export const HomeHeader = ({ home, fetchedAt }: HomeHeaderProps) => {
   const { t } = useTranslation('home');
   const { organisation } = useMembership();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const person = home?.person;
+  // A person who is waiting for approval cannot load `home`.
+  const account = useAccountQuery(organisation.status === 'invited').data;
+  const person = home?.person ?? account;
   const paddingBottom = spacing.gutter + (home ? CARD_OVERLAP : 0);
   const paddingTop = useSafeAreaInsets().top + spacing.gap;
 

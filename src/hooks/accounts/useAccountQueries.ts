@@ -5,7 +5,8 @@ import {
   getOwnProfileOptions,
 } from '@/services/api/generated/@tanstack/react-query.gen';
 
-export const useAccountQuery = () => useApiQuery({ ...getAccountOptions(), ...PERSISTED });
+export const useAccountQuery = (isEnabled = true) =>
+  useApiQuery({ ...getAccountOptions(), ...PERSISTED, enabled: isEnabled });
 
 /** Has no data while the membership waits for approval. */
 export const useOwnProfileQuery = () => {

@@ -1,4 +1,4 @@
-import { buildId, currentPerson } from '@test/fixtures/organisations';
+import { buildId, currentPerson, school } from '@test/fixtures/organisations';
 import { renderScreen } from '@test/renderScreen';
 import { fireEvent, screen } from '@testing-library/react-native';
 
@@ -41,7 +41,7 @@ test('work that is due tomorrow says so', async () => {
   expect(await screen.findByText('Due tomorrow')).toBeOnTheScreen();
 });
 
-test('a waiting joiner asks the server for nothing', async () => {
+test('a waiting joiner does not request Home', async () => {
   const { calls } = await renderScreen(HomeScreen, {
     organisation: { status: 'invited' },
     routes: { 'GET /home': home },
@@ -50,6 +50,17 @@ test('a waiting joiner asks the server for nothing', async () => {
   await screen.findByText('Waiting for approval');
 
   expect(calls).toEqual([]);
+});
+
+test('a waiting joiner is greeted by name', async () => {
+  const account = { ...currentPerson, email: null, language: 'en', createdAt: school.createdAt };
+
+  await renderScreen(HomeScreen, {
+    organisation: { status: 'invited' },
+    routes: { 'GET /me': account },
+  });
+
+  expect(await screen.findByText('Hello Somsri')).toBeOnTheScreen();
 });
 
 test('an open exam says that its time is the closing time', async () => {
