@@ -7,6 +7,7 @@ import {
   TEACHER_ROLE,
 } from '@test/fixtures/classes';
 import { buildId, buildPage, currentPerson } from '@test/fixtures/organisations';
+import { adminMembership } from '@test/fixtures/schools';
 import { renderScreen } from '@test/renderScreen';
 import { withPreviousScreen } from '@test/withPreviousScreen';
 import { act, fireEvent, screen } from '@testing-library/react-native';
@@ -53,6 +54,15 @@ test('a teacher without classes is offered to create one', async () => {
   await renderAsTeacher(ClassListScreen, { 'GET /classes': buildPage([]) });
 
   expect(await screen.findByRole('button', { name: 'Create class' })).toBeOnTheScreen();
+});
+
+test('an admin without classes is offered to import students', async () => {
+  await renderScreen(ClassListScreen, {
+    organisation: adminMembership,
+    routes: { 'GET /classes': buildPage([]) },
+  });
+
+  expect(await screen.findByRole('button', { name: 'Import students' })).toBeOnTheScreen();
 });
 
 test('an editor is told that classes are for teachers and students', async () => {
