@@ -15,7 +15,7 @@ import {
   Text,
 } from '@/components/ui';
 import { usePreferences } from '@/store/preferences';
-import { spacing } from '@/theme';
+import { sizes, spacing } from '@/theme';
 
 import { BrandMark } from './BrandMark';
 
@@ -36,7 +36,9 @@ export const WelcomeLayout = (props: WelcomeLayoutProps) => {
 
   const header = (
     <Row style={[styles.header, { paddingTop: useSafeAreaInsets().top + spacing.sm }]}>
-      <Row fill>{hasBackButton && <BackButton />}</Row>
+      <Row fill style={styles.backSlot}>
+        {hasBackButton && <BackButton />}
+      </Row>
       <Button
         variant="outline"
         isCompact
@@ -68,6 +70,7 @@ export const WelcomeLayout = (props: WelcomeLayoutProps) => {
 
 const styles = StyleSheet.create({
   header: { paddingLeft: spacing.xs, paddingRight: spacing.gutter },
+  backSlot: { minHeight: sizes.touchTarget },
   brand: { marginBottom: spacing.gap },
   title: { marginTop: spacing.gutter },
   card: { paddingHorizontal: 20, paddingVertical: 20, gap: 14 },

@@ -85,7 +85,7 @@ export const RosterSourceStep = (props: RosterSourceStepProps) => {
         {!!refusalMessage && <Banner tone="red" icon={CircleAlert} title={refusalMessage} />}
         <Card>
           {source === 'file' ? (
-            <Column align="center" gap="xs">
+            <Column align="center" gap="sm">
               <IconTile icon={FileSpreadsheet} tone="green" size={64} />
               <Text variant="header" align="center">
                 {t('roster.fileTitle')}

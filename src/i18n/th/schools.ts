@@ -22,7 +22,7 @@ export const schools: typeof english = {
     activation: 'เข้าใช้งานได้แล้ว {{readyCount}} จาก {{studentCount}} คน',
     noStudents: 'ห้องนี้ยังไม่มีนักเรียน',
     emptyTitle: 'ยังไม่มีห้องประจำชั้น',
-    emptyForAdmin: 'นำเข้ารายชื่อนักเรียน แล้วระบบจะสร้างห้องให้เอง',
+    emptyForAdmin: 'นำเข้ารายชื่อ แล้วระบบจะสร้างห้องให้เอง',
     emptyForTeacher: 'เมื่อผู้ดูแลกำหนดให้คุณเป็นครูประจำชั้น ห้องจะแสดงที่นี่',
   },
   student: {
