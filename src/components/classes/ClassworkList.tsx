@@ -68,20 +68,29 @@ const ClassworkRow = ({ item, canRemind }: { item: ClassworkItem; canRemind: boo
   const averageScore = isInProgress ? null : (progress?.averageScore ?? null);
   const isOpenExam = kind === 'exam' && !!item.dueAt && isFuture(item.dueAt);
 
+  const describeWork = () => {
+    const { dueAt, durationMinutes } = item;
+    const time = formatClassworkTime(item);
+    if (averageScore === null) {
+      return joinDetails(
+        time,
+        !!durationMinutes && t('classes:work.minutes', { count: durationMinutes })
+      );
+    }
+    const average = t('average', {
+      score: averageScore,
+      maxScore: kind === 'exam' ? 100 : maxScore,
+    });
+    return dueAt && !isOpenExam
+      ? joinDetails(formatShortDay(dueAt), average)
+      : `${time}\n${average}`;
+  };
+
   return (
     <Column gap="none">
       <ListRow
         title={item.title}
-        subtitle={joinDetails(
-          averageScore !== null && item.dueAt && !isOpenExam
-            ? formatShortDay(item.dueAt)
-            : formatClassworkTime(item),
-          averageScore !== null &&
-            t('average', { score: averageScore, maxScore: kind === 'exam' ? 100 : maxScore }),
-          averageScore === null &&
-            !!item.durationMinutes &&
-            t('classes:work.minutes', { count: item.durationMinutes })
-        )}
+        subtitle={describeWork()}
         leading={<IconTile {...CLASSWORK_STYLES[kind]} />}
         trailing={
           progress ? (

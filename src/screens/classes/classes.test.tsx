@@ -91,14 +91,14 @@ test('classwork shows how much is waiting to be marked', async () => {
   expect(await screen.findByText('1 to mark')).toBeOnTheScreen();
 });
 
-test('an open exam shows its closing time beside the average', async () => {
+test('an open exam shows its closing time above the average', async () => {
   const progress = { ...exerciseSummary.progress, doneCount: 1, averageScore: 80 };
   const exam = { ...exerciseSummary, kind: 'exam', dueAt: '2099-01-12T03:00:00Z', progress };
   await renderAsTeacher(ClassDetailScreen, {
     'GET /classes/:classId/classwork': buildPage([{ ...exam, standing: null }]),
   });
 
-  expect(await screen.findByText(/^Closes 12 Jan 2099 10:00 · .*80/)).toBeOnTheScreen();
+  expect(await screen.findByText(/^Closes 12 Jan 2099 10:00\sAverage 80/)).toBeOnTheScreen();
 });
 
 test('a due date next week has no year', async () => {
