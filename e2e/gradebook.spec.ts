@@ -1,7 +1,14 @@
-import { findText, openLink, pressButton, receiveSharedFile } from './support/actions';
+import { findText, openLink, pressButton, receiveSharedFile, renderPdf } from './support/actions';
 import { expect, test } from './support/fixtures';
 
 test.use({ isSeeded: true });
+
+const LONG_NAME = 'เด็กหญิงกัญญาภัทรวรรณ ศรีสุวรรณวัฒนากุล ณ อยุธยา';
+
+const repeatItems = <Item>(items: Item[], length: number) =>
+  Array.from({ length }, (_, index) => items[index % items.length]);
+
+const countPdfPages = (pdf: Buffer) => pdf.toString('latin1').match(/\/Type \/Page\b/g)?.length;
 
 test('names stay in view while the gradebook scrolls sideways', async ({ api, openApp }) => {
   const page = await openApp(await api.signIn('teacher@example.com', 'rabiang-demo'));
@@ -16,7 +23,7 @@ test('names stay in view while the gradebook scrolls sideways', async ({ api, op
   await expect(name).toBeInViewport({ ratio: 0.99 });
 });
 
-test('a homeroom teacher rates the whole room and prints its cards', async ({ api, openApp }) => {
+test('a homeroom teacher rates the whole room', async ({ api, openApp }) => {
   const page = await openApp(await api.signIn('teacher@example.com', 'rabiang-demo'));
   await openLink(page, 'report-card');
   await pressButton(page, /M2\/1.*ปพ\.6/);
@@ -32,7 +39,40 @@ test('a homeroom teacher rates the whole room and prints its cards', async ({ ap
   await pressButton(page, /^Apply to/);
 
   await expect(findText(page, /^(\d+) of \1 complete$/)).toBeVisible();
-  await pressButton(page, 'Back');
+});
+
+test('a room’s cards of 16 subjects print on one sheet each', async ({ api, openApp }) => {
+  const page = await openApp(await api.signIn('teacher@example.com', 'rabiang-demo'));
+  await page.route('**/cards', async route => {
+    const cards = await (await route.fetch()).json();
+    for (const { terms } of cards) {
+      terms[0].lines = repeatItems(terms[0].lines, 16);
+      terms[0].subjectAverages = repeatItems(terms[0].subjectAverages, 16);
+    }
+    await route.fulfill({ json: cards });
+  });
+  await openLink(page, 'report-card');
+  await pressButton(page, /M2\/1.*ปพ\.6/);
+
   const { content } = await receiveSharedFile(page, 'Print ปพ.6');
-  expect(content.toString().match(/<section class="page">/g)).toHaveLength(12);
+
+  expect(countPdfPages(await renderPdf(page, content))).toBe(12);
+});
+
+test('each table of a ปพ.5 holds 45 long names on one sheet', async ({ api, openApp }) => {
+  const page = await openApp(await api.signIn('teacher@example.com', 'rabiang-demo'));
+  await openLink(page, 'report-card');
+  await pressButton(page, /^คณิตศาสตร์ 4/);
+  await page.getByRole('button', { name: 'Add column' }).waitFor();
+  await page.route('**/gradebook', async route => {
+    const json = await (await route.fetch()).json();
+    json.rows[0].student.displayName = LONG_NAME;
+    await route.fulfill({ json: { ...json, rows: repeatItems([json.rows[0]], 45) } });
+  });
+  await pressButton(page, 'More');
+
+  const { content } = await receiveSharedFile(page, 'Class record (ปพ.5) PDF');
+
+  const sectionCount = content.toString().split('<section').length - 1;
+  expect(countPdfPages(await renderPdf(page, content))).toBe(sectionCount);
 });

@@ -6,3 +6,8 @@ export const moveItem = <Item>(items: readonly Item[], fromIndex: number, toInde
   reordered.splice(toIndex, 0, ...reordered.splice(fromIndex, 1));
   return reordered;
 };
+
+export const splitIntoChunks = <Item>(items: readonly Item[], size: number) =>
+  Array.from({ length: Math.ceil(items.length / size) }, (_, index) =>
+    items.slice(index * size, (index + 1) * size)
+  );

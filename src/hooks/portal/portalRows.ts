@@ -1,4 +1,5 @@
 import type { PortalEntry, PortalOverview } from '@/services/api/generated/types.gen';
+import { splitIntoChunks } from '@/utils/collections';
 import { foldForSearch } from '@/utils/portal/searchText';
 
 const TILES_PER_ROW = 4;
@@ -17,11 +18,6 @@ interface RowOptions {
   titles: { favourites: string; recent: string; unsectioned: string };
   expandedKeys: string[];
 }
-
-const splitIntoChunks = (items: PortalEntry[], size: number) =>
-  Array.from({ length: Math.ceil(items.length / size) }, (_, index) =>
-    items.slice(index * size, (index + 1) * size)
-  );
 
 const buildTileRows = (key: string, items: PortalEntry[]) =>
   splitIntoChunks(items, TILES_PER_ROW).map((rowItems, index, chunks): PortalRow => ({

@@ -8,6 +8,7 @@ import type {
 } from '@/services/api/generated/types.gen';
 import { zGradePart } from '@/services/api/generated/zod.gen';
 import { formatLevelAndRoom } from '@/utils/classNames';
+import { splitIntoChunks } from '@/utils/collections';
 import { formatGradeOrFlag, formatOriginalGrade, formatScore, FULL_SCORE } from '@/utils/grades';
 import { joinDetails } from '@/utils/text';
 
@@ -17,13 +18,17 @@ import {
   buildDocumentName,
   renderFacts,
   renderLetterhead,
+  renderName,
   renderSignatures,
   SCHOOL_DOCUMENT_CSS,
   type Letterhead,
 } from './schoolDocument';
 
 const PERIODS_PER_TABLE = 20;
-const ITEMS_PER_TABLE = 12;
+const ITEMS_PER_TABLE = 10;
+const STUDENTS_PER_PAGE = 50;
+// A longer name is set smaller, so that its row keeps one line.
+const MAX_FULL_SIZE_NAME_LENGTH = 34;
 
 const CSS = `${SCHOOL_DOCUMENT_CSS}
   .cover { padding-top: 60pt; font-size: 11.5pt; }
@@ -33,15 +38,20 @@ const CSS = `${SCHOOL_DOCUMENT_CSS}
   .cover h2 { margin-top: 28pt; font-size: 12pt; }
   .cover th, .cover td { padding: 5pt 3pt; white-space: nowrap; }
   .cover .signatures { padding-top: 90pt; font-size: 10pt; }
-  .roster { table-layout: fixed; font-size: 8.5pt; line-height: 1.4; }
-  .roster th, .roster td { padding: 0.4pt 1pt; }
+  .roster { table-layout: fixed; font-size: 8.5pt; line-height: 11pt; }
+  .roster th, .roster td { padding: 1.2pt 1pt 0; }
   .roster th { font-size: 7.5pt; vertical-align: bottom; }
   .roster .number { width: 24pt; }
   .roster .student-code { width: 46pt; }
-  .roster .name { width: 142pt; padding-left: 4pt; }
-  .roster .sum { width: 34pt; }
-  .item-title { display: inline-block; height: 64pt; max-width: 100%; overflow: hidden;
-    writing-mode: vertical-rl; transform: rotate(180deg); text-align: left; }
+  .roster .name { width: 160pt; padding-left: 4pt; }
+  .roster .name.long { font-size: 6.5pt; line-height: 8.5pt; }
+  .roster .sum { width: 36pt; }
+  .roster .part { width: 37pt; }
+  .roster .grade { width: 42pt; }
+  .rotated { display: inline-block; vertical-align: bottom; writing-mode: vertical-rl;
+    transform: rotate(180deg); text-align: left; line-height: 8.5pt; }
+  .date { padding: 2pt 0; white-space: nowrap; }
+  .item-title { height: 76pt; max-width: 25.5pt; overflow: hidden; font-size: 6.5pt; }
 `;
 
 interface RosterColumn {
@@ -50,44 +60,51 @@ interface RosterColumn {
   getValue: (row: GradebookRow) => string;
 }
 
-const splitIntoChunks = <Item>(items: Item[], size: number) =>
-  Array.from({ length: Math.ceil(items.length / size) }, (_, index) =>
-    items.slice(index * size, (index + 1) * size)
-  );
+interface Roster {
+  title: string;
+  legend: string;
+  columns: RosterColumn[];
+}
 
-const renderRosterPage = (
-  gradebook: Gradebook,
-  { title, legend, columns }: { title: string; legend: string; columns: RosterColumn[] }
-) => html`
-  <section class="page">
-    <h2>
-      ${joinDetails(title, gradebook.className, formatLevelAndRoom(gradebook), gradebook.termLabel)}
-      <span class="muted">&emsp;${legend}</span>
-    </h2>
-    <table class="roster">
-      <thead>
-        <tr>
-          <th class="number">${t('gradebook:record.rollNumber')}</th>
-          <th class="student-code">${t('gradebook:record.studentCode')}</th>
-          <th class="name">${t('gradebook:record.name')}</th>
-          ${columns.map(({ header, className }) => html`<th class="${className}">${header}</th>`)}
-        </tr>
-      </thead>
-      <tbody>
-        ${gradebook.rows.map(
-          row => html`
+const renderRosterRow = (row: GradebookRow, columns: RosterColumn[]) => {
+  const name = row.student.displayName;
+  const isLongName = name.length > MAX_FULL_SIZE_NAME_LENGTH;
+  return html`
+    <tr>
+      <td>${row.rollNumber}</td>
+      <td>${row.studentCode}</td>
+      <td class="name left ${isLongName && 'long'}">${renderName(name)}</td>
+      ${columns.map(column => html`<td>${column.getValue(row)}</td>`)}
+    </tr>
+  `;
+};
+
+const renderRosterPages = (gradebook: Gradebook, { title, legend, columns }: Roster) => {
+  const { className, termLabel } = gradebook;
+  return splitIntoChunks(gradebook.rows, STUDENTS_PER_PAGE).map(
+    rows => html`
+      <section class="page">
+        <h2>
+          ${joinDetails(title, className, formatLevelAndRoom(gradebook), termLabel)}
+          <span class="muted">&emsp;${legend}</span>
+        </h2>
+        <table class="roster">
+          <thead>
             <tr>
-              <td>${row.rollNumber}</td>
-              <td>${row.studentCode}</td>
-              <td class="name left">${row.student.displayName}</td>
-              ${columns.map(column => html`<td>${column.getValue(row)}</td>`)}
+              <th class="number">${t('gradebook:record.rollNumber')}</th>
+              <th class="student-code">${t('gradebook:record.studentCode')}</th>
+              <th class="name">${t('gradebook:record.name')}</th>
+              ${columns.map(column => html`<th class="${column.className}">${column.header}</th>`)}
             </tr>
-          `
-        )}
-      </tbody>
-    </table>
-  </section>
-`;
+          </thead>
+          <tbody>
+            ${rows.map(row => renderRosterRow(row, columns))}
+          </tbody>
+        </table>
+      </section>
+    `
+  );
+};
 
 const renderGradeSummary = ({ gradeCounts, rows }: Gradebook) => html`
   <h2>${t('gradebook:record.summary')}</h2>
@@ -130,7 +147,7 @@ const renderCover = (letterhead: Letterhead, gradebook: Gradebook) => html`
     ${renderFacts([[t('gradebook:record.teacher'), gradebook.teacherNames.join(', ')]])}
     ${gradebook.isGraded && renderGradeSummary(gradebook)}
     ${renderSignatures([
-      { role: t('gradebook:record.teacher'), name: gradebook.teacherNames.join(', ') },
+      ...gradebook.teacherNames.map(name => ({ role: t('gradebook:record.teacher'), name })),
       { role: t('gradebook:record.departmentHead') },
       { role: t('gradebook:record.director') },
     ])}
@@ -141,7 +158,7 @@ const renderAttendancePages = (gradebook: Gradebook, periods: GradebookPeriod[])
   const periodColumns = periods.map(({ heldOn, statusByStudentId }): RosterColumn => {
     const [, month, day] = heldOn.split('-').map(Number);
     return {
-      header: html`${day}<br />/${month}`,
+      header: html`<div class="rotated date">${day}/${month}</div>`,
       getValue: ({ student }) => {
         const status = statusByStudentId[student.id];
         return status ? t(`gradebook:record.attendanceMarks.${status}`) : '';
@@ -157,7 +174,7 @@ const renderAttendancePages = (gradebook: Gradebook, periods: GradebookPeriod[])
     { header: '%', className: 'number', getValue: row => formatScore(row.attendance.percent) },
   ];
   return splitIntoChunks(periodColumns, PERIODS_PER_TABLE).map((columns, index, chunks) =>
-    renderRosterPage(gradebook, {
+    renderRosterPages(gradebook, {
       title: t('gradebook:record.attendance'),
       legend: t('gradebook:record.attendanceLegend'),
       columns: index === chunks.length - 1 ? [...columns, ...sumColumns] : columns,
@@ -170,13 +187,13 @@ const formatCell = (cell?: GradebookCell) =>
 
 const renderScorePages = (gradebook: Gradebook) => {
   const itemColumns = gradebook.items.map(({ title, maxScore }, index): RosterColumn => ({
-    header: html`<div class="item-title">${title}</div>
+    header: html`<div class="rotated item-title">${title}</div>
       <br />
       (${maxScore})`,
     getValue: row => formatCell(row.cells[index]),
   }));
   return splitIntoChunks(itemColumns, ITEMS_PER_TABLE).map(columns =>
-    renderRosterPage(gradebook, {
+    renderRosterPages(gradebook, {
       title: t('gradebook:record.scores'),
       legend: t('gradebook:record.scoresLegend'),
       columns,
@@ -184,10 +201,11 @@ const renderScorePages = (gradebook: Gradebook) => {
   );
 };
 
-const renderResultPage = (gradebook: Gradebook) => {
+const renderResultPages = (gradebook: Gradebook) => {
   const { rows, weights, isGraded } = gradebook;
   const partColumns = zGradePart.options.map((part, index): RosterColumn => ({
     header: html`${t(`gradeParts.${part}`)}<br />(${weights[part]})`,
+    className: 'part',
     getValue: row => formatScore(row.parts[index]?.points),
   }));
   const totalColumn: RosterColumn = {
@@ -198,21 +216,24 @@ const renderResultPage = (gradebook: Gradebook) => {
     { header: t('gradebook:record.firstTerm'), getValue: row => formatScore(row.firstTermScore) },
     { header: t('gradebook:record.year'), getValue: row => formatScore(row.outcome.score) },
   ];
-  const gradeColumns: RosterColumn[] = [
-    { header: t('gradebook:grade'), getValue: row => formatOriginalGrade(row.outcome) },
-    {
-      header: t('gradebook:record.resit'),
-      getValue: ({ outcome }) => (outcome.hasResit ? formatScore(outcome.grade) : ''),
-    },
-  ];
-  return renderRosterPage(gradebook, {
+  const gradeColumn: RosterColumn = {
+    header: t('gradebook:grade'),
+    className: 'grade',
+    getValue: row => formatOriginalGrade(row.outcome),
+  };
+  const resitColumn: RosterColumn = {
+    header: t('gradebook:record.resit'),
+    getValue: ({ outcome }) => (outcome.hasResit ? formatScore(outcome.grade) : ''),
+  };
+  return renderRosterPages(gradebook, {
     title: t('gradebook:record.results'),
     legend: rows.some(row => row.termScore !== null) ? t('gradebook:record.overridden') : '',
     columns: [
       ...(gradebook.items.length > 0 ? partColumns : []),
       totalColumn,
       ...(rows.some(row => row.firstTermScore !== null) ? yearColumns : []),
-      ...(isGraded ? gradeColumns : []),
+      ...(isGraded || rows.some(row => row.outcome.flag) ? [gradeColumn] : []),
+      ...(isGraded ? [resitColumn] : []),
     ],
   });
 };
@@ -231,6 +252,6 @@ export const buildClassRecordDocument = (
   css: CSS,
   body: html`
     ${renderCover(letterhead, gradebook)} ${renderAttendancePages(gradebook, periods)}
-    ${renderScorePages(gradebook)} ${renderResultPage(gradebook)}
+    ${renderScorePages(gradebook)} ${renderResultPages(gradebook)}
   `,
 });

@@ -17,6 +17,7 @@ import {
   PASS_SCORE,
   STRENGTH_SCORE,
 } from '@/utils/grades';
+import { joinDetails } from '@/utils/text';
 
 import type { PdfDocument } from './document';
 import { html } from './html';
@@ -34,14 +35,17 @@ export interface ReportCardPage {
 }
 
 const CSS = `${SCHOOL_DOCUMENT_CSS}
-  body { font-size: 9.5pt; }
-  th, td { padding: 0.5pt 4pt; }
-  .columns { display: flex; gap: 14pt; break-inside: avoid; }
-  .columns > div { flex: 1; min-width: 0; }
-  .columns table { font-size: 9pt; }
-  .columns td:last-child { width: 48pt; }
-  .bar-row { display: flex; align-items: center; gap: 5pt; font-size: 9pt; }
-  .bar-row .subject { width: 78pt; }
+  body { font-size: 9pt; line-height: 1.4; }
+  h2 { margin: 6pt 0 2pt; font-size: 9.5pt; }
+  th, td { padding: 1pt 4pt 0; }
+  .facts { margin: 4pt 0 2pt; }
+  .columns { display: flex; gap: 14pt; font-size: 8.5pt; break-inside: avoid; }
+  .columns table { font-size: inherit; }
+  .chart { flex: 1; min-width: 0; }
+  .assessment { width: 215pt; }
+  .assessment td:last-child { width: 48pt; }
+  .bar-row { display: flex; align-items: center; gap: 5pt; }
+  .bar-row .subject { width: 132pt; overflow-x: clip; white-space: nowrap; text-overflow: ellipsis; }
   .bar-row b { width: 22pt; text-align: right; }
   .track { position: relative; flex: 1; height: 8pt; border-radius: 2pt; background: #e9ebf0; }
   .track div { height: 100%; border-radius: 2pt; }
@@ -49,7 +53,8 @@ const CSS = `${SCHOOL_DOCUMENT_CSS}
   .strength { background: #047857; }
   .neutral { background: #7c8bb0; }
   .weakness { background: #b91c1c; }
-  .standing { margin-top: 3pt; font-size: 9pt; }
+  .standing { margin-top: 2pt; }
+  .closing { break-inside: avoid; }
   .note { white-space: pre-line; }
   .writing-line { height: 17pt; border-bottom: 0.5pt dotted; }
 `;
@@ -103,12 +108,14 @@ const renderLines = ({ lines, isPrimary }: TermReport) => {
   `;
 };
 
-const renderAverages = ({ gpa, gpax, isPrimary, isPartial, attendancePercent }: TermReport) => {
+const renderAverages = (report: TermReport) => {
+  const { gpa, gpax, isPrimary, isPartial, attendancePercent } = report;
   const credits = isPrimary ? null : gpa;
   return html`
     ${renderFacts([
       [t('reports:document.creditsTaken'), credits?.creditsTaken ?? null],
       [t('reports:document.creditsEarned'), credits?.creditsEarned ?? null],
+      [t('reports:averageScore'), gpa ? null : report.averageScore],
       [t('reports:gpa'), gpa && formatGpa(gpa.value)],
       [t('reports:gpax'), gpax && formatGpa(gpax.value)],
       [
@@ -166,7 +173,7 @@ const renderAssessment = ({ assessment }: TermReport) => {
     return renderResultRow(label, isPassed !== undefined && getActivityResultName(isPassed));
   });
   return html`
-    <div>
+    <div class="assessment">
       <h2>${t('reports:assessment.characteristics')}</h2>
       <table>
         ${renderTopicRows(zRatingTopic.options.filter(isCharacteristic))}
@@ -182,16 +189,31 @@ const renderAssessment = ({ assessment }: TermReport) => {
   `;
 };
 
-const renderNotes = ({ aptitudeNotes, assessment, isPartial }: TermReport) => html`
+const renderAptitudeNotes = ({ aptitudeNotes }: TermReport) => html`
   ${aptitudeNotes.length > 0 && html`<h2>${t('reports:aptitude')}</h2>`}
   ${aptitudeNotes.map(note => html`<p class="note"><b>${note.className}</b> ${note.text}</p>`)}
-  ${!isPartial && html`<h2>${t('reports:assessment.comment')}</h2>`}
-  ${
-    assessment?.comment
-      ? html`<p class="note">${assessment.comment}</p>`
-      : !isPartial && html`<div class="writing-line"></div>`
-  }
 `;
+
+/** Names the student again, because long notes push this block onto a second sheet. */
+const renderClosing = ({ student, report }: ReportCardPage) => {
+  const comment = report.assessment?.comment;
+  const identity = joinDetails(student.displayName, formatLevelAndRoom(report), report.term.label);
+  return html`
+    <div class="closing">
+      <h2>
+        ${!report.isPartial && html`${t('reports:assessment.comment')}&emsp;`}
+        <span class="muted">${identity}</span>
+      </h2>
+      ${comment && html`<p class="note">${comment}</p>`}
+      ${!comment && !report.isPartial && html`<div class="writing-line"></div>`}
+      ${renderSignatures([
+        { role: t('reports:homeroomTeacher'), name: report.homeroomTeacherName },
+        { role: t('gradebook:record.director') },
+        { role: t('reports:document.guardian') },
+      ])}
+    </div>
+  `;
+};
 
 const renderPage = (letterhead: Letterhead, { student, report }: ReportCardPage) => html`
   <section class="page">
@@ -208,15 +230,10 @@ const renderPage = (letterhead: Letterhead, { student, report }: ReportCardPage)
     ])}
     ${renderLines(report)} ${renderAverages(report)}
     <div class="columns">
-      <div>${renderChart(report.subjectAverages)}</div>
+      <div class="chart">${renderChart(report.subjectAverages)}</div>
       ${!report.isPartial && renderAssessment(report)}
     </div>
-    ${renderNotes(report)}
-    ${renderSignatures([
-      { role: t('reports:homeroomTeacher'), name: report.homeroomTeacherName },
-      { role: t('gradebook:record.director') },
-      { role: t('reports:document.guardian') },
-    ])}
+    ${renderAptitudeNotes(report)} ${renderClosing({ student, report })}
   </section>
 `;
 

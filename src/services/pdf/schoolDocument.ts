@@ -20,13 +20,19 @@ export const SCHOOL_DOCUMENT_CSS = `
   .letterhead img { position: absolute; top: 0; left: 0; width: 52pt; height: 52pt; object-fit: contain; }
   .letterhead .code { position: absolute; top: 0; right: 0; font-weight: 700; }
   .facts { display: flex; flex-wrap: wrap; justify-content: space-between; gap: 0 14pt; margin: 5pt 0; }
-  .signatures { display: flex; gap: 14pt; padding-top: 26pt; break-inside: avoid; }
-  .signatures div { flex: 1; text-align: center; }
+  .word { display: inline-block; }
+  .signatures { display: flex; flex-wrap: wrap; justify-content: center; gap: 40pt 14pt;
+    padding-top: 22pt; break-inside: avoid; }
+  .signatures div { width: calc((100% - 29pt) / 3); text-align: center; }
   .signatures .line { display: flex; gap: 4pt; }
   .signatures .line::after { content: ''; flex: 1; margin-bottom: 4pt; border-bottom: 0.5pt dotted; }
 `;
 
 const BLANK_NAME = '.'.repeat(44);
+
+/** Wraps at spaces only. The Thai line breaker would otherwise split a surname. */
+export const renderName = (name: string) =>
+  name.split(' ').map(word => html`<span class="word">${word}</span> `);
 
 export const renderLetterhead = (
   { schoolName, logoDataUrl }: Letterhead,
@@ -36,7 +42,7 @@ export const renderLetterhead = (
     ${logoDataUrl && html`<img src="${logoDataUrl}" alt="" />`}
     <span class="code">${code}</span>
     <h1>${title}</h1>
-    <p><b>${schoolName}</b></p>
+    <p><b>${renderName(schoolName)}</b></p>
     <p>${t('term', { label: termLabel })}</p>
   </header>
 `;
@@ -54,7 +60,7 @@ export const renderSignatures = (signers: { role: string; name?: string | null }
       ({ role, name }) => html`
         <div>
           <p class="line">${t('gradebook:record.signature')}</p>
-          <p>(${name || BLANK_NAME})</p>
+          <p>${renderName(`(${name || BLANK_NAME})`)}</p>
           <p>${role}</p>
         </div>
       `
