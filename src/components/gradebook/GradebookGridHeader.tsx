@@ -71,8 +71,9 @@ export const GradebookGridHeader = ({ classId, gradebook, scrollX }: GradebookGr
             ]}
           >
             <Text variant="badge" color={PART_TONES[part]} numberOfLines={1} adjustsFontSizeToFit>
-              {t(`common:gradeParts.${part}`)}
-              {items.length > 1 && ` ${gradebook.weights[part]}%`}
+              {items.length === 1
+                ? t(`shortParts.${part}`)
+                : `${t(`common:gradeParts.${part}`)} ${gradebook.weights[part]}%`}
             </Text>
           </View>
           <Row gap="none" align="stretch" style={styles.titles}>

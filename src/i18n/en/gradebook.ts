@@ -19,6 +19,12 @@ export const gradebook = {
   flags: { incomplete: 'ร', lowAttendance: 'มส' },
   flagNames: { incomplete: 'ร Incomplete', lowAttendance: 'มส Low attendance' },
   kinds: { assignment: 'Assignment', exam: 'Exam', column: 'Score column' },
+  shortParts: {
+    beforeMidterm: 'Pre-mid',
+    midterm: 'Midterm',
+    afterMidterm: 'Post-mid',
+    final: 'Final',
+  },
   states: {
     excused: 'Excused',
     unmarked: 'To mark',
@@ -106,7 +112,6 @@ export const gradebook = {
   },
   result: {
     scores: 'Scores',
-    decision: 'Result',
     attendance: 'Attendance {{percent}}%',
     yearTotal: 'Year: {{score}}, with {{firstTermScore}} in term 1',
     published: 'Published: {{mark}}',

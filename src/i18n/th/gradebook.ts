@@ -21,6 +21,12 @@ export const gradebook: typeof english = {
   flags: { incomplete: 'ร', lowAttendance: 'มส' },
   flagNames: { incomplete: 'ร รอการตัดสิน', lowAttendance: 'มส เวลาเรียนไม่พอ' },
   kinds: { assignment: 'งาน', exam: 'ข้อสอบ', column: 'ช่องคะแนน' },
+  shortParts: {
+    beforeMidterm: 'ก่อนกลางฯ',
+    midterm: 'กลางภาค',
+    afterMidterm: 'หลังกลางฯ',
+    final: 'ปลายภาค',
+  },
   states: {
     excused: 'ยกเว้น',
     unmarked: 'รอตรวจ',
@@ -107,7 +113,6 @@ export const gradebook: typeof english = {
   },
   result: {
     scores: 'คะแนน',
-    decision: 'การตัดสินผล',
     attendance: 'เวลาเรียน {{percent}}%',
     yearTotal: 'ทั้งปี {{score}} (ภาค 1 ได้ {{firstTermScore}})',
     published: 'ประกาศแล้ว: {{mark}}',

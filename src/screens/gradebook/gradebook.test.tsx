@@ -35,6 +35,14 @@ test('the grid marks a missing score', async () => {
   expect(await screen.findByLabelText('Pun, Quiz: Missing')).toBeOnTheScreen();
 });
 
+test('a part with one item has a heading that fits its column', async () => {
+  const routes = { [`GET ${ROUTE}`]: { ...gradebook, items: [{ ...quiz, part: 'afterMidterm' }] } };
+
+  await renderGradebookScreen(GradebookScreen, {}, routes);
+
+  expect(await screen.findByText('Post-mid')).toBeOnTheScreen();
+});
+
 test('typing a score renders only that student’s row', async () => {
   await renderGradebookScreen(ScoreEntryScreen, { itemId: quiz.id });
   const input = await screen.findByLabelText('Score of Pun');
