@@ -8,6 +8,7 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import defer
 
 from rabiang.core.errors import ConflictError, CoreErrorCode
+from rabiang.core.events import get_member_room
 from rabiang.core.unit_of_work import UnitOfWork
 from rabiang.exams.access import get_visible_exam
 from rabiang.exams.answers import build_attempt_state, finish_attempts, is_past_grace
@@ -15,6 +16,7 @@ from rabiang.exams.models import ClassExam, ExamAllowance, ExamAttempt, ExamVers
 from rabiang.exams.rendering import load_rendered_paper
 from rabiang.exams.schedule import build_student_schedule
 from rabiang.exams.schemas.attempts import ExamAttemptSummary, ExamSitting
+from rabiang.exams.schemas.class_exams import ExamDeadlineChanged
 from rabiang.exams.scoring import UNANSWERED
 from rabiang.exams.shuffling import build_choice_orders, build_question_order
 from rabiang.organisations.caller import Caller
@@ -104,6 +106,15 @@ async def insert_attempt(
     if attempt is None:
         raise ConflictError(CoreErrorCode.CONFLICT, f"attempt_id={attempt_id} is in use")
     return attempt
+
+
+def set_deadline(
+    uow: UnitOfWork, caller: Caller, attempt: ExamAttempt, deadline_at: datetime
+) -> None:
+    """Change the deadline of the locked `attempt`, and notify its student's app."""
+    attempt.deadline_at = deadline_at
+    room = get_member_room(caller.org_id, attempt.student_id)
+    uow.emit_event(ExamDeadlineChanged(attempt_id=attempt.id), [room])
 
 
 def get_question_order(

@@ -5,14 +5,15 @@ from datetime import datetime
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import exists, select
+from sqlalchemy import and_, exists, select
 from sqlalchemy.dialects.postgresql import insert
 
 from rabiang.classes.access import ClassAccess, get_editable_class
 from rabiang.core.errors import ConflictError
 from rabiang.core.unit_of_work import UnitOfWork
 from rabiang.exams.access import get_own_paper, get_visible_exam, lock_editable_exam
-from rabiang.exams.attempts import build_attempt_summary, list_own_attempts
+from rabiang.exams.answers import finish_expired_attempts
+from rabiang.exams.attempts import build_attempt_summary, list_own_attempts, set_deadline
 from rabiang.exams.errors import ExamErrorCode
 from rabiang.exams.models import ClassExam, ExamAllowance, ExamAttempt, ExamReleaseRule
 from rabiang.exams.papers import get_complete_version
@@ -84,6 +85,30 @@ async def create_class_exams(
     return [ClassExamReference.model_validate(row) for row in rows]
 
 
+async def has_attempts(uow: UnitOfWork, exam: ClassExam) -> bool:
+    statement = exists().where(ExamAttempt.class_exam_id == exam.id).select()
+    return bool(await uow.session.scalar(statement))
+
+
+async def extend_open_attempts(uow: UnitOfWork, caller: Caller, exam: ClassExam) -> None:
+    """Recompute the deadlines after `closes_at` has changed. No open attempt loses time."""
+    await finish_expired_attempts(uow, ExamAttempt.class_exam_id == exam.id)
+    is_own_allowance = and_(
+        ExamAllowance.class_exam_id == exam.id, ExamAllowance.student_id == ExamAttempt.student_id
+    )
+    rows = await uow.session.execute(
+        select(ExamAttempt, ExamAllowance)
+        .outerjoin(ExamAllowance, is_own_allowance)
+        .where(ExamAttempt.class_exam_id == exam.id, ExamAttempt.finished_at.is_(None))
+        .order_by(ExamAttempt.id)
+        .with_for_update(of=ExamAttempt)
+    )
+    for attempt, allowance in rows:
+        deadline_at = build_student_schedule(exam, allowance).calculate_deadline(attempt.started_at)
+        if deadline_at > attempt.deadline_at:
+            set_deadline(uow, caller, attempt, deadline_at)
+
+
 async def update_class_exam(
     uow: UnitOfWork, caller: Caller, class_exam_id: UUID, settings: ClassExamSettings
 ) -> None:
@@ -91,14 +116,17 @@ async def update_class_exam(
     columns = build_settings_columns(settings, uow.now)
     changed_names = {name for name, value in columns.items() if getattr(exam, name) != value}
     fixed_names = changed_names.intersection(SETTINGS_FIXED_ONCE_STARTED)
-    has_attempts = exists().where(ExamAttempt.class_exam_id == exam.id).select()
-    if fixed_names and await uow.session.scalar(has_attempts):
+    if fixed_names and await has_attempts(uow, exam):
         raise ConflictError(
             ExamErrorCode.EXAM_ALREADY_STARTED,
             f"{sorted(fixed_names)} cannot change after a student has started",
         )
     for name in changed_names:
         setattr(exam, name, columns[name])
+    if "closes_at" in changed_names:
+        await extend_open_attempts(uow, caller, exam)
+    if "opens_at" in changed_names and exam.opens_at > uow.now:
+        exam.announced_at = None
     follows_closing_time = exam.release_rule is ExamReleaseRule.AFTER_CLOSE
     if "release_rule" in changed_names or ("closes_at" in changed_names and follows_closing_time):
         exam.releases_at = await calculate_release_time(uow, exam)
@@ -123,11 +151,17 @@ def get_phase(schedule: StudentSchedule, now: datetime) -> ClassExamPhase:
     return ClassExamPhase.OPEN
 
 
-def list_teacher_actions(access: ClassAccess, has_released: bool) -> list[ClassExamAction]:
+async def list_teacher_actions(
+    uow: UnitOfWork, exam: ClassExam, access: ClassAccess
+) -> list[ClassExamAction]:
     if access.school_class.archived_at:
         return [ClassExamAction.VIEW_RESULTS]
     actions = [ClassExamAction.VIEW_RESULTS, ClassExamAction.EDIT]
-    return actions if has_released else [*actions, ClassExamAction.RELEASE]
+    if not await has_attempts(uow, exam):
+        actions.append(ClassExamAction.EDIT_DURATION_AND_SHUFFLING)
+    if not is_released(exam, uow.now):
+        actions.append(ClassExamAction.RELEASE)
+    return actions
 
 
 def list_student_actions(
@@ -148,7 +182,7 @@ async def get_class_exam_detail(
     if access.is_teacher:
         attempts = []
         schedule = build_student_schedule(exam, None)
-        allowed_actions = list_teacher_actions(access, has_released)
+        allowed_actions = await list_teacher_actions(uow, exam, access)
     else:
         attempts = await list_own_attempts(uow, caller, exam.id)
         allowance = await uow.session.get(ExamAllowance, (exam.id, caller.user_id))

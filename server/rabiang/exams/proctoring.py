@@ -10,15 +10,14 @@ from rabiang.classes.models import ClassMember, ClassRole
 from rabiang.classes.roster import build_class_student, select_member_ids, select_students
 from rabiang.classes.schemas import ClassStudent
 from rabiang.core.errors import ConflictError, NotFoundError
-from rabiang.core.events import get_member_room
 from rabiang.core.unit_of_work import UnitOfWork
 from rabiang.exams.access import get_taught_exam, lock_editable_exam
 from rabiang.exams.answers import apply_score, finish_expired_attempts
+from rabiang.exams.attempts import set_deadline
 from rabiang.exams.errors import ExamErrorCode
 from rabiang.exams.models import ClassExam, ExamAllowance, ExamAttempt, LateAnswerStatus
 from rabiang.exams.schedule import RETAKE_WINDOW, build_student_schedule, reschedule_pending_release
 from rabiang.exams.schemas.class_exams import (
-    ExamDeadlineChanged,
     ExamLateAnswers,
     ExamProgress,
     ExamTaker,
@@ -138,9 +137,7 @@ async def set_extra_time(
     allowance.extra_minutes = extra_minutes
     attempt = await lock_latest_attempt(uow, exam, student_id)
     if attempt and attempt.finished_at is None and added_minutes > 0:
-        attempt.deadline_at += timedelta(minutes=added_minutes)
-        room = get_member_room(caller.org_id, student_id)
-        uow.emit_event(ExamDeadlineChanged(attempt_id=attempt.id), [room])
+        set_deadline(uow, caller, attempt, attempt.deadline_at + timedelta(minutes=added_minutes))
     await reschedule_pending_release(uow, exam)
 
 

@@ -1,6 +1,6 @@
 from datetime import datetime, timedelta
 
-from tests.support.exams import create_class_exam
+from tests.support.exams import create_class_exam, sit_exam
 
 
 async def get_agenda_entry(student):
@@ -21,3 +21,15 @@ async def test_scheduled_exam_is_listed_at_its_opening_time(teacher, student, sc
     )
 
     assert await get_agenda_entry(student) == ("exam", opens_at)
+
+
+async def test_admins_agenda_omits_the_exams_of_other_teachers(admin, exam_id):
+    assert exam_id not in (await admin.get("/home")).raise_for_status().text
+
+
+async def test_todays_exam_leaves_the_agenda_when_finished(student, exam_id):
+    assert exam_id in (await student.get("/home")).text
+
+    await sit_exam(student, exam_id, [0])
+
+    assert exam_id not in (await student.get("/home")).text

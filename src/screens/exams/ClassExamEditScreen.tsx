@@ -39,7 +39,10 @@ const SettingsEditor = ({ exam }: { exam: ClassExamDetail }) => {
       }
     >
       <ScrollContent>
-        <ExamSettingsFields form={form} />
+        <ExamSettingsFields
+          form={form}
+          isStarted={!exam.allowedActions.includes('editDurationAndShuffling')}
+        />
       </ScrollContent>
     </Screen>
   );

@@ -9,7 +9,10 @@ import { ClassExamEditScreen } from './ClassExamEditScreen';
 import { ClassExamScreen } from './ClassExamScreen';
 
 const examParams = { classExamId: classExam.id };
-const teacherExam = { ...classExam, allowedActions: ['viewResults', 'edit'] };
+const teacherExam = {
+  ...classExam,
+  allowedActions: ['viewResults', 'edit', 'editDurationAndShuffling'],
+};
 const paperSummary = {
   id: buildId(8),
   questionCount: 1,
@@ -86,4 +89,16 @@ test('a duration of zero is refused at its field', async () => {
   await pressButton('Save');
 
   expect(await screen.findByText('Enter 1 or more')).toBeOnTheScreen();
+});
+
+test('a started exam offers no duration or shuffling field', async () => {
+  const startedExam = { ...teacherExam, allowedActions: ['viewResults', 'edit'] };
+
+  await renderScreen(ClassExamEditScreen, {
+    params: examParams,
+    routes: { 'GET /class-exams/:id': startedExam },
+  });
+
+  await screen.findByLabelText('Attempts');
+  expect(screen.queryAllByLabelText(/^(Duration|Shuffle)/)).toEqual([]);
 });

@@ -60,6 +60,7 @@ class ClassExamAction(StrEnum):
     RESUME = "resume"
     VIEW_RESULTS = "viewResults"
     EDIT = "edit"
+    EDIT_DURATION_AND_SHUFFLING = "editDurationAndShuffling"
     RELEASE = "release"
 
 

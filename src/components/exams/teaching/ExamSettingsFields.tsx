@@ -1,3 +1,4 @@
+import Lock from 'lucide-react-native/icons/lock';
 import { Controller, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -6,6 +7,8 @@ import {
   Column,
   FormDateTimeField,
   FormTextField,
+  IconTile,
+  ListRow,
   Row,
   RowGroup,
   SectionHeader,
@@ -14,13 +17,62 @@ import {
 } from '@/components/ui';
 import type { ExamSettingsForm } from '@/hooks/exams/useExamSettingsForm';
 import { zExamReleaseRule } from '@/services/api/generated/zod.gen';
-import { parseTypedNumber } from '@/utils/text';
+import { joinDetails, parseTypedNumber } from '@/utils/text';
 
 import { GradePartField } from './GradePartField';
 
 const SHUFFLE_FIELDS = ['shufflesQuestions', 'shufflesChoices'] as const;
 
-export const ExamSettingsFields = ({ form: { control } }: { form: ExamSettingsForm }) => {
+const ShuffleFields = ({ control }: Pick<ExamSettingsForm, 'control'>) => {
+  const { t } = useTranslation('exams');
+
+  return (
+    <RowGroup>
+      {SHUFFLE_FIELDS.map(name => (
+        <Controller
+          key={name}
+          control={control}
+          name={name}
+          render={({ field }) => (
+            <SwitchRow
+              title={t(`form.${name}`)}
+              subtitle={t(`form.${name}Hint`)}
+              value={!!field.value}
+              onChange={field.onChange}
+            />
+          )}
+        />
+      ))}
+    </RowGroup>
+  );
+};
+
+const FixedSettingsRow = ({ form }: { form: ExamSettingsForm }) => {
+  const { t } = useTranslation('exams');
+  const settings = form.getValues();
+
+  return (
+    <RowGroup>
+      <ListRow
+        title={joinDetails(
+          t('minutes', { count: Number(settings.durationMinutes) }),
+          ...SHUFFLE_FIELDS.map(name => settings[name] && t(`form.${name}`))
+        )}
+        subtitle={t('errors.exam_already_started')}
+        leading={<IconTile icon={Lock} tone="gray" size={40} />}
+      />
+    </RowGroup>
+  );
+};
+
+interface ExamSettingsFieldsProps {
+  form: ExamSettingsForm;
+  /** A student has started, so the duration and shuffling are read-only. */
+  isStarted?: boolean;
+}
+
+export const ExamSettingsFields = ({ form, isStarted }: ExamSettingsFieldsProps) => {
+  const { control } = form;
   const { t } = useTranslation('exams');
   const closesAt = useWatch({ control, name: 'closesAt' });
   const [chosenRule, attemptLimit] = useWatch({ control, name: ['releaseRule', 'attemptLimit'] });
@@ -29,6 +81,17 @@ export const ExamSettingsFields = ({ form: { control } }: { form: ExamSettingsFo
   const releaseOptions = zExamReleaseRule.options
     .filter(rule => closesAt || rule !== 'afterClose')
     .map(value => ({ value, label: t(`form.releaseRules.${value}`) }));
+
+  const renderNumberField = (name: 'durationMinutes' | 'attemptLimit') => (
+    <Column fill>
+      <FormTextField
+        control={control}
+        name={name}
+        label={t(`form.${name}`)}
+        keyboardType="number-pad"
+      />
+    </Column>
+  );
 
   return (
     <>
@@ -61,35 +124,11 @@ export const ExamSettingsFields = ({ form: { control } }: { form: ExamSettingsFo
           isClearable
         />
         <Row align="flex-start">
-          {(['durationMinutes', 'attemptLimit'] as const).map(name => (
-            <Column key={name} fill>
-              <FormTextField
-                control={control}
-                name={name}
-                label={t(`form.${name}`)}
-                keyboardType="number-pad"
-              />
-            </Column>
-          ))}
+          {!isStarted && renderNumberField('durationMinutes')}
+          {renderNumberField('attemptLimit')}
         </Row>
       </Card>
-      <RowGroup>
-        {SHUFFLE_FIELDS.map(name => (
-          <Controller
-            key={name}
-            control={control}
-            name={name}
-            render={({ field }) => (
-              <SwitchRow
-                title={t(`form.${name}`)}
-                subtitle={t(`form.${name}Hint`)}
-                value={!!field.value}
-                onChange={field.onChange}
-              />
-            )}
-          />
-        ))}
-      </RowGroup>
+      {isStarted ? <FixedSettingsRow form={form} /> : <ShuffleFields control={control} />}
       <SectionHeader title={t('form.results')} />
       <Card>
         <Controller
