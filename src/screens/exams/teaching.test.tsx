@@ -1,6 +1,6 @@
 import { pressButton } from '@test/actions';
 import { classExam, examAnalysis } from '@test/fixtures/exams';
-import { buildId, buildPage } from '@test/fixtures/organisations';
+import { buildId, buildPage, currentPerson } from '@test/fixtures/organisations';
 import { renderScreen } from '@test/renderScreen';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
@@ -36,6 +36,32 @@ test.each([
   await waitFor(() =>
     expect(screen.queryByLabelText(expected) ?? screen.queryByText(expected)).toBeOnTheScreen()
   );
+});
+
+test('a student’s progress includes a voided question', async () => {
+  const taker = {
+    student: { ...currentPerson, rollNumber: 1 },
+    status: 'inProgress',
+    attemptCount: 1,
+    answeredCount: 10,
+    deadlineAt: null,
+    finishedAt: null,
+    countingAttemptId: null,
+    score: null,
+    extraMinutes: 0,
+    canAllowRetake: false,
+    hasUnusedRetake: false,
+    lateAnswers: null,
+  };
+  const routes = {
+    'GET /class-exams/:id': { ...teacherExam, questionCount: 9 },
+    'GET /class-exams/:id/progress': { questionCount: 10, takers: [taker] },
+  };
+  await renderScreen(ClassExamScreen, { params: examParams, routes });
+
+  fireEvent.press(await screen.findByText(currentPerson.displayName));
+
+  expect(await screen.findByText('Answered 10 of 10')).toBeOnTheScreen();
 });
 
 test('an exam cannot be set without a paper', async () => {

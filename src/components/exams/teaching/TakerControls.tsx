@@ -19,11 +19,13 @@ const EXTRA_MINUTE_STEPS = [5, 10, 30];
 interface TakerControlsProps {
   exam: ClassExamDetail;
   taker: ExamTaker;
+  /** Unlike `exam.questionCount`, it includes voided questions, which students still answer. */
+  questionCount: number;
   onOpenResult: (attemptId: string) => void;
 }
 
 /** What a teacher can do for one student: late answers, extra time and a retake. */
-export const TakerControls = ({ exam, taker, onOpenResult }: TakerControlsProps) => {
+export const TakerControls = ({ exam, taker, questionCount, onOpenResult }: TakerControlsProps) => {
   const { t } = useTranslation(['exams', 'common']);
   const { orgId } = useMembership();
   const path = { orgId, classExamId: exam.id, studentId: taker.student.id };
@@ -32,7 +34,7 @@ export const TakerControls = ({ exam, taker, onOpenResult }: TakerControlsProps)
   const { countingAttemptId, extraMinutes, status } = taker;
   const answeredText = t('answeredOf', {
     answered: taker.answeredCount,
-    total: exam.questionCount,
+    total: questionCount,
   });
   const canEdit = exam.allowedActions.includes('edit');
   const setExtraMinutes = (minutes: number) =>

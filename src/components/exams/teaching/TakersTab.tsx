@@ -119,7 +119,14 @@ export const TakersTab = ({ exam }: { exam: ClassExamDetail }) => {
         isOpen={isSheetOpen}
         onClose={() => setIsSheetOpen(false)}
       >
-        {selected && <TakerControls exam={exam} taker={selected} onOpenResult={openResult} />}
+        {selected && (
+          <TakerControls
+            exam={exam}
+            taker={selected}
+            questionCount={questionCount}
+            onOpenResult={openResult}
+          />
+        )}
       </Sheet>
     </>
   );
