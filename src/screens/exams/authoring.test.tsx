@@ -99,6 +99,16 @@ test('an import problem is shown with its line', async () => {
   expect(await screen.findByText(/Line 3: Not a single-answer question/)).toBeOnTheScreen();
 });
 
+test('leaving out an imported question can be undone', async () => {
+  const question = { ...createQuestion({ answerIndex: 0 }), lineNumber: 2 };
+  await importText(openDraft(), { questions: [question] });
+  await pressButton('Leave out question 1');
+
+  await pressButton('Undo');
+
+  expect(await screen.findByRole('button', { name: 'Add 1 question' })).toBeOnTheScreen();
+});
+
 test.each([
   ['', 'Imported title'],
   ['Typed title', 'Typed title'],

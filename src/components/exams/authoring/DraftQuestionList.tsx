@@ -20,11 +20,9 @@ import {
 } from '@/components/ui';
 import { usePaperPreviewQuery } from '@/hooks/exams/usePaperPreviewQuery';
 import { getErrorMessage } from '@/services/api/errors';
-import { showToast } from '@/store/feedback';
 import {
   createQuestion,
   insertQuestion,
-  removeQuestion,
   updateDraft,
   type DraftQuestion,
   type PaperDraft,
@@ -32,6 +30,7 @@ import {
 import { MAX_QUESTION_COUNT } from '@/utils/examQuestions';
 
 import { DraftQuestionRow } from './DraftQuestionRow';
+import { removeQuestionWithUndo } from './removeQuestionWithUndo';
 
 export const DraftQuestionList = ({ draftId, draft }: { draftId: string; draft: PaperDraft }) => {
   const { t } = useTranslation(['exams', 'common']);
@@ -41,7 +40,7 @@ export const DraftQuestionList = ({ draftId, draft }: { draftId: string; draft: 
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const { questions } = draft;
   const menuQuestion = questions[menuIndex];
-  const hasRoom = questions.length < MAX_QUESTION_COUNT;
+  const canAddQuestion = questions.length < MAX_QUESTION_COUNT;
   const incomplete = questions.filter(({ id }) => getQuestionPreview(id).problems.length > 0);
 
   const openQuestion = (question: DraftQuestion | undefined) =>
@@ -52,14 +51,6 @@ export const DraftQuestionList = ({ draftId, draft }: { draftId: string; draft: 
     const question = createQuestion({ standardCode: questions.at(-1)?.standardCode ?? '' });
     insertQuestion(draftId, questions.length, question);
     openQuestion(question);
-  };
-
-  const deleteQuestion = (question: DraftQuestion, index: number) => {
-    removeQuestion(draftId, question.id);
-    showToast({
-      message: t('editor.questionDeleted', { number: index + 1 }),
-      action: { label: t('common:undo'), onPress: () => insertQuestion(draftId, index, question) },
-    });
   };
 
   if (questions.length === 0) {
@@ -78,7 +69,7 @@ export const DraftQuestionList = ({ draftId, draft }: { draftId: string; draft: 
     <>
       <SectionHeader
         title={t('questionCount', { count: questions.length })}
-        action={hasRoom ? { label: t('editor.importMore'), onPress: openImport } : undefined}
+        action={canAddQuestion ? { label: t('editor.importMore'), onPress: openImport } : undefined}
       />
       {!!query.error && (
         <Banner
@@ -116,7 +107,7 @@ export const DraftQuestionList = ({ draftId, draft }: { draftId: string; draft: 
           />
         )}
       />
-      {hasRoom && (
+      {canAddQuestion && (
         <Row>
           <Button
             fill
@@ -132,7 +123,7 @@ export const DraftQuestionList = ({ draftId, draft }: { draftId: string; draft: 
         isOpen={isMenuOpen}
         onClose={() => setIsMenuOpen(false)}
         actions={[
-          hasRoom && {
+          canAddQuestion && {
             label: t('editor.duplicate'),
             icon: Copy,
             onPress: () => insertQuestion(draftId, menuIndex + 1, createQuestion(menuQuestion)),
@@ -141,7 +132,7 @@ export const DraftQuestionList = ({ draftId, draft }: { draftId: string; draft: 
             label: t('common:delete'),
             icon: Trash,
             isDestructive: true,
-            onPress: () => menuQuestion && deleteQuestion(menuQuestion, menuIndex),
+            onPress: () => menuQuestion && removeQuestionWithUndo(draftId, menuQuestion, menuIndex),
           },
         ]}
       />

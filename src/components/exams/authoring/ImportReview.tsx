@@ -18,13 +18,13 @@ import { listOpenProblems, type QuestionImport } from '@/hooks/exams/useQuestion
 import type { QuestionImportProblem } from '@/services/api/generated/types.gen';
 import {
   EMPTY_DRAFT,
-  removeQuestion,
   updateQuestion,
   usePaperDraft,
   type DraftQuestion,
 } from '@/store/paperDrafts';
 
 import { ImportedQuestionCard, type ProblemNote } from './ImportedQuestionCard';
+import { removeQuestionWithUndo } from './removeQuestionWithUndo';
 
 const PROBLEM_PAGE_SIZE = 5;
 
@@ -113,7 +113,7 @@ export const ImportReview = ({ result }: { result: QuestionImport }) => {
             rendered={getQuestionPreview(questionId).rendered}
             onSetKey={answerIndex => updateQuestion(draftId, questionId, { answerIndex })}
             onEdit={() => navigation.navigate('ExamQuestionForm', { draftId, questionId })}
-            onRemove={() => removeQuestion(draftId, questionId)}
+            onRemove={() => removeQuestionWithUndo(draftId, entry.question, entry.number - 1)}
           />
         );
       }}
