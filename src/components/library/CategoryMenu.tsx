@@ -11,7 +11,7 @@ import { useMembership } from '@/hooks/app/useMembership';
 import { useLibraryCategoriesQuery } from '@/hooks/library/useLibraryQueries';
 import { deleteLibraryCategoryMutation } from '@/services/api/generated/@tanstack/react-query.gen';
 import type { LibraryCategorySummary } from '@/services/api/generated/types.gen';
-import { askConfirmation } from '@/store/feedback';
+import { askConfirmation, showToast } from '@/store/feedback';
 
 import { toCategoryOption } from './CategoryGrid';
 
@@ -40,7 +40,11 @@ export const CategoryMenu = ({ category }: { category: LibraryCategorySummary })
       deletion.mutate({ path: { orgId, categoryId: category.id }, query: { moveToId } });
   };
 
-  const needsTarget = category.documentCount > 0 && otherCategories.length > 0;
+  const startDeletion = () => {
+    if (category.documentCount === 0) void confirmDeletion();
+    else if (otherCategories.length > 0) setOpenSheet('move');
+    else showToast({ kind: 'warning', message: t('category.noOtherCategory') });
+  };
 
   return (
     <>
@@ -63,7 +67,7 @@ export const CategoryMenu = ({ category }: { category: LibraryCategorySummary })
             label: t('category.delete'),
             icon: Trash,
             isDestructive: true,
-            onPress: () => (needsTarget ? setOpenSheet('move') : confirmDeletion()),
+            onPress: startDeletion,
           },
         ]}
       />

@@ -43,6 +43,7 @@ export const library = {
     name: 'Category name',
     nameHint: 'Such as Regulations or Manuals',
     moveDocuments: 'Move its documents to',
+    noOtherCategory: 'Delete its documents first, or add another category to move them to',
     deleteTitle: 'Delete “{{name}}”?',
     deleteMessage: 'Its documents move to “{{name}}”.',
   },

@@ -45,6 +45,7 @@ export const library: typeof english = {
     name: 'ชื่อหมวด',
     nameHint: 'เช่น ระเบียบ หรือ คู่มือ',
     moveDocuments: 'ย้ายเอกสารในหมวดนี้ไปที่',
+    noOtherCategory: 'ลบเอกสารในหมวดนี้ก่อน หรือเพิ่มหมวดอื่นเพื่อย้ายเอกสารไป',
     deleteTitle: 'ลบหมวด “{{name}}” ไหม',
     deleteMessage: 'เอกสารทั้งหมดจะย้ายไปที่ “{{name}}”',
   },

@@ -1,3 +1,4 @@
+import { pressButton } from '@test/actions';
 import { createRefusal } from '@test/fakeApi';
 import { buildId, buildPage } from '@test/fixtures/organisations';
 import { renderScreen } from '@test/renderScreen';
@@ -61,6 +62,22 @@ test('a category that was deleted says so', async () => {
   await renderLibrary(LibraryCategoryScreen, { categoryId: buildId(819) });
 
   expect(await screen.findByText('This isn’t available')).toBeOnTheScreen();
+});
+
+test('deleting the only category says what to do with its documents', async () => {
+  await renderScreen(LibraryCategoryScreen, {
+    params: { categoryId: category.id },
+    organisation: { role: 'editor', permissions: ['manageLibrary'] },
+    routes: {
+      'GET /library/categories': [category],
+      'GET /library/documents': buildPage([listItem]),
+    },
+  });
+  await pressButton('More');
+
+  await pressButton('Delete the category');
+
+  expect(await screen.findByText(/add another category to move them to/)).toBeOnTheScreen();
 });
 
 test('an opened article is then listed as saved', async () => {
