@@ -22,7 +22,7 @@ const useFooterActions = (lesson: LessonDetail, onFinish: () => void): ButtonPro
   const navigation = useNavigation();
   const { id: itemId, nextLesson, allowedActions } = lesson;
   const canAssign = allowedActions.includes('assign');
-  const canFinish = allowedActions.includes('trackProgress') && !lesson.isFinished && !canAssign;
+  const canFinish = allowedActions.includes('trackProgress') && !lesson.isFinished;
 
   const actions = [
     nextLesson && {

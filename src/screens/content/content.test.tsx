@@ -108,6 +108,14 @@ test('finishing an article sends the finish', async () => {
   );
 });
 
+test('a teacher can finish an article', async () => {
+  await renderWithRoutes(LessonScreen, {
+    'GET /lessons/:itemId': { ...articleLesson, allowedActions: ['trackProgress', 'assign'] },
+  });
+
+  expect(await screen.findByRole('button', { name: 'Finish' })).toBeOnTheScreen();
+});
+
 test('a video streams with the bearer token from its resume point', async () => {
   const VideoPlayer = jest.fn(() => null);
   await renderWithRoutes(
