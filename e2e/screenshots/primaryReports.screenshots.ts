@@ -101,4 +101,8 @@ test('a primary room of 45, with a logo', async ({ openApp, signInDemo, capture,
     .filter({ visible: true })
     .evaluate(element => element.scrollIntoView({ block: 'center' }));
   await capture(page, 'card-subjects');
+  await openLink(page, 'report-card');
+  await pressButton(page, `1/${terms[0].academicYear}`);
+  await pressButton(page, `${common.levels.P4}/1`);
+  await capture(page, 'room-first-term');
 });

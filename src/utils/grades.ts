@@ -37,11 +37,13 @@ export const formatMark = ({ score, flag, resitScore }: RecordedMark) =>
     resitScore !== null && t('gradebook:resitValue', { score: resitScore })
   );
 
-/** The mean of GPAs, cut to two decimals like each of them. */
-export const computeAverageGpa = (gpas: number[]) =>
-  gpas.length === 0
-    ? null
-    : Math.floor(gpas.reduce((sum, gpa) => sum + Math.round(gpa * 100), 0) / gpas.length) / 100;
+/** The mean of `values`, cut to the `digitCount` decimals that each of them has. */
+export const computeTruncatedMean = (values: number[], digitCount: number) => {
+  if (values.length === 0) return null;
+  const scale = 10 ** digitCount;
+  const scaledSum = values.reduce((sum, value) => sum + Math.round(value * scale), 0);
+  return Math.floor(scaledSum / values.length) / scale;
+};
 
 export const isScored = (
   cell: GradebookCell

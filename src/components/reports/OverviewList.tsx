@@ -14,7 +14,7 @@ import type {
   ReportClass,
   ReportOverview,
 } from '@/services/api/generated/types.gen';
-import { computeAverageGpa, formatGpa } from '@/utils/grades';
+import { computeTruncatedMean, formatGpa, formatScore } from '@/utils/grades';
 
 import { OverviewStudentRow } from './OverviewStudentRow';
 import { ReportClassRow } from './ReportClassRow';
@@ -44,13 +44,21 @@ export const OverviewList = ({ query, termId, overviews }: OverviewListProps) =>
   const classes = [...classesById.values()];
   const atRisk = students.filter(({ risks }) => risks.length > 0);
   const items: (OverviewStudent | ReportClass)[] = { students, atRisk, subjects: classes }[tab];
+  const gpas = students.flatMap(({ gpa }) => gpa?.value ?? []);
+  const scores = students.flatMap(({ averageScore }) => averageScore ?? []);
+  // A primary first term has scores and no grades.
+  const isUngraded = gpas.length === 0 && scores.length > 0;
   const { name: emptyName, ...emptyStyle } = EMPTY_STATES[tab];
 
   const header = (
     <>
       <ScoreHero
-        label={t('overview.averageGpa')}
-        value={formatGpa(computeAverageGpa(students.flatMap(({ gpa }) => gpa?.value ?? [])))}
+        label={isUngraded ? t('averageScore') : t('overview.averageGpa')}
+        value={
+          isUngraded
+            ? formatScore(computeTruncatedMean(scores, 1))
+            : formatGpa(computeTruncatedMean(gpas, 2))
+        }
         badge={
           atRisk.length > 0 && (
             <Badge

@@ -131,6 +131,23 @@ test('the level overview averages the GPAs of its rooms, cut to two decimals', a
   expect(await screen.findByText('2.32')).toBeOnTheScreen();
 });
 
+test('a room without grades shows its average score', async () => {
+  const students = [70, 80.5].map((averageScore, index) => ({
+    student: { ...reportStudent, id: buildId(731 + index) },
+    gpa: null,
+    averageScore,
+    risks: [],
+  }));
+
+  await renderStaffScreen(
+    RoomOverviewScreen,
+    {},
+    { [`GET ${ROOM_ROUTE}`]: { ...overview, students } }
+  );
+
+  expect(await screen.findByText('75.2')).toBeOnTheScreen();
+});
+
 test('a partly rated student is marked as started', async () => {
   await renderStaffScreen(HomeroomAssessmentsScreen);
 
