@@ -3,7 +3,6 @@
 from collections.abc import Collection
 from dataclasses import dataclass
 from datetime import datetime
-from fractions import Fraction
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, Select, SQLColumnExpression, exists, func, or_, select
@@ -15,20 +14,11 @@ from rabiang.exams.models import ClassExam, ExamAttempt, ExamReleaseRule
 
 @dataclass(frozen=True, slots=True)
 class ExamScore:
-    """A student's counting attempt. Show it to that student only if `is_released`."""
+    """A student's counting attempt, whether or not its exam is released."""
 
-    class_id: UUID
     class_exam_id: UUID
     student_id: UUID
     correct_count: int
-    question_count: int
-    score: int
-    finished_at: datetime
-    is_released: bool
-
-    @property
-    def fraction(self) -> Fraction:
-        return Fraction(self.correct_count, self.question_count)
 
 
 def build_released_filter(now: datetime) -> ColumnElement[bool]:
@@ -82,14 +72,7 @@ async def list_exam_scores(
     statement = (
         select_counting_attempts()
         .with_only_columns(
-            ClassExam.class_id,
-            ExamAttempt.class_exam_id,
-            ExamAttempt.student_id,
-            ExamAttempt.correct_count,
-            ExamAttempt.question_count,
-            ExamAttempt.score,
-            ExamAttempt.finished_at,
-            build_released_filter(uow.now).label("is_released"),
+            ExamAttempt.class_exam_id, ExamAttempt.student_id, ExamAttempt.correct_count
         )
         .where(ClassExam.class_id.in_(class_ids))
     )

@@ -125,7 +125,7 @@ async def test_best_attempt_counts(student, teacher, school_class, runtime):
     async with open_unit_of_work(runtime) as uow:
         scores = await list_exam_scores(uow, [school_class["id"]])
 
-    assert [score.score for score in scores] == [90]
+    assert [score.correct_count for score in scores] == [9]
 
 
 async def test_mastery_counts_only_released_exams(student, teacher, school_class, runtime):

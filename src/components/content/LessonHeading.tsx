@@ -6,6 +6,7 @@ import { LEARNING_AREA_STYLES } from '@/components/curriculum/learningAreas';
 import { Badge, Column, Row, Text } from '@/components/ui';
 import type { LessonDetail } from '@/services/api/generated/types.gen';
 import { formatFileSize } from '@/utils/files';
+import { joinDetails } from '@/utils/text';
 
 import { describeLesson } from './LessonRow';
 
@@ -26,7 +27,7 @@ export const LessonHeading = ({ lesson }: { lesson: LessonDetail }) => {
       <Text role="heading" variant="title" style={styles.title}>
         {lesson.title}
       </Text>
-      <Text variant="secondary">{facts.filter(Boolean).join(' · ')}</Text>
+      <Text variant="secondary">{joinDetails(...facts)}</Text>
       {!!summary && <Text>{summary}</Text>}
     </Column>
   );

@@ -10,6 +10,7 @@ import { EmptyState, PaginatedList } from '@/components/ui';
 import { useMembership } from '@/hooks/app/useMembership';
 import { useLessonListQuery, type LessonFilters } from '@/hooks/content/useCatalogueQueries';
 import type { LessonSummary } from '@/services/api/generated/types.gen';
+import { joinDetails } from '@/utils/text';
 
 import { describeLesson, LessonRow } from './LessonRow';
 
@@ -64,7 +65,7 @@ export const LessonResults = (props: LessonResultsProps) => {
   const query = useLessonListQuery(filters);
 
   const getUnitTitle = ({ level, subject, unit }: LessonSummary) =>
-    [!filters.level && t(`levels.${level}`), unit || subject].filter(Boolean).join(' · ');
+    joinDetails(!filters.level && t(`levels.${level}`), unit || subject);
 
   return (
     <PaginatedList

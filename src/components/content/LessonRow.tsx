@@ -6,6 +6,7 @@ import { View } from 'react-native';
 
 import { Badge, Icon, ListRow } from '@/components/ui';
 import type { LessonSummary } from '@/services/api/generated/types.gen';
+import { joinDetails } from '@/utils/text';
 
 import { LessonThumbnail } from './LessonThumbnail';
 
@@ -15,13 +16,11 @@ export const describeLesson = (
 ) => {
   const { kind, durationMin, questionCount } = lesson;
   const durationKey = kind === 'article' ? 'content:readingMinutes' : 'content:minutes';
-  return [
+  return joinDetails(
     t(`content:kinds.${kind}`),
     kind === 'pastExam' && t('content:questionCount', { count: questionCount }),
-    durationMin && t(durationKey, { count: durationMin }),
-  ]
-    .filter(Boolean)
-    .join(' · ');
+    !!durationMin && t(durationKey, { count: durationMin })
+  );
 };
 
 const LessonStatus = ({ lesson }: { lesson: LessonSummary }) => {

@@ -15,6 +15,7 @@ import {
 } from '@/components/ui';
 import { useDateFormatter } from '@/hooks/app/useDateFormatter';
 import type { StudentLessonProgress } from '@/services/api/generated/types.gen';
+import { joinDetails } from '@/utils/text';
 
 const STAGES = ['finished', 'started', 'notStarted'] as const;
 type Stage = (typeof STAGES)[number];
@@ -34,14 +35,14 @@ const StudentRow = ({ progress }: { progress: StudentLessonProgress }) => {
     notStarted: <Badge label={t('tracker.notStarted')} />,
   };
   const facts = [
-    student.rollNumber && t('common:rollNumber', { number: student.rollNumber }),
+    student.rollNumber !== null && t('common:rollNumber', { number: student.rollNumber }),
     finishedAt && formatDayAndTime(finishedAt),
   ];
 
   return (
     <ListRow
       title={student.displayName}
-      subtitle={facts.filter(Boolean).join(' · ')}
+      subtitle={joinDetails(...facts)}
       leading={<Avatar person={student} />}
       trailing={badges[getStage(progress)]}
     />

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 
 import { Card, Column, IconButton, Row, Text, Touchable } from '@/components/ui';
 import type { WorkspaceItem } from '@/services/api/generated/types.gen';
+import { joinDetails } from '@/utils/text';
 
 import { ContentStatusBadge } from './ContentStatusBadge';
 import { LessonThumbnail } from './LessonThumbnail';
@@ -21,7 +22,7 @@ export const WorkspaceItemSummary = ({ item }: { item: WorkspaceItem }) => {
           {item.title}
         </Text>
         <Text variant="secondary" numberOfLines={1} style={styles.facts}>
-          {facts.join(' · ')}
+          {joinDetails(...facts)}
         </Text>
         <ContentStatusBadge status={item.status} />
       </Column>

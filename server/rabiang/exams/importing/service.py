@@ -1,14 +1,15 @@
 import re
 
 from rabiang.content.standards import find_standard
-from rabiang.exams.importing import limits
 from rabiang.exams.importing.drafts import QuestionDraft, SourceLine
 from rabiang.exams.importing.formats import parse_file
 from rabiang.exams.importing.keys import resolve_key
+from rabiang.exams.importing.limits import MAX_PASSAGE_LENGTH
 from rabiang.exams.importing.schemas import ImportedQuestion, QuestionImportPreview
 from rabiang.exams.importing.schemas import QuestionImportProblemCode as ProblemCode
 from rabiang.exams.importing.source_text import convert_to_source_text
 from rabiang.exams.importing.titles import find_title
+from rabiang.exams.schemas.papers import MAX_CHOICE_COUNT, MAX_QUESTION_COUNT, MIN_CHOICE_COUNT
 
 UNDERLINE_REFERENCE = re.compile(r"ขีดเส้นใต้|underlined", re.IGNORECASE)
 
@@ -16,15 +17,15 @@ UNDERLINE_REFERENCE = re.compile(r"ขีดเส้นใต้|underlined", r
 def check_content(draft: QuestionDraft) -> None:
     if not draft.stem:
         draft.report_problem(ProblemCode.EMPTY_QUESTION)
-    if len(draft.choices) < limits.MIN_CHOICE_COUNT:
+    if len(draft.choices) < MIN_CHOICE_COUNT:
         draft.report_problem(ProblemCode.TOO_FEW_CHOICES)
-    if len(draft.choices) > limits.MAX_CHOICE_COUNT:
+    if len(draft.choices) > MAX_CHOICE_COUNT:
         draft.report_problem(ProblemCode.TOO_MANY_CHOICES)
     if not all(draft.choices):
         draft.report_problem(ProblemCode.EMPTY_CHOICE)
     if UNDERLINE_REFERENCE.search(draft.stem):
         draft.report_problem(ProblemCode.UNDERLINE_NOT_IMPORTED)
-    if len(draft.passage) > limits.MAX_PASSAGE_LENGTH:
+    if len(draft.passage) > MAX_PASSAGE_LENGTH:
         draft.report_problem(ProblemCode.PASSAGE_TOO_LONG)
         draft.passage = ""
 
@@ -75,7 +76,7 @@ def build_question(draft: QuestionDraft) -> ImportedQuestion:
 def build_import_preview(content: bytes, file_name: str) -> QuestionImportPreview:
     """Parse a file into questions and problems. Call it in a thread."""
     parsed_file = parse_file(content, file_name)
-    drafts = parsed_file.drafts[: limits.MAX_QUESTION_COUNT]
+    drafts = parsed_file.drafts[:MAX_QUESTION_COUNT]
     if len(parsed_file.drafts) > len(drafts):
         parsed_file.report_problem(
             ProblemCode.TOO_MANY_QUESTIONS, parsed_file.drafts[len(drafts)].line
