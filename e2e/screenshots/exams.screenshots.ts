@@ -82,6 +82,8 @@ test('authoring', async ({ openApp, signInDemo, capture, text: { exams, common }
   await fillField(page, exams.form.title, 'สอบกลางภาค');
   await page.getByText(exams.form.gradePartFromTitle).scrollIntoViewIfNeeded();
   await capture(page, 'form-midterm');
+  await page.getByRole('switch', { name: exams.form.shufflesChoices }).scrollIntoViewIfNeeded();
+  await capture(page, 'form-timing');
   await page.getByRole('button', { name: `${exams.source.label}:` }).click();
   await capture(page, 'sources');
   await pressButton(page, exams.source.edit.replace('{{title}}', 'พีทาโกรัสและรากที่สอง'));

@@ -87,12 +87,18 @@ async def test_cursor_continues_the_list(editor, student):
     assert await list_titles(student, cursor=cursor) == ["c"]
 
 
-async def test_list_takes_two_statements_and_reads_no_body(student, lesson, record_statements):
+async def test_list_takes_two_statements(student, lesson, record_statements):
     with record_statements() as statements:
-        await student.get("/lessons")
+        await list_titles(student)
 
     assert len(statements) == 2
-    assert "body" not in statements[1]
+
+
+async def test_list_reads_no_body(student, lesson, record_statements):
+    with record_statements() as statements:
+        await list_titles(student)
+
+    assert "body" not in statements[-1]
 
 
 async def test_overview_names_the_level_of_the_students_class(student, school_class):

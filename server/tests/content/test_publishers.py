@@ -51,10 +51,18 @@ async def test_repeated_report_is_stored_and_announced_once(editor, student, les
     assert len(pushes) == 1
 
 
-async def test_only_the_publisher_resolves_a_report(editor, student, lesson, outsider):
+@pytest.fixture
+async def resolve_url(editor, student, lesson):
     await student.post(f"/lessons/{lesson['id']}/reports", json=REPORT)
-    report_id = (await editor.get("/content-reports")).json()["items"][0]["id"]
+    [report] = (await editor.get("/content-reports")).json()["items"]
+    return f"/content-reports/{report['id']}/resolve"
 
-    assert (await outsider.post(f"/content-reports/{report_id}/resolve")).status_code == 404
-    await editor.post(f"/content-reports/{report_id}/resolve")
+
+async def test_resolved_report_leaves_the_list(editor, resolve_url):
+    await editor.post(resolve_url)
+
     assert (await editor.get("/content-reports")).json()["items"] == []
+
+
+async def test_another_school_cannot_resolve_a_report(outsider, resolve_url):
+    assert (await outsider.post(resolve_url)).status_code == 404

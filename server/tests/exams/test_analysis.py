@@ -47,7 +47,15 @@ async def test_exam_without_takers_has_questions_and_no_statistics(teacher, exam
     assert {item["verdict"] for item in analysis["items"]} == {"noData"}
 
 
-async def test_corrected_key_rescores_and_is_recorded_once(student, teacher, exam_id):
+async def test_corrected_key_rescores_a_finished_attempt(student, teacher, exam_id):
+    await sit_exam(student, exam_id, build_answers(7, 10))
+
+    await correct_key(teacher, exam_id, 9, 1)
+
+    assert (await student.get(f"/class-exams/{exam_id}")).json()["ownAttempts"][0]["score"] == 80
+
+
+async def test_repeated_correction_is_recorded_once(student, teacher, exam_id):
     await sit_exam(student, exam_id, build_answers(7, 10))
 
     for _ in range(2):
@@ -55,7 +63,6 @@ async def test_corrected_key_rescores_and_is_recorded_once(student, teacher, exa
 
     [change] = (await get_analysis(teacher, exam_id))["keyChanges"]
     assert (change["oldAnswerIndex"], change["changedScoreCount"]) == (0, 1)
-    assert (await student.get(f"/class-exams/{exam_id}")).json()["ownAttempts"][0]["score"] == 80
 
 
 async def test_voided_question_leaves_the_denominator(student, teacher, exam_id):
@@ -123,7 +130,7 @@ async def test_statement_count_does_not_grow_with_takers(school, teacher, record
         for student in students:
             await sit_exam(student, exam_id, [0])
         with record_statements() as statements:
-            await teacher.get(f"/class-exams/{exam_id}/{path}")
+            (await teacher.get(f"/class-exams/{exam_id}/{path}")).raise_for_status()
         statement_counts.append(len(statements))
 
     assert statement_counts[0] == statement_counts[1]

@@ -27,9 +27,7 @@ async def test_seven_of_ten_scores_70(student, exam_id):
     assert await get_score(student, attempt_id) == 70
 
 
-async def test_sweep_finishes_the_attempt_of_an_offline_student(
-    student, teacher, exam_id, clock, runtime, school_class
-):
+async def test_sweep_finishes_the_attempt_of_an_offline_student(student, exam_id, clock, runtime):
     attempt_id = await start_attempt(student, exam_id)
     await save_answers(student, attempt_id, [0] * 7)
     clock.advance(timedelta(minutes=32))

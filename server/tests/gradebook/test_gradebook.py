@@ -39,15 +39,20 @@ async def test_parts_that_sum_to_79_5_only_in_exact_arithmetic_give_grade_4(stud
     assert (row["mark"]["score"], row["outcome"]["grade"]) == (80, 4)
 
 
-async def test_missing_work_is_not_a_zero_and_suggests_incomplete(
-    teacher, student, school_class, gradebook
-):
+async def test_missing_work_is_not_a_zero(teacher, student, school_class, gradebook):
     await create_assignment(teacher, school_class, dueAt=PAST_DUE_AT)
     await gradebook.save_scores(await gradebook.add_column(), {student: 9})
 
     row = await gradebook.load_row(student)
 
     assert (row["mark"]["score"], row["missingCount"]) == (90, 1)
+
+
+async def test_missing_work_suggests_incomplete(teacher, student, school_class, gradebook):
+    await create_assignment(teacher, school_class, dueAt=PAST_DUE_AT)
+
+    row = await gradebook.load_row(student)
+
     assert (row["suggestedFlag"], row["isSettled"]) == ("incomplete", False)
 
 

@@ -32,17 +32,23 @@ async def test_confirmed_flag_settles_a_missing_score(student, gradebook):
     assert (outcome["flag"], outcome["score"], outcome["grade"]) == ("incomplete", None, None)
 
 
-async def test_publishing_twice_notifies_once_without_the_score(
-    teacher, student, gradebook, pushes
-):
+async def test_notification_names_the_class_and_no_score(student, gradebook, pushes):
     await gradebook.save_scores(None, {student: 83})
     pushes.clear()
 
     await gradebook.publish()
-    await gradebook.publish()
 
     [(_, payload)] = pushes
     assert (payload.title, payload.body) == ("ประกาศผลการเรียนแล้ว", "คณิตศาสตร์ 4")
+
+
+async def test_publishing_again_notifies_nobody(teacher, student, pushes):
+    gradebook = await publish_scores(teacher, {student: 83})
+    pushes.clear()
+
+    (await gradebook.publish()).raise_for_status()
+
+    assert pushes == []
 
 
 async def test_later_edit_stays_off_the_card_until_published(teacher, student):

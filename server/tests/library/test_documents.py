@@ -86,7 +86,7 @@ async def test_category_with_documents_is_not_deleted(editor, category_id):
 
 
 @pytest.mark.usefixtures("document")
-async def test_deleted_category_hands_its_documents_to_another(editor, category_id):
+async def test_deleted_category_moves_its_documents_to_another(editor, category_id):
     target_id = await create_category(editor, "คู่มือ")
 
     await editor.delete(f"/library/categories/{category_id}", params={"moveToId": target_id})

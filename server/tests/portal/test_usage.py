@@ -37,7 +37,7 @@ async def test_new_mark_ends_after_a_week(student, clock):
     assert (await get_item(student))["isNew"] is False
 
 
-async def test_admin_sees_counts_and_no_member(item_url, admin, student, clock):
+async def test_recent_open_count_covers_30_days(item_url, admin, student, clock):
     await student.post(f"{item_url}/opens")
     clock.time += timedelta(days=30)
     await student.post(f"{item_url}/opens")
@@ -45,14 +45,26 @@ async def test_admin_sees_counts_and_no_member(item_url, admin, student, clock):
     item = await get_item(admin, "/portal/management")
 
     assert (item["openCount"], item["recentOpenCount"]) == (2, 1)
-    assert student.user_id not in str(item)
 
 
-async def test_reports_count_members_and_notify_once(item_url, admin, student, teacher, pushes):
+async def test_admin_does_not_see_who_opened_or_reported(item_url, admin, student):
+    for action in ("opens", "reports"):
+        (await student.post(f"{item_url}/{action}")).raise_for_status()
+
+    assert student.user_id not in str(await get_item(admin, "/portal/management"))
+
+
+async def test_reports_count_each_member_once(item_url, admin, student, teacher):
     for member in (student, student, teacher):
         await member.post(f"{item_url}/reports")
 
     assert (await get_item(admin, "/portal/management"))["reportCount"] == 2
+
+
+async def test_only_the_first_report_notifies_the_admin(item_url, admin, student, teacher, pushes):
+    for member in (student, teacher):
+        await member.post(f"{item_url}/reports")
+
     assert [str(user_id) for user_id, _ in pushes] == [admin.user_id]
 
 

@@ -6,6 +6,7 @@ from hypothesis import strategies as st
 
 from rabiang.rich_text.markup import escape_markdown
 from rabiang.rich_text.parser import parse_markdown
+from rabiang.rich_text.schemas import RichText
 
 MARKUP_ALPHABET = "ab กา12.)#>-+*_$`~|[]()!<&;:\\{}^=\n"
 
@@ -105,5 +106,7 @@ def test_escaped_text_is_displayed_as_typed(text):
 
 
 @given(st.text(MARKUP_ALPHABET, max_size=60))
-def test_any_input_parses_to_storable_blocks(text):
-    assert "blocks" in parse_markdown(text).stored
+def test_stored_blocks_of_any_input_load_unchanged(text):
+    parsed = parse_markdown(text)
+
+    assert RichText.model_validate(parsed.stored).blocks == parsed.blocks
