@@ -228,3 +228,11 @@ test('a closed exam with an absent student', async ({ api, openApp, capture }) =
   await openLink(page, examPath);
   await capture(page, 'absent');
 });
+
+test('a teacher with no paper', async ({ api, openApp, capture, text: { exams } }) => {
+  const { teacher, classId } = await createClassroom(api);
+  const page = await openApp(teacher);
+  await openLink(page, `classes/${classId}/exams/new`);
+  await page.getByRole('button', { name: `${exams.source.label}:` }).click();
+  await capture(page, 'sources-empty');
+});

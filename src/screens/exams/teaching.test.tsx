@@ -73,6 +73,17 @@ test('an exam cannot be set without a paper', async () => {
   expect(await screen.findByText('Choose a paper, or write a new one')).toBeOnTheScreen();
 });
 
+test('the empty list of papers offers a new one', async () => {
+  const routes = { 'GET /exam-papers': buildPage([]), 'GET /classes': buildPage([]) };
+  await renderScreen(ClassExamCreateScreen, { params: { classId: classExam.classId }, routes });
+
+  await pressButton(/^Paper:/);
+
+  await screen.findByText('You have no papers yet');
+  // The form has one, under the sheet.
+  expect(screen.getAllByText('New paper', { includeHiddenElements: true })).toHaveLength(2);
+});
+
 const renderMidtermForm = async () => {
   const paper = { ...paperSummary, title: 'Maths midterm' };
   const routes = {

@@ -66,6 +66,15 @@ export const ExamSourceField = ({ paperQuery, source, error, onChange }: ExamSou
     navigation.navigate('ExamPaperEditor', { paperId, isNew });
   };
 
+  const newPaperButton = (
+    <Button
+      variant="secondary"
+      icon={Plus}
+      label={t('source.newPaper')}
+      onPress={() => openEditor(randomUUID(), true)}
+    />
+  );
+
   const renderPaper = ({ id, title, questionCount, isComplete }: ExamPaperSummary) => (
     <ListRow
       key={id}
@@ -112,12 +121,7 @@ export const ExamSourceField = ({ paperQuery, source, error, onChange }: ExamSou
       {source?.kind === 'pastExam' && (
         <Banner tone="amber" icon={Info} title={t('source.catalogueWarning')} />
       )}
-      <Button
-        variant="secondary"
-        icon={Plus}
-        label={t('source.newPaper')}
-        onPress={() => openEditor(randomUUID(), true)}
-      />
+      {newPaperButton}
       <Sheet title={t('source.label')} isOpen={isOpen} onClose={() => setIsOpen(false)}>
         <Tabs
           variant="segmented"
@@ -143,6 +147,7 @@ export const ExamSourceField = ({ paperQuery, source, error, onChange }: ExamSou
             </Column>
           )}
         </QueryView>
+        {kind === 'paper' && !!query.data && query.items.length === 0 && newPaperButton}
         {query.hasNextPage && (
           <Button
             variant="link"

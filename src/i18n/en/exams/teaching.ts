@@ -153,7 +153,7 @@ export const teachingText = {
       pastExam: 'Catalogue',
     },
     empty: {
-      paper: 'You have no papers yet. Close this and choose New paper.',
+      paper: 'You have no papers yet',
       pastExam: 'No past exams found',
     },
   },

@@ -150,7 +150,7 @@ export const teachingText: typeof english = {
       pastExam: 'คลังข้อสอบ',
     },
     empty: {
-      paper: 'ยังไม่มีชุดข้อสอบ ปิดหน้านี้แล้วกด “สร้างชุดข้อสอบใหม่”',
+      paper: 'ยังไม่มีชุดข้อสอบ',
       pastExam: 'ไม่พบข้อสอบเก่า',
     },
   },
