@@ -64,6 +64,8 @@ export const LessonResults = (props: LessonResultsProps) => {
   const navigation = useNavigation();
   const query = useLessonListQuery(filters);
 
+  const areaName = filters.learningArea && t(`learningAreas.${filters.learningArea}`);
+
   const getUnitTitle = ({ level, subject, unit }: LessonSummary) =>
     joinDetails(!filters.level && t(`levels.${level}`), unit || subject);
 
@@ -78,7 +80,10 @@ export const LessonResults = (props: LessonResultsProps) => {
       renderItem={lesson => (
         <LessonRow
           lesson={lesson}
-          subtitle={`${lesson.subject} · ${describeLesson(lesson)}`}
+          subtitle={joinDetails(
+            lesson.subject !== areaName && lesson.subject,
+            describeLesson(lesson)
+          )}
           onPress={() => navigation.navigate('Lesson', { itemId: lesson.id })}
         />
       )}

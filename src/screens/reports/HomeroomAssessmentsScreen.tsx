@@ -84,7 +84,7 @@ export const HomeroomAssessmentsScreen = (props: ScreenProps<'HomeroomAssessment
         renderItem={row => (
           <ListRow
             title={row.student.displayName}
-            subtitle={describeStudent(row.student)}
+            subtitle={describeStudent({ ...row.student, homeroom: null })}
             leading={<Avatar person={row.student} size={40} />}
             trailing={<AssessmentBadge row={row} />}
             onPress={() =>
