@@ -84,6 +84,7 @@ def upgrade() -> None:
         "ix_tasks_assignee_order", "tasks", ["org_id", "assignee_id", *SORT_COLUMN_NAMES]
     )
     op.create_index("ix_tasks_creator_order", "tasks", ["org_id", "creator_id", *SORT_COLUMN_NAMES])
+    op.create_index("ix_tasks_priority_order", "tasks", ["org_id", "priority", *SORT_COLUMN_NAMES])
     op.create_index(
         "ix_tasks_org_id_status_updated_at_id", "tasks", ["org_id", "status", "updated_at", "id"]
     )

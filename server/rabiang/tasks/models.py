@@ -72,6 +72,7 @@ class Task(ChangeTracked, Base):
         Index("ix_tasks_organisation_order", "org_id", *SORT_COLUMN_NAMES),
         Index("ix_tasks_assignee_order", "org_id", "assignee_id", *SORT_COLUMN_NAMES),
         Index("ix_tasks_creator_order", "org_id", "creator_id", *SORT_COLUMN_NAMES),
+        Index("ix_tasks_priority_order", "org_id", "priority", *SORT_COLUMN_NAMES),
         Index(None, "org_id", "status", "updated_at", "id"),
         Index("ix_tasks_approver_order", "creator_id", "org_id", "status", "updated_at", "id"),
         build_trigram_index("search_title"),

@@ -71,9 +71,11 @@ def build_task_list(
     has_search: bool,
     has_cursor: bool,
 ) -> PagedStatement:
+    # Every task has an assignee. PostgreSQL drops an unused outer join, so a title search does not
+    # read the assignee of each match.
     statement = (
         select(*SUMMARY_COLUMNS, *PERSON_COLUMNS)
-        .join(User, User.id == Task.assignee_id)
+        .outerjoin(User, User.id == Task.assignee_id)
         .where(build_visible_task_filter(caller))
     )
     if scope is TaskScope.MINE:
