@@ -39,7 +39,7 @@ test('manager', async ({ openApp, signInDemo, capture, text }) => {
   await capture(page, 'assignee');
 });
 
-test('personal and unassigned', async ({ api, openApp, capture }) => {
+test('personal and unassigned', async ({ api, openApp, capture, text }) => {
   const { admin, manager, member } = await createCompany(api);
   await createTask(manager, manager, 'เตรียมวาระประชุมทีม');
   await createTask(manager, member, 'สรุปยอดขายประจำเดือน');
@@ -52,6 +52,12 @@ test('personal and unassigned', async ({ api, openApp, capture }) => {
   await openLink(page, 'tasks');
   await pressButton(page, /เตรียมวาระ/);
   await capture(page, 'personal');
+  await pressButton(page, text.tasks.complete);
+  await page.getByRole('button', { name: text.tasks.reopen }).waitFor();
+  await capture(page, 'personal-done');
+  await openLink(page, 'tasks/new');
+  await page.getByText(text.tasks.form.visibilityHint).scrollIntoViewIfNeeded();
+  await capture(page, 'personal-hint');
 });
 
 test('empty, loading and failed', async ({ api, openApp, capture, text }) => {

@@ -119,6 +119,8 @@ def upgrade() -> None:
                 "submit",
                 "approve",
                 "return",
+                "complete",
+                "reopen",
                 "comment",
                 name="taskeventkind",
                 native_enum=False,

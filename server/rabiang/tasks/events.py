@@ -7,7 +7,7 @@ from rabiang.notifications.models import NotificationCategory
 from rabiang.organisations.caller import Caller
 from rabiang.tasks.models import Task, TaskEvent, TaskEventKind
 
-# (Thai, English). Starting a task notifies nobody.
+# (Thai, English). The other kinds notify nobody.
 NOTIFICATION_TITLES = {
     TaskEventKind.CREATE: ("คุณได้รับมอบหมายงานใหม่", "New task for you"),
     TaskEventKind.EDIT: ("มีการแก้ไขรายละเอียดงาน", "Task updated"),

@@ -49,6 +49,8 @@ class TaskEventKind(StrEnum):
     SUBMIT = "submit"
     APPROVE = "approve"
     RETURN = "return"
+    COMPLETE = "complete"
+    REOPEN = "reopen"
     COMMENT = "comment"
 
 

@@ -17,6 +17,7 @@ class TaskAction(StrEnum):
     APPROVE = "approve"
     RETURN = "return"
     COMPLETE = "complete"
+    REOPEN = "reopen"
     COMMENT = "comment"
 
 

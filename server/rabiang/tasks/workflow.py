@@ -1,4 +1,7 @@
-"""The task state machine: todo → inProgress → submitted → approved, or returned → inProgress."""
+"""The task state machine: todo → inProgress → submitted → approved, or returned → inProgress.
+
+A personal task, whose assignee is its creator, can also be completed in one step and reopened.
+"""
 
 from uuid import UUID
 
@@ -21,6 +24,7 @@ SOURCE_STATUSES = {
     TaskAction.APPROVE: (TaskStatus.SUBMITTED,),
     TaskAction.RETURN: (TaskStatus.SUBMITTED,),
     TaskAction.COMPLETE: UNSUBMITTED_STATUSES,
+    TaskAction.REOPEN: (TaskStatus.APPROVED,),
     TaskAction.COMMENT: tuple(TaskStatus),
 }
 TARGET_STATUSES = {
@@ -28,6 +32,8 @@ TARGET_STATUSES = {
     TaskAction.SUBMIT: TaskStatus.SUBMITTED,
     TaskAction.APPROVE: TaskStatus.APPROVED,
     TaskAction.RETURN: TaskStatus.RETURNED,
+    TaskAction.COMPLETE: TaskStatus.APPROVED,
+    TaskAction.REOPEN: TaskStatus.TODO,
 }
 ACTIONS_REQUIRING_TEXT = (TaskAction.RETURN, TaskAction.COMMENT)
 
@@ -38,7 +44,7 @@ def is_action_permitted(caller: Caller, task: Task, action: TaskAction) -> bool:
             return task.assignee_id == caller.user_id
         case TaskAction.APPROVE | TaskAction.RETURN:
             return can_manage_task(caller, task)
-        case TaskAction.COMPLETE:
+        case TaskAction.COMPLETE | TaskAction.REOPEN:
             return task.assignee_id == task.creator_id == caller.user_id
         case TaskAction.COMMENT:
             return True
@@ -69,18 +75,6 @@ def validate_action(caller: Caller, task: Task, request: TaskActionRequest) -> N
         )
 
 
-def list_steps(action: TaskAction, status: TaskStatus) -> list[TaskAction]:
-    """The single transitions that `action` consists of, so that no status is skipped."""
-    start_steps = [] if status is TaskStatus.IN_PROGRESS else [TaskAction.START]
-    match action:
-        case TaskAction.SUBMIT:
-            return [*start_steps, TaskAction.SUBMIT]
-        case TaskAction.COMPLETE:
-            return [*start_steps, TaskAction.SUBMIT, TaskAction.APPROVE]
-        case _:
-            return [action]
-
-
 async def apply_action(
     uow: UnitOfWork, caller: Caller, task_id: UUID, request: TaskActionRequest
 ) -> None:
@@ -90,23 +84,23 @@ async def apply_action(
         return
     validate_action(caller, task, request)
     await require_attachable_files(uow, caller, request.file_ids)
-    *implied_steps, last_step = list_steps(request.action, task.status)
-    for step in implied_steps:
-        await record_task_event(uow, caller, task, TaskEventKind(step))
-    if last_step in TARGET_STATUSES:
-        task.status = TARGET_STATUSES[last_step]
+    action = request.action
+    if action is TaskAction.SUBMIT and task.status is not TaskStatus.IN_PROGRESS:
+        await record_task_event(uow, caller, task, TaskEventKind.START)
+    if action in TARGET_STATUSES:
+        task.status = TARGET_STATUSES[action]
         task.needs_assignee = False
         task.updated_at = uow.now
     await record_task_event(
         uow,
         caller,
         task,
-        TaskEventKind(last_step),
+        TaskEventKind(action),
         event_id=request.id,
         text=request.text,
         file_ids=request.file_ids,
     )
-    if last_step is TaskAction.RETURN:
+    if action is TaskAction.RETURN:
         # The assignee may have left since they submitted.
         await handle_departures(uow, task.org_id, [task.assignee_id])
 

@@ -21,7 +21,19 @@ async def test_history_records_each_step(task, manager, member):
 
     expected_kinds = ["create", "start", "submit", "return", "start", "submit", "approve"]
     assert [event["kind"] for event in detail["events"]] == expected_kinds
-    assert detail["status"] == "approved"
+
+
+async def test_each_action_moves_to_its_status(task, manager, member):
+    responses = [
+        await apply_action(member, task, "start"),
+        await apply_action(member, task, "submit"),
+        await apply_action(manager, task, "return", text="Add the prices"),
+        await apply_action(member, task, "submit"),
+        await apply_action(manager, task, "approve"),
+    ]
+
+    expected_statuses = ["inProgress", "submitted", "returned", "submitted", "approved"]
+    assert [response.json()["status"] for response in responses] == expected_statuses
 
 
 async def test_manager_can_download_a_submitted_file(task, manager, member):
@@ -60,13 +72,30 @@ async def test_manager_cannot_approve_their_own_submission(owner, manager):
     assert response.json()["code"] == "task_action_not_allowed"
 
 
-async def test_personal_task_passes_every_status_in_one_request(member):
+async def test_completed_personal_task_records_no_submission_or_approval(member):
     task = await create_task(member, member)
 
     detail = (await apply_action(member, task, "complete")).json()
 
-    assert [event["kind"] for event in detail["events"]] == ["create", "start", "submit", "approve"]
-    assert detail["status"] == "approved"
+    assert [event["kind"] for event in detail["events"]] == ["create", "complete"]
+
+
+async def test_owner_reopens_a_completed_personal_task(member):
+    task = await create_task(member, member)
+
+    completed = (await apply_action(member, task, "complete")).json()
+    reopened = (await apply_action(member, task, "reopen")).json()
+
+    assert (completed["status"], reopened["status"]) == ("approved", "todo")
+
+
+async def test_approved_task_from_someone_else_cannot_be_reopened(task, manager, member):
+    await apply_action(member, task, "submit")
+    await apply_action(manager, task, "approve")
+
+    responses = [await apply_action(client, task, "reopen") for client in (member, manager)]
+
+    assert {response.json()["code"] for response in responses} == {"task_action_not_allowed"}
 
 
 async def test_assignee_cannot_complete_a_task_from_someone_else(task, member):

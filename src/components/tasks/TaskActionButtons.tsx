@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Send from 'lucide-react-native/icons/send';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { useState } from 'react';
@@ -87,5 +88,21 @@ export const TaskAssigneeButtons = ({ task }: { task: TaskDetail }) => {
       )}
       <TaskMainButton task={task} />
     </>
+  );
+};
+
+export const TaskReopenButton = ({ task }: { task: TaskDetail }) => {
+  const { t } = useTranslation('tasks');
+  const { applyAction, isPending } = useTaskAction(task.id);
+
+  return (
+    <Button
+      fill
+      variant="secondary"
+      icon={RotateCcw}
+      label={t('reopen')}
+      isBusy={isPending}
+      onPress={() => applyAction({ action: 'reopen' })}
+    />
   );
 };

@@ -3,6 +3,7 @@ import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Play from 'lucide-react-native/icons/play';
 import Plus from 'lucide-react-native/icons/plus';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Send from 'lucide-react-native/icons/send';
 import Trash from 'lucide-react-native/icons/trash';
 import Undo2 from 'lucide-react-native/icons/undo-2';
@@ -46,6 +47,8 @@ const EVENT_STYLES: Record<TaskEventKind, { icon: IconSource; tone: Tone }> = {
   submit: { icon: Send, tone: 'purple' },
   approve: { icon: Check, tone: 'green' },
   return: { icon: Undo2, tone: 'amber' },
+  complete: { icon: Check, tone: 'green' },
+  reopen: { icon: RotateCcw, tone: 'gray' },
   comment: { icon: MessageCircle, tone: 'cyan' },
 };
 

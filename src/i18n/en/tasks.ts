@@ -13,6 +13,7 @@ export const tasks = {
   deleteComment: 'Delete comment',
   start: 'Start',
   complete: 'Mark as done',
+  reopen: 'Reopen',
   done: 'Done',
   dueReminder: 'Task due at {{time}}',
   noMatches: 'No tasks match these filters',
@@ -49,6 +50,8 @@ export const tasks = {
     submit: '{{name}} submitted',
     approve: '{{name}} approved',
     return: '{{name}} returned it',
+    complete: '{{name}} marked it as done',
+    reopen: '{{name}} reopened it',
     comment: '{{name}}',
   },
   form: {

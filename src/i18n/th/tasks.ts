@@ -15,6 +15,7 @@ export const tasks: typeof english = {
   deleteComment: 'ลบความคิดเห็น',
   start: 'เริ่มทำ',
   complete: 'ทำเสร็จแล้ว',
+  reopen: 'เปิดงานอีกครั้ง',
   done: 'เสร็จแล้ว',
   dueReminder: 'งานครบกำหนดส่งเวลา {{time}}',
   noMatches: 'ไม่มีงานที่ตรงกับตัวกรอง',
@@ -51,6 +52,8 @@ export const tasks: typeof english = {
     submit: '{{name}} ส่งงาน',
     approve: '{{name}} อนุมัติ',
     return: '{{name}} ส่งกลับให้แก้ไข',
+    complete: '{{name}} ทำงานเสร็จ',
+    reopen: '{{name}} เปิดงานอีกครั้ง',
     comment: '{{name}}',
   },
   form: {

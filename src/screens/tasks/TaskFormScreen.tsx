@@ -38,6 +38,7 @@ export const TaskFormScreen = ({ navigation, route }: ScreenProps<'TaskForm'>) =
   const { t } = useTranslation(['tasks', 'common']);
   const { orgId, userId, hasPermission } = useMembership();
   const task = route.params?.task;
+  const canChooseAssignee = hasPermission('assignTasks') && task?.status !== 'submitted';
   const id = useClientId();
   const files = useAttachments(task?.attachments.map(toAttachment));
   const [assignee, setAssignee] = useState(task?.assignee ?? null);
@@ -103,7 +104,7 @@ export const TaskFormScreen = ({ navigation, route }: ScreenProps<'TaskForm'>) =
           <AttachmentField label={t('attachments')} controls={files} />
         </Card>
         <Card>
-          {hasPermission('assignTasks') && (
+          {canChooseAssignee && (
             <MemberField
               label={t('assignee')}
               placeholder={t('form.myself')}

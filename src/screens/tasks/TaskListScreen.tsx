@@ -56,6 +56,11 @@ export const TaskListScreen = () => {
     scope => scope !== 'all' || hasPermission('approveAnyTask')
   );
   const allOption = { value: undefined, label: t('common:all') };
+  // The status `approved` also holds the personal tasks that were marked as done.
+  const statusOptions = zTaskStatus.options.map(value => ({
+    value,
+    label: value === 'approved' ? t('done') : t(`statuses.${value}`),
+  }));
   const createAction = {
     label: t('create'),
     icon: Plus,
@@ -133,10 +138,7 @@ export const TaskListScreen = () => {
               />
             )}
             <ChipFilter
-              options={[
-                allOption,
-                ...zTaskStatus.options.map(value => ({ value, label: t(`statuses.${value}`) })),
-              ]}
+              options={[allOption, ...statusOptions]}
               value={filter.status}
               onChange={status => setFilter({ ...filter, status })}
             />

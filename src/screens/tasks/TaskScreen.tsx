@@ -2,7 +2,11 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import { useTranslation } from 'react-i18next';
 
-import { TaskAssigneeButtons, TaskDecisionButtons } from '@/components/tasks/TaskActionButtons';
+import {
+  TaskAssigneeButtons,
+  TaskDecisionButtons,
+  TaskReopenButton,
+} from '@/components/tasks/TaskActionButtons';
 import { TaskActivity } from '@/components/tasks/TaskActivity';
 import { TaskSummaryCard } from '@/components/tasks/TaskSummaryCard';
 import {
@@ -23,6 +27,7 @@ import type { TaskDetail } from '@/services/api/generated/types.gen';
 
 const renderFooter = (task: TaskDetail) => {
   if (task.allowedActions.includes('approve')) return <TaskDecisionButtons task={task} />;
+  if (task.allowedActions.includes('reopen')) return <TaskReopenButton task={task} />;
   return task.allowedActions.includes('submit') && <TaskAssigneeButtons task={task} />;
 };
 

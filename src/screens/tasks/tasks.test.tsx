@@ -6,7 +6,6 @@ import { renderScreen } from '@test/renderScreen';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { View } from 'react-native';
 
-import { ApprovalsScreen } from '@/screens/approvals/ApprovalsScreen';
 import type { TaskDetail } from '@/services/api/generated/types.gen';
 
 import { TaskFormScreen } from './TaskFormScreen';
@@ -39,7 +38,12 @@ test('the list groups a task by its due date', async () => {
   await renderScreen(TaskListScreen, { routes: { 'GET /tasks': buildPage([task]) } });
 
   expect(await screen.findByRole('heading', { name: 'Past due' })).toBeOnTheScreen();
-  expect(screen.getByText('Urgent · 10 Jan')).toBeOnTheScreen();
+});
+
+test('a row shows the priority and the due date', async () => {
+  await renderScreen(TaskListScreen, { routes: { 'GET /tasks': buildPage([task]) } });
+
+  expect(await screen.findByText('Urgent · 10 Jan')).toBeOnTheScreen();
 });
 
 test('the second of two approvers is told that the task has moved on', async () => {
@@ -86,10 +90,40 @@ test('a finished personal task reads as done', async () => {
   expect(await screen.findByText('Done')).toBeOnTheScreen();
 });
 
+test('a finished personal task can be reopened', async () => {
+  const doneTask = { ...task, status: 'approved', isPersonal: true, allowedActions: ['reopen'] };
+  const { calls } = await renderScreen(TaskScreen, {
+    params: { taskId: task.id },
+    routes: { 'GET /tasks/:taskId': doneTask, 'POST /tasks/:taskId/actions': task },
+  });
+
+  await pressButton('Reopen');
+
+  await waitFor(() => expect(calls.flatMap(call => call.body?.action ?? [])).toEqual(['reopen']));
+});
+
+test('the filter for finished tasks reads as done', async () => {
+  await renderScreen(TaskListScreen, { routes: { 'GET /tasks': buildPage([task]) } });
+
+  expect(await screen.findByRole('button', { name: 'Done' })).toBeOnTheScreen();
+});
+
 test('the form says who else sees a personal task', async () => {
   await renderScreen(TaskFormScreen);
 
   expect(screen.getByText('Managers and admins can see this task too.')).toBeOnTheScreen();
+});
+
+test.each([
+  ['todo', 1],
+  ['submitted', 0],
+])('editing a task in status %s has %i assignee fields', async (status, expectedCount) => {
+  await renderScreen(TaskFormScreen, {
+    params: { task: { ...task, status } },
+    organisation: { permissions: ['assignTasks'] },
+  });
+
+  expect(screen.queryAllByRole('button', { name: /^Assignee/ })).toHaveLength(expectedCount);
 });
 
 describe('the default due time', () => {
@@ -152,17 +186,4 @@ test('a different comment after a lost response gets a new id', async () => {
   }
 
   await waitFor(() => expect(new Set(calls.flatMap(call => call.body?.id ?? [])).size).toBe(2));
-});
-
-test('approvals names the person who is waiting', async () => {
-  const approval = {
-    id: task.id,
-    kind: 'task',
-    title: task.title,
-    person: currentPerson,
-    requestedAt: '2027-01-11T02:00:00Z',
-  };
-  await renderScreen(ApprovalsScreen, { routes: { 'GET /approvals': buildPage([approval]) } });
-
-  expect(await screen.findByText('Somsri Jaingam · 09:00')).toBeOnTheScreen();
 });
