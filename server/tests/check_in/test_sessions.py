@@ -69,22 +69,54 @@ async def test_retry_returns_the_first_session(member):
     assert first.json() == second.json()
 
 
-async def test_open_session_blocks_check_in_at_another_organisation(app, runtime, member, school):
+@pytest.fixture
+async def member_as_teacher(app, runtime, member, school):
+    """The same user as `member`, in a second organisation."""
     async with open_unit_of_work(runtime) as uow:
         values = {"role": Role.TEACHER, "status": MembershipStatus.ACTIVE, "created_at": uow.now}
         uow.session.add(Membership(org_id=school.id, user_id=member.user_id, **values))
-    as_teacher = MemberClient(app, school.id, member.user_id, member.token)
+    return MemberClient(app, school.id, member.user_id, member.token)
+
+
+async def test_open_session_blocks_check_in_at_another_organisation(member, member_as_teacher):
     await check_in(member)
 
-    assert (await check_in(as_teacher)).json()["code"] == "already_checked_in"
-    state = (await as_teacher.get("/check-in")).json()
+    assert (await check_in(member_as_teacher)).json()["code"] == "already_checked_in"
+
+
+async def test_state_names_the_other_organisation_of_the_open_session(member, member_as_teacher):
+    await check_in(member)
+
+    state = (await member_as_teacher.get("/check-in")).json()
+
     assert state["openSession"]["otherOrganisationName"] == "Work"
+
+
+@pytest.mark.parametrize(
+    ("role", "expected_kind"),
+    [(Role.STUDENT, "learn"), (Role.TEACHER, "teach"), (Role.EDITOR, "work")],
+)
+async def test_kind_follows_the_role(school, role, expected_kind):
+    person = await school.add_member(role)
+
+    await check_in(person)
+
+    assert [session["kind"] for session in (await get_week(person))["sessions"]] == [expected_kind]
 
 
 async def test_night_shift_is_split_at_bangkok_midnight(member, clock):
     await work_shift(member, clock, "2027-01-11T22:00:00+07:00", "2027-01-12T02:30:00+07:00")
 
     assert (await get_week(member))["secondsByDay"][:2] == [7_200, 9_000]
+
+
+async def test_open_session_counts_from_midnight_today(member, clock):
+    clock.time = datetime.fromisoformat("2027-01-11T22:00:00+07:00")
+    await check_in(member)
+
+    clock.time = datetime.fromisoformat("2027-01-12T00:45:00+07:00")
+
+    assert (await member.get("/check-in")).json()["todaySeconds"] == 45 * 60
 
 
 async def test_session_last_seen_yesterday_is_closed_at_that_time(member, clock):

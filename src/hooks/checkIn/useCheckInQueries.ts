@@ -36,6 +36,7 @@ export const useCheckInWeekQuery = (query: { day?: string; userId?: string } = {
   return useApiQuery({
     ...getCheckInWeekOptions({ path: { orgId }, query }),
     ...PERSISTED,
+    ...(!query.day && { refetchInterval: LIVE_REFRESH_INTERVAL_MS }),
     placeholderData: keepPreviousData,
   });
 };
