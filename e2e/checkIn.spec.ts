@@ -74,6 +74,19 @@ test.describe('with a moving clock', () => {
     await expect(page.getByTestId('today-hours')).toHaveText('2:00');
   });
 
+  test('a correction’s error is in view on a 360 × 640 screen', async ({ api, openApp }) => {
+    const { admin } = await api.createOrganisation('work');
+    const fix = { ...OFFICE, id: randomUUID(), accuracyM: 10 };
+    const { openSession } = await admin.callApi('POST', '/check-in/sessions', fix);
+    await api.advanceClock(13 * HOUR_SECONDS);
+    const page = await openApp(admin, { viewport: { width: 360, height: 640 } });
+    await openLink(page, `check-in/sessions/${openSession.id}`);
+
+    await pressButton(page, 'Send request');
+
+    await expect(findText(page, 'Fill this in')).toBeInViewport({ ratio: 1 });
+  });
+
   test('a corrected check-out reaches the attendance table and its exports', async ({
     api,
     openApp,

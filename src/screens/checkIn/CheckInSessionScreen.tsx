@@ -71,7 +71,8 @@ interface LoadedSessionProps {
 const LoadedSession = ({ session, query }: LoadedSessionProps) => {
   const { t } = useTranslation('checkIn');
   const { formatDayAndTime } = useDateFormatter();
-  const path = { orgId: useMembership().orgId, sessionId: session.id };
+  const { orgId, userId } = useMembership();
+  const path = { orgId, sessionId: session.id };
   const correctionForm = useCorrectionForm(session);
   const decision = useApiMutation({
     ...decideCheckInCorrectionMutation(),
@@ -121,10 +122,12 @@ const LoadedSession = ({ session, query }: LoadedSessionProps) => {
           {() => (
             <>
               <RowGroup>
-                <ListRow
-                  title={session.person.displayName}
-                  leading={<Avatar person={session.person} />}
-                />
+                {session.person.id !== userId && (
+                  <ListRow
+                    title={session.person.displayName}
+                    leading={<Avatar person={session.person} />}
+                  />
+                )}
                 <SessionRow session={session} />
               </RowGroup>
               {session.status === 'autoClosed' && session.correctionStatus !== 'approved' && (

@@ -27,7 +27,7 @@ const routes = {
   'GET /check-in/rules': { zone: null, maxAccuracyM: 100 },
   'GET /check-in/week': checkInWeek,
   'POST /check-in/sessions': checkedInState,
-  'PUT /check-in/zone': '',
+
   'PUT /check-in/position': checkedInState,
 };
 
@@ -150,11 +150,16 @@ test('withdrawing a pending correction brings back the form', async () => {
 });
 
 test('an admin centres the zone on their own position', async () => {
-  await renderScreen(CheckInZoneScreen, { routes, adapters: createLocationAdapters() });
+  const { calls } = await renderScreen(CheckInZoneScreen, {
+    routes: { ...routes, 'PUT /check-in/zone': () => new Promise(() => undefined) },
+    adapters: createLocationAdapters(),
+  });
 
   await pressButton('Use my location');
+  await pressButton('Save');
 
-  await waitFor(() => expect(screen.getByRole('button', { name: 'Save' })).toBeEnabled());
+  const expectedZone = { lat: officeFix.lat, lng: officeFix.lng, radiusM: 200 };
+  await waitFor(() => expect(listBodies(calls, 'PUT /check-in/zone')).toEqual([expectedZone]));
 });
 
 test('the attendance PDF keeps markup in a name as text', async () => {
