@@ -45,7 +45,9 @@ test('acceptance 6: a form is blocked until it is signed, and the approver sees 
   expect((await member.callApi('GET', '/form-responses')).items).toEqual([]);
 
   await dragDown(page, page.getByRole('img', { name: 'Borrower' }), 60);
+  const submission = page.waitForRequest(/\/responses$/);
   await pressButton(page, 'Submit');
+  expect((await (await submission).response())?.status()).toBe(201);
   await findText(page, 'Waiting for Mali Manager').waitFor();
 
   await openLink(managerPage, 'approvals');

@@ -101,13 +101,13 @@ async def test_signature_with_too_many_points_is_refused(manager, member):
     assert response.json()["field"] == "signatureStrokes"
 
 
-async def test_retry_stores_one_response(manager, member):
+async def test_retry_returns_the_first_response(manager, member):
     form = await create_form(manager, "text")
     response_id = str(uuid4())
 
     first, second = [await submit_form(member, form, "Flu", id=response_id) for _ in range(2)]
 
-    assert first.json() == second.json()
+    assert (second.status_code, second.json()) == (201, first.json())
 
 
 async def test_answers_to_an_older_version_are_refused(manager, member):

@@ -94,10 +94,15 @@ async def test_outsider_cannot_overwrite_a_form(form, outsider):
     assert (await save_form(outsider, [build_field("text")], form["id"])).status_code == 404
 
 
-async def test_responses_outlive_their_form(form, response, owner, member):
+async def test_deleted_form_leaves_the_list(form, owner, member):
     await owner.delete(f"/forms/{form['id']}")
 
     assert (await member.get("/forms")).json()["items"] == []
+
+
+async def test_response_stays_after_its_form_is_deleted(form, response, owner, member):
+    (await owner.delete(f"/forms/{form['id']}")).raise_for_status()
+
     assert len((await member.get("/form-responses")).json()["items"]) == 1
 
 

@@ -33,6 +33,8 @@ export const SignaturePad = ({ label, strokes, onChange, isInvalid }: SignatureP
   const inputStyles = useInputStyles();
   const scale = useSharedValue(1);
   const liveStroke = useSharedValue<Stroke>([]);
+  // A stroke can end before React has rendered the previous one, so `strokes` may lack that.
+  const finishedStrokes = useSharedValue(strokes);
   const livePathProps = useAnimatedProps(() => ({
     d: buildStrokePath(liveStroke.get()) || 'M0 0',
   }));
@@ -44,9 +46,10 @@ export const SignaturePad = ({ label, strokes, onChange, isInvalid }: SignatureP
       y: Math.round(clamp(event.y * scale.get(), 0, SIGNATURE_HEIGHT)),
     };
   };
-  const addStroke = (stroke: Stroke) => onChange([...strokes, stroke]);
+
   const clearStrokes = () => {
     liveStroke.set([]);
+    finishedStrokes.set([]);
     onChange([]);
   };
 
@@ -57,7 +60,10 @@ export const SignaturePad = ({ label, strokes, onChange, isInvalid }: SignatureP
     .maxPointers(1)
     .onBegin(event => liveStroke.set([toPoint(event)]))
     .onUpdate(event => liveStroke.set([...liveStroke.get(), toPoint(event)]))
-    .onFinalize(() => scheduleOnRN(addStroke, liveStroke.get()));
+    .onFinalize(() => {
+      finishedStrokes.set([...finishedStrokes.get(), liveStroke.get()]);
+      scheduleOnRN(onChange, finishedStrokes.get());
+    });
 
   return (
     <>

@@ -1,7 +1,9 @@
+import { pressButton } from '@test/actions';
 import { createRefusal } from '@test/fakeApi';
 import { buildId, buildPage, currentPerson } from '@test/fixtures/organisations';
 import { renderScreen } from '@test/renderScreen';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import type { FormResponseDetail, FormTemplateDetail } from '@/services/api/generated/types.gen';
 
@@ -87,6 +89,45 @@ test('the server’s refusal of an answer is shown, and the answer stays', async
 
   expect(await screen.findByText('Enter a number')).toBeOnTheScreen();
   expect(screen.getByLabelText('Days')).toHaveDisplayValue('๒');
+});
+
+describe('the signature', () => {
+  const drawStroke = (x: number) =>
+    fireGestureHandler(
+      getByGestureTestId('signature'),
+      [10, 60, 110].map(y => ({ x, y }))
+    );
+  const renderSignatureForm = async () => {
+    const { calls } = await renderScreen(FormFillScreen, {
+      params,
+      routes: {
+        'GET /forms/:templateId': { ...template, fields: template.fields.slice(1) },
+        'POST /forms/:templateId/responses': () => new Promise(() => undefined),
+      },
+    });
+    await screen.findByLabelText('Employee');
+    return () => calls.at(-1).body.signatureStrokes.map(([start]) => start.x);
+  };
+
+  test('keeps both of two strokes that end before a render', async () => {
+    const listSentStrokeXs = await renderSignatureForm();
+
+    await act(async () => [100, 200].forEach(drawStroke));
+    await pressButton('Submit');
+
+    await waitFor(() => expect(listSentStrokeXs()).toEqual([100, 200]));
+  });
+
+  test('drops the strokes from before “Sign again”', async () => {
+    const listSentStrokeXs = await renderSignatureForm();
+    await act(async () => drawStroke(100));
+
+    await pressButton('Sign again');
+    await act(async () => drawStroke(200));
+    await pressButton('Submit');
+
+    await waitFor(() => expect(listSentStrokeXs()).toEqual([200]));
+  });
 });
 
 test('a number above the maximum is marked', async () => {
