@@ -84,7 +84,7 @@ async def test_schedule_must_suit_the_kind(member, kind, item):
     assert (await create_card(member, kind, item))["code"] == "card_schedule_invalid"
 
 
-async def test_card_is_private_even_from_admins(member, owner, outsider):
+async def test_admins_cannot_change_the_card_of_a_member(member, owner, outsider):
     card = await create_card(member, "checklist")
 
     responses = [
@@ -92,4 +92,9 @@ async def test_card_is_private_even_from_admins(member, owner, outsider):
     ]
 
     assert [response.status_code for response in responses] == [404, 404]
+
+
+async def test_list_of_an_admin_leaves_out_the_cards_of_members(member, owner):
+    await create_card(member, "checklist")
+
     assert (await owner.get("/cards")).json() == []

@@ -66,8 +66,15 @@ export const useCardMutations = (card: CardDetail, onItemSaved: () => void) => {
     reorder.mutate({ path, body: { itemIds } }, { onError: () => storeCard(card) });
   };
 
+  /** The server appends the item, unless it sorts it into a timetable by its time. */
+  const restoreItem = (item: CardItem) => {
+    saveItem(item.id, item);
+    if (card.kind === 'timetable') return;
+    reorder.mutate({ path, body: { itemIds: card.items.map(({ id }) => id) } });
+  };
+
   const deleteItem = (item: CardItem) => {
-    const action = { label: t('common:undo'), onPress: () => saveItem(item.id, item) };
+    const action = { label: t('common:undo'), onPress: () => restoreItem(item) };
     deletion.mutate(
       { path: { ...path, itemId: item.id } },
       { onSuccess: () => showToast({ message: t('itemDeleted'), action }) }

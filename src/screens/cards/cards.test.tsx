@@ -72,6 +72,25 @@ test('an accessibility action reorders an item', async () => {
   await waitFor(() => expect(calls).toContainEqual(expectedCall));
 });
 
+test('undoing a deletion puts the item back at its position', async () => {
+  const { calls } = await renderCard({
+    'DELETE /cards/:cardId/items/:itemId': { ...card, items: card.items.slice(1) },
+    'PUT /cards/:cardId/items/:itemId': card,
+    'PUT /cards/:cardId/order': card,
+  });
+  fireEvent.press(await screen.findByText('Invoices'));
+  await pressButton('Delete');
+
+  await pressButton('Undo');
+
+  await waitFor(() =>
+    expect(calls.filter(call => call.route.startsWith('PUT'))).toMatchObject([
+      { body: { text: 'Invoices' } },
+      { body: { itemIds: [buildId(61), buildId(62)] } },
+    ])
+  );
+});
+
 test('closing an item with typed text asks first', async () => {
   await renderCard();
   await pressButton('Add item');
