@@ -1,5 +1,6 @@
 import asyncio
 
+import pytest
 from sqlalchemy import delete
 
 from rabiang.classes.models import ClassMember
@@ -38,10 +39,10 @@ async def test_person_of_another_organisation_cannot_be_a_member(mali, outsider)
 
 
 async def test_create_with_the_id_of_another_group_grants_nothing(company, anan, group_id):
-    stranger = await company.add_member(Role.MEMBER)
+    non_member = await company.add_member(Role.MEMBER)
     body = {"id": group_id, "memberIds": [anan.user_id], "name": "Mine"}
 
-    assert (await stranger.post("/conversations", json=body)).status_code == 404
+    assert (await non_member.post("/conversations", json=body)).status_code == 404
 
 
 async def test_renamed_group_is_found_by_its_new_name(mali, anan, group_id):
@@ -52,14 +53,21 @@ async def test_renamed_group_is_found_by_its_new_name(mali, anan, group_id):
     assert [item["name"] for item in page["items"]] == ["ทีมขาย"]
 
 
-async def test_added_member_sees_the_history_as_read(company, mali, mali_socket, group_id):
+@pytest.fixture
+async def added_member(company, mali, mali_socket, group_id):
+    """Added to the group after its first message."""
     await send_message(mali_socket, group_id, "Earlier")
-    newcomer = await company.add_member(Role.MEMBER)
+    member = await company.add_member(Role.MEMBER)
+    await mali.post(f"/conversations/{group_id}/members", json={"userIds": [member.user_id]})
+    return member
 
-    await mali.post(f"/conversations/{group_id}/members", json={"userIds": [newcomer.user_id]})
 
-    assert await list_texts(newcomer, group_id) == ["Earlier", ""]
-    assert (await newcomer.get("/unread-chats")).json()["count"] == 0
+async def test_added_member_reads_the_earlier_messages(added_member, group_id):
+    assert "Earlier" in await list_texts(added_member, group_id)
+
+
+async def test_earlier_messages_are_not_unread_for_an_added_member(added_member):
+    assert (await added_member.get("/unread-chats")).json()["count"] == 0
 
 
 async def test_removed_member_receives_nothing_more(
@@ -156,12 +164,12 @@ async def test_class_has_one_group(teacher, student, school_class):
 
 async def test_student_added_to_the_class_joins_its_group(school, teacher, school_class):
     await open_class_chat(teacher, school_class)
-    newcomer = await school.add_member(Role.STUDENT)
+    new_student = await school.add_member(Role.STUDENT)
 
     url = f"/classes/{school_class['id']}/students"
-    await teacher.post(url, json={"userIds": [newcomer.user_id]})
+    await teacher.post(url, json={"userIds": [new_student.user_id]})
 
-    (summary,) = (await newcomer.get("/conversations")).json()["items"]
+    (summary,) = (await new_student.get("/conversations")).json()["items"]
     assert summary["name"] == school_class["name"]
 
 

@@ -36,6 +36,11 @@ async def test_unread_summary_counts_messages_of_others(mali, anan, mali_socket,
     summary = await get_unread_summary(anan)
 
     assert (summary["count"], set(summary["conversationNames"])) == (2, {"Launch team", "Mali"})
+
+
+async def test_own_message_is_not_unread(mali, mali_socket, group_id):
+    await send_message(mali_socket, group_id)
+
     assert (await get_unread_summary(mali))["count"] == 0
 
 
@@ -63,16 +68,24 @@ async def test_read_position_cannot_pass_the_last_message(anan, mali_socket, gro
     assert (await get_unread_summary(anan))["count"] == 1
 
 
-async def test_deleted_message_leaves_a_marker_and_no_file(mali, anan, mali_socket, group_id):
+@pytest.fixture
+async def deleted_message(mali, anan, mali_socket, group_id):
+    """A message with a file, as `anan` read it before its sender deleted it."""
     file = await mali.upload_file()
     await send_message(mali_socket, group_id, "Draft", fileId=file["id"])
     (message,) = await list_messages(anan, group_id)
-
     await mali.delete(f"/messages/{message['id']}")
+    return message
 
+
+async def test_deleted_message_leaves_a_marker(deleted_message, anan, group_id):
     (marker,) = await list_messages(anan, group_id)
+
     assert (marker["kind"], marker["text"], marker["file"]) == ("deleted", "", None)
-    assert (await anan.root.get(message["file"]["url"])).status_code == 404
+
+
+async def test_file_of_a_deleted_message_is_deleted(deleted_message, anan):
+    assert (await anan.root.get(deleted_message["file"]["url"])).status_code == 404
 
 
 async def test_member_cannot_delete_the_message_of_another(anan, mali_socket, group_id):

@@ -7,12 +7,17 @@ async def list_online_ids(socket):
     return (await socket.call("presence", {"isArrival": True}))["data"]["userIds"]
 
 
-async def test_partner_hears_of_an_arrival(mali, anan, mali_socket, connect_socket):
+async def test_heartbeat_returns_the_online_partners(mali, anan, mali_socket, connect_socket):
     await create_conversation(mali, [anan])
 
-    online_ids = await list_online_ids(await connect_socket(anan))
+    assert await list_online_ids(await connect_socket(anan)) == [mali.user_id]
 
-    assert online_ids == [mali.user_id]
+
+async def test_partner_receives_an_arrival_event(mali, anan, mali_socket, connect_socket):
+    await create_conversation(mali, [anan])
+
+    await list_online_ids(await connect_socket(anan))
+
     assert await mali_socket.wait_for_event("presence") == {"userId": anan.user_id}
 
 

@@ -1,11 +1,14 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { pressButton } from '@test/actions';
 import { createFakeRealtime } from '@test/fakeServices';
 import { buildMessage, group, mali } from '@test/fixtures/chat';
 import { buildId, buildPage, currentPerson, school } from '@test/fixtures/organisations';
 import { renderScreen } from '@test/renderScreen';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { ChatOverlay } from '@/components/chat/ChatOverlay';
 import * as messageListModule from '@/components/chat/MessageList';
+import { Button } from '@/components/ui';
 import { RefusalError } from '@/services/api/errors';
 import { setOnlineIds } from '@/store/presence';
 
@@ -164,11 +167,15 @@ test('a sender is named once for consecutive messages', async () => {
   expect(await screen.findAllByText(mali.displayName)).toHaveLength(1);
 });
 
-test('a member who is not the owner can leave but not remove others', async () => {
-  await renderInGroup(ConversationInfoScreen);
+test.each([
+  [['leave'], 0],
+  [['leave', 'removeMembers'], 1],
+])('a group that allows %j has %i Remove buttons', async (allowedActions, expectedCount) => {
+  await renderInGroup(ConversationInfoScreen, [], { ...group, allowedActions });
 
-  expect(await screen.findByRole('button', { name: 'Leave group' })).toBeOnTheScreen();
-  expect(screen.queryByRole('button', { name: /^Remove/ })).toBeNull();
+  await screen.findByRole('button', { name: 'Leave group' });
+
+  expect(screen.queryAllByRole('button', { name: /^Remove/ })).toHaveLength(expectedCount);
 });
 
 test('a current member cannot be added again', async () => {
@@ -184,6 +191,52 @@ test('a new chat can start once someone is picked', async () => {
   fireEvent.press(await screen.findByRole('checkbox', { name: /Mali/ }));
 
   expect(screen.getByRole('button', { name: 'Start chat' })).toBeEnabled();
+});
+
+describe.each([
+  ['the new chat picker', NewChatScreen],
+  ['the add members picker', AddChatMembersScreen],
+])('closing %s', (_name, Picker) => {
+  const Stack = createNativeStackNavigator();
+  const PreviousScreen = ({ navigation }) => (
+    <Button label="Open" onPress={() => navigation.push('Picker', { conversationId: group.id })} />
+  );
+  const PickerStack = () => (
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Screen name="Previous" component={PreviousScreen} />
+      <Stack.Screen name="Picker" component={Picker} />
+    </Stack.Navigator>
+  );
+
+  const pickAndClose = async (names: string[]) => {
+    const people = names.map((displayName, index) => ({
+      ...mali,
+      id: buildId(950 + index),
+      displayName,
+      homeroom: null,
+      rollNumber: null,
+    }));
+    await renderScreen(PickerStack, {
+      routes: { 'GET /conversations/:id': group, 'GET /members': buildPage(people) },
+    });
+    await pressButton('Open');
+    for (const name of names) {
+      fireEvent.press(await screen.findByRole('checkbox', { name: new RegExp(name) }));
+    }
+    await pressButton('Close');
+  };
+
+  test('with two people picked asks first', async () => {
+    await pickAndClose(['Anan', 'Dao']);
+
+    expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+  });
+
+  test('with one person picked leaves at once', async () => {
+    await pickAndClose(['Anan']);
+
+    await waitFor(() => expect(screen.queryByRole('checkbox')).toBeNull());
+  });
 });
 
 test('search lists messages only after a query is typed', async () => {
