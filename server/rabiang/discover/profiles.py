@@ -11,6 +11,7 @@ from rabiang.discover.errors import DiscoverErrorCode
 from rabiang.discover.models import Follow, Thread
 from rabiang.discover.schemas import DiscoverProfile, DiscoverProfileAction
 from rabiang.moderation.blocks import can_block_role, has_caller_blocked, require_unblocked
+from rabiang.moderation.student_settings import can_students_chat
 from rabiang.organisations.bound_caller import BoundCaller
 from rabiang.organisations.caller import Caller
 from rabiang.organisations.models import Membership, MembershipStatus, Role
@@ -50,10 +51,11 @@ async def list_profile_actions(
         return []
     if await has_caller_blocked(uow, caller, user_id):
         return [DiscoverProfileAction.UNBLOCK]
-    actions = [
-        DiscoverProfileAction.UNFOLLOW if is_followed else DiscoverProfileAction.FOLLOW,
-        DiscoverProfileAction.MESSAGE,
-    ]
+    actions = [DiscoverProfileAction.UNFOLLOW if is_followed else DiscoverProfileAction.FOLLOW]
+    are_both_students = caller.role is Role.STUDENT and role is Role.STUDENT
+    user_ids = [caller.user_id, user_id]
+    if not are_both_students or await can_students_chat(uow, caller.org_id, user_ids):
+        actions.append(DiscoverProfileAction.MESSAGE)
     return [*actions, DiscoverProfileAction.BLOCK] if can_block_role(caller, role) else actions
 
 

@@ -34,6 +34,17 @@ async def test_default_for_posts(level, status_code, enrol_student):
     assert (await request_thread(await enrol_student(level))).status_code == status_code
 
 
+@pytest.mark.parametrize(("level", "is_offered"), [("M1", True), ("P6", False)])
+async def test_profile_offers_a_message_only_where_students_can_chat(
+    level, is_offered, enrol_student
+):
+    first, second = await enrol_student(level), await enrol_student(level)
+
+    profile = (await first.get(f"/discover/people/{second.user_id}")).json()
+
+    assert ("message" in profile["allowedActions"]) is is_offered
+
+
 async def test_student_without_a_level_counts_as_primary(student):
     assert (await request_thread(student)).json()["code"] == "student_posts_disabled"
 

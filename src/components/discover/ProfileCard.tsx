@@ -52,7 +52,7 @@ const ProfileActions = ({ profile }: { profile: DiscoverProfile }) => {
       />
     );
   }
-  if (!allowedActions.includes('message')) return null;
+  if (allowedActions.length === 0) return null;
   return (
     <Row>
       <Button
@@ -63,16 +63,18 @@ const ProfileActions = ({ profile }: { profile: DiscoverProfile }) => {
         isBusy={follow.isPending}
         onPress={() => follow.mutate(!isFollowed)}
       />
-      <Button
-        fill
-        variant="outline"
-        icon={MessageCircle}
-        label={t('profile.message')}
-        isBusy={chat.isPending}
-        onPress={() =>
-          chat.mutate({ path: { orgId }, body: { id: randomUUID(), memberIds: [userId] } })
-        }
-      />
+      {allowedActions.includes('message') && (
+        <Button
+          fill
+          variant="outline"
+          icon={MessageCircle}
+          label={t('profile.message')}
+          isBusy={chat.isPending}
+          onPress={() =>
+            chat.mutate({ path: { orgId }, body: { id: randomUUID(), memberIds: [userId] } })
+          }
+        />
+      )}
     </Row>
   );
 };

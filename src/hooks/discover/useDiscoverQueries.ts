@@ -1,5 +1,6 @@
 import { PERSISTED, useApiQuery, usePagedQuery } from '@/hooks/api/useApiQuery';
 import { useMembership } from '@/hooks/app/useMembership';
+import { useRefreshOnNotification } from '@/hooks/approvals/useRefreshOnNotification';
 import {
   getDiscoverAccessOptions,
   getDiscoverProfileOptions,
@@ -25,12 +26,15 @@ export const useCanPost = () => {
 
 export const useThreadQuery = (threadId: string) => {
   const { orgId } = useMembership();
-  return useApiQuery({ ...getThreadOptions({ path: { orgId, threadId } }), staleTime: 0 });
+  const options = getThreadOptions({ path: { orgId, threadId } });
+  useRefreshOnNotification(options.queryKey);
+  return useApiQuery({ ...options, staleTime: 0 });
 };
 
 export const useCommentListQuery = (threadId: string) => {
   const path = { orgId: useMembership().orgId, threadId };
   const options = listThreadCommentsInfiniteOptions({ path, query: { limit: 50 } });
+  useRefreshOnNotification(options.queryKey);
   return usePagedQuery({ ...options, staleTime: 0 });
 };
 

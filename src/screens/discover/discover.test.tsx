@@ -1,7 +1,7 @@
 import { mali, thread } from '@test/fixtures/chat';
-import { buildPage } from '@test/fixtures/organisations';
+import { buildId, buildPage, school } from '@test/fixtures/organisations';
 import { renderScreen } from '@test/renderScreen';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { DiscoverProfileScreen } from './DiscoverProfileScreen';
 import { DiscoverScreen } from './DiscoverScreen';
@@ -44,6 +44,20 @@ test('a comment that fails returns to the composer', async () => {
   expect(await screen.findByDisplayValue('Well done')).toBeOnTheScreen();
 });
 
+test('a new comment appears while its thread is open', async () => {
+  const comments = [];
+  const { realtime } = await renderScreen(ThreadScreen, {
+    params,
+    routes: { ...routes, 'GET /discover/threads/:id/comments': () => buildPage([...comments]) },
+  });
+  await screen.findByText('Nobody has commented yet.');
+
+  comments.push({ ...thread, id: buildId(906), text: 'Well done' });
+  act(() => realtime.receiveEvent('notification:new', { orgId: school.id }));
+
+  expect(await screen.findByText('Well done')).toBeOnTheScreen();
+});
+
 test('a post of more than 2,000 characters is stopped at its field', async () => {
   await renderScreen(ThreadFormScreen);
   fireEvent.changeText(screen.getByLabelText('Your story'), 'ก'.repeat(2_001));
@@ -53,14 +67,22 @@ test('a post of more than 2,000 characters is stopped at its field', async () =>
   expect(await screen.findByText('Use at most 2000 characters')).toBeOnTheScreen();
 });
 
-test('the page of a blocked person offers Unblock in place of Follow', async () => {
+test.each([
+  [
+    ['follow', 'message'],
+    ['Follow', 'Message'],
+  ],
+  [['follow'], ['Follow']],
+  [['unblock'], ['Unblock']],
+])('a profile that allows %j has the buttons %j', async (allowedActions, expectedLabels) => {
   const counts = { threadCount: 0, followerCount: 0, followingCount: 0 };
-  const profile = { ...mali, ...counts, allowedActions: ['unblock'] };
+  const profile = { ...mali, ...counts, allowedActions };
   await renderScreen(DiscoverProfileScreen, {
     params,
     routes: { 'GET /discover/threads': buildPage([]), 'GET /discover/people/:id': profile },
   });
 
-  expect(await screen.findByRole('button', { name: 'Unblock' })).toBeOnTheScreen();
-  expect(screen.queryByRole('button', { name: 'Follow' })).toBeNull();
+  const labels = await screen.findAllByText(/^(Follow|Message|Unblock)$/);
+
+  expect(labels.map(label => label.props.children)).toEqual(expectedLabels);
 });
