@@ -148,6 +148,8 @@ async def remove_reported_content(uow: UnitOfWork, caller: Caller, report_id: UU
 async def dismiss_report(uow: UnitOfWork, caller: Caller, report_id: UUID) -> None:
     """Dismiss every open report of the same target."""
     report = await get_report(uow, caller, report_id)
+    if report.status is not ModerationStatus.OPEN:
+        return
     await close_reports(
         uow, caller, report.target_kind, report.target_id, ModerationStatus.DISMISSED
     )

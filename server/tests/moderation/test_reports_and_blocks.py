@@ -24,18 +24,33 @@ async def report_content(reporter, url):
     (await reporter.post(f"{url}/reports", json={"reason": "bullying"})).raise_for_status()
 
 
-async def test_admin_removes_a_reported_message_of_a_private_chat(
-    admin, teacher, editor, connect_socket
-):
+@pytest.fixture
+async def reported_message(teacher, editor, connect_socket):
     direct_id = await create_conversation(editor, [teacher])
     message = await send_message(await connect_socket(editor), direct_id, "Rude")
     await report_content(teacher, f"/messages/{message['id']}")
-    (report,) = await list_reports(admin)
+    return message
 
+
+async def remove_reported_content(admin):
+    (report,) = await list_reports(admin)
     await admin.post(f"/moderation/reports/{report['id']}/removal")
 
-    assert report["text"] == "Rude"
-    assert [message["kind"] for message in await list_messages(teacher, direct_id)] == ["deleted"]
+
+async def test_admin_reads_a_reported_message_of_a_private_chat(admin, reported_message):
+    assert [report["text"] for report in await list_reports(admin)] == ["Rude"]
+
+
+async def test_removal_deletes_the_reported_message(admin, teacher, reported_message):
+    await remove_reported_content(admin)
+
+    (message,) = await list_messages(teacher, reported_message["conversationId"])
+    assert message["kind"] == "deleted"
+
+
+async def test_removal_closes_the_report(admin, reported_message):
+    await remove_reported_content(admin)
+
     assert [report["status"] for report in await list_reports(admin, isOpen=False)] == ["removed"]
 
 
@@ -69,6 +84,18 @@ async def test_thread_can_be_reported_again_after_a_dismissal(admin, teacher, ed
     assert [report["text"] for report in await list_reports(admin)] == ["Rude"]
 
 
+async def test_repeated_dismissal_leaves_a_newer_report_open(admin, teacher, editor):
+    url = await create_thread(editor)
+    await report_content(teacher, url)
+    (report,) = await list_reports(admin)
+    await admin.post(f"/moderation/reports/{report['id']}/dismissal")
+    await report_content(teacher, url)
+
+    await admin.post(f"/moderation/reports/{report['id']}/dismissal")
+
+    assert len(await list_reports(admin)) == 1
+
+
 async def test_author_cannot_withdraw_reported_evidence(admin, teacher, editor):
     url = await create_thread(editor, "Rude", imageIds=[(await upload_image(editor))["id"]])
     await report_content(teacher, url)
@@ -90,15 +117,22 @@ async def test_only_an_admin_lists_reports(teacher):
     assert (await teacher.get("/moderation/reports")).status_code == 403
 
 
-async def test_block_stops_direct_messages_until_it_is_lifted(teacher, editor, connect_socket):
+async def test_block_stops_direct_messages(teacher, editor, connect_socket):
     direct_id = await create_conversation(editor, [teacher])
-    socket = await connect_socket(editor)
 
     await teacher.put(f"/moderation/blocks/{editor.user_id}")
-    assert (await emit_message(socket, direct_id))["error"]["code"] == "contact_blocked"
+
+    reply = await emit_message(await connect_socket(editor), direct_id)
+    assert reply["error"]["code"] == "contact_blocked"
+
+
+async def test_unblock_allows_direct_messages_again(teacher, editor, connect_socket):
+    direct_id = await create_conversation(editor, [teacher])
+    (await teacher.put(f"/moderation/blocks/{editor.user_id}")).raise_for_status()
 
     await teacher.delete(f"/moderation/blocks/{editor.user_id}")
-    assert "data" in await emit_message(socket, direct_id)
+
+    assert "data" in await emit_message(await connect_socket(editor), direct_id)
 
 
 async def test_blocked_person_cannot_add_the_blocker_to_a_group(teacher, editor):
