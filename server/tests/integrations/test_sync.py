@@ -29,16 +29,18 @@ async def read_changes(system, feed, **query):
 
 async def test_second_put_updates_the_same_task(system, member):
     await put_task(system, member)
-    task = (await put_task(system, member, title="Receipt", sourceUrl="erp.example.com/1")).json()
+
+    await put_task(system, member, title="Receipt")
+
+    assert [task["title"] for task in (await member.get("/tasks")).json()["items"]] == ["Receipt"]
+
+
+async def test_task_names_and_links_its_source(system, member):
+    task = (await put_task(system, member, sourceUrl="erp.example.com/1")).json()
 
     detail = (await member.get(f"/tasks/{task['id']}")).json()
 
-    assert len((await member.get("/tasks")).json()["items"]) == 1
-    assert (detail["title"], detail["sourceName"], detail["sourceUrl"]) == (
-        "Receipt",
-        "ERP",
-        "https://erp.example.com/1",
-    )
+    assert (detail["sourceName"], detail["sourceUrl"]) == ("ERP", "https://erp.example.com/1")
 
 
 async def test_unchanged_put_is_not_a_change(system, member):
