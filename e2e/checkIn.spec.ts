@@ -61,16 +61,16 @@ test.describe('with a moving clock', () => {
     const { admin, member } = await createCompany(api);
     await admin.callApi('PUT', '/check-in/zone', ZONE);
     const page = await openApp(member, buildPhoneAt(50));
-    const recordingSign = page.getByRole('status').filter({ hasText: 'Recording location' });
+    const recordingIndicator = page.getByRole('status').filter({ hasText: 'Recording location' });
     await openLink(page, 'check-in');
     await pressButton(page, 'Check in');
-    await expect(recordingSign).toBeVisible();
+    await expect(recordingIndicator).toBeVisible();
 
     await api.advanceClock(2 * HOUR_SECONDS);
     await pressButton(page, 'Check out');
     await confirmDialog(page, 'Check out');
 
-    await expect(recordingSign).toBeHidden();
+    await expect(recordingIndicator).toBeHidden();
     await expect(page.getByTestId('today-hours')).toHaveText('2:00');
   });
 

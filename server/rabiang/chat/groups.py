@@ -209,7 +209,7 @@ async def add_members(
 async def remove_member(
     uow: UnitOfWork, caller: Caller, conversation_id: UUID, user_id: UUID
 ) -> None:
-    """Remove `user_id`, or leave. The longest-standing member succeeds an owner who goes."""
+    """Remove `user_id`, or leave. If that is the owner, the earliest member becomes the owner."""
     is_leaving = user_id == caller.user_id
     action = ConversationAction.LEAVE if is_leaving else ConversationAction.REMOVE_MEMBERS
     access = await lock_group(uow, caller, conversation_id, action)

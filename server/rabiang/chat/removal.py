@@ -9,7 +9,7 @@ from rabiang.chat.schemas import ChatMessageDeleted
 from rabiang.core.errors import ConflictError, NotFoundError
 from rabiang.core.unit_of_work import UnitOfWork
 from rabiang.moderation.models import ModerationReason, ModerationTargetKind
-from rabiang.moderation.reports import ReportTarget, create_report, settle_deleted_target
+from rabiang.moderation.reports import ReportTarget, clean_up_deleted_target, create_report
 from rabiang.organisations.caller import Caller
 from rabiang.organisations.permissions import Permission
 
@@ -52,7 +52,7 @@ async def delete_message(uow: UnitOfWork, caller: Caller, message_id: UUID) -> N
         )
     target = build_report_target(message)
     replace_with_marker(uow, message, access)
-    await settle_deleted_target(uow, caller, target)
+    await clean_up_deleted_target(uow, caller, target)
 
 
 async def report_message(

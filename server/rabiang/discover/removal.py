@@ -10,7 +10,7 @@ from rabiang.discover.access import can_delete_post
 from rabiang.discover.errors import DiscoverErrorCode
 from rabiang.discover.models import Thread, ThreadComment
 from rabiang.moderation.models import ModerationTargetKind
-from rabiang.moderation.reports import ReportTarget, settle_deleted_target
+from rabiang.moderation.reports import ReportTarget, clean_up_deleted_target
 from rabiang.organisations.caller import Caller
 
 
@@ -29,7 +29,7 @@ async def delete_post(uow: UnitOfWork, caller: Caller, post: Thread | ThreadComm
             f"only the author or an admin deletes id={post.id}",
         )
     await uow.session.delete(post)
-    await settle_deleted_target(uow, caller, build_report_target(post))
+    await clean_up_deleted_target(uow, caller, build_report_target(post))
 
 
 async def remove_reported_thread(uow: UnitOfWork, moderator: Caller, thread_id: UUID) -> None:

@@ -1,7 +1,7 @@
 """Change feeds that miss nothing, whatever the order in which transactions commit.
 
 A timestamp or sequence taken by the writer can commit after a later one that a reader has already
-passed. Here the reader numbers the committed changes, and readers of one organisation take turns.
+passed. Here the reader numbers the committed changes, under a lock for each organisation.
 """
 
 from collections.abc import Callable

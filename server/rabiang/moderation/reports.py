@@ -110,11 +110,10 @@ async def create_report(
         await notify_members(uow, caller.org_id, admin_ids, REPORT_NOTIFICATION)
 
 
-async def settle_deleted_target(uow: UnitOfWork, caller: Caller, target: ReportTarget) -> None:
+async def clean_up_deleted_target(uow: UnitOfWork, caller: Caller, target: ReportTarget) -> None:
     """Close the reports and delete the files of a `target` that `caller` has deleted.
 
-    An author cannot withdraw evidence: their deletion leaves open reports, and the files that
-    those show, for a moderator.
+    When the author deletes it, its open reports and their files stay for a moderator.
     """
     if caller.has_permission(Permission.MODERATE):
         await close_reports(

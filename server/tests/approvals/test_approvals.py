@@ -4,9 +4,9 @@ import pytest
 
 from tests.support.work import (
     apply_action,
+    create_expired_session,
     create_form,
     create_task,
-    forget_check_out,
     request_correction,
     submit_form,
 )
@@ -15,7 +15,7 @@ from tests.support.work import (
 @pytest.fixture(autouse=True)
 async def task(manager, member, clock):
     """One request of each kind, a minute apart."""
-    await request_correction(member, await forget_check_out(member, clock))
+    await request_correction(member, await create_expired_session(member, clock))
     clock.advance(timedelta(minutes=1))
     await submit_form(member, await create_form(manager, "text"), "Flu")
     clock.advance(timedelta(minutes=1))

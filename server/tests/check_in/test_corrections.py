@@ -5,8 +5,8 @@ import pytest
 
 from tests.support.work import (
     check_in,
+    create_expired_session,
     decide_correction,
-    forget_check_out,
     request_correction,
     work_shift,
 )
@@ -14,7 +14,7 @@ from tests.support.work import (
 
 @pytest.fixture
 async def session_url(member, clock):
-    return await forget_check_out(member, clock)
+    return await create_expired_session(member, clock)
 
 
 @pytest.mark.parametrize(("is_approved", "expected_seconds"), [(True, 8 * 3_600), (False, 0)])
@@ -64,7 +64,7 @@ def test_correction_keeps_the_original_end(shortened_session):
 
 async def test_corrected_duration_ignores_the_seconds_of_the_check_in(member, manager, clock):
     clock.advance(timedelta(seconds=26))
-    session_url = await forget_check_out(member, clock)
+    session_url = await create_expired_session(member, clock)
     await request_correction(member, session_url)
     end_at = (await manager.get(session_url)).json()["correction"]["endAt"]
 
@@ -107,7 +107,7 @@ async def test_one_of_two_simultaneous_decisions_is_refused(member, manager, own
 
 
 async def test_manager_cannot_approve_their_own_correction(manager, clock):
-    session_url = await forget_check_out(manager, clock)
+    session_url = await create_expired_session(manager, clock)
     await request_correction(manager, session_url)
 
     assert (await decide_correction(manager, session_url, True)).status_code == 404

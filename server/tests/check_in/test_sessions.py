@@ -133,7 +133,7 @@ async def test_session_last_seen_yesterday_is_closed_at_that_time(member, clock)
     )
 
 
-async def test_position_does_not_revive_an_expired_session(member, clock):
+async def test_position_does_not_reopen_an_expired_session(member, clock):
     await check_in(member)
     clock.advance(timedelta(hours=12))
 

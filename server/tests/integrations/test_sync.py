@@ -5,11 +5,11 @@ from rabiang.tasks.models import Task
 from tests.support.work import (
     apply_action,
     check_in,
+    create_expired_session,
     create_form,
     create_task,
     decide_correction,
     decide_form,
-    forget_check_out,
     request_correction,
     submit_form,
     work_shift,
@@ -132,7 +132,7 @@ async def test_hours_feed_splits_ended_sessions_by_day(system, member, clock):
 
 
 async def test_corrected_session_is_reported_again(system, manager, member, clock):
-    session_url = await forget_check_out(member, clock)
+    session_url = await create_expired_session(member, clock)
     cursor = (await read_changes(system, "hours"))["cursor"]
     await request_correction(member, session_url)
     await decide_correction(manager, session_url, True)

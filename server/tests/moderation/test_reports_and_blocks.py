@@ -96,7 +96,7 @@ async def test_repeated_dismissal_leaves_a_newer_report_open(admin, teacher, edi
     assert len(await list_reports(admin)) == 1
 
 
-async def test_author_cannot_withdraw_reported_evidence(admin, teacher, editor):
+async def test_report_keeps_its_content_after_the_author_deletes_it(admin, teacher, editor):
     url = await create_thread(editor, "Rude", imageIds=[(await upload_image(editor))["id"]])
     await report_content(teacher, url)
 

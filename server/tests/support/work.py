@@ -19,7 +19,7 @@ async def work_shift(member, clock, start_at, end_at):
     (await member.post("/check-in/check-out")).raise_for_status()
 
 
-async def forget_check_out(member, clock):
+async def create_expired_session(member, clock):
     """Check in now, let the session expire, and return its URL."""
     session_id = (await check_in(member)).json()["openSession"]["id"]
     clock.advance(timedelta(hours=23))

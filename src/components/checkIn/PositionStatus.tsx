@@ -34,7 +34,7 @@ const classifyPosition = ({ access, fix, rules }: PositionStatusProps) => {
   return measureDistanceM(rules.zone, fix) > rules.zone.radiusM ? 'outside' : 'inside';
 };
 
-/** A forecast for the user. The server decides at check-in. */
+/** Advisory only: the server validates the position at check-in. */
 export const PositionStatus = (props: PositionStatusProps) => {
   const { t } = useTranslation('checkIn');
   const status = classifyPosition(props);

@@ -1,6 +1,6 @@
 import { useCallback, useState } from 'react';
 
-/** What a sheet is about. `subject` outlasts `close`, so the sheet keeps its rows as it leaves. */
+/** What a sheet is about. `close` keeps `subject`, so the rows stay during the exit animation. */
 export const useSheetSubject = <Subject>() => {
   const [subject, setSubject] = useState<Subject>();
   const [isOpen, setIsOpen] = useState(false);

@@ -58,13 +58,13 @@ const ZoneEditor = ({
     lng: Number(position.fix.lng.toFixed(3)),
   };
 
-  const leaveSaved = () => {
+  const handleSaved = () => {
     showToast({ kind: 'success', message: t('common:saved') });
     allowLeave();
     onDone();
   };
-  const save = useApiMutation({ ...saveCheckInZoneMutation(), onSuccess: leaveSaved });
-  const removal = useApiMutation({ ...deleteCheckInZoneMutation(), onSuccess: leaveSaved });
+  const save = useApiMutation({ ...saveCheckInZoneMutation(), onSuccess: handleSaved });
+  const removal = useApiMutation({ ...deleteCheckInZoneMutation(), onSuccess: handleSaved });
 
   const centreOnOwnPosition = async () => {
     setIsLocating(true);

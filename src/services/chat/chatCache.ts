@@ -75,7 +75,7 @@ export const createChatCache = (queryClient: QueryClient, orgId: string) => {
     );
 
   return {
-    /** A stand-in from the chats list, so that a conversation opens at once, and offline. */
+    /** Built from the chats list, so that a conversation opens at once, and offline. */
     buildPlaceholderDetail: (conversationId: string): ConversationDetail | undefined => {
       const summary = queryClient
         .getQueriesData<InfiniteData<ListConversationsResponse>>({

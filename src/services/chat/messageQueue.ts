@@ -172,7 +172,7 @@ export const createMessageQueue = (options: MessageQueueOptions) => {
 
   return {
     store,
-    /** Cancels a message, or settles one that the server is known to have. */
+    /** Cancels a message, or dequeues one that the server is known to have. */
     removeMessage,
     /** Resolves once the message is stored on the device. */
     enqueueMessage: async (outgoing: OutgoingMessage) => {
