@@ -53,6 +53,22 @@ test('acceptance 4: check-in 500 m outside a 200 m zone is refused', async ({ ap
   expect((await member.callApi('GET', '/check-in/week')).sessions).toEqual([]);
 });
 
+test('a long name stays inside its cell of the attendance PDF', async ({ api, openApp }) => {
+  const company = await api.createOrganisation('work');
+  const longName = 'Wolfeschlegelsteinhausenbergerdorff'.repeat(2);
+  await company.addMember('member', longName);
+  const page = await openApp(company.admin);
+  await openLink(page, 'attendance');
+  await pressButton(page, 'Export');
+  const printout = await receiveSharedFile(page, 'PDF');
+  const printPage = await page.context().newPage();
+
+  await printPage.setContent(printout.content.toString());
+
+  const nameCell = printPage.getByRole('cell', { name: longName });
+  expect(await nameCell.evaluate(cell => cell.scrollWidth - cell.clientWidth)).toBe(0);
+});
+
 test.describe('with a moving clock', () => {
   test.use({ hasOwnServer: true });
   test.beforeEach(({ api }) => api.advanceClock(getSecondsUntilMorning()));
@@ -119,7 +135,7 @@ test.describe('with a moving clock', () => {
     await page.getByRole('dialog').waitFor({ state: 'hidden' });
     await pressButton(page, 'Export');
     const printout = await receiveSharedFile(page, 'PDF');
-    expect(printout.content.toString()).toMatch(/Anan Member[\s\S]*8:30/);
+    expect(printout.content.toString()).toMatch(/Anan<.*>Member[\s\S]*8:30/);
     await renderPdf(page, printout.content, testInfo.outputPath('attendance.pdf'));
   });
 });

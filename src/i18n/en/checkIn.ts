@@ -106,6 +106,7 @@ export const checkIn = {
     title: 'Attendance',
     week: 'Week',
     month: 'Month',
+    rowNumber: 'No.',
     name: 'Name',
     everyone: 'All · {{total}}',
     present: 'In now · {{total}}',
@@ -116,7 +117,8 @@ export const checkIn = {
     export: 'Export',
     pdf: 'PDF',
     xlsx: 'Excel (.xlsx)',
-    footnote: 'Times are hours:minutes. * includes an automatic check-out that was not corrected.',
+    footnote:
+      'Times are hours:minutes. * marks hours with an automatic check-out that was not corrected.',
     empty: {
       everyone: {
         title: 'No students yet',

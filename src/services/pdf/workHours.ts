@@ -1,26 +1,39 @@
 import { isWeekend, parseISO } from 'date-fns';
 import type { TFunction } from 'i18next';
 
-import type { WorkHoursReport } from '@/services/api/generated/types.gen';
+import type { PersonWorkHours, WorkHoursReport } from '@/services/api/generated/types.gen';
 import type { DateFormatter } from '@/utils/dates';
 import { formatHours, formatPeriod, formatWeekday, isMonth, sumSeconds } from '@/utils/workHours';
 
 import type { PdfDocument } from './document';
 import { html } from './html';
 
+// The table is 1pt narrower than the page, which would otherwise clip its right border.
 const PAGE_CSS = `
-  p { margin: 0 0 8pt; }
-  table { table-layout: fixed; }
+  table { table-layout: fixed; width: calc(100% - 1pt); }
   th, td { text-align: center; }
-  tr > :first-child { text-align: left; padding-left: 4pt; }
+  td.title { padding: 0 0 8pt; border: none; text-align: left; font-size: 11pt; }
+  .name { padding-left: 4pt; text-align: left; overflow-wrap: anywhere; }
+  .name span { display: inline-block; }
   .weekend { background: #f0f1f5; }
 `;
-const WEEK_CSS = 'tr > :first-child { width: 34%; }';
+const WEEK_CSS = `
+  th, td { padding: 2pt; }
+  .number-column { width: 30pt; }
+  .name-column { width: 170pt; }
+`;
 const MONTH_CSS = `
   th, td { font-size: 7pt; padding: 2pt 0; }
-  tr > :first-child { width: 110pt; }
-  tr > :last-child { width: 30pt; }
+  .number-column { width: 18pt; }
+  .name-column { width: 100pt; }
+  .total-column { width: 28pt; }
 `;
+
+/** Each word is a block, because a browser breaks a Thai name at any dictionary word inside it. */
+const renderName = ({ person, autoClosedCount }: PersonWorkHours) =>
+  `${person.displayName}${autoClosedCount > 0 ? '\u00a0*' : ''}`
+    .split(' ')
+    .map(word => html`<span>${word}</span> `);
 
 interface WorkHoursPdfOptions {
   report: WorkHoursReport;
@@ -38,11 +51,12 @@ export const buildWorkHoursPdf = (options: WorkHoursPdfOptions): PdfDocument => 
     day => html`<th>${formatWeekday(formatter, day)}<br />${formatter.formatPattern(day, 'd')}</th>`
   );
   const rows = report.people.map(
-    ({ person, secondsByDay, autoClosedCount }) =>
+    (hours, rowIndex) =>
       html`<tr>
-        <td>${person.displayName}${autoClosedCount > 0 && ' *'}</td>
-        ${secondsByDay.map((seconds, index) => html`<td class="${dayClasses[index]}">${seconds > 0 && formatHours(seconds)}</td>`)}
-        <th>${formatHours(sumSeconds(secondsByDay))}</th>
+        <td>${rowIndex + 1}</td>
+        <td class="name">${renderName(hours)}</td>
+        ${hours.secondsByDay.map((seconds, index) => html`<td class="${dayClasses[index]}">${seconds > 0 && formatHours(seconds)}</td>`)}
+        <th>${formatHours(sumSeconds(hours.secondsByDay))}</th>
       </tr>`
   );
 
@@ -50,19 +64,31 @@ export const buildWorkHoursPdf = (options: WorkHoursPdfOptions): PdfDocument => 
     name,
     isLandscape,
     css: PAGE_CSS + (isLandscape ? MONTH_CSS : WEEK_CSS),
-    body: html`<h1>${name}</h1>
-      <p>${organisationName}<br /><small>${t('attendance.footnote')}</small></p>
-      <table>
-        <thead>
-          <tr>
-            <th>${t('attendance.name')}</th>
-            ${dayHeadings}
-            <th>${t('total')}</th>
-          </tr>
-        </thead>
-        <tbody>
-          ${rows}
-        </tbody>
-      </table>`,
+    // The title is in the table's head, so that each page repeats it.
+    body: html`<table>
+      <colgroup>
+        <col class="number-column" />
+        <col class="name-column" />
+        <col span="${report.days.length}" />
+        <col class="total-column" />
+      </colgroup>
+      <thead>
+        <tr>
+          <td class="title" colspan="${report.days.length + 3}">
+            <h1>${name}</h1>
+            ${organisationName}<br /><small>${t('attendance.footnote')}</small>
+          </td>
+        </tr>
+        <tr>
+          <th>${t('attendance.rowNumber')}</th>
+          <th class="name">${t('attendance.name')}</th>
+          ${dayHeadings}
+          <th>${t('total')}</th>
+        </tr>
+      </thead>
+      <tbody>
+        ${rows}
+      </tbody>
+    </table>`,
   };
 };
