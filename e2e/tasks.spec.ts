@@ -38,7 +38,7 @@ test('acceptance 5: a high-priority task is submitted with a file and approved',
   });
   await findText(memberPage, /^TXT/).waitFor();
   await pressButton(memberPage, 'Send for approval');
-  await findText(managerPage, 'prices.txt').waitFor();
+  await expect(managerPage.getByTestId('pending-submission')).toContainText('prices.txt');
   await pressButton(managerPage, 'Approve');
 
   await expect(findText(managerPage, 'Approved')).toBeVisible();

@@ -7,12 +7,43 @@ import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
 
 import { FileList } from '@/components/files/FileList';
-import { Avatar, Badge, Card, Icon, IconTile, ListRow, Row, RowGroup, Text } from '@/components/ui';
+import {
+  Avatar,
+  Badge,
+  Card,
+  Column,
+  Icon,
+  IconTile,
+  ListRow,
+  Row,
+  RowGroup,
+  Text,
+} from '@/components/ui';
 import { useDateFormatter } from '@/hooks/app/useDateFormatter';
 import type { TaskDetail } from '@/services/api/generated/types.gen';
 
 import { TaskStatusBadge } from './TaskStatusBadge';
 import { PRIORITY_TONES } from './taskStyles';
+
+/** The note and files that wait for a decision. A long history would leave them off screen. */
+const PendingSubmission = ({ task }: { task: TaskDetail }) => {
+  const { t } = useTranslation('tasks');
+  const submission = task.events.filter(event => event.kind === 'submit').pop();
+  if (task.status !== 'submitted' || !submission) return null;
+  if (!submission.text && submission.files.length === 0) return null;
+
+  return (
+    <Card>
+      <Column testID="pending-submission" gap="xs">
+        <Text variant="label" color="purple">
+          {t('submit.pending')}
+        </Text>
+        {!!submission.text && <Text selectable>{submission.text}</Text>}
+        <FileList files={submission.files} />
+      </Column>
+    </Card>
+  );
+};
 
 export const TaskSummaryCard = ({ task }: { task: TaskDetail }) => {
   const { t } = useTranslation('tasks');
@@ -37,6 +68,7 @@ export const TaskSummaryCard = ({ task }: { task: TaskDetail }) => {
         {!!task.description && <Text selectable>{task.description}</Text>}
         <FileList files={task.attachments} />
       </Card>
+      <PendingSubmission task={task} />
       <RowGroup>
         <ListRow
           title={task.assignee.displayName}

@@ -68,6 +68,7 @@ export const tasks = {
     title: 'Submit your work',
     note: 'Note (optional)',
     confirm: 'Send for approval',
+    pending: 'Submitted work',
   },
   return: {
     action: 'Return',

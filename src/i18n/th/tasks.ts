@@ -65,7 +65,13 @@ export const tasks: typeof english = {
     reminderHint: 'ผู้รับผิดชอบจะได้รับการเตือนล่วงหน้า 1 ชั่วโมง',
     create: 'สร้างงาน',
   },
-  submit: { action: 'ส่งงาน', title: 'ส่งงาน', note: 'ข้อความ (ไม่บังคับ)', confirm: 'ส่งเพื่อขออนุมัติ' },
+  submit: {
+    action: 'ส่งงาน',
+    title: 'ส่งงาน',
+    note: 'ข้อความ (ไม่บังคับ)',
+    confirm: 'ส่งเพื่อขออนุมัติ',
+    pending: 'งานที่ส่งมา',
+  },
   return: {
     action: 'ส่งกลับไปแก้',
     title: 'ส่งกลับให้แก้ไข',

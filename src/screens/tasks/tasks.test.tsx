@@ -61,6 +61,25 @@ test('the second of two approvers is told that the task has moved on', async () 
   expect(await screen.findByText(/status has changed/)).toBeOnTheScreen();
 });
 
+test('the approver sees the latest submission above the history', async () => {
+  const events = ['First draft', 'Final draft'].map((text, index) => ({
+    id: buildId(41 + index),
+    kind: 'submit',
+    actor: currentPerson,
+    text,
+    files: [],
+    createdAt: '2027-01-11T02:00:00Z',
+    isDeletable: false,
+  }));
+
+  await renderScreen(TaskScreen, {
+    params: { taskId: task.id },
+    routes: { 'GET /tasks/:taskId': { ...task, events } },
+  });
+
+  expect(await screen.findByTestId('pending-submission')).toHaveTextContent(/Final draft$/);
+});
+
 test('a personal task is completed with one request', async () => {
   const personalTask = { ...task, status: 'todo', allowedActions: ['start', 'submit', 'complete'] };
   const { calls } = await renderScreen(TaskScreen, {
