@@ -44,4 +44,6 @@ test('empty', async ({ api, openApp, capture, text }) => {
   await capture(page, 'empty');
   await pressButton(page, text.forms.create);
   await capture(page, 'new');
+  await pressButton(page, text.forms.builder.publish);
+  await capture(page, 'new-errors');
 });

@@ -52,6 +52,7 @@ export const forms = {
     questions: 'Questions',
     addField: 'Add a question',
     noFields: 'Add at least one question',
+    checkQuestions: 'Not saved yet. A form needs 1 to 50 questions.',
     label: 'Question',
     required: 'Required',
     options: 'Choices',

@@ -28,6 +28,7 @@ import type { ScreenProps } from '@/routes';
 import { saveFormTemplateMutation } from '@/services/api/generated/@tanstack/react-query.gen';
 import type { FormTemplateSave, Role } from '@/services/api/generated/types.gen';
 import { zFormTemplateSave } from '@/services/api/generated/zod.gen';
+import { showToast } from '@/store/feedback';
 import { fromTrimmedText } from '@/utils/validation';
 
 const APPROVER_ROLES: Role[] = ['manager', 'teacher', 'admin'];
@@ -78,7 +79,11 @@ export const FormBuilderScreen = ({ navigation, route }: ScreenProps<'FormBuilde
   });
   const submitForm = form.handleSubmit(
     body => save.mutate({ path: { orgId, templateId: template?.id ?? newId }, body }),
-    () => setIsPreviewing(false)
+    errors => {
+      setIsPreviewing(false);
+      // The error beside the questions may be off screen.
+      if (errors.fields) showToast({ kind: 'error', message: t('builder.checkQuestions') });
+    }
   );
   const applyStarter = (title: string, starterFields: FormTemplateSave['fields']) => {
     if (!form.getValues('title')) form.setValue('title', title, { shouldValidate: true });

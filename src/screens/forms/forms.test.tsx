@@ -162,6 +162,14 @@ test('a form without questions is not published', async () => {
   expect(await screen.findByText('Add at least one question')).toBeOnTheScreen();
 });
 
+test('publishing without questions also shows a toast', async () => {
+  await renderScreen(FormBuilderScreen, { routes });
+
+  await pressButton('Publish form');
+
+  expect(await screen.findByText(/A form needs 1 to 50 questions/)).toBeOnTheScreen();
+});
+
 test('a form’s responses are listed by person', async () => {
   await renderScreen(FormResponsesScreen, { params, routes });
 
