@@ -1,7 +1,7 @@
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Chip, Field, FormTextField, Row, Sheet, WallClockInput } from '@/components/ui';
+import { Button, Field, FormTextField, Row, Sheet, Tabs, WallClockInput } from '@/components/ui';
 import { useWeekdays } from '@/hooks/cards/useWeekdays';
 import { useValidatedForm } from '@/hooks/forms/useValidatedForm';
 import type { CardItemSave, CardKind } from '@/services/api/generated/types.gen';
@@ -47,16 +47,12 @@ export const CardItemSheet = ({
       <FormTextField control={control} name="text" label={t(`itemLabels.${kind}`)} />
       {kind === 'timetable' && (
         <Field label={t('weekday')}>
-          <Row gap="sm" wrap>
-            {weekdays.map(({ value, label }) => (
-              <Chip
-                key={value}
-                label={label}
-                isSelected={value === weekday.value}
-                onPress={() => weekday.onChange(value)}
-              />
-            ))}
-          </Row>
+          <Tabs
+            variant="segmented"
+            options={weekdays.map(({ value, shortLabel }) => ({ value, label: shortLabel }))}
+            value={weekday.value}
+            onChange={weekday.onChange}
+          />
         </Field>
       )}
       {kind !== 'checklist' && (

@@ -14,6 +14,7 @@ export const useWeekdays = () => {
     return {
       value: index + 1,
       label: formatWeekday(formatter, day),
+      shortLabel: formatter.formatPattern(day, 'EEEEEE'),
       name: formatter.formatPattern(day, 'EEEE'),
     };
   });
