@@ -1,7 +1,7 @@
 import Send from 'lucide-react-native/icons/send';
 import { useState, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TextInput } from 'react-native';
+import { TextInput, useWindowDimensions } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { z } from 'zod';
@@ -18,6 +18,8 @@ import {
   usePalette,
 } from '@/theme';
 import { playLightHaptic } from '@/utils/haptics';
+
+const INPUT_LINE_HEIGHT = 24;
 
 /** Wraps a `Screen` that ends in a `Composer`. It shrinks by the keyboard, so nothing is covered. */
 export const ComposerLayout = ({ children }: { children: ReactNode }) => (
@@ -63,11 +65,15 @@ export const Composer = (props: ComposerProps) => {
   const { t } = useTranslation('chat');
   const styles = useStyles();
   const palette = usePalette();
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
   const { storedDraft, saveDraft } = useDraft<string>(draftName);
   const [typedText, setTypedText] = useState<string>();
   const text = typedText ?? storedDraft ?? '';
   const trimmedText = text.trim();
   const error = trimmedText ? textSchema.safeParse(trimmedText).error?.issues[0]?.message : null;
+
+  // A field that grew collapses to one line once its text is sent.
+  const emptyHeight = sizes.touchTarget + INPUT_LINE_HEIGHT * (fontScale - 1);
 
   const changeText = (nextText: string) => {
     setTypedText(nextText);
@@ -104,7 +110,7 @@ export const Composer = (props: ComposerProps) => {
             changeText(nextText);
             onType?.();
           }}
-          style={[styles.input, !text && styles.emptyInput, !!error && styles.invalidInput]}
+          style={[styles.input, !text && { height: emptyHeight }, !!error && styles.invalidInput]}
         />
         <Touchable aria-label={t('send')} disabled={!trimmedText || !!error} onPress={sendText}>
           <Gradient style={styles.sendButton}>
@@ -143,8 +149,7 @@ const useStyles = createStylesHook(palette => ({
     outlineWidth: 0,
     outlineStyle: 'solid',
   },
-  // Collapses a field that grew, once its text is sent.
-  emptyInput: { height: sizes.touchTarget },
+
   invalidInput: { borderColor: palette.tones.red.foreground },
   sendButton: {
     width: sizes.touchTarget,

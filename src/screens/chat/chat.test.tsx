@@ -5,6 +5,7 @@ import { buildMessage, group, mali } from '@test/fixtures/chat';
 import { buildId, buildPage, currentPerson, school } from '@test/fixtures/organisations';
 import { renderScreen } from '@test/renderScreen';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 
 import { ChatOverlay } from '@/components/chat/ChatOverlay';
 import * as messageListModule from '@/components/chat/MessageList';
@@ -100,6 +101,15 @@ test('over-long text stays in the composer and cannot be sent', async () => {
 
   expect(screen.getByText('Use at most 5000 characters')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
+});
+
+test('the empty composer grows with the system’s text size', async () => {
+  const window = { ...Dimensions.get('window'), fontScale: 1.5 };
+  jest.spyOn(Dimensions, 'get').mockReturnValue(window);
+
+  await renderInGroup(ConversationScreen);
+
+  expect(await screen.findByLabelText('Message')).toHaveStyle({ height: 56 });
 });
 
 test('a message can be queued while the history cannot be fetched', async () => {
