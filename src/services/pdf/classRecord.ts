@@ -12,13 +12,12 @@ import { splitIntoChunks } from '@/utils/collections';
 import { formatGradeOrFlag, formatOriginalGrade, formatScore, FULL_SCORE } from '@/utils/grades';
 import { joinDetails } from '@/utils/text';
 
-import type { PdfDocument } from './document';
+import { renderName, type PdfDocument } from './document';
 import { html, type Html } from './html';
 import {
   buildDocumentName,
   renderFacts,
   renderLetterhead,
-  renderName,
   renderSignatures,
   SCHOOL_DOCUMENT_CSS,
   type Letterhead,

@@ -20,9 +20,14 @@ const BASE_CSS = `
   tr { break-inside: avoid; }
   th, td { border: 0.5pt solid #7c8594; padding: 2pt 5pt; }
   th { background: #f0f1f5; }
+  .word { display: inline-block; }
   .page { break-after: page; }
   .page:last-child { break-after: auto; }
 `;
+
+/** Wraps at spaces only. The Thai line breaker would otherwise split a surname. */
+export const renderName = (name: string) =>
+  name.split(' ').map(word => html`<span class="word">${word}</span> `);
 
 const buildFontFace = (weight: number, base64: string) =>
   `@font-face { font-family: Sarabun; font-weight: ${weight};

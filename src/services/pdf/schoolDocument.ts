@@ -1,5 +1,6 @@
 import { t } from 'i18next';
 
+import { renderName } from './document';
 import { html } from './html';
 
 export interface Letterhead {
@@ -20,7 +21,6 @@ export const SCHOOL_DOCUMENT_CSS = `
   .letterhead img { position: absolute; top: 0; left: 0; width: 52pt; height: 52pt; object-fit: contain; }
   .letterhead .code { position: absolute; top: 0; right: 0; font-weight: 700; }
   .facts { display: flex; flex-wrap: wrap; justify-content: space-between; gap: 0 14pt; margin: 5pt 0; }
-  .word { display: inline-block; }
   .signatures { display: flex; flex-wrap: wrap; justify-content: center; gap: 40pt 14pt;
     padding-top: 22pt; break-inside: avoid; }
   .signatures div { width: calc((100% - 29pt) / 3); text-align: center; }
@@ -29,10 +29,6 @@ export const SCHOOL_DOCUMENT_CSS = `
 `;
 
 const BLANK_NAME = '.'.repeat(44);
-
-/** Wraps at spaces only. The Thai line breaker would otherwise split a surname. */
-export const renderName = (name: string) =>
-  name.split(' ').map(word => html`<span class="word">${word}</span> `);
 
 export const renderLetterhead = (
   { schoolName, logoDataUrl }: Letterhead,

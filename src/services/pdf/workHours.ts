@@ -5,7 +5,7 @@ import type { PersonWorkHours, WorkHoursReport } from '@/services/api/generated/
 import type { DateFormatter } from '@/utils/dates';
 import { formatHours, formatPeriod, formatWeekday, isMonth, sumSeconds } from '@/utils/workHours';
 
-import type { PdfDocument } from './document';
+import { renderName, type PdfDocument } from './document';
 import { html } from './html';
 
 // The table is 1pt narrower than the page, which would otherwise clip its right border.
@@ -14,7 +14,6 @@ const PAGE_CSS = `
   th, td { text-align: center; }
   td.title { padding: 0 0 8pt; border: none; text-align: left; font-size: 11pt; }
   .name { padding-left: 4pt; text-align: left; overflow-wrap: anywhere; }
-  .name span { display: inline-block; }
   .weekend { background: #f0f1f5; }
 `;
 const WEEK_CSS = `
@@ -29,11 +28,8 @@ const MONTH_CSS = `
   .total-column { width: 28pt; }
 `;
 
-/** Each word is a block, because a browser breaks a Thai name at any dictionary word inside it. */
-const renderName = ({ person, autoClosedCount }: PersonWorkHours) =>
-  `${person.displayName}${autoClosedCount > 0 ? '\u00a0*' : ''}`
-    .split(' ')
-    .map(word => html`<span>${word}</span> `);
+const formatName = ({ person, autoClosedCount }: PersonWorkHours) =>
+  `${person.displayName}${autoClosedCount > 0 ? '\u00a0*' : ''}`;
 
 interface WorkHoursPdfOptions {
   report: WorkHoursReport;
@@ -54,7 +50,7 @@ export const buildWorkHoursPdf = (options: WorkHoursPdfOptions): PdfDocument => 
     (hours, rowIndex) =>
       html`<tr>
         <td>${rowIndex + 1}</td>
-        <td class="name">${renderName(hours)}</td>
+        <td class="name">${renderName(formatName(hours))}</td>
         ${hours.secondsByDay.map((seconds, index) => html`<td class="${dayClasses[index]}">${seconds > 0 && formatHours(seconds)}</td>`)}
         <th>${formatHours(sumSeconds(hours.secondsByDay))}</th>
       </tr>`
