@@ -1,3 +1,4 @@
+import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
@@ -39,6 +40,11 @@ export const TextPromptSheet = (props: TextPromptSheetProps) => {
   const { form } = useValidatedForm(z.object({ text: fromTrimmedText(schema) }), {
     text: defaultText,
   });
+
+  const applyDefaultText = useEffectEvent((text: string) => {
+    if (!isOpen) form.reset({ text });
+  });
+  useEffect(() => applyDefaultText(defaultText), [defaultText]);
 
   return (
     <Sheet title={title} isOpen={isOpen} onClose={onClose}>
