@@ -64,7 +64,7 @@ export const ScreenHeader = ({
 };
 
 const useStyles = createStylesHook(palette => ({
-  tabHeader: { paddingHorizontal: spacing.gutter },
+  tabHeader: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.xs },
   stackHeader: {
     paddingLeft: spacing.xs,
     paddingRight: spacing.gap,
