@@ -1,5 +1,5 @@
 import Send from 'lucide-react-native/icons/send';
-import { useState, type ReactNode, type Ref } from 'react';
+import { useImperativeHandle, useState, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, useWindowDimensions } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
@@ -46,7 +46,13 @@ export const ComposerBar = ({ children }: { children: ReactNode }) => {
   );
 };
 
+export interface ComposerHandle {
+  /** Takes a failed text out of the field again, once a retry has sent it. */
+  removeSentText: (sentText: string) => void;
+}
+
 interface ComposerProps {
+  ref?: Ref<ComposerHandle>;
   label: string;
   draftName: string;
   /** Text that it rejects stays in the field, with the reason, and cannot be sent. */
@@ -61,7 +67,7 @@ interface ComposerProps {
 
 /** Holds the typed text itself, so that a keystroke re-renders nothing else. */
 export const Composer = (props: ComposerProps) => {
-  const { label, draftName, textSchema, onSend, onType, header, leading, inputRef } = props;
+  const { ref, label, draftName, textSchema, onSend, onType, header, leading, inputRef } = props;
   const { t } = useTranslation('chat');
   const styles = useStyles();
   const palette = usePalette();
@@ -79,6 +85,12 @@ export const Composer = (props: ComposerProps) => {
     setTypedText(nextText);
     void saveDraft(nextText.trim() ? nextText : null);
   };
+
+  useImperativeHandle(ref, () => ({
+    removeSentText: sentText => {
+      if (trimmedText.startsWith(sentText)) changeText(trimmedText.slice(sentText.length).trim());
+    },
+  }));
 
   const sendText = async () => {
     playLightHaptic();
@@ -149,7 +161,6 @@ const useStyles = createStylesHook(palette => ({
     outlineWidth: 0,
     outlineStyle: 'solid',
   },
-
   invalidInput: { borderColor: palette.tones.red.foreground },
   sendButton: {
     width: sizes.touchTarget,

@@ -3,7 +3,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Composer, ComposerBar } from '@/components/chat/Composer';
+import { Composer, ComposerBar, type ComposerHandle } from '@/components/chat/Composer';
 import { Banner } from '@/components/ui';
 import { useApiMutation } from '@/hooks/api/useApiMutation';
 import { useMembership } from '@/hooks/app/useMembership';
@@ -16,16 +16,22 @@ export const CommentComposer = ({ threadId }: { threadId: string }) => {
   const { t } = useTranslation('discover');
   const { orgId } = useMembership();
   const canPost = useCanPost();
-  const creation = useApiMutation(createThreadCommentMutation());
+  const composerRef = useRef<ComposerHandle>(null);
   // The server may have stored it, so sending the same text again reuses its id.
   const failedComment = useRef<DiscoverCommentCreate>(null);
+  const creation = useApiMutation({
+    ...createThreadCommentMutation(),
+    onSuccess: (_, { body }) => {
+      if (failedComment.current?.id === body.id) composerRef.current?.removeSentText(body.text);
+      failedComment.current = null;
+    },
+  });
 
   const sendComment = async (text: string) => {
     const body =
       failedComment.current?.text === text ? failedComment.current : { id: randomUUID(), text };
     try {
       await creation.mutateAsync({ path: { orgId, threadId }, body });
-      failedComment.current = null;
       return true;
     } catch {
       failedComment.current = body;
@@ -42,6 +48,7 @@ export const CommentComposer = ({ threadId }: { threadId: string }) => {
   }
   return (
     <Composer
+      ref={composerRef}
       label={t('writeComment')}
       draftName={`comment:${threadId}`}
       textSchema={zDiscoverCommentCreate.shape.text}

@@ -1,7 +1,9 @@
+import { pressButton } from '@test/actions';
+import { createRefusal } from '@test/fakeApi';
 import { mali, thread } from '@test/fixtures/chat';
 import { buildId, buildPage, school } from '@test/fixtures/organisations';
 import { renderScreen } from '@test/renderScreen';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { DiscoverProfileScreen } from './DiscoverProfileScreen';
 import { DiscoverScreen } from './DiscoverScreen';
@@ -42,6 +44,21 @@ test('a comment that fails returns to the composer', async () => {
 
   await screen.findByRole('button', { name: 'Retry' });
   expect(await screen.findByDisplayValue('Well done')).toBeOnTheScreen();
+});
+
+test('a comment that Retry has sent leaves the composer', async () => {
+  const createComment = jest.fn().mockRejectedValueOnce(createRefusal(503, 'service_unavailable'));
+  await renderScreen(ThreadScreen, {
+    params,
+    routes: { ...routes, 'POST /discover/threads/:id/comments': createComment },
+  });
+  fireEvent.changeText(await screen.findByLabelText('Write a comment'), 'Well done');
+  await pressButton('Send');
+  await screen.findByDisplayValue('Well done');
+
+  await pressButton('Retry');
+
+  await waitFor(() => expect(screen.getByLabelText('Write a comment')).toHaveDisplayValue(''));
 });
 
 test('a new comment appears while its thread is open', async () => {
