@@ -100,3 +100,16 @@ test('the owner renames a group and removes a member, who loses it at once', asy
   await confirmDialog(maliPage, 'Leave group');
   await expect(findText(maliPage, 'No chats yet')).toBeVisible();
 });
+
+test('a primary student is offered only staff for a new chat', async ({ api, openApp }) => {
+  const school = await api.createOrganisation('school');
+  // A student without a homeroom or a class counts as primary.
+  const page = await openApp(await school.addMember('student', 'Nicha Saengthong'));
+  await school.addMember('student', 'Anan Boonma');
+  await school.addMember('teacher', 'Somsri Jaingam');
+
+  await openLink(page, 'chats/new');
+
+  await expect(page.getByRole('checkbox', { name: /Somsri/ })).toBeVisible();
+  await expect(page.getByRole('checkbox', { name: /Anan/ })).toBeHidden();
+});

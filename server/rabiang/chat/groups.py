@@ -3,7 +3,7 @@
 from dataclasses import replace
 from uuid import UUID
 
-from sqlalchemy import delete, select
+from sqlalchemy import delete, select, update
 from sqlalchemy.dialects.postgresql import insert
 
 from rabiang.chat.access import ConversationAccess, find_conversation, get_conversation_access
@@ -62,6 +62,14 @@ def announce_change(
 ) -> None:
     rooms = [get_member_room(caller.org_id, user_id) for user_id in user_ids]
     uow.emit_event(ConversationChanged(conversation_id=conversation_id), rooms)
+
+
+async def list_contact_roles(uow: UnitOfWork, caller: Caller) -> list[Role]:
+    if caller.role is Role.STUDENT and not await can_students_chat(
+        uow, caller.org_id, [caller.user_id]
+    ):
+        return [role for role in Role if role is not Role.STUDENT]
+    return list(Role)
 
 
 async def require_invitable(uow: UnitOfWork, caller: Caller, user_ids: set[UUID]) -> None:
@@ -177,6 +185,14 @@ async def open_class_conversation(uow: UnitOfWork, caller: Caller, class_id: UUI
             ChatErrorCode.CLASS_CHAT_MEMBERS_ONLY, f"the caller is not in class_id={class_id}"
         )
     return conversation_id
+
+
+async def rename_class_conversation(uow: UnitOfWork, class_id: UUID, name: str) -> None:
+    await uow.session.execute(
+        update(Conversation)
+        .filter_by(class_id=class_id)
+        .values(name=name, search_name=fold_for_search(name))
+    )
 
 
 async def rename_group(uow: UnitOfWork, caller: Caller, conversation_id: UUID, name: str) -> None:

@@ -23,6 +23,7 @@ from rabiang.core.pagination import Page
 from rabiang.core.unit_of_work import RequestUnitOfWork
 from rabiang.moderation.schemas import ModerationReportCreate
 from rabiang.organisations.caller import RequestCaller
+from rabiang.organisations.models import Role
 
 MessageId = Annotated[UUID, Path(alias="messageId")]
 
@@ -50,6 +51,12 @@ async def open_class_conversation(
 ) -> ConversationDetail:
     conversation_id = await groups.open_class_conversation(uow, caller, class_id)
     return await summaries.get_conversation_detail(uow, caller, conversation_id)
+
+
+@router.get("/chat-contact-roles")
+async def list_chat_contact_roles(uow: RequestUnitOfWork, caller: RequestCaller) -> list[Role]:
+    """The roles of the members with whom the caller may start a chat."""
+    return await groups.list_contact_roles(uow, caller)
 
 
 @router.get("/unread-chats")

@@ -2,6 +2,7 @@ from typing import Annotated
 
 from fastapi import APIRouter, Query, Request
 
+from rabiang.chat.groups import rename_class_conversation
 from rabiang.classes import service as classes
 from rabiang.classes.access import ClassId
 from rabiang.classes.schemas import ClassCreate, ClassDetail, ClassUpdate
@@ -72,6 +73,7 @@ async def update_class(
     uow: RequestUnitOfWork, caller: RequestCaller, class_id: ClassId, body: ClassUpdate
 ) -> ClassDetail:
     detail = await classes.update_class(uow, caller, class_id, body)
+    await rename_class_conversation(uow, class_id, detail.name)
     return await deletion.add_delete_action(uow, detail)
 
 

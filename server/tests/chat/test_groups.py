@@ -162,6 +162,16 @@ async def test_class_has_one_group(teacher, student, school_class):
     assert len({response.json()["id"] for response in responses}) == 1
 
 
+async def test_search_finds_a_renamed_class_by_its_new_name(teacher, school_class):
+    conversation_id = (await open_class_chat(teacher, school_class)).json()["id"]
+    body = {**school_class, "name": "Geometry"}
+    (await teacher.put(f"/classes/{school_class['id']}", json=body)).raise_for_status()
+
+    response = await teacher.get("/conversations", params={"search": "geometry"})
+
+    assert [item["id"] for item in response.json()["items"]] == [conversation_id]
+
+
 async def test_student_added_to_the_class_joins_its_group(school, teacher, school_class):
     await open_class_chat(teacher, school_class)
     new_student = await school.add_member(Role.STUDENT)

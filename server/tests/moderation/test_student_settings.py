@@ -29,6 +29,13 @@ async def test_default_for_chats_between_students(levels, status_code, enrol_stu
     assert (await request_conversation(first, [second])).status_code == status_code
 
 
+@pytest.mark.parametrize(("level", "is_listed"), [("M1", True), ("P6", False)])
+async def test_students_are_contacts_only_where_they_can_chat(level, is_listed, enrol_student):
+    response = await (await enrol_student(level)).get("/chat-contact-roles")
+
+    assert ("student" in response.raise_for_status().json()) is is_listed
+
+
 @pytest.mark.parametrize(("level", "status_code"), [("M1", 201), ("P6", 409)])
 async def test_default_for_posts(level, status_code, enrol_student):
     assert (await request_thread(await enrol_student(level))).status_code == status_code

@@ -7,6 +7,7 @@ import { useSettledValue } from '@/hooks/app/useSettledValue';
 import {
   getConversationOptions,
   getUnreadChatsOptions,
+  listChatContactRolesOptions,
   listChatMessagesInfiniteOptions,
   listConversationsInfiniteOptions,
 } from '@/services/api/generated/@tanstack/react-query.gen';
@@ -27,6 +28,13 @@ export const useConversationListQuery = (typedSearch: string) => {
     ...(!search && PERSISTED),
     placeholderData: keepPreviousData,
   });
+};
+
+/** Undefined means every role. Only students are restricted, by their school's settings. */
+export const useContactRoles = () => {
+  const { orgId, organisation } = useMembership();
+  const options = listChatContactRolesOptions({ path: { orgId } });
+  return useApiQuery({ ...options, ...PERSISTED, enabled: organisation.role === 'student' }).data;
 };
 
 export const useUnreadChatsQuery = () => {

@@ -6,7 +6,7 @@ import { MemberPicker } from '@/components/organisations/MemberPicker';
 import { Banner, Button, Screen } from '@/components/ui';
 import { useApiMutation } from '@/hooks/api/useApiMutation';
 import { useMembership } from '@/hooks/app/useMembership';
-import { useConversationQuery } from '@/hooks/chat/useChatQueries';
+import { useContactRoles, useConversationQuery } from '@/hooks/chat/useChatQueries';
 import { useDiscardGuard } from '@/hooks/forms/useDiscardGuard';
 import type { ScreenProps } from '@/routes';
 import { addConversationMembersMutation } from '@/services/api/generated/@tanstack/react-query.gen';
@@ -17,6 +17,7 @@ export const AddChatMembersScreen = ({ navigation, route }: ScreenProps<'AddChat
   const { conversationId } = route.params;
   const path = { orgId: useMembership().orgId, conversationId };
   const conversation = useConversationQuery(conversationId).data;
+  const contactRoles = useContactRoles();
   const [userIds, setUserIds] = useState<string[]>([]);
   const allowLeave = useDiscardGuard(userIds.length > 1);
   const addition = useApiMutation({
@@ -43,6 +44,7 @@ export const AddChatMembersScreen = ({ navigation, route }: ScreenProps<'AddChat
       }
     >
       <MemberPicker
+        roles={contactRoles}
         selectedIds={userIds}
         lockedIds={conversation?.members.map(member => member.id)}
         onToggle={member => setUserIds(toggleItem(userIds, member.id))}

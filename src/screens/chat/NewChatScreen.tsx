@@ -6,6 +6,7 @@ import { MemberPicker } from '@/components/organisations/MemberPicker';
 import { Button, Chip, ChipRow, FormTextField, Screen, Sheet } from '@/components/ui';
 import { useApiMutation } from '@/hooks/api/useApiMutation';
 import { useMembership } from '@/hooks/app/useMembership';
+import { useContactRoles } from '@/hooks/chat/useChatQueries';
 import { useClientId } from '@/hooks/forms/useClientId';
 import { useDiscardGuard } from '@/hooks/forms/useDiscardGuard';
 import { useValidatedForm } from '@/hooks/forms/useValidatedForm';
@@ -18,6 +19,7 @@ import { getGivenName } from '@/utils/text';
 export const NewChatScreen = ({ navigation }: ScreenProps<'NewChat'>) => {
   const { t } = useTranslation('chat');
   const { orgId, userId } = useMembership();
+  const contactRoles = useContactRoles();
   const id = useClientId();
   const [members, setMembers] = useState<Member[]>([]);
   const [isNaming, setIsNaming] = useState(false);
@@ -61,6 +63,7 @@ export const NewChatScreen = ({ navigation }: ScreenProps<'NewChat'>) => {
       }
     >
       <MemberPicker
+        roles={contactRoles}
         selectedIds={memberIds}
         lockedIds={[userId]}
         onToggle={toggleMember}
