@@ -1,18 +1,7 @@
 from collections.abc import Collection
 from uuid import UUID, uuid4
 
-from sqlalchemy import (
-    ARRAY,
-    ColumnElement,
-    Uuid,
-    and_,
-    any_,
-    bindparam,
-    delete,
-    func,
-    select,
-    update,
-)
+from sqlalchemy import ARRAY, Uuid, any_, bindparam, delete, func, select
 
 from rabiang.accounts.models import User
 from rabiang.classes.access import (
@@ -25,7 +14,6 @@ from rabiang.classes.errors import ClassErrorCode
 from rabiang.classes.models import (
     Announcement,
     AnnouncementComment,
-    ClassMember,
     ClassRole,
     SchoolClass,
 )
@@ -41,10 +29,10 @@ from rabiang.core.unit_of_work import UnitOfWork
 from rabiang.files.service import load_file_refs, pick_file_refs, require_attachable_files
 from rabiang.notifications.delivery import NotificationContent, notify_members
 from rabiang.notifications.models import Notification, NotificationCategory
+from rabiang.notifications.quotes import Quote
 from rabiang.organisations.caller import Caller
 from rabiang.organisations.people import PERSON_COLUMNS, build_person
 
-NOTIFICATION_BODY_LENGTH = 140
 COMMENT_COUNT = select(func.count()).where(AnnouncementComment.announcement_id == Announcement.id)
 SELECT_DETAILS = (
     select(Announcement, COMMENT_COUNT.label("comment_count"), *PERSON_COLUMNS)
@@ -129,16 +117,6 @@ def get_announcement_path(announcement_id: UUID) -> str:
     return f"announcements/{announcement_id}"
 
 
-def build_notification_filter(announcement: Announcement) -> ColumnElement[bool]:
-    """The inbox entries that quote `announcement`, which were stored when it was posted."""
-    member_ids = select(ClassMember.user_id).where(ClassMember.class_id == announcement.class_id)
-    return and_(
-        Notification.user_id.in_(member_ids),
-        Notification.created_at == announcement.created_at,
-        Notification.path == get_announcement_path(announcement.id),
-    )
-
-
 async def post_announcement(
     uow: UnitOfWork,
     caller: Caller,
@@ -162,7 +140,7 @@ async def post_announcement(
         category=NotificationCategory.CLASSES,
         title_th=f"ประกาศใหม่ใน {school_class.name}",
         title_en=f"New announcement in {school_class.name}",
-        body=request.text[:NOTIFICATION_BODY_LENGTH],
+        body=Quote(Announcement, announcement_id, request.text),
         path=get_announcement_path(announcement_id),
     )
     student_ids = await list_member_ids(uow, school_class, ClassRole.STUDENT)
@@ -194,11 +172,6 @@ async def update_announcement(
     announcement.links = request.links
     announcement.file_ids = request.file_ids
     announcement.edited_at = uow.now
-    await uow.session.execute(
-        update(Notification)
-        .where(build_notification_filter(announcement))
-        .values(body=request.text[:NOTIFICATION_BODY_LENGTH])
-    )
 
 
 async def set_announcement_pinned(
@@ -209,5 +182,7 @@ async def set_announcement_pinned(
 
 async def delete_announcement(uow: UnitOfWork, caller: Caller, announcement_id: UUID) -> None:
     announcement = await get_editable_announcement(uow, caller, announcement_id)
-    await uow.session.execute(delete(Notification).where(build_notification_filter(announcement)))
+    await uow.session.execute(
+        delete(Notification).filter_by(actor_id=announcement.author_id, quoted_id=announcement.id)
+    )
     await uow.session.delete(announcement)

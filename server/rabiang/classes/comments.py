@@ -7,11 +7,7 @@ from sqlalchemy import select
 
 from rabiang.accounts.models import User
 from rabiang.classes.access import ClassAccess
-from rabiang.classes.announcements import (
-    NOTIFICATION_BODY_LENGTH,
-    get_announcement_path,
-    get_visible_announcement,
-)
+from rabiang.classes.announcements import get_announcement_path, get_visible_announcement
 from rabiang.classes.models import AnnouncementComment
 from rabiang.classes.schemas import ClassComment, ClassCommentCreate
 from rabiang.core.errors import NotFoundError
@@ -19,6 +15,7 @@ from rabiang.core.pagination import Page, PageQuery, fetch_page
 from rabiang.core.unit_of_work import UnitOfWork
 from rabiang.notifications.delivery import NotificationContent, notify_members
 from rabiang.notifications.models import NotificationCategory
+from rabiang.notifications.quotes import Quote
 from rabiang.organisations.caller import Caller
 from rabiang.organisations.people import PERSON_COLUMNS, build_person
 
@@ -74,7 +71,7 @@ async def create_comment(
             category=NotificationCategory.CLASSES,
             title_th=f"{caller.display_name} แสดงความคิดเห็นในประกาศของคุณ",
             title_en=f"{caller.display_name} commented on your announcement",
-            body=request.text[:NOTIFICATION_BODY_LENGTH],
+            body=Quote(AnnouncementComment, request.id, request.text),
             path=get_announcement_path(announcement_id),
         )
         await notify_members(uow, caller.org_id, [announcement.author_id], content)

@@ -27,15 +27,21 @@ class Notification(Base):
     __table_args__ = (
         Index(None, "user_id", "org_id", "created_at", "id"),
         Index("ix_notifications_unread", "user_id", "org_id", postgresql_where="read_at IS NULL"),
+        Index(None, "actor_id"),
     )
 
     id: Mapped[PrimaryKey]
     org_id: Mapped[UUID] = mapped_column(ForeignKey(Organisation.id))
     user_id: Mapped[UUID] = mapped_column(ForeignKey(User.id))
+    # The member who caused the entry. It may hold their name, so it is erased with their account.
+    actor_id: Mapped[UUID | None] = mapped_column(ForeignKey(User.id))
     category: Mapped[NotificationCategory]
     title_th: Mapped[str]
     title_en: Mapped[str]
     body: Mapped[str]
+    # The row of a `Quote`, whose current text replaces `body`.
+    quoted_table: Mapped[str | None]
+    quoted_id: Mapped[UUID | None]
     path: Mapped[str]
     created_at: Mapped[datetime]
     read_at: Mapped[datetime | None]
