@@ -47,6 +47,14 @@ test('profile', async ({ openApp, signInDemo, capture, text }) => {
   await capture(page, 'sign-out');
 });
 
+test('account deletion by the last admin', async ({ openApp, signInDemo, capture, text }) => {
+  const page = await openApp(await signInDemo('admin'));
+  await openLink(page, 'profile');
+  await pressButton(page, text.accounts.deletion.title);
+  await page.getByText(text.accounts.deletion.blockedTitle).waitFor();
+  await capture(page, 'delete-account-last-admin');
+});
+
 test('last admin', async ({ api, openApp, capture, text }) => {
   const { admin } = await api.createOrganisation('work');
   const page = await openApp(admin);

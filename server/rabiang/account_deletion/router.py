@@ -1,13 +1,20 @@
 from fastapi import APIRouter
 
 from rabiang.account_deletion import service
-from rabiang.account_deletion.schemas import AccountDeletionRequest
+from rabiang.account_deletion.schemas import AccountDeletionPreview, AccountDeletionRequest
 from rabiang.accounts.authentication import RequestUser
 from rabiang.core.unit_of_work import RequestUnitOfWork
 from rabiang.organisations.caller import RequestCaller
 from rabiang.schools.access import UserId
 
 router = APIRouter(tags=["account_deletion"])
+
+
+@router.get("/me/deletion")
+async def preview_account_deletion(
+    uow: RequestUnitOfWork, user: RequestUser
+) -> AccountDeletionPreview:
+    return await service.preview_deletion(uow, user.user_id)
 
 
 @router.post("/me/deletion", status_code=204)

@@ -2,6 +2,7 @@ from uuid import UUID
 
 from sqlalchemy import delete, select, update
 
+from rabiang.account_deletion.schemas import AccountDeletionPreview
 from rabiang.accounts.models import Language, LoginSession, PasswordReset, User, build_name_columns
 from rabiang.accounts.sessions import revoke_sessions
 from rabiang.administration.memberships import end_membership, require_another_admin
@@ -10,7 +11,8 @@ from rabiang.core.unit_of_work import UnitOfWork
 from rabiang.domains import import_domain_modules
 from rabiang.files.service import delete_files
 from rabiang.organisations.caller import Caller
-from rabiang.organisations.models import Membership, MembershipStatus, Role
+from rabiang.organisations.models import Membership, MembershipStatus, Organisation, Role
+from rabiang.organisations.people import is_last_admin
 from rabiang.organisations.permissions import Permission
 from rabiang.organisations.service import (
     INVITE_CODE_LENGTH,
@@ -26,17 +28,38 @@ ERASURE_MODULES = import_domain_modules("erasure")
 ANONYMOUS_NAMES = {Language.THAI: "บัญชีที่ถูกลบ", Language.ENGLISH: "Deleted account"}
 
 
+async def has_other_members(uow: UnitOfWork, org_id: UUID, user_id: UUID) -> bool:
+    other_member_id = await uow.session.scalar(
+        select(Membership.id)
+        .filter_by(org_id=org_id, status=MembershipStatus.ACTIVE)
+        .where(Membership.user_id != user_id)
+        .limit(1)
+    )
+    return other_member_id is not None
+
+
+async def preview_deletion(uow: UnitOfWork, user_id: UUID) -> AccountDeletionPreview:
+    """Name every organisation for which `leave_organisation` would refuse."""
+    organisations = await uow.session.execute(
+        select(Organisation.id, Organisation.name)
+        .join(Membership, Membership.org_id == Organisation.id)
+        .filter_by(user_id=user_id, role=Role.ADMIN, status=MembershipStatus.ACTIVE)
+        .order_by(Organisation.name)
+    )
+    names = [
+        name
+        for org_id, name in organisations.all()
+        if await is_last_admin(uow, org_id, user_id)
+        and await has_other_members(uow, org_id, user_id)
+    ]
+    return AccountDeletionPreview(blocking_organisation_names=names)
+
+
 async def leave_organisation(uow: UnitOfWork, membership: Membership) -> None:
     """The last admin may go only when nobody else is left. Then nobody can join either."""
     if (membership.role, membership.status) == (Role.ADMIN, MembershipStatus.ACTIVE):
         organisation = await lock_organisation(uow, membership.org_id)
-        other_member_id = await uow.session.scalar(
-            select(Membership.id)
-            .filter_by(org_id=membership.org_id, status=MembershipStatus.ACTIVE)
-            .where(Membership.id != membership.id)
-            .limit(1)
-        )
-        if other_member_id:
+        if await has_other_members(uow, membership.org_id, membership.user_id):
             await require_another_admin(uow, membership.org_id, membership.user_id)
         else:
             organisation.invite_code = generate_code(INVITE_CODE_LENGTH)
@@ -78,7 +101,8 @@ async def delete_own_account(uow: UnitOfWork, user_id: UUID, password: str) -> N
 
 async def delete_school_login(uow: UnitOfWork, caller: Caller, user_id: UUID) -> None:
     caller.require_permission(Permission.MANAGE_ORGANISATION)
-    if (await get_supervised_member(uow, caller, user_id)).email is not None:
+    member = await get_supervised_member(uow, caller, user_id, include_former=True)
+    if member.email is not None:
         raise ConflictError(
             SchoolErrorCode.SCHOOL_LOGIN_REQUIRED, f"user_id={user_id} has an e-mail account"
         )

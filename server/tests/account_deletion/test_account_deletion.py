@@ -8,6 +8,7 @@ from tests.support.schools import (
     build_student,
     create_school_login,
     import_students,
+    read_json,
     sign_up_member,
 )
 
@@ -44,6 +45,32 @@ async def test_last_admin_of_a_team_must_appoint_another(company, member):
     await company.add_member(Role.MEMBER)
 
     assert (await delete_account(member)).json()["code"] == "last_admin"
+
+
+async def list_blocking_names(member):
+    return (await read_json(member.root, "/me/deletion"))["blockingOrganisationNames"]
+
+
+async def test_preview_names_every_organisation_that_needs_another_admin(member, outsider):
+    for name in ("Beta", "Alpha"):
+        response = await member.root.post("/orgs", json={"name": name, "type": "work"})
+        invite_code = response.raise_for_status().json()["inviteCode"]
+        await outsider.root.post("/orgs/join", json={"inviteCode": invite_code})
+
+    assert await list_blocking_names(member) == ["Alpha", "Beta"]
+
+
+async def test_preview_omits_an_organisation_without_other_members(company, member):
+    await company.update_membership(member, role=Role.ADMIN)
+
+    assert await list_blocking_names(member) == []
+
+
+async def test_preview_omits_an_organisation_with_another_admin(company, member):
+    await company.update_membership(member, role=Role.ADMIN)
+    await company.add_member(Role.ADMIN)
+
+    assert await list_blocking_names(member) == []
 
 
 async def test_deleting_the_only_member_invalidates_the_invite_code(company, member, outsider):

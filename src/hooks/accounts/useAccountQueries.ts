@@ -3,6 +3,7 @@ import { useMembership } from '@/hooks/app/useMembership';
 import {
   getAccountOptions,
   getOwnProfileOptions,
+  previewAccountDeletionOptions,
 } from '@/services/api/generated/@tanstack/react-query.gen';
 
 export const useAccountQuery = (isEnabled = true) =>
@@ -17,3 +18,7 @@ export const useOwnProfileQuery = () => {
     enabled: organisation.status === 'active',
   });
 };
+
+/** Refetched on each visit, because other admins change the result. */
+export const useAccountDeletionPreviewQuery = () =>
+  useApiQuery({ ...previewAccountDeletionOptions(), staleTime: 0 });

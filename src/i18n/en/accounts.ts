@@ -74,6 +74,9 @@ export const accounts = {
       'Your e-mail, password, name, photo and check-in locations. You leave every organisation.',
     keptTitle: 'Kept by your organisations',
     kept: 'Your records, messages and shared files stay, under “Deleted account”.',
+    blockedTitle: 'Choose another admin first',
+    blocked:
+      'You’re the only admin of {{names}}. Make someone else an admin in People, then delete your account.',
     confirmTitle: 'Delete your account?',
     confirmMessage: 'This can’t be undone.',
   },

@@ -1,9 +1,20 @@
 import Archive from 'lucide-react-native/icons/archive';
+import Shield from 'lucide-react-native/icons/shield';
 import Trash from 'lucide-react-native/icons/trash-2';
 import { useTranslation } from 'react-i18next';
 
 import { PASSWORD_INPUT_PROPS } from '@/components/accounts/inputProps';
-import { Banner, Button, Card, FormTextField, Screen, ScrollContent } from '@/components/ui';
+import {
+  Banner,
+  Button,
+  Card,
+  EmptyState,
+  FormTextField,
+  QueryView,
+  Screen,
+  ScrollContent,
+} from '@/components/ui';
+import { useAccountDeletionPreviewQuery } from '@/hooks/accounts/useAccountQueries';
 import { useApiMutation } from '@/hooks/api/useApiMutation';
 import { useAdapters } from '@/hooks/app/useServices';
 import { useValidatedForm } from '@/hooks/forms/useValidatedForm';
@@ -17,6 +28,8 @@ import { useSessionStore } from '@/store/session';
 export const DeleteAccountScreen = () => {
   const { t } = useTranslation('accounts');
   const adapters = useAdapters();
+  const previewQuery = useAccountDeletionPreviewQuery();
+  const isAllowed = previewQuery.data?.blockingOrganisationNames.length === 0;
   const { form, showRefusal } = useValidatedForm(zAccountDeletionRequest, { currentPassword: '' });
   const deletion = useApiMutation({
     mutationFn: async (body: AccountDeletionRequest) => {
@@ -44,36 +57,53 @@ export const DeleteAccountScreen = () => {
       variant="modal"
       title={t('deletion.title')}
       footer={
-        <Button
-          fill
-          variant="danger"
-          label={t('deletion.action')}
-          isBusy={deletion.isPending}
-          onPress={submitForm}
-        />
+        isAllowed && (
+          <Button
+            fill
+            variant="danger"
+            label={t('deletion.action')}
+            isBusy={deletion.isPending}
+            onPress={submitForm}
+          />
+        )
       }
     >
       <ScrollContent>
-        <Banner
-          tone="red"
-          icon={Trash}
-          title={t('deletion.erasedTitle')}
-          message={t('deletion.erased')}
-        />
-        <Banner
-          tone="blue"
-          icon={Archive}
-          title={t('deletion.keptTitle')}
-          message={t('deletion.kept')}
-        />
-        <Card>
-          <FormTextField
-            control={form.control}
-            name="currentPassword"
-            label={t('currentPassword')}
-            {...PASSWORD_INPUT_PROPS}
-          />
-        </Card>
+        <QueryView query={previewQuery}>
+          {({ blockingOrganisationNames }) =>
+            isAllowed ? (
+              <>
+                <Banner
+                  tone="red"
+                  icon={Trash}
+                  title={t('deletion.erasedTitle')}
+                  message={t('deletion.erased')}
+                />
+                <Banner
+                  tone="blue"
+                  icon={Archive}
+                  title={t('deletion.keptTitle')}
+                  message={t('deletion.kept')}
+                />
+                <Card>
+                  <FormTextField
+                    control={form.control}
+                    name="currentPassword"
+                    label={t('currentPassword')}
+                    {...PASSWORD_INPUT_PROPS}
+                  />
+                </Card>
+              </>
+            ) : (
+              <EmptyState
+                icon={Shield}
+                tone="purple"
+                title={t('deletion.blockedTitle')}
+                message={t('deletion.blocked', { names: blockingOrganisationNames.join(', ') })}
+              />
+            )
+          }
+        </QueryView>
       </ScrollContent>
     </Screen>
   );

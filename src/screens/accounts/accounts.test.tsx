@@ -128,12 +128,34 @@ test('a wrong current password is refused beside its field', async () => {
 
 test('account deletion waits for a confirmation', async () => {
   const { calls } = await renderScreen(DeleteAccountScreen, {
-    routes: { 'POST /me/deletion': undefined },
+    routes: {
+      'GET /me/deletion': { blockingOrganisationNames: [] },
+      'POST /me/deletion': undefined,
+    },
   });
 
-  fireEvent.changeText(screen.getByLabelText('Current password'), 'correct horse');
+  fireEvent.changeText(await screen.findByLabelText('Current password'), 'correct horse');
   fireEvent.press(screen.getByRole('button', { name: 'Delete my account' }));
 
   expect(await screen.findByText('Delete your account?')).toBeOnTheScreen();
-  expect(calls).toEqual([]);
+  expect(calls.map(call => call.route)).not.toContain('POST /me/deletion');
+});
+
+const renderBlockedDeletion = () =>
+  renderScreen(DeleteAccountScreen, {
+    routes: { 'GET /me/deletion': { blockingOrganisationNames: ['Alpha', 'Beta'] } },
+  });
+
+test('the last admin is told which organisations need another admin', async () => {
+  await renderBlockedDeletion();
+
+  expect(await screen.findByText(/only admin of Alpha, Beta/)).toBeOnTheScreen();
+});
+
+test('the last admin is not offered account deletion', async () => {
+  await renderBlockedDeletion();
+
+  await screen.findByText('Choose another admin first');
+
+  expect(screen.queryByRole('button', { name: 'Delete my account' })).toBeNull();
 });
