@@ -159,6 +159,22 @@ test('an admin finds a student by ID and moves them to another homeroom', async 
   await expect(findText(page, 'M2/2')).toBeVisible();
 });
 
+test('an admin brings back a removed student', async ({ api, openApp }) => {
+  const { admin } = await api.createOrganisation('school');
+  await createStudent(admin, await createHomeroom(admin, 1));
+  const { items } = await admin.callApi('GET', '/directory?role=student');
+  await admin.callApi('DELETE', `/members/${items[0].id}`);
+  const page = await openApp(admin);
+  await openLink(page, 'people');
+
+  await pressButton(page, 'Former students');
+  await pressButton(page, /Nicha/);
+  await pressButton(page, /Bring student back/);
+  await pressButton(page, 'Save');
+
+  await expect(findText(page, 'Edit or move student')).toBeVisible();
+});
+
 test('an e-mailed invitation makes a new person a teacher', async ({ api, openApp }) => {
   const { admin } = await api.createOrganisation('school');
   const email = generateEmail();

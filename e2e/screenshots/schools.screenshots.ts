@@ -10,6 +10,15 @@ import {
 import { generateEmail } from '../support/api';
 
 const A4_VIEWPORT = { width: 698, height: 1027 };
+const STUDENT = {
+  studentCode: '04201',
+  namePrefix: 'เด็กชาย',
+  firstName: 'ธนกร',
+  lastName: 'ใจดี',
+  level: 'M2',
+  roomNumber: 1,
+  rollNumber: 1,
+};
 const ROSTER = `ชั้น ม.2 ห้องที่ 1
 เลขที่\tเลขประจำตัว\tชื่อ-สกุล
 1\t04201\tด.ช.ธนกร ใจดี
@@ -128,6 +137,29 @@ test('a new school', async ({ openApp, api, capture, text }) => {
   const [mail] = await api.listMails(email);
   await openLink(page, mail.body.match(/invitation\?\S+/)[0]);
   await capture(page, 'accept-invitation');
+});
+
+test('former students', async ({ api, openApp, capture, text }) => {
+  const { organisations, schools, common } = text;
+  const { admin } = await api.createOrganisation('school');
+  const page = await openApp(admin);
+  await openLink(page, 'people');
+  await pressButton(page, organisations.people.former);
+  await capture(page, 'former-students-empty');
+  await admin.callApi('POST', '/roster-imports', { students: [STUDENT] });
+  await pressButton(page, common.roles.student);
+  await pressButton(page, /ธนกร/);
+  await pressButton(page, organisations.person.remove.action);
+  await confirmDialog(page, organisations.person.remove.action);
+  await pressButton(page, organisations.people.former);
+  await capture(page, 'former-students');
+  await pressButton(page, /ธนกร/);
+  await capture(page, 'former-student');
+  await pressButton(page, new RegExp(schools.student.restore));
+  await capture(page, 'former-student-form');
+  await pressButton(page, common.save);
+  await page.getByText(schools.student.editDescription).waitFor();
+  await capture(page, 'former-student-restored');
 });
 
 test('people that cannot load', async ({ openApp, signInDemo, capture, text }) => {

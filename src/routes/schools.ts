@@ -5,7 +5,7 @@ export type SchoolRouteParams = {
   HomeroomDetail: { homeroomId: string };
   HomeroomForm: { homeroom: HomeroomListItem } | undefined;
   HomeroomTeacher: { homeroom: HomeroomListItem };
-  /** Edits `student`, or adds one to `homeroomId`. */
+  /** Edits or restores `student`, or adds one to `homeroomId`. */
   SchoolStudentForm: { student?: DirectoryEntry; homeroomId?: string };
   RosterImport: { homeroomId: string } | undefined;
   TermList: undefined;

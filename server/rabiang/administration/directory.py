@@ -17,10 +17,15 @@ from rabiang.core.pagination import Page, PagedStatement, SortKey
 from rabiang.core.search import build_pattern_filter, build_search_pages, prepare_search
 from rabiang.core.unit_of_work import UnitOfWork
 from rabiang.organisations.caller import Caller
-from rabiang.organisations.models import Membership, Role
+from rabiang.organisations.models import Membership, MembershipStatus, Role
 from rabiang.organisations.people import build_person, is_last_admin
 from rabiang.organisations.permissions import Permission
-from rabiang.schools.access import get_supervised_member, select_member_records
+from rabiang.schools.access import (
+    IS_CURRENT_MEMBER,
+    IS_FORMER_STUDENT,
+    get_supervised_member,
+    select_member_records,
+)
 from rabiang.schools.models import ActivationCode, Enrolment, StudentRecord
 
 
@@ -34,15 +39,17 @@ def build_directory_entry(caller: Caller, row: Any) -> DirectoryEntry:
         homeroom=row.Homeroom,
         roll_number=row.roll_number,
         login_state=row.login_state,
+        is_former=row.status is MembershipStatus.REMOVED,
     )
 
 
 @cache
 def build_directory_list(
-    role: Role | None, has_search: bool, has_homeroom: bool, has_cursor: bool
+    role: Role | None, is_former: bool, has_search: bool, has_homeroom: bool, has_cursor: bool
 ) -> PagedStatement:
     """One homeroom is in roll-number order, and any other list in name order."""
-    statement = select_member_records(bindparam("org_id", type_=Uuid))
+    status_filter = IS_FORMER_STUDENT if is_former else IS_CURRENT_MEMBER
+    statement = select_member_records(bindparam("org_id", type_=Uuid), status_filter)
     sort_key: SortKey = [User.sort_name, User.id]
     if role:
         statement = statement.where(Membership.role == role)
@@ -64,7 +71,7 @@ async def list_directory(
     caller.require_permission(Permission.MANAGE_ORGANISATION)
     search = await prepare_search(uow.session, query.search)
     statement = build_directory_list(
-        query.role, bool(search), bool(query.homeroom_id), bool(query.cursor)
+        query.role, query.is_former, bool(search), bool(query.homeroom_id), bool(query.cursor)
     )
     rows, next_cursor = await statement.fetch_page(
         uow.session, query, org_id=caller.org_id, homeroom_id=query.homeroom_id, **search
@@ -75,6 +82,8 @@ async def list_directory(
 async def list_allowed_actions(
     uow: UnitOfWork, caller: Caller, entry: DirectoryEntry
 ) -> list[DirectoryAction]:
+    if entry.is_former:
+        return [DirectoryAction.RESTORE, DirectoryAction.DELETE_LOGIN]
     is_admin = caller.has_permission(Permission.MANAGE_ORGANISATION)
     is_school_login = entry.email is None
     is_only_admin = entry.role is Role.ADMIN and await is_last_admin(uow, caller.org_id, entry.id)
@@ -85,11 +94,12 @@ async def list_allowed_actions(
         DirectoryAction.REMOVE: is_admin and entry.id != caller.user_id,
         DirectoryAction.DELETE_LOGIN: is_admin and is_school_login,
     }
-    return [action for action in DirectoryAction if is_allowed[action]]
+    return [action for action in is_allowed if is_allowed[action]]
 
 
 async def get_directory_detail(uow: UnitOfWork, caller: Caller, user_id: UUID) -> DirectoryDetail:
-    entry = build_directory_entry(caller, await get_supervised_member(uow, caller, user_id))
+    row = await get_supervised_member(uow, caller, user_id, include_former=True)
+    entry = build_directory_entry(caller, row)
     result = await uow.session.execute(
         select(User.display_name.label("issuer_name"), ActivationCode.issued_at)
         .join(User, User.id == ActivationCode.issuer_id)

@@ -16,6 +16,7 @@ class DirectoryQuery(PageQuery):
     search: SearchText = Field(default="", description="Part of a name, student ID or e-mail")
     role: Role | None = None
     homeroom_id: UUID | None = None
+    is_former: bool = Field(default=False, description="List removed and graduated school logins")
 
 
 class DirectoryEntry(Member):
@@ -24,6 +25,7 @@ class DirectoryEntry(Member):
     homeroom: HomeroomSummary | None
     roll_number: int | None
     login_state: LoginState
+    is_former: bool
 
 
 class DirectoryAction(StrEnum):
@@ -31,6 +33,7 @@ class DirectoryAction(StrEnum):
     EDIT_STUDENT = "editStudent"
     RESET_LOGIN = "resetLogin"
     REMOVE = "remove"
+    RESTORE = "restore"
     DELETE_LOGIN = "deleteLogin"
 
 

@@ -23,10 +23,19 @@ LOGIN_STATE = case(
     (User.password_hash.is_(None), LoginState.NOT_ACTIVATED.value),
     else_=LoginState.ACTIVATED.value,
 )
+IS_CURRENT_MEMBER = Membership.status == MembershipStatus.ACTIVE
+# A removed or graduated school login. An erased one has no student ID.
+IS_FORMER_STUDENT = and_(
+    Membership.status == MembershipStatus.REMOVED,
+    User.email.is_(None),
+    StudentRecord.student_code.is_not(None),
+)
 
 
-def select_member_records(org_id: UUID | ColumnElement[UUID]) -> Select[*tuple[Any, ...]]:
-    """The active members, with a student's ID and this year's `Homeroom` and roll number."""
+def select_member_records(
+    org_id: UUID | ColumnElement[UUID], status_filter: ColumnElement[bool] = IS_CURRENT_MEMBER
+) -> Select[*tuple[Any, ...]]:
+    """The members, with a student's ID and this year's `Homeroom` and roll number."""
     has_record = and_(StudentRecord.org_id == org_id, StudentRecord.student_id == User.id)
     is_enrolled = and_(
         Enrolment.org_id == org_id,
@@ -40,6 +49,7 @@ def select_member_records(org_id: UUID | ColumnElement[UUID]) -> Select[*tuple[A
             User.email,
             LOGIN_STATE.label("login_state"),
             Membership.role,
+            Membership.status,
             StudentRecord.student_code,
             Enrolment.roll_number,
             Homeroom,
@@ -49,7 +59,7 @@ def select_member_records(org_id: UUID | ColumnElement[UUID]) -> Select[*tuple[A
         .outerjoin(StudentRecord, has_record)
         .outerjoin(Enrolment, is_enrolled)
         .outerjoin(Homeroom, Homeroom.id == Enrolment.homeroom_id)
-        .where(Membership.org_id == org_id, Membership.status == MembershipStatus.ACTIVE)
+        .where(Membership.org_id == org_id, status_filter)
     )
 
 
@@ -62,9 +72,17 @@ def build_supervised_filter(caller: Caller) -> ColumnElement[bool]:
     return false()
 
 
-async def get_supervised_member(uow: UnitOfWork, caller: Caller, user_id: UUID) -> Any:
-    """Return the `select_member_records` row, for an admin or the student's homeroom teacher."""
-    statement = select_member_records(caller.org_id).where(
+async def get_supervised_member(
+    uow: UnitOfWork, caller: Caller, user_id: UUID, *, include_former: bool = False
+) -> Any:
+    """Return the `select_member_records` row, for an admin or the student's homeroom teacher.
+
+    With `include_former`, an admin also finds a former student.
+    """
+    status_filter = IS_CURRENT_MEMBER
+    if include_former and caller.has_permission(Permission.MANAGE_ORGANISATION):
+        status_filter = IS_CURRENT_MEMBER | IS_FORMER_STUDENT
+    statement = select_member_records(caller.org_id, status_filter).where(
         User.id == user_id, build_supervised_filter(caller)
     )
     row = (await uow.session.execute(statement)).one_or_none()

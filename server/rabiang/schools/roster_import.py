@@ -22,7 +22,7 @@ from rabiang.schools.roster_cells import RoomLabel, build_display_name
 from rabiang.schools.roster_parser import parse_roster
 from rabiang.schools.schemas import ImportedStudent, RosterImportResult, RosterPreview
 from rabiang.schools.student_codes import get_student_key
-from rabiang.schools.students import NewSchoolLogin, create_school_logins
+from rabiang.schools.students import NewSchoolLogin, create_school_logins, restore_school_logins
 from rabiang.schools.terms import get_current_term, select_current_academic_year
 
 
@@ -130,11 +130,7 @@ async def update_school_logins(uow: UnitOfWork, org_id: UUID, changes: list[Stud
     if names:
         await uow.session.execute(update(User), names)
     if restored_ids := [change.user_id for change in changes if change.is_restored]:
-        await uow.session.execute(
-            update(Membership)
-            .where(Membership.org_id == org_id, Membership.user_id.in_(restored_ids))
-            .values(status=MembershipStatus.ACTIVE)
-        )
+        await restore_school_logins(uow, org_id, restored_ids)
 
 
 def require_distinct_students(students: list[ImportedStudent]) -> None:

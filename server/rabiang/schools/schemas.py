@@ -95,6 +95,7 @@ class SchoolStudentInput(ApiModel):
     homeroom_id: UUID
     roll_number: RollNumber | None = Field(description="Null takes the homeroom's next number")
     joins_classes: bool = Field(description="On a move, also join the new homeroom's classes")
+    is_returning: bool = Field(default=False, description="Restores a former student's access")
 
 
 class ImportedStudent(ApiModel):

@@ -53,6 +53,14 @@ async def create_school_logins(
     await uow.session.execute(insert(StudentRecord), records)
 
 
+async def restore_school_logins(uow: UnitOfWork, org_id: UUID, user_ids: Sequence[UUID]) -> None:
+    await uow.session.execute(
+        update(Membership)
+        .where(Membership.org_id == org_id, Membership.user_id.in_(user_ids))
+        .values(status=MembershipStatus.ACTIVE)
+    )
+
+
 def require_student_code(request: SchoolStudentInput) -> str:
     if request.student_code is None:
         raise InvalidInputError(
@@ -94,8 +102,13 @@ async def require_unused_student_code(
 async def update_student(
     uow: UnitOfWork, caller: Caller, student_id: UUID, request: SchoolStudentInput
 ) -> UUID | None:
-    """Update the name and student ID, and return the id of the student's current homeroom."""
-    student = await get_supervised_member(uow, caller, student_id)
+    """Update the name and student ID, and return the id of the student's current homeroom.
+
+    A former student is restored, and has no current homeroom.
+    """
+    student = await get_supervised_member(
+        uow, caller, student_id, include_former=request.is_returning
+    )
     if student.role is not Role.STUDENT:
         raise NotFoundError(f"user_id={student_id} is not a student")
     if student.email is None:
@@ -110,13 +123,16 @@ async def update_student(
         await uow.session.merge(StudentRecord(**key, student_code=request.student_code))
     else:
         await uow.session.execute(delete(StudentRecord).filter_by(**key))
+    if student.status is MembershipStatus.REMOVED:
+        await restore_school_logins(uow, caller.org_id, [student_id])
+        return None
     return student.Homeroom.id if student.Homeroom else None
 
 
 async def save_student(
     uow: UnitOfWork, caller: Caller, student_id: UUID, request: SchoolStudentInput
 ) -> list[Placement]:
-    """Create a school login with the app's `student_id`, or update a student.
+    """Create a school login with the app's `student_id`, or update or restore a student.
 
     Returns the placement when the student is new to the homeroom, and otherwise nothing.
     """

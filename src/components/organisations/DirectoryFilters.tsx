@@ -35,7 +35,7 @@ export const DirectoryFilters = ({ filter, onChange }: DirectoryFiltersProps) =>
       <ChipRow>
         <Chip
           label={t('common:all')}
-          isSelected={!filter.role && !chosenHomeroom}
+          isSelected={!filter.role && !chosenHomeroom && !filter.isFormer}
           onPress={() => onChange({ search })}
         />
         {homerooms.length > 0 && (
@@ -54,6 +54,13 @@ export const DirectoryFilters = ({ filter, onChange }: DirectoryFiltersProps) =>
             onPress={() => onChange({ search, role })}
           />
         ))}
+        {organisation.type === 'school' && (
+          <Chip
+            label={t('people.former')}
+            isSelected={!!filter.isFormer}
+            onPress={() => onChange({ search, isFormer: true })}
+          />
+        )}
       </ChipRow>
       <OptionSheet
         title={t('schools:homeroom')}

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Shield from 'lucide-react-native/icons/shield';
 import Trash from 'lucide-react-native/icons/trash-2';
+import UserCheck from 'lucide-react-native/icons/user-check';
 import UserMinus from 'lucide-react-native/icons/user-minus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -68,7 +69,7 @@ export const PersonActions = ({ person }: { person: DirectoryDetail }) => {
       />
     );
   }
-  if (!isAllowed('changeRole') && !isAllowed('editStudent')) return null;
+  if (!isAllowed('changeRole') && !isAllowed('editStudent') && !isAllowed('restore')) return null;
 
   return (
     <>
@@ -78,6 +79,14 @@ export const PersonActions = ({ person }: { person: DirectoryDetail }) => {
             title={t('schools:student.edit')}
             subtitle={t('schools:student.editDescription')}
             leading={<IconTile icon={Pencil} tone="blue" size={36} />}
+            onPress={() => navigation.navigate('SchoolStudentForm', { student: person })}
+          />
+        )}
+        {isAllowed('restore') && (
+          <ListRow
+            title={t('schools:student.restore')}
+            subtitle={t('schools:student.restoreDescription')}
+            leading={<IconTile icon={UserCheck} tone="green" size={36} />}
             onPress={() => navigation.navigate('SchoolStudentForm', { student: person })}
           />
         )}

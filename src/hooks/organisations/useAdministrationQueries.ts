@@ -15,12 +15,13 @@ export interface DirectoryFilter {
   search: string;
   role?: Role;
   homeroomId?: string;
+  isFormer?: boolean;
 }
 
-export const useDirectoryQuery = ({ search, role, homeroomId }: DirectoryFilter) => {
+export const useDirectoryQuery = ({ search, role, homeroomId, isFormer }: DirectoryFilter) => {
   const { orgId } = useMembership();
-  const query = { search: useSettledValue(search), role, homeroomId, limit: 50 };
-  const isFiltered = !!(query.search || role || homeroomId);
+  const query = { search: useSettledValue(search), role, homeroomId, isFormer, limit: 50 };
+  const isFiltered = !!(query.search || role || homeroomId || isFormer);
   return usePagedQuery({
     ...listDirectoryInfiniteOptions({ path: { orgId }, query }),
     ...(!isFiltered && PERSISTED),

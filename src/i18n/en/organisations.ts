@@ -75,6 +75,12 @@ export const organisations = {
     title: 'People',
     search: { school: 'Search by name, ID or e-mail', work: 'Search by name or e-mail' },
     add: 'Add people',
+    former: 'Former students',
+    formerBadge: 'Left',
+    noFormer: {
+      title: 'No former students',
+      message: 'Removed students and graduates appear here',
+    },
     joinersWaiting: 'People are asking to join',
     review: 'Review',
     codeForStudents: 'For students who have an e-mail address',

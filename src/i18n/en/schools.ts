@@ -27,6 +27,8 @@ export const schools = {
     add: 'Add a student',
     edit: 'Edit or move student',
     editDescription: 'Name, student ID, homeroom and roll number',
+    restore: 'Bring student back',
+    restoreDescription: 'They can sign in again, with their earlier scores',
     ownName: 'This student has their own account, and sets their own name',
     codeHint: '3 to 10 digits. Not the national ID.',
     noHomerooms: 'Add a homeroom first, under Homerooms',
@@ -171,7 +173,7 @@ export const schools = {
     homeroom_not_empty: 'Move this homeroom’s students out first',
     student_code_taken: 'This student ID belongs to {{name}}',
     student_code_of_removed_login:
-      'This student ID belongs to {{name}}, who has left. To bring them back, import a list with this ID.',
+      'This student ID belongs to {{name}}, who has left. Bring them back or delete their login in People, under Former students.',
     student_code_required: 'The student needs an ID to sign in',
     roster_header_missing: 'We couldn’t find the heading row. It needs “Student ID” and “Name”.',
     school_login_required: 'This person signs in with their own e-mail',

@@ -1,4 +1,5 @@
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
+import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Mail from 'lucide-react-native/icons/mail';
 import Plus from 'lucide-react-native/icons/plus';
@@ -42,18 +43,24 @@ const ROLE_TONES: Record<Role, Tone> = {
 };
 
 const DirectoryRow = ({ entry, onPress }: { entry: DirectoryEntry; onPress: () => void }) => {
-  const { t } = useTranslation();
+  const { t } = useTranslation(['common', 'organisations']);
   const label = entry.homeroom ? formatLevelAndRoom(entry.homeroom) : t(`roles.${entry.role}`);
 
   return (
     <ListRow
       title={entry.displayName}
       subtitle={joinDetails(
-        !!entry.rollNumber && t('rollNumber', { number: entry.rollNumber }),
+        !entry.isFormer && !!entry.rollNumber && t('rollNumber', { number: entry.rollNumber }),
         entry.studentCode ?? entry.email
       )}
       leading={<Avatar person={entry} />}
-      trailing={<Badge label={label} tone={ROLE_TONES[entry.role]} />}
+      trailing={
+        entry.isFormer ? (
+          <Badge label={t('organisations:people.formerBadge')} />
+        ) : (
+          <Badge label={label} tone={ROLE_TONES[entry.role]} />
+        )
+      }
       onPress={onPress}
     />
   );
@@ -103,7 +110,18 @@ export const PeopleScreen = ({ navigation }: ScreenProps<'People'>) => {
         isGrouped
         getKey={entry => entry.id}
         header={header}
-        emptyState={<EmptyState icon={SearchX} tone="gray" title={t('common:noResults')} />}
+        emptyState={
+          filter.isFormer && !filter.search ? (
+            <EmptyState
+              icon={GraduationCap}
+              tone="gray"
+              title={t('people.noFormer.title')}
+              message={t('people.noFormer.message')}
+            />
+          ) : (
+            <EmptyState icon={SearchX} tone="gray" title={t('common:noResults')} />
+          )
+        }
         renderItem={entry => (
           <DirectoryRow
             entry={entry}

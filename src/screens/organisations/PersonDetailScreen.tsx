@@ -26,11 +26,16 @@ export const PersonDetailScreen = ({ route }: ScreenProps<'PersonDetail'>) => {
                   person.studentCode && `${t('accounts:studentCode')} ${person.studentCode}`,
                   person.email
                 )}
-                badges={[
-                  t(`common:roles.${person.role}`),
-                  person.homeroom && formatLevelAndRoom(person.homeroom),
-                  !!person.rollNumber && t('common:rollNumber', { number: person.rollNumber }),
-                ]}
+                badges={
+                  person.isFormer
+                    ? [t('people.formerBadge')]
+                    : [
+                        t(`common:roles.${person.role}`),
+                        person.homeroom && formatLevelAndRoom(person.homeroom),
+                        !!person.rollNumber &&
+                          t('common:rollNumber', { number: person.rollNumber }),
+                      ]
+                }
               />
               {person.allowedActions.includes('resetLogin') && <SchoolLoginCard student={person} />}
               <PersonActions person={person} />

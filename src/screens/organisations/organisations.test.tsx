@@ -39,6 +39,25 @@ test('a student’s row shows their roll number and ID', async () => {
   expect(await screen.findByText('No. 7 · 04202')).toBeOnTheScreen();
 });
 
+test('a former student’s row is marked', async () => {
+  const entry = { ...schoolLogin, isFormer: true };
+
+  await renderAsAdmin(PeopleScreen, { 'GET /directory': buildPage([entry]) });
+
+  expect(await screen.findByText('Left')).toBeOnTheScreen();
+});
+
+test('a former student can be brought back', async () => {
+  const person = { ...schoolLogin, isFormer: true, allowedActions: ['restore', 'deleteLogin'] };
+
+  await renderScreen(PersonDetailScreen, {
+    params: { userId: person.id },
+    routes: { 'GET /directory/:id': person },
+  });
+
+  expect(await screen.findByRole('button', { name: /Bring student back/ })).toBeOnTheScreen();
+});
+
 const renderAsHomeroomTeacher = async () => {
   await renderScreen(PersonDetailScreen, {
     params: { userId: schoolLogin.id },

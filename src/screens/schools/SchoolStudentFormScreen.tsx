@@ -57,11 +57,13 @@ export const SchoolStudentFormScreen = ({
     homeroomId: student?.homeroom?.id ?? homeroomId,
     rollNumber: initialRollNumber,
     joinsClasses: true,
+    isReturning: !!student?.isFormer,
   });
   const { control } = form;
   const homeroom = useController({ control, name: 'homeroomId' });
   const joinsClasses = useWatch({ control, name: 'joinsClasses' });
   const isMove = !!student?.homeroom && homeroom.field.value !== student.homeroom.id;
+  const editTitleKey = student?.isFormer ? 'student.restore' : 'student.edit';
   const allowLeave = useDiscardGuard(form.formState.isDirty);
   const saving = useApiMutation({
     ...saveStudentRecordMutation(),
@@ -84,7 +86,7 @@ export const SchoolStudentFormScreen = ({
   return (
     <Screen
       variant="modal"
-      title={t(student ? 'student.edit' : 'student.add')}
+      title={t(student ? editTitleKey : 'student.add')}
       footer={
         <Button fill label={t('common:save')} isBusy={saving.isPending} onPress={submitForm} />
       }

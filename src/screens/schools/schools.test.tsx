@@ -116,6 +116,24 @@ test('a student ID in Thai digits is saved in Arabic digits', async () => {
   await waitFor(() => expect(calls.at(-1).body).toMatchObject({ studentCode: '04209' }));
 });
 
+test.each([true, false])(
+  'a student with isFormer=%s is saved with that isReturning',
+  async isFormer => {
+    const { calls } = await renderScreen(SchoolStudentFormScreen, {
+      params: { student: { ...schoolLogin, isFormer } },
+      routes: {
+        'GET /homerooms': [homeroom],
+        'PUT /student-records/:id': () => new Promise(() => {}),
+      },
+    });
+
+    await screen.findByLabelText('Student ID');
+    await pressButton('Save');
+
+    await waitFor(() => expect(calls.at(-1).body).toMatchObject({ isReturning: isFormer }));
+  }
+);
+
 const previewSkippedRow = name =>
   previewPastedText(200, {
     students: [],
