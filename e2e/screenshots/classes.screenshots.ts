@@ -1,6 +1,7 @@
 import { test } from './fixtures';
 import { confirmDialog, fillField, openLink, pressButton, pressTab } from '../support/actions';
 import { createClass } from '../support/classes';
+import { expect } from '../support/fixtures';
 
 test('teacher', async ({ openApp, signInDemo, capture, text: { classes, common } }) => {
   const page = await openApp(await signInDemo('teacher'));
@@ -96,6 +97,11 @@ test('empty and archived', async ({ api, openApp, capture, text: { classes, comm
   await capture(page, 'empty-classwork');
   await pressTab(page, classes.tabs.stream);
   await capture(page, 'empty-stream');
+  const message = await page.getByText(classes.stream.emptyTeacher).boundingBox();
+  const button = await page
+    .getByRole('button', { name: classes.announcement.create })
+    .boundingBox();
+  expect(message.y + message.height).toBeLessThan(button.y);
   await pressButton(page, common.more);
   await capture(page, 'empty-menu');
   await pressButton(page, classes.deletion.action);

@@ -14,6 +14,12 @@ const SETTLE_DELAY_MS = 500;
 
 /** A browser has no system font scale, so this enlarges each text element as a phone would. */
 const scaleText = (fontScale: number) => {
+  // react-native-web leaves `maxFontSizeMultiplier` out of the DOM, so it is read from React's tree.
+  const getMaxScale = (element: HTMLElement) => {
+    let fiber = Object.entries(element).find(([key]) => key.startsWith('__reactFiber$'))?.[1];
+    while (fiber && !fiber.memoizedProps?.maxFontSizeMultiplier) fiber = fiber.return;
+    return fiber?.memoizedProps.maxFontSizeMultiplier ?? Infinity;
+  };
   const elements = [...document.querySelectorAll<HTMLElement>('[dir="auto"], input, textarea')];
   elements.forEach(({ style, dataset }) => {
     if (dataset.unscaledSize) Object.assign(style, JSON.parse(dataset.unscaledSize));
@@ -24,12 +30,13 @@ const scaleText = (fontScale: number) => {
   });
   sizes.forEach(({ element, fontSize, lineHeight }) => {
     const { style, dataset } = element;
+    const scale = Math.min(fontScale, getMaxScale(element));
     dataset.unscaledSize = JSON.stringify({
       fontSize: style.fontSize,
       lineHeight: style.lineHeight,
     });
-    style.fontSize = `calc(${fontSize} * ${fontScale})`;
-    style.lineHeight = `calc(${lineHeight} * ${fontScale})`;
+    style.fontSize = `calc(${fontSize} * ${scale})`;
+    style.lineHeight = `calc(${lineHeight} * ${scale})`;
   });
 };
 

@@ -26,5 +26,5 @@ export const NotificationBell = ({ unreadCount }: { unreadCount: number }) => {
 };
 
 const styles = StyleSheet.create({
-  badge: { position: 'absolute', top: -4, right: -4, pointerEvents: 'none' },
+  badge: { position: 'absolute', top: -6, right: -6, pointerEvents: 'none' },
 });

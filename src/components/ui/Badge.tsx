@@ -27,11 +27,11 @@ export const Badge = ({ label, tone = 'gray', icon }: BadgeProps) => {
   );
 };
 
-/** An unread count. Draws nothing for zero. */
+/** An unread count. Draws nothing for zero. It overlaps icons, which large text does not scale. */
 export const CountBadge = ({ count }: { count: number }) =>
   count > 0 && (
     <View style={styles.count}>
-      <Text variant="badge" color="onGradient">
+      <Text variant="badge" color="onGradient" maxFontSizeMultiplier={1}>
         {count > MAX_SHOWN_COUNT ? `${MAX_SHOWN_COUNT}+` : count}
       </Text>
     </View>

@@ -12,35 +12,60 @@ interface EmptyStateProps {
   /** Two small icons that float beside the main one. */
   accentIcons?: [IconSource, IconSource];
   tone?: Tone;
+  /** Draws an icon tile instead of the illustration, where height is short. */
+  isCompact?: boolean;
   title: string;
   message?: string;
   action?: ButtonProps | false;
   secondaryAction?: ButtonProps | false;
 }
 
-/** The illustration, sentence and next action of an empty, error or permission state. */
-export const EmptyState = (props: EmptyStateProps) => {
-  const { icon, accentIcons, tone = 'blue', title, message, action, secondaryAction } = props;
+type IllustrationProps = Pick<EmptyStateProps, 'icon' | 'accentIcons'> & { tone: Tone };
+
+const Illustration = ({ icon, accentIcons, tone }: IllustrationProps) => {
   const styles = useStyles();
   const { tones } = usePalette();
 
   return (
-    <Column align="center" justify="center" gap="sm" style={styles.state}>
-      <View aria-hidden style={[styles.circle, { backgroundColor: tones[tone].tint }]}>
-        <View style={styles.mainIcon}>
-          <Icon source={icon} color={tone} size={40} />
-        </View>
-        {accentIcons && (
-          <>
-            <View style={styles.topAccent}>
-              <IconTile icon={accentIcons[0]} tone="amber" size={40} />
-            </View>
-            <View style={styles.bottomAccent}>
-              <IconTile icon={accentIcons[1]} tone="green" size={34} />
-            </View>
-          </>
-        )}
+    <View aria-hidden style={[styles.circle, { backgroundColor: tones[tone].tint }]}>
+      <View style={styles.mainIcon}>
+        <Icon source={icon} color={tone} size={40} />
       </View>
+      {accentIcons && (
+        <>
+          <View style={styles.topAccent}>
+            <IconTile icon={accentIcons[0]} tone="amber" size={40} />
+          </View>
+          <View style={styles.bottomAccent}>
+            <IconTile icon={accentIcons[1]} tone="green" size={34} />
+          </View>
+        </>
+      )}
+    </View>
+  );
+};
+
+/** The illustration, sentence and next action of an empty, error or permission state. */
+export const EmptyState = (props: EmptyStateProps) => {
+  const {
+    icon,
+    accentIcons,
+    tone = 'blue',
+    title,
+    message,
+    action,
+    secondaryAction,
+    isCompact,
+  } = props;
+  const styles = useStyles();
+
+  return (
+    <Column align="center" justify="center" gap="sm" style={styles.state}>
+      {isCompact ? (
+        <IconTile icon={icon} tone={tone} size={56} />
+      ) : (
+        <Illustration icon={icon} accentIcons={accentIcons} tone={tone} />
+      )}
       <Text role="heading" variant="header" align="center">
         {title}
       </Text>
