@@ -16,6 +16,8 @@ export interface PdfViewProps {
   /** A local file. */
   uri: string;
   onError: () => void;
+  /** Receives a URL of any scheme. The view follows a link to one of its own pages itself. */
+  onLinkPress: (url: string) => void;
 }
 
 export interface VideoPlayerProps {

@@ -1,9 +1,9 @@
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import Link from 'lucide-react-native/icons/link';
 import type { ReactNode } from 'react';
-import { Linking } from 'react-native';
 
 import { Icon, IconTile, ListRow } from '@/components/ui';
+import { openExternalLink } from '@/services/externalLinks';
 
 const removeScheme = (url: string) => url.replace(/^https?:\/\/(www\.)?/, '');
 
@@ -22,6 +22,6 @@ export const WebLinkRow = ({ url, title, actions }: WebLinkRowProps) => (
     leading={<IconTile icon={Link} tone="indigo" />}
     trailing={!actions && <Icon source={ExternalLink} color="mutedText" size={18} />}
     actions={actions}
-    onPress={() => Linking.openURL(url)}
+    onPress={() => openExternalLink(url)}
   />
 );

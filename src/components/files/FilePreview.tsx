@@ -10,6 +10,7 @@ import { Column, EmptyState, ProgressBar, QueryFallback, Text } from '@/componen
 import { useAdapters } from '@/hooks/app/useServices';
 import { useDownloadedFile } from '@/hooks/files/useDownloadedFile';
 import type { FileRef } from '@/services/api/generated/types.gen';
+import { openWebLink } from '@/services/externalLinks';
 import { spacing } from '@/theme';
 
 import { describeFile } from './FileList';
@@ -57,7 +58,9 @@ export const FilePreview = ({ file }: { file: FileRef }) => {
       </ZoomableView>
     );
   }
-  if (!hasFailed && file.mime === 'application/pdf') return <PdfView uri={uri} onError={onError} />;
+  if (!hasFailed && file.mime === 'application/pdf') {
+    return <PdfView uri={uri} onError={onError} onLinkPress={openWebLink} />;
+  }
   if (!hasFailed && /^(video|audio)\//.test(file.mime)) {
     return <VideoPlayer uri={uri} onError={onError} />;
   }

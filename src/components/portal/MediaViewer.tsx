@@ -11,6 +11,7 @@ import { usePlaybackPosition } from '@/hooks/portal/usePlaybackPosition';
 import { useRemotePdfQuery } from '@/hooks/portal/useRemotePdfQuery';
 import type { PortalEntry } from '@/services/api/generated/types.gen';
 import { getAuthHeaders } from '@/services/api/httpClient';
+import { openWebLink } from '@/services/externalLinks';
 import { darkPalette, PaletteContext, spacing } from '@/theme';
 import { joinDetails } from '@/utils/text';
 
@@ -69,7 +70,7 @@ const RemotePdf = ({
   const { PdfView } = useAdapters();
   const query = useRemotePdfQuery(url);
 
-  if (query.data) return <PdfView uri={query.data} onError={onError} />;
+  if (query.data) return <PdfView uri={query.data} onError={onError} onLinkPress={openWebLink} />;
   if (query.error) return renderFailure();
   return (
     <Column fill justify="center">

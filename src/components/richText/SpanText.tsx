@@ -1,7 +1,8 @@
-import { Linking, Text as NativeText, type StyleProp, type TextStyle } from 'react-native';
+import { Text as NativeText, type StyleProp, type TextStyle } from 'react-native';
 
 import { Text } from '@/components/ui';
 import type { RichTextSpan } from '@/services/api/generated/types.gen';
+import { openExternalLink } from '@/services/externalLinks';
 import { createStylesHook, fonts, textVariants } from '@/theme';
 
 import { FormulaView, useFontScale } from './FormulaView';
@@ -27,7 +28,7 @@ const Span = ({ span, fontSize }: { span: RichTextSpan; fontSize: number }) => {
     return (
       <NativeText
         role="link"
-        onPress={() => Linking.openURL(href)}
+        onPress={() => openExternalLink(href)}
         style={[markStyles, styles.link]}
       >
         {span.text}

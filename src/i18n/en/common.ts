@@ -31,6 +31,7 @@ export const common = {
   today: 'Today',
   tomorrow: 'Tomorrow',
   loading: 'Loading',
+  cannotOpenLink: 'This device can’t open that',
   loadFailed: 'Couldn’t load this',
   refreshFailed: 'Couldn’t refresh',
   showingFrom: 'Last updated: {{time}}',

@@ -33,6 +33,7 @@ export const common: typeof english = {
   today: 'วันนี้',
   tomorrow: 'พรุ่งนี้',
   loading: 'กำลังโหลด',
+  cannotOpenLink: 'เครื่องนี้เปิดรายการนี้ไม่ได้',
   loadFailed: 'โหลดข้อมูลไม่สำเร็จ',
   refreshFailed: 'อัปเดตข้อมูลไม่สำเร็จ',
   showingFrom: 'ข้อมูลล่าสุด {{time}}',
