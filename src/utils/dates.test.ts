@@ -19,3 +19,13 @@ test('the day changes at midnight in the time zone of the organisation', () => {
 
   expect(thaiFormatter.formatDayAndTime('2027-01-10T17:00:00Z')).toBe('พรุ่งนี้ 00:00');
 });
+
+test.each([
+  ['2027-01-11', 'พรุ่งนี้'],
+  ['2027-02-01', '1 ก.พ.'],
+  ['2027-09-01', '1 ก.ย. 2570'],
+])('the short day of %s is %s', (date, expectedText) => {
+  jest.spyOn(Date, 'now').mockReturnValue(Date.parse('2027-01-10T03:00:00Z'));
+
+  expect(thaiFormatter.formatShortDay(date)).toBe(expectedText);
+});

@@ -7,6 +7,8 @@ import { fromZonedTime, toZonedTime } from 'date-fns-tz';
 export type DateInput = string | number | Date;
 
 const BUDDHIST_YEAR_OFFSET = 543;
+// Within about a term of today, a day and a month are unambiguous.
+const MAX_DAY_OFFSET_WITHOUT_YEAR = 150;
 const CALENDAR_DATE = /^\d{4}-\d{2}-\d{2}$/;
 
 interface DateFormatterOptions {
@@ -41,14 +43,25 @@ export const createDateFormatter = ({ language, timeZone, dayNames }: DateFormat
     [dayNames.yesterday, dayNames.today, dayNames.tomorrow][getDayOffset(input) + 1] ??
     formatDate(input);
 
+  /** For rows that also hold a badge: leaves out the year of a date that is near today. */
+  const formatShortDay = (input: DateInput) => {
+    const dayCount = Math.abs(getDayOffset(input));
+    const hasDayName = dayCount <= 1;
+    return hasDayName || dayCount > MAX_DAY_OFFSET_WITHOUT_YEAR
+      ? formatDay(input)
+      : formatPattern(input, 'd MMM');
+  };
+
   return {
     formatPattern,
     formatYear,
     formatDate,
     formatTime,
     formatDay,
+    formatShortDay,
     getDayOffset,
     formatDayAndTime: (input: DateInput) => `${formatDay(input)} ${formatTime(input)}`,
+    formatShortDayAndTime: (input: DateInput) => `${formatShortDay(input)} ${formatTime(input)}`,
     toCalendarDate: (input: DateInput) => formatPattern(input, 'yyyy-MM-dd'),
     toInstant: (calendarDate: string, time: string) =>
       fromZonedTime(`${calendarDate}T${time}`, timeZone).toISOString(),

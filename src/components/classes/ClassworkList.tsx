@@ -19,8 +19,8 @@ import {
   Row,
   Text,
 } from '@/components/ui';
+import { useDateFormatter } from '@/hooks/app/useDateFormatter';
 import { useClassworkQuery } from '@/hooks/classes/useClassQueries';
-import { useShortDateFormatter } from '@/hooks/classes/useShortDateFormatter';
 import type {
   ClassDetail,
   ClassworkItem,
@@ -61,7 +61,7 @@ const TeacherBadge = ({ item, progress }: { item: ClassworkItem; progress: Class
 const ClassworkRow = ({ item, canRemind }: { item: ClassworkItem; canRemind: boolean }) => {
   const { t } = useTranslation(['assignments', 'classes']);
   const formatClassworkTime = useClassworkTimeFormatter();
-  const { formatShortDay } = useShortDateFormatter();
+  const { formatShortDay } = useDateFormatter();
   const { kind, maxScore, progress, standing } = item;
   const isInProgress =
     kind === 'assignment' && !!item.postedAt && !!progress?.studentCount && !isComplete(progress);

@@ -13,7 +13,6 @@ import { useTranslation } from 'react-i18next';
 import { LEARNING_AREA_STYLES } from '@/components/curriculum/learningAreas';
 import { Badge, Button, IconTile, ListRow, RowGroup, type IconSource } from '@/components/ui';
 import { useDateFormatter } from '@/hooks/app/useDateFormatter';
-import { useShortDateFormatter } from '@/hooks/classes/useShortDateFormatter';
 import type { AgendaItem, AgendaKind } from '@/services/api/generated/types.gen';
 import { openPath } from '@/store/pendingLink';
 import type { Tone } from '@/theme';
@@ -40,8 +39,7 @@ const COLLAPSED_ROW_COUNT = 3;
 
 const AgendaRow = ({ item }: { item: AgendaItem }) => {
   const { t } = useTranslation('home');
-  const { formatTime, getDayOffset } = useDateFormatter();
-  const { formatShortDay } = useShortDateFormatter();
+  const { formatShortDay, formatTime, getDayOffset } = useDateFormatter();
   const { room } = item;
   const { icon, tone } = KIND_STYLES[item.kind];
   const time = getDayOffset(item.at) === 0 ? formatTime(item.at) : formatShortDay(item.at);
