@@ -4,7 +4,6 @@ import ExternalLink from 'lucide-react-native/icons/external-link';
 import Flag from 'lucide-react-native/icons/flag';
 import Plug from 'lucide-react-native/icons/plug';
 import { useTranslation } from 'react-i18next';
-import { Linking } from 'react-native';
 
 import { FileList } from '@/components/files/FileList';
 import {
@@ -21,6 +20,7 @@ import {
 } from '@/components/ui';
 import { useDateFormatter } from '@/hooks/app/useDateFormatter';
 import type { TaskDetail } from '@/services/api/generated/types.gen';
+import { openExternalLink } from '@/services/externalLinks';
 
 import { TaskStatusBadge } from './TaskStatusBadge';
 import { PRIORITY_TONES } from './taskStyles';
@@ -88,7 +88,7 @@ export const TaskSummaryCard = ({ task }: { task: TaskDetail }) => {
             subtitle={t(sourceUrl ? 'openSource' : 'source')}
             leading={<IconTile icon={Plug} tone="indigo" />}
             trailing={!!sourceUrl && <Icon source={ExternalLink} color="mutedText" />}
-            onPress={sourceUrl ? () => Linking.openURL(sourceUrl) : undefined}
+            onPress={sourceUrl ? () => openExternalLink(sourceUrl) : undefined}
           />
         )}
       </RowGroup>

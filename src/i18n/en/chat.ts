@@ -37,7 +37,6 @@ export const chat = {
   cancelReply: 'Cancel reply',
   copy: 'Copy text',
   copied: 'Copied',
-  cannotOpenLink: 'This device can’t open that',
   deleted: 'Message deleted',
   deleteMessage: {
     title: 'Delete this message?',

@@ -39,7 +39,6 @@ export const chat: typeof english = {
   cancelReply: 'ยกเลิกการตอบกลับ',
   copy: 'คัดลอกข้อความ',
   copied: 'คัดลอกแล้ว',
-  cannotOpenLink: 'เครื่องนี้เปิดรายการนี้ไม่ได้',
   deleted: 'ข้อความถูกลบแล้ว',
   deleteMessage: {
     title: 'ลบข้อความนี้ไหม',
