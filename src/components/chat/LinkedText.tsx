@@ -9,7 +9,12 @@ export const LinkedText = ({ text, ...props }: Omit<TextProps, 'children'> & { t
   <Text {...props}>
     {splitLinks(text).map(({ text: segment, url }, index) =>
       url ? (
-        <NativeText key={index} role="link" onPress={() => openExternalLink(url)} style={styles.link}>
+        <NativeText
+          key={index}
+          role="link"
+          onPress={() => openExternalLink(url)}
+          style={styles.link}
+        >
           {segment}
         </NativeText>
       ) : (

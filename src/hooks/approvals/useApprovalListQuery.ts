@@ -1,9 +1,8 @@
 import { PERSISTED, usePagedQuery } from '@/hooks/api/useApiQuery';
 import { useMembership } from '@/hooks/app/useMembership';
+import { useRefreshOnNotification } from '@/hooks/notifications/useRefreshOnNotification';
 import { listApprovalsInfiniteOptions } from '@/services/api/generated/@tanstack/react-query.gen';
 import type { ApprovalKind } from '@/services/api/generated/types.gen';
-
-import { useRefreshOnNotification } from './useRefreshOnNotification';
 
 export const useApprovalListQuery = (kind: ApprovalKind | undefined) => {
   const { orgId } = useMembership();

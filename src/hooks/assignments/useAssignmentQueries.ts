@@ -2,8 +2,8 @@ import { useQuery } from '@tanstack/react-query';
 
 import { PERSISTED, useApiQuery, usePagedQuery } from '@/hooks/api/useApiQuery';
 import { useMembership } from '@/hooks/app/useMembership';
-import { useRefreshOnNotification } from '@/hooks/approvals/useRefreshOnNotification';
 import { COMMENT_PAGE_SIZE } from '@/hooks/classes/useClassQueries';
+import { useRefreshOnNotification } from '@/hooks/notifications/useRefreshOnNotification';
 import {
   getAssignmentOptions,
   getGradingQueueQueryKey,

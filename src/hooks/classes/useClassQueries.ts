@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 
 import { PERSISTED, useApiQuery, usePagedQuery } from '@/hooks/api/useApiQuery';
 import { useMembership } from '@/hooks/app/useMembership';
-import { useRefreshOnNotification } from '@/hooks/approvals/useRefreshOnNotification';
+import { useRefreshOnNotification } from '@/hooks/notifications/useRefreshOnNotification';
 import {
   getAnnouncementOptions,
   getClassOptions,

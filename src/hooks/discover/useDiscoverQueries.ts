@@ -1,6 +1,6 @@
 import { PERSISTED, useApiQuery, usePagedQuery } from '@/hooks/api/useApiQuery';
 import { useMembership } from '@/hooks/app/useMembership';
-import { useRefreshOnNotification } from '@/hooks/approvals/useRefreshOnNotification';
+import { useRefreshOnNotification } from '@/hooks/notifications/useRefreshOnNotification';
 import {
   getDiscoverAccessOptions,
   getDiscoverProfileOptions,

@@ -3,7 +3,7 @@ import { keepPreviousData } from '@tanstack/react-query';
 import { usePagedQuery } from '@/hooks/api/useApiQuery';
 import { useMembership } from '@/hooks/app/useMembership';
 import { useSettledValue } from '@/hooks/app/useSettledValue';
-import { useRefreshOnNotification } from '@/hooks/approvals/useRefreshOnNotification';
+import { useRefreshOnNotification } from '@/hooks/notifications/useRefreshOnNotification';
 import {
   listJoinersInfiniteOptions,
   listMembersInfiniteOptions,

@@ -8,7 +8,7 @@ import { ModerationReportCard } from '@/components/moderation/ModerationReportCa
 import { EmptyState, PaginatedList, Screen, Tabs } from '@/components/ui';
 import { usePagedQuery } from '@/hooks/api/useApiQuery';
 import { useMembership } from '@/hooks/app/useMembership';
-import { useRefreshOnNotification } from '@/hooks/approvals/useRefreshOnNotification';
+import { useRefreshOnNotification } from '@/hooks/notifications/useRefreshOnNotification';
 import { listModerationReportsInfiniteOptions } from '@/services/api/generated/@tanstack/react-query.gen';
 
 export const ModerationListScreen = () => {
