@@ -144,6 +144,7 @@ test('former students', async ({ api, openApp, capture, text }) => {
   const { admin } = await api.createOrganisation('school');
   const page = await openApp(admin);
   await openLink(page, 'people');
+  await page.getByRole('button', { name: common.roles.teacher, exact: true }).waitFor();
   await pressButton(page, organisations.people.former);
   await capture(page, 'former-students-empty');
   await admin.callApi('POST', '/roster-imports', { students: [STUDENT] });

@@ -80,6 +80,17 @@ async def test_graduate_leaves_the_directory(admin):
     assert (await read_json(admin, "/directory", role="student"))["items"] == []
 
 
+async def test_graduate_can_be_restored_to_a_homeroom(admin):
+    await import_students(admin, build_student(level="M6"))
+    await start_next_term(admin)
+    [graduate] = (await read_json(admin, "/directory", isFormer=True))["items"]
+    [homeroom] = await read_json(admin, "/homerooms")
+
+    await place_student(admin, graduate["id"], homeroom["id"], isReturning=True)
+
+    assert await get_placement(admin, "04201") == ("M6", 1, 1)
+
+
 async def test_m6_cannot_be_promoted(admin):
     await import_students(admin, build_student(level="M6"))
 
