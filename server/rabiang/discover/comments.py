@@ -17,9 +17,8 @@ from rabiang.discover.models import ThreadComment
 from rabiang.discover.schemas import DiscoverCommentCreate, DiscoverPost
 from rabiang.notifications.delivery import NotificationContent, notify_members
 from rabiang.notifications.models import NotificationCategory
+from rabiang.notifications.quotes import Quote
 from rabiang.organisations.caller import Caller
-
-NOTIFICATION_BODY_LENGTH = 120
 
 COMMENT_PAGES = PagedStatement(
     select_posts(ThreadComment).where(
@@ -58,7 +57,7 @@ async def create_comment(
             category=NotificationCategory.DISCOVER,
             title_th=f"{caller.display_name} แสดงความคิดเห็นในโพสต์ของคุณ",
             title_en=f"{caller.display_name} commented on your post",
-            body=request.text[:NOTIFICATION_BODY_LENGTH],
+            body=Quote(ThreadComment, request.id, request.text),
             path=f"discover/threads/{thread_id}",
         )
         await notify_members(uow, caller.org_id, [thread.author_id], content)
