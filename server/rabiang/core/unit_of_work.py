@@ -2,6 +2,7 @@ from collections.abc import AsyncIterator, Awaitable, Callable, Iterable
 from contextlib import asynccontextmanager
 from functools import partial
 from typing import Annotated
+from uuid import UUID
 
 import structlog
 from fastapi import Depends, Request
@@ -20,6 +21,8 @@ class UnitOfWork:
         self.runtime = runtime
         self.session = session
         self.now = runtime.adapters.clock.get_time()
+        # The member whose request or socket event this is. `load_caller` sets it.
+        self.actor_id: UUID | None = None
         self.effects: list[Callable[[], Awaitable[object]]] = []
 
     def run_after_commit(self, effect: Callable[[], Awaitable[object]]) -> None:

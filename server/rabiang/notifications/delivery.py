@@ -13,7 +13,6 @@ from rabiang.core.events import ServerEvent, get_member_room
 from rabiang.core.unit_of_work import UnitOfWork
 from rabiang.notifications.models import MutedCategory, Notification, NotificationCategory
 from rabiang.notifications.quotes import EXCERPT_LENGTH, Quote
-from rabiang.organisations.caller import get_actor_id
 from rabiang.organisations.models import Membership, MembershipStatus
 
 
@@ -94,7 +93,7 @@ async def notify_members(
         return
     columns = {
         "org_id": org_id,
-        "actor_id": get_actor_id(uow),
+        "actor_id": uow.actor_id,
         "category": content.category,
         "title_th": content.title_th,
         "title_en": content.title_en,

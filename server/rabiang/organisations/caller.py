@@ -115,13 +115,8 @@ async def load_caller(uow: UnitOfWork, login_session_id: UUID, org_id: UUID) -> 
     """Also records the caller as `uow`'s actor."""
     claim = CallerClaim(login_session_id, org_id)
     caller = await check_claim(uow.runtime, await uow.session.connection(), claim, uow.now)
-    uow.session.info["actor_id"] = caller.user_id
+    uow.actor_id = caller.user_id
     return caller
-
-
-def get_actor_id(uow: UnitOfWork) -> UUID | None:
-    """The member whose request or socket event opened `uow`. A sweep has none."""
-    return uow.session.info.get("actor_id")
 
 
 async def provide_claim(
