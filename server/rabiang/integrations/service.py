@@ -58,4 +58,4 @@ async def delete_synced_task(uow: UnitOfWork, caller: Caller, external_id: str) 
     if task is None:
         raise NotFoundError(f"external_id={external_id} not found")
     if task.deleted_at is None:
-        editing.delete_task(uow, task)
+        await editing.delete_task(uow, caller, task)

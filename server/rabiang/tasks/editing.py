@@ -12,7 +12,7 @@ from rabiang.organisations.people import require_active_members
 from rabiang.organisations.permissions import Permission
 from rabiang.tasks.access import can_manage_task, get_visible_task
 from rabiang.tasks.errors import TaskErrorCode
-from rabiang.tasks.events import record_task_event
+from rabiang.tasks.events import notify_former_assignee, record_task_event
 from rabiang.tasks.models import UNSUBMITTED_STATUSES, Task, TaskEventKind, TaskStatus
 from rabiang.tasks.schemas import TaskCreate, TaskUpdate
 
@@ -82,6 +82,7 @@ async def update_task(uow: UnitOfWork, caller: Caller, task: Task, request: Task
                 field="assigneeId",
             )
         await require_assignable(uow, caller, request.assignee_id)
+        await notify_former_assignee(uow, caller, task)
         task.status = TaskStatus.TODO
         task.needs_assignee = False
     if "due_at" in changes:
@@ -95,6 +96,8 @@ async def update_task(uow: UnitOfWork, caller: Caller, task: Task, request: Task
     await record_task_event(uow, caller, task, kind)
 
 
-def delete_task(uow: UnitOfWork, task: Task) -> None:
+async def delete_task(uow: UnitOfWork, caller: Caller, task: Task) -> None:
+    if task.status in UNSUBMITTED_STATUSES:
+        await notify_former_assignee(uow, caller, task)
     task.deleted_at = task.updated_at = uow.now
     task.remind_at = None

@@ -52,3 +52,15 @@ async def record_task_event(
         recipient_ids = {task.assignee_id, task.creator_id} - {caller.user_id}
         content = build_task_notification(task, NOTIFICATION_TITLES[kind])
         await notify_members(uow, task.org_id, recipient_ids, content)
+
+
+async def notify_former_assignee(uow: UnitOfWork, caller: Caller, task: Task) -> None:
+    """Call before `task` is reassigned or deleted. It links to the list, as they lose the task."""
+    content = NotificationContent(
+        NotificationCategory.WORK,
+        title_th="คุณไม่ต้องทำงานนี้แล้ว",
+        title_en="You no longer need to do this task",
+        body=task.title,
+        path="tasks",
+    )
+    await notify_members(uow, task.org_id, {task.assignee_id} - {caller.user_id}, content)

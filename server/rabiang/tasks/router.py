@@ -52,7 +52,7 @@ async def update_task(
 
 @router.delete("/{taskId}", status_code=204)
 async def delete_task(uow: RequestUnitOfWork, caller: RequestCaller, task_id: TaskId) -> None:
-    editing.delete_task(uow, await editing.get_manageable_task(uow, caller, task_id))
+    await editing.delete_task(uow, caller, await editing.get_manageable_task(uow, caller, task_id))
 
 
 @router.post("/{taskId}/actions")

@@ -86,6 +86,28 @@ async def test_deleted_task_leaves_the_list(manager, member):
     assert await list_titles(member) == []
 
 
+def list_pushed_paths(pushes, member):
+    return [payload.path for user_id, payload in pushes if str(user_id) == member.user_id]
+
+
+async def test_reassignment_notifies_the_former_assignee(manager, member, colleague, pushes):
+    task = await create_task(manager, member)
+    pushes.clear()
+
+    await reassign_task(manager, task, colleague)
+
+    assert list_pushed_paths(pushes, member) == ["tasks"]
+
+
+async def test_deletion_notifies_the_assignee(manager, member, pushes):
+    task = await create_task(manager, member)
+    pushes.clear()
+
+    await manager.delete(f"/tasks/{task['id']}")
+
+    assert list_pushed_paths(pushes, member) == ["tasks"]
+
+
 async def test_reminder_is_sent_once_an_hour_before(manager, member, clock, runtime, pushes):
     task = await create_task(manager, member, dueAt=DUE_TODAY)
     pushes.clear()
