@@ -1,4 +1,13 @@
-import { findText, openLink, pressButton, receiveSharedFile, renderPdf } from './support/actions';
+import {
+  confirmDialog,
+  fillField,
+  findText,
+  openLink,
+  pressButton,
+  receiveSharedFile,
+  renderPdf,
+} from './support/actions';
+import { createAssignment, createSchoolWithClass } from './support/classes';
 import { expect, test } from './support/fixtures';
 
 test.use({ isSeeded: true });
@@ -21,6 +30,34 @@ test('names stay in view while the gradebook scrolls sideways', async ({ api, op
 
   await expect(total).toBeInViewport();
   await expect(name).toBeInViewport({ ratio: 0.99 });
+});
+
+test('a colleague’s result is replaced only where the teacher confirms', async ({
+  api,
+  openApp,
+}) => {
+  const { school, teacher, nicha, classId } = await createSchoolWithClass(api);
+  await createAssignment(teacher, classId, {});
+  const path = `classes/${classId}/gradebook`;
+  const page = await openApp(teacher);
+  await openLink(page, path);
+  await pressButton(page, /^Nicha Saengthong:/);
+  await fillField(page, 'Aptitude note', 'Sings well');
+  const result = { termScore: 68, flag: null, resitScore: null, aptitudeNote: 'Draws well' };
+  await school.admin.callApi('PUT', `/${path}/results/${nicha.userId}`, result);
+
+  await pressButton(page, 'Save');
+  await confirmDialog(page, 'Cancel');
+  // The screen has loaded the colleague's result, which must not count as consent to replace it.
+  await expect(findText(page, /^68$/).first()).toBeVisible();
+  await pressButton(page, 'Save');
+  await confirmDialog(page, 'Keep mine');
+  await expect(findText(page, 'Saved')).toBeVisible();
+
+  const { rows } = await teacher.callApi('GET', `/${path}`);
+  expect(rows).toContainEqual(
+    expect.objectContaining({ termScore: 68, aptitudeNote: 'Sings well' })
+  );
 });
 
 test('a homeroom teacher rates the whole room', async ({ api, openApp }) => {

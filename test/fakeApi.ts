@@ -9,10 +9,15 @@ type Reply = unknown | ((body: unknown) => unknown);
 /** Keys are like `GET /classes/:classId`, relative to /orgs/{orgId} for an organisation's routes. */
 export type FakeRoutes = Record<string, Reply>;
 
-export const createRefusal = (status: number, code: ErrorCode, field: string | null = null) =>
+export const createRefusal = (
+  status: number,
+  code: ErrorCode,
+  field: string | null = null,
+  params: Record<string, string> = {}
+) =>
   new AxiosError(code, undefined, undefined, undefined, {
     status,
-    data: { code, detail: code, field, params: {} },
+    data: { code, detail: code, field, params },
   });
 
 /**

@@ -146,3 +146,24 @@ test('changed score and former student', async ({ api, openApp, capture, text: {
   await page.getByText(gradebook.withdrawal.formerStudentHint).scrollIntoViewIfNeeded();
   await capture(page, 'former-student');
 });
+
+test('changed result', async ({ api, openApp, capture, text: { gradebook, common } }) => {
+  const { school, teacher, nicha, classId } = await createSchoolWithClass(api);
+  await createAssignment(teacher, classId, { dueAt: getYesterday() });
+  const page = await openApp(teacher);
+  await openLink(page, `classes/${classId}/gradebook`);
+  await pressButton(page, /^Nicha Saengthong:/);
+  await fillField(page, gradebook.result.termScore, '72');
+  await fillField(page, gradebook.result.aptitudeNote, 'วาดภาพเก่ง');
+  await school.admin.callApi('PUT', `/classes/${classId}/gradebook/results/${nicha.userId}`, {
+    termScore: 68,
+    flag: null,
+    resitScore: null,
+    aptitudeNote: 'คิดเป็นขั้นตอน อธิบายให้เพื่อนเข้าใจได้ดี',
+  });
+  await pressButton(page, common.save);
+  await page.getByRole('alertdialog').waitFor();
+  await capture(page, 'result-conflict');
+  await confirmDialog(page, gradebook.conflict.keepMine);
+  await page.getByText(common.saved, { exact: true }).waitFor();
+});

@@ -2,7 +2,14 @@ import type { Locator } from '@playwright/test';
 
 import { test } from './fixtures';
 import { holdRequests } from './loading';
-import { openLink, pressButton, pressTab, receiveSharedFile, renderPdf } from '../support/actions';
+import {
+  fillField,
+  openLink,
+  pressButton,
+  pressTab,
+  receiveSharedFile,
+  renderPdf,
+} from '../support/actions';
 
 const scrollToTop = (locator: Locator) =>
   locator.filter({ visible: true }).evaluate(element => element.scrollIntoView());
@@ -54,6 +61,22 @@ test('homeroom teacher', async ({ openApp, signInDemo, capture, text }, { projec
   await pressButton(page, common.back);
   await pressButton(page, reports.assessment.setAll);
   await capture(page, 'assessment-room');
+});
+
+test('changed assessment', async ({ openApp, signInDemo, capture, text: { reports, common } }) => {
+  const page = await openApp(await signInDemo('teacher'));
+  // A real edit would change the demo's assessment for the other screenshots.
+  const params = { literacy: '1', club: 'false', comment: 'ตั้งใจเรียน ควรส่งงานให้ตรงเวลา' };
+  const json = { code: 'report_assessment_changed', detail: '', field: null, params };
+  await page.route('**/assessments/*', route => route.fulfill({ status: 409, json }));
+  await openLink(page, 'report-card');
+  await pressButton(page, /2\/1.*ปพ\.6/);
+  await pressButton(page, reports.overview.assess);
+  await pressButton(page, /ณิชา/);
+  await fillField(page, reports.assessment.comment, 'ร่าเริง');
+  await pressButton(page, common.save);
+  await page.getByRole('alertdialog').waitFor();
+  await capture(page, 'assessment-conflict');
 });
 
 test('admin', async ({ openApp, signInDemo, capture, text }) => {

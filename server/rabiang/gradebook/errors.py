@@ -6,6 +6,7 @@ class GradebookErrorCode(StrEnum):
     SCORE_OUT_OF_RANGE = "gradebook_score_out_of_range"
     SCORE_NOT_WHOLE = "gradebook_score_not_whole"
     SCORE_CHANGED = "gradebook_score_changed"
+    RESULT_CHANGED = "gradebook_result_changed"
     SCORE_LOCKED = "gradebook_score_locked"
     ENTRY_UNAVAILABLE = "gradebook_entry_unavailable"
     MAX_SCORE_TOO_LOW = "gradebook_max_score_too_low"

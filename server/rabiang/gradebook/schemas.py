@@ -55,11 +55,19 @@ class ScoreChangeBatch(ApiModel):
     changes: list[ScoreChange] = Field(min_length=1, max_length=MAX_SCORE_CHANGE_COUNT)
 
 
-class TermResultInput(ApiModel):
+class TermResultValues(ApiModel):
     term_score: float | None = Field(ge=0, le=FULL_SCORE)
     flag: ResultFlag | None
     resit_score: Percentage | None
     aptitude_note: ShortText
+
+
+class TermResultInput(TermResultValues):
+    seen: TermResultValues | None = Field(
+        default=None,
+        description="The values that the teacher saw. Only the fields that differ are saved",
+    )
+    replaces_conflicts: bool = False
 
 
 class GradebookPublication(ApiModel):

@@ -20,10 +20,11 @@ from rabiang.core.unit_of_work import UnitOfWork
 from rabiang.gradebook.access import get_taught_class
 from rabiang.gradebook.arithmetic import TermMark, round_half_up
 from rabiang.gradebook.class_results import ClassResults, StudentResult, load_class_results
+from rabiang.gradebook.concurrent_edits import Fields, merge_edits
 from rabiang.gradebook.errors import GradebookErrorCode
 from rabiang.gradebook.loading import load_sheet
 from rabiang.gradebook.models import EnteredScore, TermResult
-from rabiang.gradebook.schemas import ScoreChange, TermResultInput
+from rabiang.gradebook.schemas import ScoreChange, TermResultInput, TermResultValues
 from rabiang.gradebook.sheet import (
     MISSING_CELL,
     NOT_DUE_CELL,
@@ -158,8 +159,35 @@ def validate_resit(results: ClassResults, student: StudentResult, mark: TermMark
         )
 
 
+def build_result_fields(values: TermResultValues) -> Fields:
+    """The term score is rounded as it is stored, so that a repeated save is not a conflict."""
+    term_score = convert_score(values.term_score)
+    return {
+        **values.model_dump(include=set(TermResultValues.model_fields)),
+        "termScore": None if term_score is None else float(term_score),
+    }
+
+
+def merge_result(student: StudentResult, request: TermResultInput) -> TermResultValues:
+    totals = student.totals
+    stored = TermResultValues(
+        term_score=totals.term_score,
+        flag=totals.mark.flag,
+        resit_score=totals.mark.resit_score,
+        aptitude_note=totals.aptitude_note,
+    )
+    merged = merge_edits(
+        stored=build_result_fields(stored),
+        seen=build_result_fields(request.seen or stored),
+        submitted=build_result_fields(request),
+        replaces_conflicts=request.replaces_conflicts,
+        error_code=GradebookErrorCode.RESULT_CHANGED,
+    )
+    return TermResultValues.model_validate(merged)
+
+
 async def save_result(
-    uow: UnitOfWork, caller: Caller, class_id: UUID, student_id: UUID, values: TermResultInput
+    uow: UnitOfWork, caller: Caller, class_id: UUID, student_id: UUID, request: TermResultInput
 ) -> None:
     school_class = await get_taught_class(uow, caller, class_id)
     await lock_class(uow, class_id)
@@ -167,6 +195,7 @@ async def save_result(
     student = next((row for row in results.students if row.student.id == student_id), None)
     if student is None:
         raise NotFoundError(f"student_id={student_id} is not in class_id={class_id}")
+    values = merge_result(student, request)
     term_score = convert_score(values.term_score)
     mark = TermMark(student.totals.computed_total, values.flag, values.resit_score)
     if term_score is not None:

@@ -1,5 +1,6 @@
 """The homeroom teacher's ratings, activity results and comments."""
 
+from collections.abc import Iterable
 from typing import Any
 from uuid import UUID
 
@@ -8,11 +9,14 @@ from sqlalchemy.dialects.postgresql import insert
 
 from rabiang.core.errors import NotFoundError
 from rabiang.core.unit_of_work import UnitOfWork
+from rabiang.gradebook.concurrent_edits import Fields, merge_edits
 from rabiang.organisations.caller import Caller
 from rabiang.reports.access import get_homeroom_term
+from rabiang.reports.errors import ReportErrorCode
 from rabiang.reports.models import LearnerActivity, RatingTopic, TermAssessment
 from rabiang.reports.schemas import (
     AssessedStudent,
+    AssessmentInput,
     AssessmentValues,
     HomeroomAssessment,
     HomeroomAssessments,
@@ -65,22 +69,50 @@ def build_columns(uow: UnitOfWork, values: AssessmentValues) -> dict[str, Any]:
     return {**columns, "updated_at": uow.now}
 
 
+def flatten_assessment(values: AssessmentValues) -> Fields:
+    """One field for each topic and activity, so that edits of different ones do not conflict."""
+    columns = values.model_dump(mode="json")
+    return {**columns["ratings"], **columns["activities"], "comment": values.comment}
+
+
+def pick_fields(fields: Fields, names: Iterable[str]) -> dict[str, Any]:
+    return {name: fields[name] for name in names if fields.get(name) is not None}
+
+
+async def lock_or_add_assessment(
+    uow: UnitOfWork, term_id: UUID, student_id: UUID
+) -> TermAssessment:
+    key = {"student_id": student_id, "term_id": term_id}
+    blank_columns = build_columns(uow, AssessmentValues(ratings={}, activities={}, comment=""))
+    await uow.session.execute(
+        insert(TermAssessment).values(**key, **blank_columns).on_conflict_do_nothing()
+    )
+    return await uow.session.get_one(TermAssessment, key, with_for_update=True)
+
+
 async def save_assessment(
     uow: UnitOfWork,
     caller: Caller,
     homeroom_id: UUID,
     term_id: UUID,
     student_id: UUID,
-    values: AssessmentValues,
+    request: AssessmentInput,
 ) -> None:
     if student_id not in await list_student_ids(uow, caller, homeroom_id, term_id):
         raise NotFoundError(f"student_id={student_id} is not in homeroom_id={homeroom_id}")
-    columns = build_columns(uow, values)
-    await uow.session.execute(
-        insert(TermAssessment)
-        .values(student_id=student_id, term_id=term_id, **columns)
-        .on_conflict_do_update("pk_term_assessments", set_=columns)
+    row = await lock_or_add_assessment(uow, term_id, student_id)
+    stored = AssessmentValues.model_validate(row)
+    merged = merge_edits(
+        stored=flatten_assessment(stored),
+        seen=flatten_assessment(request.seen or stored),
+        submitted=flatten_assessment(request),
+        replaces_conflicts=request.replaces_conflicts,
+        error_code=ReportErrorCode.ASSESSMENT_CHANGED,
     )
+    row.ratings = pick_fields(merged, RatingTopic)
+    row.activities = pick_fields(merged, LearnerActivity)
+    row.comment = merged["comment"]
+    row.updated_at = uow.now
 
 
 async def save_room_assessments(

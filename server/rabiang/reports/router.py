@@ -8,7 +8,7 @@ from rabiang.core.unit_of_work import RequestUnitOfWork
 from rabiang.organisations.caller import RequestCaller
 from rabiang.reports import assessments, cards, mastery, overview, students
 from rabiang.reports.schemas import (
-    AssessmentValues,
+    AssessmentInput,
     HomeroomAssessments,
     ReportCard,
     ReportDirectory,
@@ -94,6 +94,6 @@ async def save_student_assessment(
     term_id: TermId,
     homeroom_id: HomeroomId,
     student_id: StudentId,
-    body: AssessmentValues,
+    body: AssessmentInput,
 ) -> None:
     await assessments.save_assessment(uow, caller, homeroom_id, term_id, student_id, body)

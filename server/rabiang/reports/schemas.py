@@ -184,6 +184,14 @@ class AssessmentValues(ApiModel):
     comment: ShortText
 
 
+class AssessmentInput(AssessmentValues):
+    seen: AssessmentValues | None = Field(
+        default=None,
+        description="The values that the teacher saw. Only the fields that differ are saved",
+    )
+    replaces_conflicts: bool = False
+
+
 class RoomAssessmentValues(AssessmentValues):
     """A topic or activity that is absent, or a blank comment, leaves each student's as it is."""
 

@@ -1,3 +1,5 @@
+import asyncio
+
 import pytest
 
 from rabiang.organisations.models import Role
@@ -12,6 +14,7 @@ from tests.support.gradebook import (
 )
 
 ASSESSMENT = {"ratings": {"honesty": 1}, "activities": {"club": False}, "comment": "ตั้งใจดี"}
+BLANK_ASSESSMENT = {"ratings": {}, "activities": {}, "comment": ""}
 ROOM_ASSESSMENT = {"ratings": {"honesty": 3, "literacy": 2}, "activities": {}, "comment": ""}
 
 
@@ -35,6 +38,11 @@ async def list_assessments(teacher, room_url):
     return [row["assessment"] for row in students]
 
 
+async def edit_assessment(member, room_url, student, seen=BLANK_ASSESSMENT, **edits):
+    body = {**seen, **edits, "seen": seen}
+    return await member.put(f"{room_url}/assessments/{student.user_id}", json=body)
+
+
 async def test_assessment_is_on_the_card(teacher, student, room_url):
     await publish_scores(teacher, {student: 80})
 
@@ -54,6 +62,59 @@ async def test_set_all_merges_with_each_assessment(
 
     merged = {**ASSESSMENT, "ratings": {"honesty": expected_honesty, "literacy": 2}}
     assert await list_assessments(teacher, room_url) == [merged, ROOM_ASSESSMENT]
+
+
+@pytest.mark.parametrize(
+    ("edits", "expected_params"),
+    [
+        ({"ratings": {"honesty": 3}}, {"honesty": "1"}),
+        ({"activities": {"club": True}}, {"club": "false"}),
+        ({"comment": "ร่าเริง"}, {"comment": "ตั้งใจดี"}),
+    ],
+)
+async def test_field_that_a_colleague_changed_is_refused_with_its_value(
+    admin, teacher, student, room_url, edits, expected_params
+):
+    await edit_assessment(admin, room_url, student, **ASSESSMENT)
+
+    response = await edit_assessment(teacher, room_url, student, **edits)
+
+    assert response.json()["code"] == "report_assessment_changed"
+    assert response.json()["params"] == expected_params
+
+
+async def test_unedited_fields_keep_a_colleagues_values(admin, teacher, student, room_url):
+    await edit_assessment(admin, room_url, student, **ASSESSMENT)
+
+    await edit_assessment(teacher, room_url, student, ratings={"literacy": 0})
+
+    expected = {**ASSESSMENT, "ratings": {"honesty": 1, "literacy": 0}}
+    assert (await list_assessments(teacher, room_url))[0] == expected
+
+
+async def test_confirmed_save_replaces_only_the_edited_fields(admin, teacher, student, room_url):
+    await edit_assessment(admin, room_url, student, **ASSESSMENT)
+
+    await edit_assessment(teacher, room_url, student, comment="ร่าเริง", replacesConflicts=True)
+
+    assert (await list_assessments(teacher, room_url))[0] == {**ASSESSMENT, "comment": "ร่าเริง"}
+
+
+async def test_rating_can_be_cleared(teacher, student, room_url):
+    await edit_assessment(teacher, room_url, student, **ASSESSMENT)
+
+    await edit_assessment(teacher, room_url, student, seen=ASSESSMENT, ratings={})
+
+    assert (await list_assessments(teacher, room_url))[0] == {**ASSESSMENT, "ratings": {}}
+
+
+async def test_one_of_two_simultaneous_first_saves_is_refused(admin, teacher, student, room_url):
+    responses = await asyncio.gather(
+        edit_assessment(admin, room_url, student, comment="ตั้งใจดี"),
+        edit_assessment(teacher, room_url, student, comment="ร่าเริง"),
+    )
+
+    assert sorted(response.status_code for response in responses) == [204, 409]
 
 
 async def test_student_outside_the_room_cannot_be_assessed(school, teacher, room_url):

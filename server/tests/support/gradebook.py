@@ -6,6 +6,7 @@ from rabiang.schools.models import Enrolment, Homeroom, StudentRecord, Term
 from tests.support.classes import create_class
 
 CURRENT_YEAR = 2569
+BLANK_RESULT = {"termScore": None, "flag": None, "resitScore": None, "aptitudeNote": ""}
 
 
 class GradebookClient:
@@ -43,7 +44,7 @@ class GradebookClient:
         return await self.member.patch(f"{self.url}/scores", json={"changes": changes})
 
     async def save_result(self, student, **values):
-        body = {"termScore": None, "flag": None, "resitScore": None, "aptitudeNote": "", **values}
+        body = {**BLANK_RESULT, **values}
         return await self.member.put(f"{self.url}/results/{student.user_id}", json=body)
 
     async def publish(self, reason=""):

@@ -130,6 +130,7 @@ export const gradebook = {
     aptitudeHint: 'Shown on the report card once published.',
     openCard: 'Report card',
   },
+  conflict: { keepMine: 'Keep mine', blank: '(blank)' },
   publishing: {
     title: 'Publish results',
     action: 'Publish',
@@ -247,6 +248,8 @@ export const gradebook = {
     gradebook_score_not_whole: '{{name}}: {{score}} isn’t a whole number, as an assignment needs',
     gradebook_score_changed:
       'The score or work of {{names}} changed in the meantime. Nothing was saved.',
+    gradebook_result_changed:
+      'Someone else changed this result while you were editing, so nothing was saved. It now says:',
     gradebook_entry_unavailable:
       'A student or column is no longer in this class. Nothing was saved.',
     gradebook_max_score_too_low: 'A student already has {{score}}',

@@ -138,4 +138,8 @@ export const reports = {
     creditsEarned: 'Credits earned',
     guardian: 'Parent or guardian',
   },
+  errors: {
+    report_assessment_changed:
+      'Someone else changed this assessment while you were editing, so nothing was saved. It now says:',
+  },
 };

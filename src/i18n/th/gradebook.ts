@@ -131,6 +131,7 @@ export const gradebook: typeof english = {
     aptitudeHint: 'แสดงในสมุดพกเมื่อประกาศผลแล้ว',
     openCard: 'สมุดพก',
   },
+  conflict: { keepMine: 'ใช้ข้อมูลของฉัน', blank: '(เว้นว่าง)' },
   publishing: {
     title: 'ประกาศผลการเรียน',
     action: 'ประกาศผล',
@@ -247,6 +248,7 @@ export const gradebook: typeof english = {
     gradebook_score_locked: '{{name}} มีคะแนนจากการสอบในแอปแล้ว',
     gradebook_score_not_whole: '{{name}}: คะแนนงานต้องเป็นจำนวนเต็ม ไม่ใช่ {{score}}',
     gradebook_score_changed: 'คะแนนหรืองานของ {{names}} เปลี่ยนไประหว่างที่กรอก จึงยังไม่ได้บันทึก',
+    gradebook_result_changed: 'มีผู้อื่นแก้ไขผลการเรียนนี้ระหว่างที่คุณกรอก จึงยังไม่ได้บันทึก ข้อมูลล่าสุดคือ',
     gradebook_entry_unavailable: 'มีนักเรียนหรือช่องคะแนนที่ไม่อยู่ในห้องเรียนนี้แล้ว จึงยังไม่ได้บันทึก',
     gradebook_max_score_too_low: 'มีนักเรียนได้ {{score}} คะแนนอยู่แล้ว',
     gradebook_too_many_columns: 'ห้องเรียนหนึ่งมีช่องคะแนนได้ไม่เกิน {{maxColumns}} ช่อง',

@@ -140,4 +140,7 @@ export const reports: typeof english = {
     creditsEarned: 'หน่วยกิตที่ได้',
     guardian: 'ผู้ปกครอง',
   },
+  errors: {
+    report_assessment_changed: 'มีผู้อื่นแก้ไขผลประเมินนี้ระหว่างที่คุณกรอก จึงยังไม่ได้บันทึก ข้อมูลล่าสุดคือ',
+  },
 };

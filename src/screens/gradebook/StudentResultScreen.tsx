@@ -2,7 +2,6 @@ import Award from 'lucide-react-native/icons/award';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
 
 import { GradebookQueryScreen } from '@/components/gradebook/GradebookQueryScreen';
 import { PartPointsCard } from '@/components/gradebook/PartPointsCard';
@@ -20,29 +19,11 @@ import {
   ScrollContent,
   SectionHeader,
 } from '@/components/ui';
-import { useApiMutation } from '@/hooks/api/useApiMutation';
-import { useMembership } from '@/hooks/app/useMembership';
-import { useDiscardGuard } from '@/hooks/forms/useDiscardGuard';
-import { useValidatedForm } from '@/hooks/forms/useValidatedForm';
-import { useRefreshGradebook } from '@/hooks/gradebook/useRefreshGradebook';
-import { parseScore } from '@/hooks/gradebook/useScoreEntryForm';
+import { useStudentResultForm } from '@/hooks/gradebook/useStudentResultForm';
 import type { ScreenProps } from '@/routes';
-import { saveTermResultMutation } from '@/services/api/generated/@tanstack/react-query.gen';
 import type { Gradebook, GradebookRow } from '@/services/api/generated/types.gen';
-import { zResultFlag, zTermResultInput } from '@/services/api/generated/zod.gen';
-import { showToast } from '@/store/feedback';
+import { zResultFlag } from '@/services/api/generated/zod.gen';
 import { joinDetails } from '@/utils/text';
-import { fromTrimmedText } from '@/utils/validation';
-
-const optionalScoreText = z.string().transform(text => (text.trim() ? parseScore(text) : null));
-
-const { shape } = zTermResultInput;
-const formSchema = z.object({
-  termScore: optionalScoreText.pipe(shape.termScore),
-  flag: shape.flag,
-  resitScore: optionalScoreText.pipe(shape.resitScore),
-  aptitudeNote: fromTrimmedText(shape.aptitudeNote),
-});
 
 type StudentResultFormProps = ScreenProps<'StudentResult'> & {
   gradebook: Gradebook;
@@ -51,33 +32,12 @@ type StudentResultFormProps = ScreenProps<'StudentResult'> & {
 
 const StudentResultForm = ({ navigation, route, gradebook, row }: StudentResultFormProps) => {
   const { t } = useTranslation(['gradebook', 'common']);
-  const { orgId } = useMembership();
   const { classId, studentId } = route.params;
   const { suggestedFlag, mark } = row;
-  const { form, showRefusal } = useValidatedForm(formSchema, {
-    termScore: String(row.termScore ?? ''),
-    flag: mark.flag,
-    resitScore: String(mark.resitScore ?? ''),
-    aptitudeNote: row.aptitudeNote,
-  });
+  const { form, submitForm, isSaving } = useStudentResultForm(classId, row);
   const { control } = form;
   const flag = useWatch({ control, name: 'flag' });
   const hasResitField = row.outcome.canResit || mark.resitScore !== null;
-  const allowLeave = useDiscardGuard(form.formState.isDirty);
-  const refreshGradebook = useRefreshGradebook(classId);
-  const save = useApiMutation({
-    ...saveTermResultMutation(),
-    showRefusal,
-    onSuccess: async () => {
-      await refreshGradebook();
-      showToast({ kind: 'success', message: t('common:saved') });
-      allowLeave();
-      navigation.goBack();
-    },
-  });
-  const submitForm = form.handleSubmit(body =>
-    save.mutate({ path: { orgId, classId, studentId }, body })
-  );
 
   return (
     <Screen
@@ -93,7 +53,7 @@ const StudentResultForm = ({ navigation, route, gradebook, row }: StudentResultF
           onPress={() => navigation.navigate('StudentReportCard', { studentId })}
         />
       }
-      footer={<Button fill label={t('common:save')} isBusy={save.isPending} onPress={submitForm} />}
+      footer={<Button fill label={t('common:save')} isBusy={isSaving} onPress={submitForm} />}
     >
       <ScrollContent>
         <StudentResultHero row={row} />

@@ -1,4 +1,5 @@
 import { pressButton } from '@test/actions';
+import { createRefusal } from '@test/fakeApi';
 import { classId, gradebook, missingRow, quiz, scoredRow } from '@test/fixtures/gradebook';
 import { buildPage } from '@test/fixtures/organisations';
 import { renderScreen } from '@test/renderScreen';
@@ -136,6 +137,51 @@ test('confirming the suggestion selects ร', async () => {
   await pressButton('Give ร');
 
   expect(await screen.findByLabelText('Outcome: ร Incomplete')).toBeOnTheScreen();
+});
+
+describe('a result that a colleague changed', () => {
+  const saveOverChangedNote = async () => {
+    const refusal = createRefusal(409, 'gradebook_result_changed', null, {
+      aptitudeNote: 'Draws well',
+    });
+    const saveResult = jest.fn(() => new Promise(() => undefined)).mockRejectedValueOnce(refusal);
+    await renderGradebookScreen(
+      StudentResultScreen,
+      { studentId: scoredRow.student.id },
+      { [`PUT ${ROUTE}/results/:studentId`]: saveResult }
+    );
+    fireEvent.changeText(await screen.findByLabelText('Aptitude note'), 'Sings well');
+    await pressButton('Save');
+    return saveResult;
+  };
+
+  test('the question shows the colleague’s value', async () => {
+    await saveOverChangedNote();
+
+    expect(await screen.findByText(/Aptitude note: Draws well/)).toBeOnTheScreen();
+  });
+
+  test('cancelling keeps the typed text', async () => {
+    await saveOverChangedNote();
+
+    await pressButton('Cancel');
+
+    expect(await screen.findByDisplayValue('Sings well')).toBeOnTheScreen();
+  });
+
+  test('confirming saves the edit over it', async () => {
+    const saveResult = await saveOverChangedNote();
+
+    await pressButton('Keep mine');
+
+    await waitFor(() =>
+      expect(saveResult.mock.lastCall?.[0]).toMatchObject({
+        aptitudeNote: 'Sings well',
+        seen: { aptitudeNote: '' },
+        replacesConflicts: true,
+      })
+    );
+  });
 });
 
 test('an unsettled score disables publishing', async () => {

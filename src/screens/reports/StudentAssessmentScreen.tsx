@@ -1,17 +1,12 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AssessmentFields } from '@/components/reports/AssessmentFields';
 import { describeStudent } from '@/components/reports/describeStudent';
 import { Button, QueryScreen, Screen, ScrollContent, Text } from '@/components/ui';
-import { useApiMutation } from '@/hooks/api/useApiMutation';
-import { useMembership } from '@/hooks/app/useMembership';
-import { useDiscardGuard } from '@/hooks/forms/useDiscardGuard';
-import { useRefreshAssessments } from '@/hooks/reports/useRefreshAssessments';
 import { useAssessmentListQuery } from '@/hooks/reports/useReportQueries';
+import { useStudentAssessmentForm } from '@/hooks/reports/useStudentAssessmentForm';
 import type { ScreenProps } from '@/routes';
-import { saveStudentAssessment } from '@/services/api/generated/sdk.gen';
-import type { AssessedStudent, AssessmentValues } from '@/services/api/generated/types.gen';
+import type { AssessedStudent } from '@/services/api/generated/types.gen';
 
 type StudentAssessmentFormProps = ScreenProps<'StudentAssessment'> & {
   row: AssessedStudent;
@@ -19,23 +14,13 @@ type StudentAssessmentFormProps = ScreenProps<'StudentAssessment'> & {
 };
 
 const StudentAssessmentForm = (props: StudentAssessmentFormProps) => {
-  const { navigation, route, row, nextStudentId } = props;
+  const { route, row, nextStudentId } = props;
   const { t } = useTranslation(['reports', 'common']);
-  const { orgId } = useMembership();
-  const [editedValues, setEditedValues] = useState<AssessmentValues>();
-  const values = editedValues ?? row.assessment;
-  const allowLeave = useDiscardGuard(!!editedValues);
-  const refreshAssessments = useRefreshAssessments(route.params);
-  const save = useApiMutation({
-    mutationFn: (_: { opensNext: boolean }) =>
-      saveStudentAssessment({ path: { orgId, ...route.params }, body: values, throwOnError: true }),
-    onSuccess: async (_, { opensNext }) => {
-      await refreshAssessments();
-      allowLeave();
-      if (!opensNext || !nextStudentId) return navigation.goBack();
-      navigation.replace('StudentAssessment', { ...route.params, studentId: nextStudentId });
-    },
-  });
+  const { values, setValues, save } = useStudentAssessmentForm(
+    route.params,
+    row.assessment,
+    nextStudentId
+  );
 
   return (
     <Screen
@@ -62,7 +47,7 @@ const StudentAssessmentForm = (props: StudentAssessmentFormProps) => {
       }
     >
       <ScrollContent>
-        <AssessmentFields values={values} onChange={setEditedValues} />
+        <AssessmentFields values={values} onChange={setValues} />
       </ScrollContent>
     </Screen>
   );

@@ -1,3 +1,5 @@
+import { pressButton } from '@test/actions';
+import { createRefusal } from '@test/fakeApi';
 import { homeroom, reportCard, reportStudent, term } from '@test/fixtures/gradebook';
 import { buildId, buildPage } from '@test/fixtures/organisations';
 import { renderScreen } from '@test/renderScreen';
@@ -158,6 +160,52 @@ test('a student’s form starts from the saved rating', async () => {
   await renderStaffScreen(StudentAssessmentScreen, { studentId: reportStudent.id });
 
   expect(await screen.findByRole('radio', { checked: true })).toHaveTextContent('Good');
+});
+
+describe('an assessment that a colleague changed', () => {
+  const saveOverChangedRating = async () => {
+    const refusal = createRefusal(409, 'report_assessment_changed', null, { literacy: '1' });
+    const saveAssessment = jest
+      .fn(() => new Promise(() => undefined))
+      .mockRejectedValueOnce(refusal);
+    await renderStaffScreen(
+      StudentAssessmentScreen,
+      { studentId: reportStudent.id },
+      { [`PUT ${ROOM_ROUTE}/assessments/:studentId`]: saveAssessment }
+    );
+    const [literacy] = await screen.findAllByRole('radio', { name: 'Excellent' });
+    fireEvent.press(literacy);
+    await pressButton('Save');
+    return saveAssessment;
+  };
+
+  test('the question shows the colleague’s rating', async () => {
+    await saveOverChangedRating();
+
+    expect(await screen.findByText(/Reading, analysis and writing: Pass/)).toBeOnTheScreen();
+  });
+
+  test('cancelling keeps the chosen rating', async () => {
+    await saveOverChangedRating();
+
+    await pressButton('Cancel');
+
+    expect(await screen.findByRole('radio', { checked: true })).toHaveTextContent('Excellent');
+  });
+
+  test('confirming saves the edit over it', async () => {
+    const saveAssessment = await saveOverChangedRating();
+
+    await pressButton('Keep mine');
+
+    await waitFor(() =>
+      expect(saveAssessment.mock.lastCall?.[0]).toMatchObject({
+        ratings: { literacy: 3 },
+        seen: assessment,
+        replacesConflicts: true,
+      })
+    );
+  });
 });
 
 test('one press rates all eight characteristics', async () => {
