@@ -22,7 +22,7 @@ from rabiang.exams.models import ClassExam, ExamAttempt, ExamKeyChange, ExamVers
 from rabiang.exams.rendering import load_rendered_paper
 from rabiang.exams.results import tally_standards
 from rabiang.exams.schemas.analysis import ExamAnalysis, ExamKeyChangeRecord, ExamScoreStatistics
-from rabiang.exams.scores import select_counting_attempts
+from rabiang.exams.scores import SELECT_ROSTER_ATTEMPTS, get_roster_parameters
 from rabiang.exams.scoring import score_sheet
 from rabiang.organisations.caller import Caller
 
@@ -47,11 +47,13 @@ def summarise_scores(sheets: Sheets, answer_key: Sequence[int]) -> ExamScoreStat
     )
 
 
-async def list_counting_attempts(uow: UnitOfWork, exam: ClassExam) -> Sequence[ExamAttempt]:
+async def list_counting_attempts(
+    uow: UnitOfWork, caller: Caller, exam: ClassExam
+) -> Sequence[ExamAttempt]:
     """In student id order, which breaks ties between equal totals repeatably."""
     await finish_expired_attempts(uow, ExamAttempt.class_exam_id == exam.id)
-    attempts = await uow.session.scalars(select_counting_attempts().where(ClassExam.id == exam.id))
-    return attempts.all()
+    parameters = get_roster_parameters(caller.org_id, exam)
+    return (await uow.session.scalars(SELECT_ROSTER_ATTEMPTS, parameters)).all()
 
 
 async def list_key_changes(uow: UnitOfWork, exam: ClassExam) -> list[ExamKeyChangeRecord]:
@@ -85,4 +87,5 @@ async def analyse_attempts(
 
 async def get_analysis(uow: UnitOfWork, caller: Caller, class_exam_id: UUID) -> ExamAnalysis:
     exam, _ = await get_taught_exam(uow, caller, class_exam_id)
-    return await analyse_attempts(uow, caller, exam, await list_counting_attempts(uow, exam))
+    attempts = await list_counting_attempts(uow, caller, exam)
+    return await analyse_attempts(uow, caller, exam, attempts)

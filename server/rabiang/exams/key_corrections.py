@@ -5,7 +5,8 @@ from uuid import UUID
 from sqlalchemy import Select, select
 
 from rabiang.classes.access import build_visible_class_filter
-from rabiang.classes.models import SchoolClass
+from rabiang.classes.models import ClassRole, SchoolClass
+from rabiang.classes.roster import select_member_ids
 from rabiang.core.errors import ConflictError, CoreErrorCode, InvalidInputError
 from rabiang.core.unit_of_work import UnitOfWork
 from rabiang.exams.access import get_taught_exam
@@ -32,8 +33,16 @@ def select_group_exams(caller: Caller, exam: ClassExam) -> Select[ClassExam]:
     )
 
 
-async def rescore_attempts(uow: UnitOfWork, exam: ClassExam) -> int:
-    """Return how many scores changed. Open attempts are locked too, so none finishes meanwhile."""
+async def rescore_attempts(uow: UnitOfWork, caller: Caller, exam: ClassExam) -> int:
+    """Return how many scores changed, without those of students who have left the class.
+
+    Open attempts are locked too, so none finishes meanwhile.
+    """
+    student_ids = set(
+        await uow.session.scalars(
+            select_member_ids(caller.org_id, exam.class_id, ClassRole.STUDENT)
+        )
+    )
     attempts = await uow.session.scalars(
         select(ExamAttempt)
         .where(ExamAttempt.class_exam_id == exam.id)
@@ -45,7 +54,7 @@ async def rescore_attempts(uow: UnitOfWork, exam: ClassExam) -> int:
         if attempt.finished_at:
             previous_score = attempt.score
             apply_score(attempt, exam.answer_key)
-            changed_count += attempt.score != previous_score
+            changed_count += attempt.student_id in student_ids and attempt.score != previous_score
     return changed_count
 
 
@@ -70,7 +79,7 @@ async def apply_correction(
             question_index=index,
             old_answer_index=old_answer_index,
             new_answer_index=correction.answer_index,
-            changed_score_count=await rescore_attempts(uow, exam),
+            changed_score_count=await rescore_attempts(uow, caller, exam),
             changed_by_id=caller.user_id,
             changed_at=uow.now,
         )

@@ -24,7 +24,7 @@ from rabiang.exams.mastery import is_weak_result
 from rabiang.exams.models import ClassExam, ExamAttempt, ExamVersion
 from rabiang.exams.rendering import load_rendered_paper
 from rabiang.exams.schemas.results import ExamItemResult, ExamReport, ExamResult, ExamStandardResult
-from rabiang.exams.scores import is_released, select_counting_attempts
+from rabiang.exams.scores import SELECT_ROSTER_ATTEMPTS, get_roster_parameters, is_released
 from rabiang.exams.scoring import (
     UNANSWERED,
     VOIDED,
@@ -55,9 +55,7 @@ SELECT_ATTEMPT = (
     .outerjoin(ContentItem, ContentItem.id == ExamAttempt.content_item_id)
     .where(ExamAttempt.id == bindparam("attempt_id"), ExamAttempt.org_id == bindparam("org_id"))
 )
-COUNTING_ATTEMPTS = (
-    select_counting_attempts().where(ClassExam.id == bindparam("class_exam_id")).subquery()
-)
+COUNTING_ATTEMPTS = SELECT_ROSTER_ATTEMPTS.subquery()
 SELECT_CLASS_TOTALS = select(func.count(), func.sum(COUNTING_ATTEMPTS.c.correct_count))
 
 
@@ -84,8 +82,10 @@ def tally_standards(
     ]
 
 
-async def calculate_class_mean(uow: UnitOfWork, exam: ClassExam) -> int | None:
-    result = await uow.session.execute(SELECT_CLASS_TOTALS, {"class_exam_id": exam.id})
+async def calculate_class_mean(uow: UnitOfWork, caller: Caller, exam: ClassExam) -> int | None:
+    result = await uow.session.execute(
+        SELECT_CLASS_TOTALS, get_roster_parameters(caller.org_id, exam)
+    )
     taker_count, correct_count = result.one()
     if taker_count < MIN_TAKERS_FOR_CLASS_MEAN:
         return None
@@ -114,7 +114,7 @@ async def build_report(
     ]
     return ExamReport(
         **score_sheet(attempt.answers, answer_key)._asdict(),
-        class_mean=await calculate_class_mean(uow, exam) if exam else None,
+        class_mean=await calculate_class_mean(uow, caller, exam) if exam else None,
         standards=standards,
         lessons=list(lessons.values()),
         paper=load_rendered_paper(caller, version),

@@ -5,9 +5,21 @@ from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, SQLColumnExpression, exists, func, or_, select
+from sqlalchemy import (
+    ColumnElement,
+    Select,
+    SQLColumnExpression,
+    bindparam,
+    exists,
+    func,
+    or_,
+    select,
+)
 from sqlalchemy.dialects.postgresql import distinct_on
 
+from rabiang.classes.models import ClassRole
+from rabiang.classes.parameters import Parameters
+from rabiang.classes.roster import SELECT_MEMBER_IDS
 from rabiang.core.unit_of_work import UnitOfWork
 from rabiang.exams.models import ClassExam, ExamAttempt, ExamReleaseRule
 
@@ -63,6 +75,18 @@ def select_counting_attempts() -> Select[ExamAttempt]:
             ExamAttempt.number,
         )
     )
+
+
+# The counting attempts of one exam, without those of students who have left its class.
+SELECT_ROSTER_ATTEMPTS = select_counting_attempts().where(
+    ClassExam.id == bindparam("class_exam_id"),
+    ExamAttempt.student_id.in_(SELECT_MEMBER_IDS[ClassRole.STUDENT]),
+)
+
+
+def get_roster_parameters(org_id: UUID, exam: ClassExam) -> Parameters:
+    """Bind `SELECT_ROSTER_ATTEMPTS`."""
+    return {"org_id": org_id, "class_id": exam.class_id, "class_exam_id": exam.id}
 
 
 async def list_exam_scores(

@@ -84,7 +84,7 @@ def build_summary_rows(analysis: ExamAnalysis) -> Rows:
 
 async def export_results(uow: UnitOfWork, caller: Caller, class_exam_id: UUID) -> Response:
     exam, access = await get_taught_exam(uow, caller, class_exam_id)
-    attempts = await list_counting_attempts(uow, exam)
+    attempts = await list_counting_attempts(uow, caller, exam)
     analysis = await analyse_attempts(uow, caller, exam, attempts)
     students = list(await uow.session.execute(select_students(access.school_class)))
     attempts_by_student = {attempt.student_id: attempt for attempt in attempts}
