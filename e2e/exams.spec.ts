@@ -275,7 +275,7 @@ test('an editor writes a past exam, and a student practises it', async ({ api, o
   await editor.callApi('POST', `/content-items/${itemId}/publish`);
 
   const page = await openApp(await school.addMember('student', 'Sam Student'));
-  await startExam(page, `past-exams/${itemId}`);
+  await startExam(page, `lessons/${itemId}`);
   await answerQuestions(page, 1, 'Oxygen');
   await submitExam(page);
   await expectScore(page, 50);

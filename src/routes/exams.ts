@@ -2,7 +2,6 @@ export type ExamRouteParams = {
   ClassExam: { classExamId: string };
   ClassExamCreate: { classId: string };
   ClassExamEdit: { classExamId: string };
-  PastExam: { itemId: string };
   ExamSitting: { attemptId: string };
   ExamResult: { attemptId: string };
   /** `position` is zero-based, among the questions that `isWrongOnly` leaves. */

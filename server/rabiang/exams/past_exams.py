@@ -58,14 +58,6 @@ async def get_past_exam_detail(uow: UnitOfWork, caller: Caller, item_id: UUID) -
     item, _ = await get_past_exam(uow, caller, item_id)
     attempts = await list_own_attempts(uow, caller, item.id)
     return PastExamDetail(
-        id=item.id,
-        title=item.title,
-        summary=item.summary,
-        source=item.source,
-        level=item.level,
-        learning_area=item.learning_area,
-        question_count=item.question_count,
-        duration_minutes=get_duration_minutes(item),
         own_attempts=[build_attempt_summary(attempt, is_released=True) for attempt in attempts],
     )
 

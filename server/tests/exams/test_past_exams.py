@@ -83,7 +83,7 @@ async def test_incomplete_draft_has_no_publishable_questions(editor, add_item):
 
     (await editor.put(f"/past-exams/{item_id}/questions", json=body)).raise_for_status()
 
-    assert (await editor.get(f"/past-exams/{item_id}")).json()["questionCount"] == 0
+    assert (await editor.get(f"/lessons/{item_id}")).json()["questionCount"] == 0
 
 
 async def test_weak_standard_suggests_its_lesson(student, item_id, add_item):

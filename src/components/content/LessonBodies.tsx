@@ -5,6 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { LEARNING_AREA_STYLES } from '@/components/curriculum/learningAreas';
+import { PracticeHistory } from '@/components/exams/sitting/PracticeHistory';
+import { SittingRules } from '@/components/exams/sitting/SittingRules';
 import { RichTextView } from '@/components/richText/RichTextView';
 import {
   Banner,
@@ -154,6 +156,8 @@ export const PastExamBody = ({ lesson }: LessonBodyProps) => {
           </Column>
         ))}
       </Gradient>
+      <PracticeHistory itemId={lesson.id} />
+      <SittingRules />
       <LessonAppendix lesson={lesson} />
     </ScrollContent>
   );

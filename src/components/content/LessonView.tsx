@@ -7,14 +7,33 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, Screen, type ButtonProps } from '@/components/ui';
 import { useProgressReporter } from '@/hooks/content/useProgressReporter';
+import { usePastExamQuery } from '@/hooks/exams/useExamQueries';
+import { useStartAttempt } from '@/hooks/exams/useStartAttempt';
 import type { LessonDetail } from '@/services/api/generated/types.gen';
-import { openPath } from '@/store/pendingLink';
 import { playLightHaptic } from '@/utils/haptics';
 
 import { ArticleBody, PastExamBody, VideoBody, WithdrawnBody } from './LessonBodies';
 import { LessonHeaderActions } from './LessonHeaderActions';
 
 const BODIES = { article: ArticleBody, video: VideoBody, pastExam: PastExamBody };
+
+/** The button that starts or resumes a past exam. Null for any other lesson. */
+const useExamAction = (lesson: LessonDetail): ButtonProps | null => {
+  const { t } = useTranslation('exams');
+  const canSit = lesson.kind === 'pastExam' && lesson.isAvailable;
+  const attempts = usePastExamQuery(lesson.id, canSit).data?.ownAttempts ?? [];
+  const { openAttempt, isStarting, hasLocalAttempt } = useStartAttempt('pastExam', lesson.id);
+  if (!canSit) return null;
+
+  const canResume = hasLocalAttempt || attempts.some(attempt => !attempt.finishedAt);
+  const startLabel = attempts.length > 0 ? t('intro.startAgain') : t('intro.start');
+  return {
+    label: canResume ? t('intro.resume') : startLabel,
+    icon: Timer,
+    isBusy: isStarting,
+    onPress: openAttempt,
+  };
+};
 
 /** At most two buttons. The last is the main one. */
 const useFooterActions = (lesson: LessonDetail, onFinish: () => void): ButtonProps[] => {
@@ -23,6 +42,7 @@ const useFooterActions = (lesson: LessonDetail, onFinish: () => void): ButtonPro
   const { id: itemId, nextLesson, allowedActions } = lesson;
   const canAssign = allowedActions.includes('assign');
   const canFinish = allowedActions.includes('trackProgress') && !lesson.isFinished;
+  const examAction = useExamAction(lesson);
 
   const actions = [
     nextLesson && {
@@ -39,12 +59,7 @@ const useFooterActions = (lesson: LessonDetail, onFinish: () => void): ButtonPro
           onFinish();
         },
       },
-    lesson.kind === 'pastExam' &&
-      lesson.isAvailable && {
-        label: t('pastExam.open'),
-        icon: Timer,
-        onPress: () => openPath(`past-exams/${itemId}`),
-      },
+    examAction,
     canAssign && {
       label: t('assign.action'),
       icon: Send,

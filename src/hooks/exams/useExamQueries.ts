@@ -31,9 +31,13 @@ export const useClassExamQuery = (classExamId: string) => {
   });
 };
 
-export const usePastExamQuery = (itemId: string) => {
+export const usePastExamQuery = (itemId: string, isEnabled = true) => {
   const { orgId } = useMembership();
-  return useApiQuery({ ...getPastExamOptions({ path: { orgId, itemId } }), ...PERSISTED });
+  return useApiQuery({
+    ...getPastExamOptions({ path: { orgId, itemId } }),
+    ...PERSISTED,
+    enabled: isEnabled,
+  });
 };
 
 export const useExamResultQuery = (attemptId: string) => {

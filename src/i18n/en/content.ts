@@ -99,7 +99,6 @@ export const content = {
     speed: 'Speed',
   },
   pastExam: {
-    open: 'Go to the exam',
     questions: 'questions',
     minutes: 'minutes',
   },

@@ -101,7 +101,6 @@ export const content: typeof english = {
     speed: 'ความเร็ว',
   },
   pastExam: {
-    open: 'ไปที่ข้อสอบ',
     questions: 'ข้อ',
     minutes: 'นาที',
   },

@@ -12,7 +12,6 @@ import { ExamResultScreen } from '@/screens/exams/ExamResultScreen';
 import { ExamReviewScreen } from '@/screens/exams/ExamReviewScreen';
 import { ExamSittingScreen } from '@/screens/exams/ExamSittingScreen';
 import { PastExamQuestionsScreen } from '@/screens/exams/PastExamQuestionsScreen';
-import { PastExamScreen } from '@/screens/exams/PastExamScreen';
 
 // Each keystroke in the question form changes the draft that these screens list.
 const DRAFT_LIST_OPTIONS = { freezeOnBlur: true };
@@ -26,7 +25,6 @@ export const examNavigation: DomainNavigation<ExamRouteParams> = {
       options: MODAL_OPTIONS,
     },
     ClassExamEdit: { getComponent: () => ClassExamEditScreen, options: MODAL_OPTIONS },
-    PastExam: { getComponent: () => PastExamScreen, path: 'past-exams/:itemId' },
     ExamSitting: {
       getComponent: () => ExamSittingScreen,
       path: 'exam-attempts/:attemptId',

@@ -7,6 +7,7 @@ import {
   videoLesson,
   workspaceOverview,
 } from '@test/fixtures/content';
+import { examResult } from '@test/fixtures/exams';
 import { buildId, buildPage, currentPerson } from '@test/fixtures/organisations';
 import { renderScreen } from '@test/renderScreen';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
@@ -114,6 +115,43 @@ test('a teacher can finish an article', async () => {
   });
 
   expect(await screen.findByRole('button', { name: 'Finish' })).toBeOnTheScreen();
+});
+
+describe('a past exam', () => {
+  const renderPastExam = (ownAttempts, routes = {}) =>
+    renderWithRoutes(LessonScreen, {
+      'GET /lessons/:itemId': { ...articleLesson, kind: 'pastExam', allowedActions: [] },
+      'GET /past-exams/:itemId': { ownAttempts },
+      ...routes,
+    });
+  const buildAttempt = score => ({
+    id: buildId(score),
+    number: score,
+    startedAt: examResult.startedAt,
+    finishedAt: examResult.finishedAt,
+    score,
+  });
+
+  test('starts from its lesson screen', async () => {
+    const startAttempt = jest.fn(() => new Promise(() => undefined));
+    await renderPastExam([], { 'POST /past-exams/:itemId/attempts': startAttempt });
+
+    await pressButton('Start exam');
+
+    await waitFor(() => expect(startAttempt).toHaveBeenCalledTimes(1));
+  });
+
+  test('shows the best of its attempts', async () => {
+    await renderPastExam([40, 90].map(buildAttempt));
+
+    expect(await screen.findByLabelText('Best: 90')).toBeOnTheScreen();
+  });
+
+  test('offers to continue an open attempt', async () => {
+    await renderPastExam([{ ...buildAttempt(1), finishedAt: null, score: null }]);
+
+    expect(await screen.findByRole('button', { name: 'Continue exam' })).toBeOnTheScreen();
+  });
 });
 
 test('a video streams with the bearer token from its resume point', async () => {

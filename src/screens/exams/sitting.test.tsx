@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { pressButton } from '@test/actions';
 import { createFakeAdapters } from '@test/fakeServices';
 import { buildSitting, classExam, examResult } from '@test/fixtures/exams';
-import { buildId, currentPerson, school } from '@test/fixtures/organisations';
+import { currentPerson, school } from '@test/fixtures/organisations';
 import { renderScreen } from '@test/renderScreen';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
@@ -15,7 +15,6 @@ import { ClassExamScreen } from './ClassExamScreen';
 import { ExamResultScreen } from './ExamResultScreen';
 import { ExamReviewScreen } from './ExamReviewScreen';
 import { ExamSittingScreen } from './ExamSittingScreen';
-import { PastExamScreen } from './PastExamScreen';
 
 jest.mock('@/components/exams/QuestionView', () => ({
   QuestionView: jest.fn(jest.requireActual('@/components/exams/QuestionView').QuestionView),
@@ -102,24 +101,6 @@ describe('sitting', () => {
     });
 
     expect(await screen.findByText('Ask your teacher if you can still take it')).toBeOnTheScreen();
-  });
-
-  test('a past exam shows the best of its attempts', async () => {
-    const { startedAt, finishedAt } = examResult;
-    const ownAttempts = [40, 90].map(score => ({
-      id: buildId(score),
-      number: score,
-      startedAt,
-      finishedAt,
-      score,
-    }));
-    const exam = { ...classExam, summary: '', source: '', level: 'M2', ownAttempts };
-    await renderScreen(PastExamScreen, {
-      params: { itemId: exam.id },
-      routes: { 'GET /past-exams/:id': exam },
-    });
-
-    expect(await screen.findByLabelText('Best: 90')).toBeOnTheScreen();
   });
 });
 

@@ -3,7 +3,6 @@ from uuid import UUID
 
 from pydantic import Field
 
-from rabiang.core.curriculum import LearningArea, Level
 from rabiang.core.schemas import ApiModel
 from rabiang.exams.schemas.papers import MAX_CHOICE_COUNT, MAX_QUESTION_COUNT, RenderedPaper
 from rabiang.exams.scoring import UNANSWERED
@@ -62,12 +61,6 @@ class ExamAttemptSummary(ApiModel):
 
 
 class PastExamDetail(ApiModel):
-    id: UUID
-    title: str
-    summary: str
-    source: str
-    level: Level
-    learning_area: LearningArea
-    question_count: int
-    duration_minutes: int
+    """What the lesson with the same id does not hold."""
+
     own_attempts: list[ExamAttemptSummary]

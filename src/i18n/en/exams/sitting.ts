@@ -15,7 +15,6 @@ export const sittingText = {
     latestScore: 'Latest',
     bestScore: 'Best',
     attempts: 'Attempts',
-    source: 'Source: {{source}}',
     offlineTitle: 'Carry on if the connection drops',
     offlineMessage: 'Answers are kept on this phone and sent when you’re back online',
     timerTitle: 'The timer doesn’t pause',

@@ -17,7 +17,6 @@ export const sittingText: typeof english = {
     latestScore: 'ล่าสุด',
     bestScore: 'ดีที่สุด',
     attempts: 'จำนวนครั้ง',
-    source: 'ที่มา: {{source}}',
     offlineTitle: 'เน็ตหลุดก็ทำต่อได้',
     offlineMessage: 'คำตอบเก็บไว้ในเครื่อง และส่งให้เองเมื่อกลับมาออนไลน์',
     timerTitle: 'เริ่มแล้วหยุดเวลาไม่ได้',
