@@ -165,6 +165,9 @@ async def start_class_attempt(
         {"version_id": exam.version_id, "class_exam_id": exam.id, "student_id": caller.user_id},
     )
     version, allowance = result.one()
+    if allowance and allowance.retake_closes_at:
+        # Serialises this start with `revoke_retake`.
+        await uow.session.refresh(allowance, with_for_update=True)
     attempts = await list_own_attempts(uow, caller, exam.id)
     attempt = find_resumable_attempt(attempts, attempt_id)
     if attempt is None:

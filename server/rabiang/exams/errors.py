@@ -12,5 +12,6 @@ class ExamErrorCode(StrEnum):
     EXAM_CLOSED = "exam_closed"
     EXAM_NO_ATTEMPTS_LEFT = "exam_no_attempts_left"
     EXAM_ATTEMPT_OPEN = "exam_attempt_open"
+    EXAM_RETAKE_STARTED = "exam_retake_started"
     EXAM_NO_LATE_ANSWERS = "exam_no_late_answers"
     EXAM_LAST_QUESTION = "exam_last_question"

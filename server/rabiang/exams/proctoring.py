@@ -104,13 +104,13 @@ async def get_progress(uow: UnitOfWork, caller: Caller, class_exam_id: UUID) -> 
     return ExamProgress(question_count=len(exam.answer_key), takers=takers)
 
 
-async def get_or_add_allowance(
+async def lock_or_add_allowance(
     uow: UnitOfWork, caller: Caller, exam: ClassExam, student_id: UUID
 ) -> ExamAllowance:
     student_ids = select_member_ids(caller.org_id, exam.class_id, ClassRole.STUDENT)
     if not await uow.session.scalar(student_ids.where(ClassMember.user_id == student_id)):
         raise NotFoundError(f"student_id={student_id} is not in class_id={exam.class_id}")
-    allowance = await uow.session.get(ExamAllowance, (exam.id, student_id))
+    allowance = await uow.session.get(ExamAllowance, (exam.id, student_id), with_for_update=True)
     if allowance is None:
         allowance = ExamAllowance(class_exam_id=exam.id, student_id=student_id)
         uow.session.add(allowance)
@@ -132,7 +132,7 @@ async def set_extra_time(
 ) -> None:
     """Set the student's total extra time. An open attempt gains time, and never loses any."""
     exam = await lock_editable_exam(uow, caller, class_exam_id)
-    allowance = await get_or_add_allowance(uow, caller, exam, student_id)
+    allowance = await lock_or_add_allowance(uow, caller, exam, student_id)
     added_minutes = extra_minutes - allowance.extra_minutes
     allowance.extra_minutes = extra_minutes
     attempt = await lock_latest_attempt(uow, exam, student_id)
@@ -146,7 +146,7 @@ async def allow_retake(
 ) -> None:
     """Let the student start once more, even after closing. A repeat grants no further attempt."""
     exam = await lock_editable_exam(uow, caller, class_exam_id)
-    allowance = await get_or_add_allowance(uow, caller, exam, student_id)
+    allowance = await lock_or_add_allowance(uow, caller, exam, student_id)
     attempt = await lock_latest_attempt(uow, exam, student_id)
     if attempt and attempt.finished_at is None:
         raise ConflictError(ExamErrorCode.EXAM_ATTEMPT_OPEN, f"attempt_id={attempt.id} is open")
@@ -166,6 +166,34 @@ async def allow_retake(
             path=f"class-exams/{exam.id}",
         )
         await notify_members(uow, caller.org_id, [student_id], content)
+
+
+async def revoke_retake(
+    uow: UnitOfWork, caller: Caller, class_exam_id: UUID, student_id: UUID
+) -> None:
+    """Undo `allow_retake` before the student starts. Extra time stays. A repeat changes nothing."""
+    exam = await lock_editable_exam(uow, caller, class_exam_id)
+    allowance = await lock_or_add_allowance(uow, caller, exam, student_id)
+    if allowance.retake_closes_at is None:
+        return
+    attempt = await lock_latest_attempt(uow, exam, student_id)
+    attempt_count = attempt.number if attempt else 0
+    is_open = attempt is not None and attempt.finished_at is None
+    if is_open or attempt_count >= build_student_schedule(exam, allowance).attempt_limit:
+        raise ConflictError(
+            ExamErrorCode.EXAM_RETAKE_STARTED, f"student_id={student_id} has started the retake"
+        )
+    allowance.extra_attempt_count = max(0, attempt_count - exam.attempt_limit)
+    allowance.retake_closes_at = None
+    await reschedule_pending_release(uow, exam)
+    content = NotificationContent(
+        category=NotificationCategory.EXAMS,
+        title_th="ครูยกเลิกการสอบใหม่",
+        title_en="Your retake was cancelled",
+        body=exam.title,
+        path=f"class-exams/{exam.id}",
+    )
+    await notify_members(uow, caller.org_id, [student_id], content)
 
 
 async def decide_late_answers(

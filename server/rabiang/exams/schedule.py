@@ -72,5 +72,7 @@ async def calculate_release_time(uow: UnitOfWork, exam: ClassExam) -> datetime |
 
 
 async def reschedule_pending_release(uow: UnitOfWork, exam: ClassExam) -> None:
+    """A release that a removed allowance was delaying happens now, not in the past."""
     if not is_released(exam, uow.now):
-        exam.releases_at = await calculate_release_time(uow, exam)
+        releases_at = await calculate_release_time(uow, exam)
+        exam.releases_at = max(releases_at, uow.now) if releases_at else None

@@ -19,6 +19,20 @@ const paperSummary = {
   isComplete: true,
   updatedAt: classExam.opensAt,
 };
+const taker = {
+  student: { ...currentPerson, rollNumber: 1 },
+  status: 'inProgress',
+  attemptCount: 1,
+  answeredCount: 10,
+  deadlineAt: null,
+  finishedAt: null,
+  countingAttemptId: null,
+  score: null,
+  extraMinutes: 0,
+  canAllowRetake: false,
+  hasUnusedRetake: false,
+  lateAnswers: null,
+};
 
 test.each([
   ['Results', '0 to 9: 1 student'],
@@ -39,20 +53,6 @@ test.each([
 });
 
 test('a student’s progress includes a voided question', async () => {
-  const taker = {
-    student: { ...currentPerson, rollNumber: 1 },
-    status: 'inProgress',
-    attemptCount: 1,
-    answeredCount: 10,
-    deadlineAt: null,
-    finishedAt: null,
-    countingAttemptId: null,
-    score: null,
-    extraMinutes: 0,
-    canAllowRetake: false,
-    hasUnusedRetake: false,
-    lateAnswers: null,
-  };
   const routes = {
     'GET /class-exams/:id': { ...teacherExam, questionCount: 9 },
     'GET /class-exams/:id/progress': { questionCount: 10, takers: [taker] },
@@ -62,6 +62,23 @@ test('a student’s progress includes a voided question', async () => {
   fireEvent.press(await screen.findByText(currentPerson.displayName));
 
   expect(await screen.findByText('Answered 10 of 10')).toBeOnTheScreen();
+});
+
+test('a teacher cancels a retake that has not been started', async () => {
+  const revokeRetake = jest.fn();
+  const absentTaker = { ...taker, status: 'notStarted', attemptCount: 0, hasUnusedRetake: true };
+  const routes = {
+    'GET /class-exams/:id': teacherExam,
+    'GET /class-exams/:id/progress': { questionCount: 10, takers: [absentTaker] },
+    'DELETE /class-exams/:id/students/:studentId/retake': revokeRetake,
+  };
+  await renderScreen(ClassExamScreen, { params: examParams, routes });
+  fireEvent.press(await screen.findByText(currentPerson.displayName));
+
+  await pressButton('Cancel the retake');
+  await pressButton('Cancel retake');
+
+  await waitFor(() => expect(revokeRetake).toHaveBeenCalledTimes(1));
 });
 
 test('an exam cannot be set without a paper', async () => {

@@ -78,6 +78,13 @@ async def allow_exam_retake(
     await proctoring.allow_retake(uow, caller, exam_id, student_id)
 
 
+@router.delete("/{classExamId}/students/{studentId}/retake", status_code=204)
+async def revoke_exam_retake(
+    uow: RequestUnitOfWork, caller: RequestCaller, exam_id: ClassExamId, student_id: StudentId
+) -> None:
+    await proctoring.revoke_retake(uow, caller, exam_id, student_id)
+
+
 @router.put("/{classExamId}/late-answers/{attemptId}", status_code=204)
 async def decide_late_exam_answers(
     uow: RequestUnitOfWork,

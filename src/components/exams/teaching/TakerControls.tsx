@@ -1,18 +1,15 @@
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
-import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Timer from 'lucide-react-native/icons/timer';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Chip, Field, IconTile, ListRow, Row, Text } from '@/components/ui';
+import { Chip, Field, IconTile, ListRow, Row } from '@/components/ui';
 import { useApiMutation } from '@/hooks/api/useApiMutation';
 import { useMembership } from '@/hooks/app/useMembership';
-import {
-  allowExamRetakeMutation,
-  setExamExtraTimeMutation,
-} from '@/services/api/generated/@tanstack/react-query.gen';
+import { setExamExtraTimeMutation } from '@/services/api/generated/@tanstack/react-query.gen';
 import type { ClassExamDetail, ExamTaker } from '@/services/api/generated/types.gen';
 
 import { LateAnswersCard } from './LateAnswersCard';
+import { RetakeControls } from './RetakeControls';
 
 const EXTRA_MINUTE_STEPS = [5, 10, 30];
 
@@ -30,7 +27,6 @@ export const TakerControls = ({ exam, taker, questionCount, onOpenResult }: Take
   const { orgId } = useMembership();
   const path = { orgId, classExamId: exam.id, studentId: taker.student.id };
   const extraTime = useApiMutation(setExamExtraTimeMutation());
-  const retake = useApiMutation(allowExamRetakeMutation());
   const { countingAttemptId, extraMinutes, status } = taker;
   const answeredText = t('answeredOf', {
     answered: taker.answeredCount,
@@ -78,21 +74,7 @@ export const TakerControls = ({ exam, taker, questionCount, onOpenResult }: Take
           </Row>
         </Field>
       )}
-      {canEdit && taker.canAllowRetake && (
-        <>
-          <Button
-            variant="secondary"
-            icon={RotateCcw}
-            label={t('teacher.allowRetake')}
-            isBusy={retake.isPending}
-            onPress={() => retake.mutate({ path })}
-          />
-          <Text variant="secondary">
-            {exam.isReleased ? t('teacher.retakeAfterRelease') : t('teacher.retakeHint')}
-          </Text>
-        </>
-      )}
-      {taker.hasUnusedRetake && <Text color="green">{t('teacher.retakeAllowed')}</Text>}
+      {canEdit && <RetakeControls exam={exam} taker={taker} />}
     </>
   );
 };

@@ -42,6 +42,15 @@ export const teachingText = {
       'The student has at least 24 hours, and the best score counts. An automatic release waits until then.',
     retakeAfterRelease:
       'The student has at least 24 hours, and the best score counts. They may have seen the answers.',
+    revokeRetake: {
+      action: 'Cancel the retake',
+      title: 'Cancel the retake for {{name}}?',
+      message: 'The student will be notified.',
+      releaseMessage:
+        'The student will be notified. If only this retake is delaying the results, the class sees them now.',
+      confirm: 'Cancel retake',
+      keep: 'Keep it',
+    },
     notReleased: 'Students can’t see results yet',
     release: 'Release results',
     releaseTitle: 'Release results now?',
