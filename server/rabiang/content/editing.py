@@ -2,7 +2,7 @@ import math
 from functools import partial
 from uuid import UUID
 
-from sqlalchemy import or_, select
+from sqlalchemy import select
 
 from rabiang.content.access import get_editable_item
 from rabiang.content.errors import ContentErrorCode
@@ -20,7 +20,7 @@ from rabiang.content.workspace_schemas import ContentItemDetail, ContentItemSave
 from rabiang.core.errors import ConflictError, InvalidInputError
 from rabiang.core.unit_of_work import UnitOfWork
 from rabiang.files.models import StoredFile
-from rabiang.files.service import delete_files, require_attachable_files
+from rabiang.files.service import delete_unreferenced_files, require_attachable_files
 from rabiang.organisations.caller import Caller
 from rabiang.organisations.permissions import Permission
 from rabiang.rich_text.parser import ParsedRichText
@@ -102,17 +102,6 @@ async def apply_media(
         item.video_file_id = video_id
 
 
-async def delete_unused_media(uow: UnitOfWork, file_ids: set[UUID]) -> None:
-    if not file_ids:
-        return
-    rows = await uow.session.execute(
-        select(ContentItem.video_file_id, ContentItem.cover_file_id).where(
-            or_(ContentItem.video_file_id.in_(file_ids), ContentItem.cover_file_id.in_(file_ids))
-        )
-    )
-    await delete_files(uow, file_ids - {file_id for row in rows for file_id in row})
-
-
 def get_duration_min(
     item: ContentItem, request: ContentItemSave, body: ParsedRichText
 ) -> int | None:
@@ -161,7 +150,7 @@ async def save_item(
         require_publishable(item, body)
     uow.session.add(item)
     await uow.session.flush()
-    await delete_unused_media(uow, previous_media_ids - list_media_ids(item))
+    await delete_unreferenced_files(uow, previous_media_ids - list_media_ids(item))
     return await build_item_detail(uow, caller, item)
 
 
@@ -188,4 +177,4 @@ async def delete_item(uow: UnitOfWork, caller: Caller, item_id: UUID) -> None:
     if item.status is not ContentStatus.DRAFT:
         raise ConflictError(ContentErrorCode.LESSON_WAS_PUBLISHED, f"status={item.status}")
     await uow.session.delete(item)
-    await delete_unused_media(uow, list_media_ids(item))
+    await delete_unreferenced_files(uow, list_media_ids(item))

@@ -1,12 +1,13 @@
 import asyncio
 import os
-from collections.abc import Collection, Iterable
+from collections.abc import Collection, Iterable, Set
 from functools import partial
 from typing import BinaryIO
 from uuid import UUID, uuid4
 
-from sqlalchemy import delete, func, select
+from sqlalchemy import delete, func, select, union
 
+from rabiang.core.database import Base
 from rabiang.core.errors import ConflictError, InvalidInputError
 from rabiang.core.unit_of_work import UnitOfWork
 from rabiang.files.body_limit import build_file_too_large_error
@@ -128,3 +129,23 @@ async def delete_files(uow: UnitOfWork, file_ids: Collection[UUID]) -> None:
         uow.session.add(DeletedFile(id=file.id))
         uow.run_after_commit(partial(storage.delete_file, file.key))
         uow.run_after_commit(partial(storage.delete_file, file.thumbnail_key))
+
+
+async def delete_unreferenced_files(uow: UnitOfWork, file_ids: Set[UUID]) -> None:
+    """Delete those of `file_ids` that no foreign key of any domain refers to.
+
+    An id inside an array or a rich text has no foreign key, so the caller excludes those.
+    """
+    if not file_ids:
+        return
+    await uow.session.flush()
+    columns = [
+        foreign_key.parent
+        for table in Base.metadata.tables.values()
+        for foreign_key in table.foreign_keys
+        if foreign_key.column.table is StoredFile.__table__
+    ]
+    referenced_ids = await uow.session.scalars(
+        union(*(select(column).where(column.in_(file_ids)) for column in columns))
+    )
+    await delete_files(uow, file_ids - set(referenced_ids))

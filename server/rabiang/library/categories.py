@@ -6,6 +6,7 @@ from rabiang.core.errors import ConflictError
 from rabiang.core.text import fold_for_search
 from rabiang.core.unit_of_work import UnitOfWork
 from rabiang.library.access import lock_category
+from rabiang.library.deletion import purge_documents
 from rabiang.library.errors import LibraryErrorCode
 from rabiang.library.models import LibraryCategory, LibraryDocument
 from rabiang.library.schemas import (
@@ -100,4 +101,5 @@ async def delete_category(
         raise ConflictError(
             LibraryErrorCode.LIBRARY_CATEGORY_NOT_EMPTY, f"category_id={category_id} has documents"
         )
+    await purge_documents(uow, is_in_category)
     await uow.session.delete(category)

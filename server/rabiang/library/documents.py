@@ -9,6 +9,7 @@ from rabiang.files.models import StoredFile
 from rabiang.files.service import build_file_ref, require_attachable_files
 from rabiang.library.access import lock_document
 from rabiang.library.categories import require_category
+from rabiang.library.deletion import delete_unused_files
 from rabiang.library.errors import LibraryErrorCode
 from rabiang.library.models import LibraryCategory, LibraryDocument, LibraryDocumentKind
 from rabiang.library.schemas import (
@@ -133,11 +134,14 @@ async def update_document(
                 f"revision={request.revision} is not the current revision={document.revision}",
                 params={"revision": str(document.revision)},
             )
+        previous_pdf_id = document.file_id
+        removed_image_ids = set(document.image_ids) - set(columns["image_ids"])
         for name, value in columns.items():
             setattr(document, name, value)
         document.revision += 1
         document.updated_at = uow.now
         await uow.session.flush()
+        await delete_unused_files(uow, previous_pdf_id, removed_image_ids)
     return await get_document_detail(uow, caller, document_id)
 
 

@@ -7,6 +7,7 @@ from sqlalchemy import delete, select
 from rabiang.core.clock import get_day_bounds
 from rabiang.core.errors import InvalidInputError, NotFoundError
 from rabiang.core.unit_of_work import UnitOfWork
+from rabiang.files.service import delete_unreferenced_files
 from rabiang.organisations.caller import Caller
 from rabiang.portal.access import get_managed_item
 from rabiang.portal.addresses import iterate_pasted_links
@@ -43,6 +44,10 @@ def get_target(item: PortalItem) -> tuple[object, ...]:
     return item.url, item.app_url, item.ios_store_url, item.android_store_url, item.media_file_id
 
 
+def list_file_ids(item: PortalItem) -> set[UUID]:
+    return {file_id for file_id in (item.media_file_id, item.image_file_id) if file_id}
+
+
 async def create_item(uow: UnitOfWork, caller: Caller, request: PortalItemCreate) -> None:
     if await uow.session.get(PortalItem, request.id):
         await get_managed_item(uow, caller, request.id, allows_deleted=True)
@@ -66,11 +71,13 @@ async def update_item(
     if request.section_id != item.section_id:
         columns["position"] = await reserve_positions(uow, PortalItem, caller.org_id, 0)
     previous_target = get_target(item)
+    previous_file_ids = list_file_ids(item)
     for name, value in columns.items():
         setattr(item, name, value)
     item.notify_at = compute_notify_at(uow, caller, request)
     if get_target(item) != previous_target:
         await clear_reports(uow, item)
+    await delete_unreferenced_files(uow, previous_file_ids - list_file_ids(item))
 
 
 async def move_item(uow: UnitOfWork, caller: Caller, item_id: UUID, move: PortalItemMove) -> None:

@@ -1,13 +1,12 @@
 import asyncio
-from io import BytesIO
 from uuid import uuid4
 
 import pytest
-from PIL import Image
 
 from rabiang.organisations.models import Role
 from rabiang.portal import ordering
 from rabiang.portal.models import PortalItem
+from tests.support.files import upload_image
 from tests.support.portal import (
     build_item_body,
     create_item,
@@ -24,12 +23,6 @@ UNSAFE_ADDRESSES = [
     "file:///notes.txt",
     "intent://scan#Intent;end",
 ]
-
-
-async def upload_image(member):
-    content = BytesIO()
-    Image.new("RGB", (8, 8)).save(content, "PNG")
-    return (await member.upload_file("tile.png", content.getvalue()))["id"]
 
 
 async def test_address_is_normalised_and_its_host_stays_readable(admin):
@@ -78,13 +71,13 @@ async def test_file_that_is_not_media_is_refused(admin):
 
 
 async def test_file_of_another_member_is_refused(admin, student):
-    response = await post_item(admin, imageFileId=await upload_image(student))
+    response = await post_item(admin, imageFileId=(await upload_image(student))["id"])
 
     assert response.json()["code"] == "file_unavailable"
 
 
 async def test_second_admin_keeps_the_first_admins_image(school, admin):
-    image_id = await upload_image(admin)
+    image_id = (await upload_image(admin))["id"]
     item_id = await create_item(admin, imageFileId=image_id)
     second_admin = await school.add_member(Role.ADMIN)
 
@@ -210,7 +203,7 @@ async def test_portal_loads_in_four_statements(admin, record_statements, path):
     for _ in range(3):
         fields = {
             "sectionId": await create_section(admin),
-            "mediaFileId": await upload_image(admin),
+            "mediaFileId": (await upload_image(admin))["id"],
         }
         await create_item(admin, kind="media", **fields)
 
