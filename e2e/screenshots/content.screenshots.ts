@@ -143,6 +143,16 @@ test('teacher', async ({ openApp, signInDemo, capture, text: { content, common }
   await capture(page, 'tracker-edit');
 });
 
+test('a teacher’s footer', async ({ openApp, signInDemo, capture }) => {
+  const teacher = await signInDemo('teacher');
+  const page = await openApp(teacher);
+  for (const [kind, name] of Object.entries({ article: 'article', pastExam: 'past-exam' })) {
+    const { items } = await teacher.callApi('GET', `/lessons?kind=${kind}`);
+    await openLink(page, `lessons/${items[0].id}`);
+    await capture(page, `${name}-teacher`);
+  }
+});
+
 test('withdrawn and empty', async ({ api, openApp, capture }) => {
   const school = await api.createOrganisation('school');
   const editorPage = await openApp(school.admin);

@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { test } from './fixtures';
 import { holdRequests, waitForPdf } from './loading';
 import { fillField, openLink, pressButton } from '../support/actions';
@@ -54,6 +56,21 @@ test('empty', async ({ api, openApp, capture, text: { library } }) => {
   await capture(page, 'empty');
   await pressButton(page, library.category.add);
   await capture(page, 'form-category');
+});
+
+test('the only category', async ({ api, openApp, capture, text: { library, common } }) => {
+  const { admin } = await api.createOrganisation('work');
+  const categoryId = randomUUID();
+  await admin.callApi('POST', '/library/categories', { id: categoryId, name: 'ระเบียบ' });
+  const article = { kind: 'article', title: 'การลาพักร้อน', body: 'ยื่นล่วงหน้า 3 วัน', categoryId };
+  await admin.callApi('POST', '/library/documents', { id: randomUUID(), ...article });
+  const page = await openApp(admin);
+  await openLink(page, 'library');
+  await pressButton(page, /^ระเบียบ\s*1/);
+  await pressButton(page, common.more);
+  await pressButton(page, library.category.delete);
+  await page.getByText(library.category.noOtherCategory).waitFor();
+  await capture(page, 'only-category');
 });
 
 test('loading and failure', async ({ openApp, signInDemo, capture }) => {
