@@ -6,8 +6,11 @@ import { nativePrinter } from './printer';
 jest.mock('expo-print', () => ({ printToFileAsync: jest.fn(async () => ({ uri: 'printed' })) }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('expo-file-system', () => ({
-  Paths: { cache: 'cache' },
-  File: jest.fn((...segments) => ({ uri: segments.join('/'), move: jest.fn() })),
+  File: jest.fn((...segments) => ({
+    uri: segments.join('/'),
+    parentDirectory: 'cache/Print',
+    move: jest.fn(),
+  })),
 }));
 
 beforeEach(() => nativePrinter.sharePdf({ name: 'ปพ.6 ม.2/1', html: '', isLandscape: false }));
@@ -17,5 +20,5 @@ test('the phone’s font size does not scale the document', () => {
 });
 
 test('the shared file is named after the document', () => {
-  expect(shareAsync.mock.lastCall[0]).toBe('cache/ปพ.6 ม.2-1.pdf');
+  expect(shareAsync.mock.lastCall[0]).toBe('cache/Print/ปพ.6 ม.2-1.pdf');
 });
