@@ -4,6 +4,7 @@ import { createFakeAdapters } from '@test/fakeServices';
 import { buildPaper, buildRichText } from '@test/fixtures/exams';
 import { buildId } from '@test/fixtures/organisations';
 import { renderScreen } from '@test/renderScreen';
+import { withPreviousScreen } from '@test/withPreviousScreen';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
@@ -84,7 +85,7 @@ const importText = async (params, response) => {
   const body = JSON.stringify({ title: null, questions: [], errors: [], ...response });
   adapters.fileStore.uploadFile.mockResolvedValue({ status: 200, body });
   const routes = { 'POST /exam-papers/preview': preview };
-  await renderScreen(ExamQuestionImportScreen, { params, adapters, routes });
+  await renderScreen(withPreviousScreen(ExamQuestionImportScreen), { params, adapters, routes });
   fireEvent.changeText(await screen.findByLabelText('Or paste the paper'), 'A paper');
   await pressButton('Read questions');
 };
