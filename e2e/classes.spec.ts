@@ -9,7 +9,7 @@ import {
   pressButton,
   pressTab,
 } from './support/actions';
-import { createClass, createSchoolWithClass } from './support/classes';
+import { createAssignment, createClass, createSchoolWithClass } from './support/classes';
 import { expect, test } from './support/fixtures';
 
 test('a student reads an announcement and comments on it', async ({ api, openApp }) => {
@@ -218,4 +218,16 @@ test('a co-teacher who leaves a class returns to the class list', async ({ api, 
   await confirmDialog(page, 'Remove');
 
   await expect(findText(page, 'No classes yet')).toBeVisible();
+});
+
+test('a teacher’s open classwork shows a colleague’s assignment', async ({ api, openApp }) => {
+  const { school, teacher, classId } = await createSchoolWithClass(api);
+  const page = await openApp(teacher);
+  await openLink(page, `classes/${classId}`);
+  await pressTab(page, 'Classwork');
+  await findText(page, 'No work yet').waitFor();
+
+  await createAssignment(school.admin, classId);
+
+  await expect(findText(page, 'Exercise 3.2')).toBeVisible({ timeout: 60_000 });
 });

@@ -213,6 +213,18 @@ test('a join request arrives live, and opens bulk approval', async ({ api, openA
   await expect(findText(page, 'Nobody is waiting')).toBeVisible();
 });
 
+test('the open list of join requests shows a second one', async ({ api, openApp }) => {
+  const school = await api.createOrganisation('school');
+  await school.addMember('student', 'Nicha', 'invited');
+  const page = await openApp(school.admin);
+  await openLink(page, 'joiners');
+  await findText(page, 'Nicha').waitFor();
+
+  await school.addMember('student', 'Thanakon', 'invited');
+
+  await expect(findText(page, 'Thanakon')).toBeVisible();
+});
+
 test('a joiner who cancels their request can enter another code', async ({ api, openApp }) => {
   const school = await api.createOrganisation('school');
   const page = await openApp(await school.addMember('student', 'Nicha', 'invited'));

@@ -1,4 +1,4 @@
-import { PERSISTED, useApiQuery } from '@/hooks/api/useApiQuery';
+import { PERSISTED, POLLED, useApiQuery } from '@/hooks/api/useApiQuery';
 import { useMembership } from '@/hooks/app/useMembership';
 import {
   getAccountOptions,
@@ -15,6 +15,7 @@ export const useOwnProfileQuery = () => {
   return useApiQuery({
     ...getOwnProfileOptions({ path: { orgId } }),
     ...PERSISTED,
+    ...(organisation.role === 'admin' && POLLED),
     enabled: organisation.status === 'active',
   });
 };

@@ -12,6 +12,9 @@ import { useMemo } from 'react';
 /** Spread into a query's options to keep its data on the device for offline reading. */
 export const PERSISTED = { meta: { isPersisted: true }, gcTime: Infinity } as const;
 
+/** Spread into the options of data that colleagues change without a notification. */
+export const POLLED = { staleTime: 5_000, refetchInterval: 20_000 } as const;
+
 /** A query that fetches only while its screen is focused, and catches up when it is again. */
 export const useApiQuery = <Fetched, Error, Data, Key extends QueryKey>(
   options: UseQueryOptions<Fetched, Error, Data, Key>

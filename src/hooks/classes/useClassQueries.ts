@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 
-import { PERSISTED, useApiQuery, usePagedQuery } from '@/hooks/api/useApiQuery';
+import { PERSISTED, POLLED, useApiQuery, usePagedQuery } from '@/hooks/api/useApiQuery';
 import { useMembership } from '@/hooks/app/useMembership';
 import { useRefreshOnNotification } from '@/hooks/notifications/useRefreshOnNotification';
 import {
@@ -22,6 +22,12 @@ const ROSTER_PAGE_SIZE = 100;
 
 const useClassPath = (classId: string) => ({ path: { orgId: useMembership().orgId, classId } });
 
+/** A student is notified of what concerns them, so only teachers poll. */
+const useClassQueryOptions = () => ({
+  ...PERSISTED,
+  ...(useMembership().hasPermission('teach') && POLLED),
+});
+
 export const useClassListQuery = ({ archived = false } = {}) => {
   const { orgId } = useMembership();
   const options = listClassesInfiniteOptions({ path: { orgId }, query: { archived } });
@@ -29,12 +35,15 @@ export const useClassListQuery = ({ archived = false } = {}) => {
 };
 
 export const useClassQuery = (classId: string) =>
-  useApiQuery({ ...getClassOptions(useClassPath(classId)), ...PERSISTED });
+  useApiQuery({ ...getClassOptions(useClassPath(classId)), ...useClassQueryOptions() });
 
 /** `items` are the students, in roll order. */
 export const useClassRosterQuery = (classId: string) => {
   const request = { ...useClassPath(classId), query: { limit: ROSTER_PAGE_SIZE } };
-  const query = usePagedQuery({ ...getClassRosterInfiniteOptions(request), ...PERSISTED });
+  const query = usePagedQuery({
+    ...getClassRosterInfiniteOptions(request),
+    ...useClassQueryOptions(),
+  });
   return { ...query, teachers: query.data?.pages[0]?.teachers ?? [] };
 };
 
@@ -53,13 +62,13 @@ export const useWholeRosterQuery = (classId: string) => {
 export const useClassStreamQuery = (classId: string) => {
   const options = listClassStreamInfiniteOptions(useClassPath(classId));
   useRefreshOnNotification(options.queryKey);
-  return usePagedQuery({ ...options, ...PERSISTED });
+  return usePagedQuery({ ...options, ...useClassQueryOptions() });
 };
 
 export const useClassworkQuery = (classId: string) => {
   const options = listClassworkInfiniteOptions(useClassPath(classId));
   useRefreshOnNotification(options.queryKey);
-  return usePagedQuery({ ...options, ...PERSISTED });
+  return usePagedQuery({ ...options, ...useClassQueryOptions() });
 };
 
 export const useClassUnitsQuery = (classId: string) =>

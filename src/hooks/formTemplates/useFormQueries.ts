@@ -10,7 +10,11 @@ import {
 
 export const useFormTemplateListQuery = () => {
   const { orgId } = useMembership();
-  return usePagedQuery({ ...listFormTemplatesInfiniteOptions({ path: { orgId } }), ...PERSISTED });
+  return usePagedQuery({
+    ...listFormTemplatesInfiniteOptions({ path: { orgId } }),
+    ...PERSISTED,
+    staleTime: 0,
+  });
 };
 
 export const useFormTemplateQuery = (templateId: string) => {

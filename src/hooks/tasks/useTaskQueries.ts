@@ -1,4 +1,4 @@
-import { PERSISTED, useApiQuery, usePagedQuery } from '@/hooks/api/useApiQuery';
+import { PERSISTED, POLLED, useApiQuery, usePagedQuery } from '@/hooks/api/useApiQuery';
 import { useMembership } from '@/hooks/app/useMembership';
 import { useRefreshOnNotification } from '@/hooks/notifications/useRefreshOnNotification';
 import {
@@ -26,5 +26,5 @@ export const useTaskListQuery = (filter: TaskFilter, search?: string) => {
 export const useTaskQuery = (taskId: string) => {
   const options = getTaskOptions({ path: { orgId: useMembership().orgId, taskId } });
   useRefreshOnNotification(options.queryKey);
-  return useApiQuery({ ...options, ...PERSISTED, staleTime: 0 });
+  return useApiQuery({ ...options, ...PERSISTED, ...POLLED, staleTime: 0 });
 };
