@@ -125,10 +125,11 @@ async def test_assignment_names_the_room_of_its_class(runtime, teacher, student,
     assert (assignment["level"], assignment["roomNumber"]) == ("M2", 3)
 
 
-async def test_live_lesson_is_titled_with_its_room(runtime, teacher, student, school_class):
+async def test_live_lesson_names_its_room(runtime, teacher, student, school_class):
     homeroom_id = await create_homeroom(runtime, school_class, 3, student)
     science = await create_class(teacher, name="Science", homeroomIds=[homeroom_id])
 
     await teacher.post(f"/classes/{science['id']}/live-lesson")
 
-    assert (await teacher.get("/meetings")).json()["items"][0]["title"] == "Science · ม.2/3"
+    [lesson] = (await teacher.get("/meetings")).json()["items"]
+    assert (lesson["level"], lesson["roomNumber"]) == ("M2", 3)
