@@ -1,4 +1,4 @@
-"""Routes that return a `ClassDetail` are in `classwork`, which adds its `delete` action."""
+"""Routes that return a `ClassDetail`, or that affect a live lesson, are in `classwork`."""
 
 from typing import Annotated
 from uuid import UUID
@@ -44,11 +44,6 @@ async def list_classes(
     return await service.list_classes(uow, caller, query)
 
 
-@router.post("/classes/{classId}/archive", status_code=204)
-async def archive_class(uow: RequestUnitOfWork, caller: RequestCaller, class_id: ClassId) -> None:
-    await service.set_class_archived(uow, caller, class_id, is_archived=True)
-
-
 @router.post("/classes/{classId}/restore", status_code=204)
 async def restore_class(uow: RequestUnitOfWork, caller: RequestCaller, class_id: ClassId) -> None:
     await service.set_class_archived(uow, caller, class_id, is_archived=False)
@@ -83,16 +78,6 @@ async def add_class_homeroom(
     uow: RequestUnitOfWork, caller: RequestCaller, class_id: ClassId, body: ClassHomeroomAddition
 ) -> None:
     await roster.add_homeroom(uow, caller, class_id, body.homeroom_id)
-
-
-@router.delete("/classes/{classId}/members/{userId}", status_code=204)
-async def remove_class_member(
-    uow: RequestUnitOfWork,
-    caller: RequestCaller,
-    class_id: ClassId,
-    user_id: Annotated[UUID, Path(alias="userId")],
-) -> None:
-    await roster.remove_member(uow, caller, class_id, user_id)
 
 
 @router.get("/classes/{classId}/roll-calls")

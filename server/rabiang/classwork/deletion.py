@@ -16,7 +16,8 @@ from rabiang.core.errors import ConflictError
 from rabiang.core.unit_of_work import UnitOfWork
 from rabiang.exams.models import ClassExam, ExamAttempt
 from rabiang.gradebook.models import EnteredScore, ReportEntry, TermResult
-from rabiang.meetings.models import Meeting
+from rabiang.meetings.lessons import end_lessons
+from rabiang.meetings.models import Meeting, Participant
 from rabiang.organisations.caller import Caller
 
 # A row that refers to one of these waits for the lock, so none appears between check and delete.
@@ -24,7 +25,7 @@ LOCK_STATEMENTS = [
     select(SchoolClass.id).where(SchoolClass.id == CLASS_ID).with_for_update(),
     *(
         select(model.id).where(model.class_id == CLASS_ID).with_for_update()
-        for model in (Assignment, ClassExam, Announcement, Conversation)
+        for model in (Assignment, ClassExam, Announcement, Conversation, Meeting)
     ),
 ]
 SELECT_HAS_RECORDS = select(
@@ -40,7 +41,11 @@ SELECT_HAS_RECORDS = select(
         exists().where(TermResult.class_id == CLASS_ID),
         exists().where(ReportEntry.class_id == CLASS_ID),
         exists().where(RollCall.class_id == CLASS_ID),
-        exists().where(Meeting.class_id == CLASS_ID),
+        exists().where(
+            Participant.meeting_id == Meeting.id,
+            Meeting.class_id == CLASS_ID,
+            Participant.first_joined_at.is_not(None),
+        ),
     )
 )
 
@@ -60,6 +65,7 @@ async def delete_class(uow: UnitOfWork, caller: Caller, class_id: UUID) -> None:
         await uow.session.execute(statement, parameters)
     if await uow.session.scalar(SELECT_HAS_RECORDS, parameters):
         raise ConflictError(ClassErrorCode.CLASS_HAS_RECORDS, f"class_id={class_id} has records")
+    await end_lessons(uow, SchoolClass.id == class_id)
     await emit_class_list_change(uow, caller.org_id, SchoolClass.id == class_id)
     await uow.session.execute(delete(Conversation).where(Conversation.class_id == class_id))
     await uow.session.execute(delete(SchoolClass).where(SchoolClass.id == class_id))

@@ -1,15 +1,19 @@
 from typing import Annotated
+from uuid import UUID
 
-from fastapi import APIRouter, Query, Request
+from fastapi import APIRouter, Path, Query, Request
 
 from rabiang.chat.groups import rename_class_conversation
+from rabiang.classes import roster
 from rabiang.classes import service as classes
 from rabiang.classes.access import ClassId
+from rabiang.classes.models import SchoolClass
 from rabiang.classes.schemas import ClassCreate, ClassDetail, ClassUpdate
 from rabiang.classwork import deletion, listing, stream, to_do
 from rabiang.classwork.schemas import ClassStreamEntry, ClassworkItem, ToDoItem, ToDoQuery
 from rabiang.core.pagination import Page, PageQuery
 from rabiang.core.unit_of_work import RequestUnitOfWork
+from rabiang.meetings import lessons
 from rabiang.organisations.caller import RequestCaller, RequestClaim
 from rabiang.organisations.reader import open_reader
 
@@ -80,3 +84,20 @@ async def update_class(
 @router.delete("/classes/{classId}", status_code=204)
 async def delete_class(uow: RequestUnitOfWork, caller: RequestCaller, class_id: ClassId) -> None:
     await deletion.delete_class(uow, caller, class_id)
+
+
+@router.post("/classes/{classId}/archive", status_code=204)
+async def archive_class(uow: RequestUnitOfWork, caller: RequestCaller, class_id: ClassId) -> None:
+    await classes.set_class_archived(uow, caller, class_id, is_archived=True)
+    await lessons.end_lessons(uow, SchoolClass.id == class_id)
+
+
+@router.delete("/classes/{classId}/members/{userId}", status_code=204)
+async def remove_class_member(
+    uow: RequestUnitOfWork,
+    caller: RequestCaller,
+    class_id: ClassId,
+    user_id: Annotated[UUID, Path(alias="userId")],
+) -> None:
+    await roster.remove_member(uow, caller, class_id, user_id)
+    await lessons.remove_from_lesson(uow, caller.org_id, class_id, user_id)

@@ -7,7 +7,7 @@ from rabiang.meetings.calls import RING_DURATION
 from rabiang.meetings.connection import HEARTBEAT_INTERVAL_SECONDS
 from rabiang.meetings.models import CALL_KINDS, Meeting, MeetingKind, MeetingStatus, Participant
 from rabiang.meetings.notices import notify_about_meeting
-from rabiang.meetings.room import lock_room
+from rabiang.meetings.room import lock_room, lock_rooms
 
 REMINDER_LEAD = timedelta(minutes=10)
 # A dropped participant has 30 s to return, counted from their last heartbeat at the earliest.
@@ -66,12 +66,8 @@ async def end_unattended_rooms(uow: UnitOfWork) -> None:
         & ~has_joined.where(Participant.media_session_id.is_not(None))
     )
     is_unattended = (Meeting.status == MeetingStatus.LIVE) & (is_missed_call | is_unopened_lesson)
-    meeting_ids = await uow.session.scalars(
-        select(Meeting.id).where(is_unattended).order_by(Meeting.id)
-    )
-    for meeting_id in meeting_ids.all():
-        if room := await lock_room(uow, Meeting.id == meeting_id, is_unattended):
-            await room.end_meeting()
+    for room in await lock_rooms(uow, is_unattended):
+        await room.end_meeting()
 
 
 SWEEPS = [send_reminders, remove_timed_out_participants, end_unattended_rooms]

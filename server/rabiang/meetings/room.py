@@ -10,6 +10,7 @@ from sqlalchemy import ColumnElement, select
 from rabiang.accounts.models import User
 from rabiang.adapters.media import MediaRoom, MediaServer
 from rabiang.chat.sending import post_call_entry
+from rabiang.classes.models import ClassMember
 from rabiang.core.events import get_member_room
 from rabiang.core.unit_of_work import UnitOfWork
 from rabiang.meetings.events import MeetingListChanged, MeetingState, ParticipantState
@@ -57,6 +58,9 @@ class Room:
             participant.first_joined_at and participant.user_id != self.meeting.host_id
             for participant in self.participants.values()
         )
+
+    def has_host_joined(self) -> bool:
+        return any(each.is_host and each.first_joined_at for each in self.participants.values())
 
     def build_participant_state(self, participant: Participant) -> ParticipantState:
         display_name = self.display_names[participant.user_id]
@@ -136,6 +140,12 @@ class Room:
         self.set_status(MeetingStatus.ENDED)
         self.disconnect_participants(*self.list_present())
         self.queue_media_request(self.media_server.destroy_room)
+        if meeting.class_id:
+            # A member added during the lesson has no participant row until they join.
+            member_ids = await self.uow.session.scalars(
+                select(ClassMember.user_id).where(ClassMember.class_id == meeting.class_id)
+            )
+            self.broadcast_list_change(set(member_ids) - self.participants.keys())
         if meeting.conversation_id:
             await post_call_entry(
                 self.uow,
@@ -160,10 +170,7 @@ class Room:
             # A host who only tried the room ahead of time must not cancel the meeting.
             self.participants[self.meeting.host_id].first_joined_at = None
         # A guest who gave up waiting must not end a meeting or lesson before its host arrives.
-        has_host_joined = any(
-            each.is_host and each.first_joined_at for each in self.participants.values()
-        )
-        if has_host_joined or kind is MeetingKind.GROUP_CALL:
+        if self.has_host_joined() or kind is MeetingKind.GROUP_CALL:
             await self.end_meeting()
         elif kind is MeetingKind.MEETING:
             self.set_status(MeetingStatus.SCHEDULED)
@@ -188,3 +195,15 @@ async def lock_room(uow: UnitOfWork, *conditions: ColumnElement[bool]) -> Room |
         participants={row.Participant.user_id: row.Participant for row in rows},
         display_names={row.Participant.user_id: row.display_name for row in rows},
     )
+
+
+async def lock_rooms(uow: UnitOfWork, *conditions: ColumnElement[bool]) -> list[Room]:
+    """Lock in id order, so that concurrent callers cannot deadlock."""
+    meeting_ids = await uow.session.scalars(
+        select(Meeting.id).where(*conditions).order_by(Meeting.id)
+    )
+    return [
+        room
+        for meeting_id in meeting_ids.all()
+        if (room := await lock_room(uow, Meeting.id == meeting_id, *conditions))
+    ]

@@ -39,7 +39,7 @@ class MeetingSummary(ApiModel):
 class MeetingDetail(MeetingSummary):
     invitee_ids: list[UUID]
     partner: Person | None = Field(description="The other person of a one-to-one call")
-    is_cancelled: bool = Field(description="It ended before anyone joined")
+    is_cancelled: bool = Field(description="It ended before a host joined")
 
 
 class ClassLessonStatus(ApiModel):

@@ -52,9 +52,9 @@ PAST_START_TOLERANCE = timedelta(hours=1)
 UNOPENED_MEETING_LIFETIME = timedelta(hours=12)
 
 LIVE_LESSON_IDS = select(Meeting.id).where(IS_LIVE, Meeting.class_id.is_not(None)).correlate(None)
-SELECT_PARTICIPANTS = select(Participant.user_id, Participant.first_joined_at).where(
-    Participant.meeting_id == bindparam("meeting_id")
-)
+SELECT_PARTICIPANTS = select(
+    Participant.user_id, Participant.is_host, Participant.first_joined_at
+).where(Participant.meeting_id == bindparam("meeting_id"))
 
 
 def is_joinable(meeting: Meeting, caller: Caller, now: datetime) -> bool:
@@ -154,7 +154,10 @@ async def get_meeting_detail(uow: UnitOfWork, caller: Caller, meeting_id: UUID) 
         await uow.session.execute(SELECT_PARTICIPANTS, {"meeting_id": meeting_id})
     ).all()
     user_ids = {participant.user_id for participant in participants}
-    was_joined = any(participant.first_joined_at for participant in participants)
+    has_host_joined = any(
+        each.first_joined_at and (each.is_host or each.user_id == summary.host.id)
+        for each in participants
+    )
     partner = None
     if summary.kind is MeetingKind.DIRECT_CALL:
         (partner,) = (await load_people(uow, caller, user_ids - {caller.user_id})).values()
@@ -163,7 +166,7 @@ async def get_meeting_detail(uow: UnitOfWork, caller: Caller, meeting_id: UUID) 
         **dict(summary),
         invitee_ids=sorted(user_ids - {summary.host.id}),
         partner=partner,
-        is_cancelled=summary.status is MeetingStatus.ENDED and not was_joined,
+        is_cancelled=summary.status is MeetingStatus.ENDED and not has_host_joined,
     )
 
 
@@ -215,20 +218,17 @@ async def create_meeting(
     await notify_about_meeting(uow, meeting, invitee_ids, "invited", caller.time_zone)
 
 
-async def lock_editable_room(uow: UnitOfWork, caller: Caller, meeting_id: UUID) -> Room:
-    room = await lock_hosted_room(uow, caller, meeting_id)
-    if room.meeting.status is not MeetingStatus.SCHEDULED:
-        raise ConflictError(
-            MeetingErrorCode.MEETING_ALREADY_STARTED, f"status={room.meeting.status}"
-        )
-    return room
+def require_scheduled(meeting: Meeting) -> None:
+    if meeting.status is not MeetingStatus.SCHEDULED:
+        raise ConflictError(MeetingErrorCode.MEETING_ALREADY_STARTED, f"status={meeting.status}")
 
 
 async def update_meeting(
     uow: UnitOfWork, caller: Caller, meeting_id: UUID, draft: MeetingDraft
 ) -> None:
-    room = await lock_editable_room(uow, caller, meeting_id)
+    room = await lock_hosted_room(uow, caller, meeting_id)
     meeting = room.meeting
+    require_scheduled(meeting)
     old_ids = room.participants.keys() - {caller.user_id}
     new_ids = set(draft.invitee_ids) - {caller.user_id}
     await require_invitable(uow, caller, new_ids - old_ids)
@@ -256,7 +256,12 @@ async def save_meeting(
 
 
 async def cancel_meeting(uow: UnitOfWork, caller: Caller, meeting_id: UUID) -> None:
-    room = await lock_editable_room(uow, caller, meeting_id)
+    """Cancel a scheduled meeting, or, without a notification, a lesson that no host has joined."""
+    room = await lock_hosted_room(uow, caller, meeting_id)
+    if room.meeting.kind is MeetingKind.LESSON and not room.has_host_joined():
+        await room.end_meeting()
+        return
+    require_scheduled(room.meeting)
     await room.end_meeting()
     await notify_about_meeting(
         uow, room.meeting, room.participants.keys() - {caller.user_id}, "cancelled"

@@ -5,6 +5,7 @@ from rabiang.classes.roster import emit_class_list_change
 from rabiang.core.clock import get_local_date
 from rabiang.core.errors import ConflictError
 from rabiang.core.unit_of_work import UnitOfWork
+from rabiang.meetings.lessons import end_lessons
 from rabiang.organisations.caller import Caller
 from rabiang.organisations.permissions import Permission
 from rabiang.organisations.service import lock_organisation
@@ -70,6 +71,7 @@ async def start_next_term(uow: UnitOfWork, caller: Caller, request: RolloverRequ
     await uow.session.execute(
         update(SchoolClass).where(build_open_class_filter(caller)).values(archived_at=uow.now)
     )
+    await end_lessons(uow, SchoolClass.org_id == caller.org_id)
     uow.session.add(next_term)
     await uow.session.flush()
     return TermSummary.model_validate(next_term)

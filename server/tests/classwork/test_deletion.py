@@ -9,6 +9,7 @@ from tests.support.chat import send_message
 from tests.support.classes import create_announcement, save_roll_call
 from tests.support.exams import create_class_exam, start_attempt
 from tests.support.gradebook import GradebookClient, publish_scores
+from tests.support.meetings import join_meeting, start_lesson
 
 
 def delete_class(member, school_class):
@@ -109,7 +110,13 @@ async def test_published_entry_blocks_deletion(teacher, student, runtime):
     assert response.json()["code"] == "class_has_records"
 
 
-async def test_live_lesson_blocks_deletion(teacher, school_class):
-    await teacher.post(f"/classes/{school_class['id']}/live-lesson")
+async def test_lesson_that_nobody_joined_does_not_block_deletion(teacher, school_class):
+    await start_lesson(teacher, school_class)
+
+    assert (await delete_class(teacher, school_class)).status_code == 204
+
+
+async def test_joined_lesson_blocks_deletion(teacher, student, school_class, connect_socket):
+    await join_meeting(await connect_socket(student), await start_lesson(teacher, school_class))
 
     assert (await delete_class(teacher, school_class)).json()["code"] == "class_has_records"

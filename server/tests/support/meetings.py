@@ -31,3 +31,7 @@ async def enter_meeting(socket, meeting_id):
 
 async def get_status(member, meeting_id):
     return (await member.get(f"/meetings/{meeting_id}")).json()["status"]
+
+
+async def start_lesson(teacher, school_class):
+    return (await teacher.post(f"/classes/{school_class['id']}/live-lesson")).json()["meetingId"]
