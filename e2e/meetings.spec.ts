@@ -140,3 +140,34 @@ test('a call can be answered while a sheet is open', async ({ api, openApp }) =>
   await expect(callee.getByTestId(`tile-${company.admin.userId}`)).toBeVisible();
   await expect(callee.getByRole('dialog')).toBeHidden();
 });
+
+test('a student who is removed from the class leaves its lesson', async ({ api, openApp }) => {
+  const school = await api.createOrganisation('school');
+  const studentMember = await school.addMember('student', 'Nicha');
+  const classId = await createClass(school.admin, [studentMember]);
+  const { meetingId } = await school.admin.callApi('POST', `/classes/${classId}/live-lesson`);
+  const student = await openApp(studentMember);
+  await openLink(student, `meetings/${meetingId}`);
+  await pressButton(student, 'Join');
+  await student.getByRole('button', { name: /^Participants/ }).waitFor();
+
+  await school.admin.callApi('DELETE', `/classes/${classId}/members/${studentMember.userId}`);
+
+  await expect(findText(student, 'The host removed you from this room')).toBeVisible();
+});
+
+test('closing the preview of a new lesson cancels it', async ({ api, openApp }) => {
+  const school = await api.createOrganisation('school');
+  const studentMember = await school.addMember('student', 'Nicha');
+  const classId = await createClass(school.admin, [studentMember]);
+  const [teacher, student] = await Promise.all([openApp(school.admin), openApp(studentMember)]);
+  await openLink(teacher, `classes/${classId}`);
+  await pressButton(teacher, 'Start lesson');
+  await pressButton(student, /Maths 4.*Join now/);
+  await findText(student, 'Nobody is here yet').waitFor();
+  await findText(teacher, 'Nobody is here yet').waitFor();
+
+  await pressButton(teacher, 'Close');
+
+  await expect(findText(student, 'This meeting was cancelled')).toBeVisible();
+});

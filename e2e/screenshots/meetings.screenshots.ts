@@ -29,13 +29,15 @@ test('live lesson', async ({ api, openApp, capture }) => {
   await capture(page, 'live-lesson');
 });
 
-test('cancelled meeting', async ({ api, openApp, capture }) => {
+test('cancelled meeting', async ({ api, openApp, capture, text }) => {
   const company = await api.createOrganisation('work');
   const invitee = await company.addMember('member', 'ปวีณา คงเจริญ');
   const meeting = await scheduleMeeting(company.admin, [invitee], 'ประชุมทีมประจำสัปดาห์');
-  await company.admin.callApi('DELETE', `/meetings/${meeting.id}`);
   const page = await openApp(invitee);
   await openLink(page, `meetings/${meeting.id}`);
+  await findText(page, text.meetings.nobodyPresent).waitFor();
+  await company.admin.callApi('DELETE', `/meetings/${meeting.id}`);
+  await findText(page, text.meetings.closed.cancelled).waitFor();
   await capture(page, 'cancelled');
 });
 

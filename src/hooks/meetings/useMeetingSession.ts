@@ -6,7 +6,7 @@ import { useStore } from 'zustand';
 import { useMembership } from '@/hooks/app/useMembership';
 import { useServices } from '@/hooks/app/useServices';
 import { useSocketEvent } from '@/hooks/app/useSocketEvent';
-import { declineCall } from '@/services/api/generated/sdk.gen';
+import { cancelMeeting, declineCall } from '@/services/api/generated/sdk.gen';
 import type { MeetingDetail } from '@/services/api/generated/types.gen';
 import { createLocalMedia } from '@/services/meetings/localMedia';
 import { createMeetingSession } from '@/services/meetings/meetingSession';
@@ -43,10 +43,14 @@ export const useMeetingSession = (meeting: MeetingDetail) => {
     if (isCall(meeting)) session.joinRoom();
   });
 
-  /** A call that was never joined would go on ringing. */
-  const cancelUnjoinedCall = useEffectEvent(() => {
-    if (isCall(meeting) && !session.store.getState().room)
-      declineCall({ path: { orgId, meetingId: meeting.id } }).catch(ignoreFailure);
+  /** Otherwise a call would go on ringing, and a lesson would stay open without its teacher. */
+  const cancelIfUnjoined = useEffectEvent(() => {
+    if (session.store.getState().room) return;
+    const path = { orgId, meetingId: meeting.id };
+    if (isCall(meeting)) declineCall({ path }).catch(ignoreFailure);
+    // The server refuses this once any host has joined the lesson.
+    if (meeting.kind === 'lesson' && meeting.host.id === userId)
+      cancelMeeting({ path }).catch(ignoreFailure);
   });
 
   useSocketEvent('meeting:muted', ({ meetingId }) => {
@@ -65,12 +69,17 @@ export const useMeetingSession = (meeting: MeetingDetail) => {
     const stopListening = session.startListening();
     void prepareMedia();
     return () => {
-      cancelUnjoinedCall();
+      cancelIfUnjoined();
       session.leaveRoom();
       stopListening();
       void localMedia.release();
     };
   }, [localMedia, session]);
+
+  // `meeting:state` reaches only the people in the room, so the preview follows the query.
+  useEffect(() => {
+    if (meeting.status === 'ended' && !isActive) session.closeAsEnded();
+  }, [isActive, meeting.status, session]);
 
   useEffect(() => {
     if (isClosed) void localMedia.release();

@@ -41,7 +41,9 @@ const JoinableMeeting = ({ meeting }: { meeting: MeetingDetail }) => {
   }
   if (reason) {
     const callTitle = controls.room?.isAnswered === false ? t('call.unanswered') : t('call.ended');
-    const title = reason === 'ended' && isCall(meeting) ? callTitle : t(`closed.${reason}`);
+    const meetingTitle = meeting.isCancelled ? t('closed.cancelled') : t('closed.ended');
+    const endedTitle = isCall(meeting) ? callTitle : meetingTitle;
+    const title = reason === 'ended' ? endedTitle : t(`closed.${reason}`);
     return <MeetingNotice meeting={meeting} icon={PhoneOff} title={title} />;
   }
   // A call has no pre-join step, unless joining it fails.

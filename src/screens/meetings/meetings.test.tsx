@@ -2,9 +2,10 @@ import { changeAppState } from '@test/actions';
 import { createFakeAdapters, createFakeRealtime } from '@test/fakeServices';
 import { buildId, buildPage, currentPerson } from '@test/fixtures/organisations';
 import { renderScreen } from '@test/renderScreen';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { View } from 'react-native';
 
+import { MeetingOverlay } from '@/components/meetings/MeetingOverlay';
 import { RefusalError } from '@/services/api/errors';
 import { useActiveMeeting } from '@/store/activeMeeting';
 
@@ -30,6 +31,7 @@ const meeting = {
   partner: null,
   isCancelled: false,
 };
+const cancelledMeeting = { ...meeting, status: 'ended', isCancelled: true, allowedActions: [] };
 const params = { meetingId: meeting.id };
 const routes = {
   'GET /meetings': buildPage([meeting]),
@@ -149,9 +151,72 @@ test('a second room does not open while the phone is in one', async () => {
 });
 
 test('a cancelled meeting says so', async () => {
-  const cancelled = { ...meeting, status: 'ended', isCancelled: true, allowedActions: [] };
-
-  await renderScreen(MeetingScreen, { params, routes: { 'GET /meetings/:id': cancelled } });
+  await renderScreen(MeetingScreen, { params, routes: { 'GET /meetings/:id': cancelledMeeting } });
 
   expect(await screen.findByText('This meeting was cancelled')).toBeOnTheScreen();
+});
+
+describe('when the host cancels during the camera preview', () => {
+  const MeetingScreenWithOverlay = props => (
+    <>
+      <MeetingScreen {...props} />
+      <MeetingOverlay />
+    </>
+  );
+
+  const cancelDuringPreview = async () => {
+    const getMeeting = jest.fn().mockReturnValue({ ...meeting, status: 'scheduled' });
+    const { adapters, realtime } = await renderScreen(MeetingScreenWithOverlay, {
+      params,
+      routes: { 'GET /meetings/:id': getMeeting },
+      adapters: createFakeAdapters({ rtc: createFakeRtc() }),
+    });
+    await screen.findByRole('button', { name: 'Stop video' });
+    getMeeting.mockReturnValue(cancelledMeeting);
+    await act(async () =>
+      realtime.receiveEvent('meeting:listChanged', { ...params, status: 'ended' })
+    );
+    return adapters.rtc;
+  };
+
+  test('the invitee is told', async () => {
+    await cancelDuringPreview();
+
+    expect(await screen.findByText('This meeting was cancelled')).toBeOnTheScreen();
+  });
+
+  test('the camera is released', async () => {
+    const rtc = await cancelDuringPreview();
+
+    await waitFor(() => expect(rtc.releaseTrack).toHaveBeenCalledWith({ kind: 'video' }));
+  });
+});
+
+describe('closing the camera preview', () => {
+  const CANCEL_ROUTE = 'DELETE /meetings/:id';
+
+  const closePreview = async overrides => {
+    const { calls } = await renderScreen(MeetingScreen, {
+      params,
+      routes: { 'GET /meetings/:id': { ...meeting, ...overrides }, [CANCEL_ROUTE]: undefined },
+      adapters: createFakeAdapters({ rtc: createFakeRtc() }),
+    });
+    await screen.findByRole('button', { name: 'Join' });
+    await screen.unmountAsync();
+    return calls.map(call => call.route);
+  };
+
+  test('cancels the lesson that this teacher started', async () => {
+    expect(await closePreview({ kind: 'lesson' })).toContain(CANCEL_ROUTE);
+  });
+
+  test('keeps a lesson that another teacher started', async () => {
+    const host = { ...currentPerson, id: buildId(12) };
+
+    expect(await closePreview({ kind: 'lesson', host })).not.toContain(CANCEL_ROUTE);
+  });
+
+  test('keeps the host’s scheduled meeting', async () => {
+    expect(await closePreview({ status: 'scheduled' })).not.toContain(CANCEL_ROUTE);
+  });
 });

@@ -212,6 +212,9 @@ export const createMeetingSession = ({
       store.setState({ phase: { name: 'joining' } });
       void connectMedia();
     },
+    closeAsEnded: () => {
+      if (getPhaseName() !== 'closed') dropLink({ name: 'closed', reason: 'ended' });
+    },
     setHandRaised: (isHandRaised: boolean) => link?.updateOwnState({ isHandRaised }),
     setSubscription: (change: SubscriptionChange) => link?.setSubscription(change),
     /** Rejects with the server's refusal. Does nothing when the user cancels the system's prompt. */
