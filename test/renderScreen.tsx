@@ -68,5 +68,5 @@ export const renderScreen = async (Screen, options = {}) => {
   );
   // Effects that await an adapter update their state before the test's first line.
   await act(async () => undefined);
-  return { calls, adapters, realtime };
+  return { calls, adapters, realtime, queryClient };
 };

@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { z } from 'zod';
 
 import { useValidatedForm } from '@/hooks/forms/useValidatedForm';
@@ -38,13 +39,28 @@ const NEW_EXAM = {
   releaseRule: 'afterClose',
 } as const;
 
+/** A student has started, so the duration and shuffling are read-only. */
+export const hasFixedSettings = (exam: ClassExamDetail) =>
+  !exam.allowedActions.includes('editDurationAndShuffling');
+
 export const useExamSettingsForm = (exam?: ClassExamDetail) => {
   const settings = exam ? zClassExamSettings.parse(exam) : NEW_EXAM;
-  return useValidatedForm(formSchema, {
+  const { form, showRefusal } = useValidatedForm(formSchema, {
     ...settings,
     durationMinutes: String(settings.durationMinutes),
     attemptLimit: String(settings.attemptLimit),
   });
+  const { resetField } = form;
+
+  // A student can start while the form is open. Unsaved edits to the fixed settings are then undone.
+  useEffect(() => {
+    if (!exam || !hasFixedSettings(exam)) return;
+    resetField('durationMinutes', { defaultValue: String(exam.durationMinutes) });
+    resetField('shufflesQuestions', { defaultValue: exam.shufflesQuestions });
+    resetField('shufflesChoices', { defaultValue: exam.shufflesChoices });
+  }, [exam, resetField]);
+
+  return { form, showRefusal };
 };
 
 export type ExamSettingsForm = ReturnType<typeof useExamSettingsForm>['form'];

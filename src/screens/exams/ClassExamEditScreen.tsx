@@ -6,7 +6,7 @@ import { Button, QueryScreen, Screen, ScrollContent } from '@/components/ui';
 import { useApiMutation } from '@/hooks/api/useApiMutation';
 import { useMembership } from '@/hooks/app/useMembership';
 import { useClassExamQuery } from '@/hooks/exams/useExamQueries';
-import { useExamSettingsForm } from '@/hooks/exams/useExamSettingsForm';
+import { hasFixedSettings, useExamSettingsForm } from '@/hooks/exams/useExamSettingsForm';
 import { useDiscardGuard } from '@/hooks/forms/useDiscardGuard';
 import type { ScreenProps } from '@/routes';
 import { updateClassExamMutation } from '@/services/api/generated/@tanstack/react-query.gen';
@@ -39,10 +39,7 @@ const SettingsEditor = ({ exam }: { exam: ClassExamDetail }) => {
       }
     >
       <ScrollContent>
-        <ExamSettingsFields
-          form={form}
-          isStarted={!exam.allowedActions.includes('editDurationAndShuffling')}
-        />
+        <ExamSettingsFields form={form} startedExam={hasFixedSettings(exam) ? exam : undefined} />
       </ScrollContent>
     </Screen>
   );

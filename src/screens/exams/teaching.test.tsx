@@ -2,7 +2,8 @@ import { pressButton } from '@test/actions';
 import { classExam, examAnalysis } from '@test/fixtures/exams';
 import { buildId, buildPage, currentPerson } from '@test/fixtures/organisations';
 import { renderScreen } from '@test/renderScreen';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { withPreviousScreen } from '@test/withPreviousScreen';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { ClassExamCreateScreen } from './ClassExamCreateScreen';
 import { ClassExamEditScreen } from './ClassExamEditScreen';
@@ -155,4 +156,38 @@ test('a started exam offers no duration or shuffling field', async () => {
 
   await screen.findByLabelText('Attempts');
   expect(screen.queryAllByLabelText(/^(Duration|Shuffle)/)).toEqual([]);
+});
+
+describe('an unsaved duration, once a student has started', () => {
+  const updateRoute = 'PUT /class-exams/:id';
+  const storedExam = { ...teacherExam, durationMinutes: 30 };
+
+  const typeDurationBeforeStart = async duration => {
+    let exam = storedExam;
+    const { calls, queryClient } = await renderScreen(withPreviousScreen(ClassExamEditScreen), {
+      params: examParams,
+      routes: { 'GET /class-exams/:id': () => exam, [updateRoute]: storedExam },
+    });
+    fireEvent.changeText(await screen.findByLabelText('Duration (minutes)'), duration);
+    exam = { ...storedExam, allowedActions: ['viewResults', 'edit'] };
+    await act(() => queryClient.invalidateQueries());
+    await screen.findByText(/^Duration and shuffling can’t change/);
+    return calls;
+  };
+
+  test('is not shown', async () => {
+    await typeDurationBeforeStart('45');
+
+    expect(screen.getByText(/^30 min/)).toBeOnTheScreen();
+  });
+
+  test.each(['45', ''])('is not sent: "%s"', async duration => {
+    const calls = await typeDurationBeforeStart(duration);
+
+    await pressButton('Save');
+
+    await waitFor(() =>
+      expect(calls.find(call => call.route === updateRoute)?.body.durationMinutes).toBe(30)
+    );
+  });
 });

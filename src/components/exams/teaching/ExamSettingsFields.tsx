@@ -16,6 +16,7 @@ import {
   SwitchRow,
 } from '@/components/ui';
 import type { ExamSettingsForm } from '@/hooks/exams/useExamSettingsForm';
+import type { ClassExamDetail } from '@/services/api/generated/types.gen';
 import { zExamReleaseRule } from '@/services/api/generated/zod.gen';
 import { joinDetails, parseTypedNumber } from '@/utils/text';
 
@@ -47,16 +48,15 @@ const ShuffleFields = ({ control }: Pick<ExamSettingsForm, 'control'>) => {
   );
 };
 
-const FixedSettingsRow = ({ form }: { form: ExamSettingsForm }) => {
+const FixedSettingsRow = ({ exam }: { exam: ClassExamDetail }) => {
   const { t } = useTranslation('exams');
-  const settings = form.getValues();
 
   return (
     <RowGroup>
       <ListRow
         title={joinDetails(
-          t('minutes', { count: Number(settings.durationMinutes) }),
-          ...SHUFFLE_FIELDS.map(name => settings[name] && t(`form.${name}`))
+          t('minutes', { count: exam.durationMinutes }),
+          ...SHUFFLE_FIELDS.map(name => exam[name] && t(`form.${name}`))
         )}
         subtitle={t('errors.exam_already_started')}
         leading={<IconTile icon={Lock} tone="gray" size={40} />}
@@ -67,11 +67,11 @@ const FixedSettingsRow = ({ form }: { form: ExamSettingsForm }) => {
 
 interface ExamSettingsFieldsProps {
   form: ExamSettingsForm;
-  /** A student has started, so the duration and shuffling are read-only. */
-  isStarted?: boolean;
+  /** The stored exam, once a student has started. Its duration and shuffling are read-only. */
+  startedExam?: ClassExamDetail;
 }
 
-export const ExamSettingsFields = ({ form, isStarted }: ExamSettingsFieldsProps) => {
+export const ExamSettingsFields = ({ form, startedExam }: ExamSettingsFieldsProps) => {
   const { control } = form;
   const { t } = useTranslation('exams');
   const closesAt = useWatch({ control, name: 'closesAt' });
@@ -124,11 +124,11 @@ export const ExamSettingsFields = ({ form, isStarted }: ExamSettingsFieldsProps)
           isClearable
         />
         <Row align="flex-start">
-          {!isStarted && renderNumberField('durationMinutes')}
+          {!startedExam && renderNumberField('durationMinutes')}
           {renderNumberField('attemptLimit')}
         </Row>
       </Card>
-      {isStarted ? <FixedSettingsRow form={form} /> : <ShuffleFields control={control} />}
+      {startedExam ? <FixedSettingsRow exam={startedExam} /> : <ShuffleFields control={control} />}
       <SectionHeader title={t('form.results')} />
       <Card>
         <Controller
