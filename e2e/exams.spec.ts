@@ -5,7 +5,9 @@ import {
   confirmDialog,
   fillField,
   findText,
+  getBangkokDate,
   openLink,
+  pickWallClock,
   pressButton,
   pressTab,
   receiveSharedFile,
@@ -281,4 +283,19 @@ test('an editor writes a past exam, and a student practises it', async ({ api, o
   await expectScore(page, 50);
   await pressButton(page, 'Close');
   await expect(page.getByRole('button', { name: /Attempt 1/ })).toContainText('50');
+});
+
+test('a refused closing time is scrolled into view', async ({ api, openApp }) => {
+  const { teacher, classId } = await createClassroom(api);
+  const page = await openApp(teacher);
+  await page.setViewportSize({ width: 360, height: 500 });
+  await openLink(page, await setExam(teacher, classId, buildQuestions(1)));
+  await pressButton(page, 'More');
+  await pressButton(page, 'Exam settings');
+  await pickWallClock(page, 'Closes (Date)', getBangkokDate(-2));
+  await page.getByRole('textbox', { name: 'Title' }).scrollIntoViewIfNeeded();
+
+  await pressButton(page, 'Save');
+
+  await expect(findText(page, 'The closing time must be after the opening time')).toBeInViewport();
 });

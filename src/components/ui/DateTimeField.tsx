@@ -9,7 +9,7 @@ import { useDateFormatter } from '@/hooks/app/useDateFormatter';
 import { useAdapters } from '@/hooks/app/useServices';
 
 import { Button } from './Button';
-import { Field, type FieldProps } from './Field';
+import { Field, type PickerFieldProps } from './Field';
 import { FieldAction } from './FieldAction';
 import { PickerButton } from './SelectField';
 import { Sheet } from './Sheet';
@@ -76,7 +76,7 @@ export const WallClockInput = ({
   );
 };
 
-interface DateTimeFieldProps extends FieldProps {
+interface DateTimeFieldProps extends PickerFieldProps {
   /** An ISO timestamp. It is shown and picked in the organisation's time zone. */
   value: string | null;
   onChange: (value: string | null) => void;
@@ -143,13 +143,17 @@ export const FormDateTimeField = <Values extends FieldValues>({
   name,
   ...props
 }: FormFieldProps<Values> & Omit<DateTimeFieldProps, 'value' | 'onChange'>) => {
-  const { field, fieldState } = useController({ control, name });
+  const {
+    field: { ref, value, onChange },
+    fieldState,
+  } = useController({ control, name });
 
   return (
     <DateTimeField
       {...props}
-      value={field.value ?? null}
-      onChange={field.onChange}
+      focusRef={ref}
+      value={value ?? null}
+      onChange={onChange}
       error={fieldState.error?.message}
     />
   );

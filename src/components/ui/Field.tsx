@@ -1,7 +1,9 @@
-import type { ReactNode } from 'react';
+import { useImperativeHandle, useRef, type ReactNode, type Ref } from 'react';
+import type { View } from 'react-native';
 
 import { createStylesHook, radii, sizes, spacing } from '@/theme';
 
+import { useScrollToView } from './ScrollContent';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
 
@@ -15,12 +17,21 @@ export interface FieldProps {
   error?: string;
 }
 
+/** For an input that cannot take focus, such as a date or a select. */
+export interface PickerFieldProps extends FieldProps {
+  /** Takes react-hook-form's `field.ref`. Focusing the invalid field then scrolls to it. */
+  focusRef?: Ref<{ focus: () => void }>;
+}
+
 /** The label, hint and error around any input. */
-export const Field = (props: FieldProps & { children: ReactNode }) => {
-  const { label, isLabelHidden, labelAction, hint, error, children } = props;
+export const Field = (props: PickerFieldProps & { children: ReactNode }) => {
+  const { label, isLabelHidden, labelAction, hint, error, focusRef, children } = props;
+  const viewRef = useRef<View>(null);
+  const scrollToView = useScrollToView();
+  useImperativeHandle(focusRef, () => ({ focus: () => void scrollToView(viewRef.current) }));
 
   return (
-    <Column gap="xs">
+    <Column ref={viewRef} gap="xs">
       {!isLabelHidden && (
         <Row justify="space-between">
           <Column fill>

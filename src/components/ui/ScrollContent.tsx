@@ -1,7 +1,8 @@
 import { createContext, useContext, useState, type ReactNode } from 'react';
-import { RefreshControl, StyleSheet } from 'react-native';
+import { RefreshControl, StyleSheet, type View } from 'react-native';
 import {
   KeyboardAwareScrollView,
+  KeyboardController,
   type KeyboardAwareScrollViewRef,
 } from 'react-native-keyboard-controller';
 import { useAnimatedRef, type AnimatedRef } from 'react-native-reanimated';
@@ -24,6 +25,25 @@ const ScrollRefContext = createContext<AnimatedRef<KeyboardAwareScrollViewRef> |
 
 /** The enclosing `ScrollContent`'s scroll view. */
 export const useScrollRef = () => useContext(ScrollRefContext);
+
+// React Native's type definitions omit this method of `ScrollView`.
+type ScrollViewRef = KeyboardAwareScrollViewRef & { getInnerViewRef: () => View };
+
+/** Returns a function that scrolls the enclosing `ScrollContent`, if any, to `view`. */
+export const useScrollToView = () => {
+  const scrollRef = useScrollRef();
+
+  return async (view: View | null) => {
+    if (!scrollRef) return;
+    // A closing keyboard restores the scroll offset, so it must close first.
+    await KeyboardController.dismiss();
+    const scrollView = scrollRef.current as ScrollViewRef | null;
+    if (!scrollView) return;
+    view?.measureLayout(scrollView.getInnerViewRef(), (_, top) =>
+      scrollView.scrollTo({ y: top - spacing.gutter })
+    );
+  };
+};
 
 export const useContentStyle = () => [
   styles.content,

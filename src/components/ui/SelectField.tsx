@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { Option } from './Chip';
-import { Field, useInputStyles, type FieldProps } from './Field';
+import { Field, useInputStyles, type PickerFieldProps } from './Field';
 import { Icon, type IconSource } from './Icon';
 import { ChoiceRow } from './ListRow';
 import { Sheet } from './Sheet';
@@ -84,7 +84,7 @@ export const OptionSheet = <Value,>(props: OptionSheetProps<Value>) => {
   );
 };
 
-type SelectFieldProps<Value> = FieldProps & SelectProps<Value> & { placeholder?: string };
+type SelectFieldProps<Value> = PickerFieldProps & SelectProps<Value> & { placeholder?: string };
 
 export const SelectField = <Value,>(props: SelectFieldProps<Value>) => {
   const { options, value, onChange, placeholder, ...fieldProps } = props;
@@ -116,13 +116,17 @@ export const FormSelectField = <Values extends FieldValues, Value>({
   name,
   ...props
 }: FormFieldProps<Values> & Omit<SelectFieldProps<Value>, 'value' | 'onChange'>) => {
-  const { field, fieldState } = useController({ control, name });
+  const {
+    field: { ref, value, onChange },
+    fieldState,
+  } = useController({ control, name });
 
   return (
     <SelectField
       {...props}
-      value={field.value}
-      onChange={field.onChange}
+      focusRef={ref}
+      value={value}
+      onChange={onChange}
       error={fieldState.error?.message}
     />
   );

@@ -1,3 +1,4 @@
+import type { Ref } from 'react';
 import { View, type ViewProps, type ViewStyle } from 'react-native';
 
 import { spacing } from '@/theme';
@@ -9,6 +10,7 @@ interface StackProps extends ViewProps {
   /** Takes the remaining space of its parent. */
   fill?: boolean;
   wrap?: boolean;
+  ref?: Ref<View>;
 }
 
 export const Column = ({
