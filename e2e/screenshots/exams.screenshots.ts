@@ -4,7 +4,15 @@ import type { Page } from '@playwright/test';
 
 import { test } from './fixtures';
 import { holdRequests } from './loading';
-import { confirmDialog, fillField, openLink, pressButton, pressTab } from '../support/actions';
+import {
+  confirmDialog,
+  fillField,
+  getBangkokDate,
+  openLink,
+  pickWallClock,
+  pressButton,
+  pressTab,
+} from '../support/actions';
 import type { Member } from '../support/api';
 import { createClassroom, createMathsClass, setExam } from '../support/exams';
 
@@ -243,4 +251,19 @@ test('a teacher with no paper', async ({ api, openApp, capture, text: { exams } 
   await openLink(page, `classes/${classId}/exams/new`);
   await page.getByRole('button', { name: `${exams.source.label}:` }).click();
   await capture(page, 'sources-empty');
+});
+
+test('postponing a started exam', async ({ api, openApp, capture, text: { exams, common } }) => {
+  const { teacher, student, classId } = await createClassroom(api);
+  const examPath = await setExam(teacher, classId, PASSAGE_QUESTIONS);
+  await student.callApi('POST', `/${examPath}/attempts`, { id: randomUUID() });
+  const page = await openApp(teacher);
+  await openLink(page, examPath);
+  await pressButton(page, common.more);
+  await pressButton(page, exams.form.editHeading);
+  await pickWallClock(page, `${exams.form.opensAt} (${common.date})`, getBangkokDate(1));
+  await page.getByRole('textbox', { name: exams.form.title }).scrollIntoViewIfNeeded();
+  await pressButton(page, common.save);
+  await page.getByText(exams.errors.exam_cannot_be_postponed).waitFor();
+  await capture(page, 'postponement-refused');
 });

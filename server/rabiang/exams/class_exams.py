@@ -121,11 +121,18 @@ async def update_class_exam(
             ExamErrorCode.EXAM_ALREADY_STARTED,
             f"{sorted(fixed_names)} cannot change after a student has started",
         )
+    is_postponed = "opens_at" in changed_names and columns["opens_at"] > uow.now
+    if is_postponed and await has_attempts(uow, exam):
+        raise ConflictError(
+            ExamErrorCode.EXAM_CANNOT_BE_POSTPONED,
+            f"opens_at={settings.opens_at} is in the future, but a student has started",
+            field="opensAt",
+        )
     for name in changed_names:
         setattr(exam, name, columns[name])
     if "closes_at" in changed_names:
         await extend_open_attempts(uow, caller, exam)
-    if "opens_at" in changed_names and exam.opens_at > uow.now:
+    if is_postponed:
         exam.announced_at = None
     follows_closing_time = exam.release_rule is ExamReleaseRule.AFTER_CLOSE
     if "release_rule" in changed_names or ("closes_at" in changed_names and follows_closing_time):

@@ -8,6 +8,7 @@ class ExamErrorCode(StrEnum):
     EXAM_PUBLISHED_INCOMPLETE = "exam_published_incomplete"
     EXAM_CLOSES_TOO_EARLY = "exam_closes_too_early"
     EXAM_ALREADY_STARTED = "exam_already_started"
+    EXAM_CANNOT_BE_POSTPONED = "exam_cannot_be_postponed"
     EXAM_NOT_OPEN = "exam_not_open"
     EXAM_CLOSED = "exam_closed"
     EXAM_NO_ATTEMPTS_LEFT = "exam_no_attempts_left"

@@ -45,6 +45,19 @@ async def test_duration_is_fixed_once_a_student_has_started(student, teacher, ex
     assert response.json()["code"] == "exam_already_started"
 
 
+async def test_started_exam_cannot_be_postponed(student, teacher, exam_id):
+    await start_attempt(student, exam_id)
+    url = f"/class-exams/{exam_id}"
+    exam = (await teacher.get(url)).json()
+    tomorrow = datetime.fromisoformat(exam["serverTime"]) + timedelta(days=1)
+    postponed = {**exam, "opensAt": tomorrow.isoformat(), "closesAt": None}
+
+    response = await teacher.put(url, json=postponed)
+
+    assert response.json()["code"] == "exam_cannot_be_postponed"
+    assert response.json()["field"] == "opensAt"
+
+
 async def test_deleted_exam_is_gone_with_its_attempts(student, teacher, exam_id):
     attempt_id = await sit_exam(student, exam_id, [0])
 

@@ -43,6 +43,7 @@ export const exams = {
     exam_published_incomplete: 'This exam is published, so every question must be complete',
     exam_closes_too_early: 'The closing time must be after the opening time',
     exam_already_started: 'Duration and shuffling can’t change once a student has started',
+    exam_cannot_be_postponed: 'A student has already started, so this exam can’t be postponed',
     exam_not_open: 'This exam hasn’t opened yet',
     exam_closed: 'This exam has closed',
     exam_no_attempts_left: 'You’ve used all your attempts',

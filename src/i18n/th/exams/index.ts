@@ -45,6 +45,7 @@ export const exams: typeof english = {
     exam_published_incomplete: 'ข้อสอบนี้เผยแพร่อยู่ ทุกข้อจึงต้องสมบูรณ์ก่อนบันทึก',
     exam_closes_too_early: 'เวลาปิดต้องอยู่หลังเวลาเปิด',
     exam_already_started: 'มีนักเรียนเริ่มสอบแล้ว จึงเปลี่ยนเวลาทำและการสลับข้อไม่ได้',
+    exam_cannot_be_postponed: 'มีนักเรียนเริ่มสอบแล้ว จึงเลื่อนเวลาเปิดสอบออกไปไม่ได้',
     exam_not_open: 'ยังไม่ถึงเวลาสอบ',
     exam_closed: 'ปิดการสอบแล้ว',
     exam_no_attempts_left: 'ทำครบจำนวนครั้งแล้ว',
