@@ -148,3 +148,14 @@ test('excused, zero and copies', async ({ api, openApp, capture, text: { common 
   await pressButton(page, common.edit);
   await capture(page, 'form-copies');
 });
+
+test('archived while typing', async ({ api, openApp, capture, text: { assignments, classes } }) => {
+  const { teacher, anan, classId } = await createSchoolWithClass(api);
+  const assignmentId = await createAssignment(teacher, classId, { title: 'แบบฝึกหัด 3.2' });
+  const page = await openApp(anan);
+  await openLink(page, `assignments/${assignmentId}`);
+  await fillField(page, assignments.work.answer, 'ด้านตรงข้ามมุมฉากยาว 13 เซนติเมตร');
+  await teacher.callApi('POST', `/classes/${classId}/archive`);
+  await page.getByText(classes.archive.banner).waitFor();
+  await capture(page, 'class-archived');
+});

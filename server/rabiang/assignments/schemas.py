@@ -156,6 +156,7 @@ class AssignmentDetail(ClassLabel):
     own_submission: StudentSubmission | None = Field(description="For a student")
     progress: AssignmentProgress | None = Field(description="For a teacher")
     copies: list[AssignmentCopy] = Field(description="In the teacher's other unarchived classes")
+    is_class_archived: bool
     allowed_actions: list[AssignmentAction]
 
 

@@ -114,6 +114,7 @@ async def get_assignment_detail(
         own_submission=own_submission,
         progress=progress,
         copies=await list_copies(uow, caller, assignment) if access.is_teacher else [],
+        is_class_archived=school_class.archived_at is not None,
         allowed_actions=list_allowed_actions(assignment, access, own_submission),
     )
 

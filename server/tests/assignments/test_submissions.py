@@ -175,3 +175,11 @@ async def test_archived_class_takes_no_work(student, teacher, school_class, assi
     await teacher.post(f"/classes/{school_class['id']}/archive")
 
     assert (await submit_work(student, assignment)).json()["code"] == "class_archived"
+
+
+async def test_assignment_reports_its_archived_class(student, teacher, school_class, assignment):
+    await teacher.post(f"/classes/{school_class['id']}/archive")
+
+    detail = (await student.get(f"/assignments/{assignment['id']}")).json()
+
+    assert detail["isClassArchived"] is True

@@ -1,3 +1,4 @@
+import Archive from 'lucide-react-native/icons/archive';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleSlash from 'lucide-react-native/icons/circle-slash';
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
@@ -178,7 +179,7 @@ const WorkEditor = ({ draftControls, ...props }: WorkViewProps) => {
 
 const SentWork = ({ draftControls, ...props }: WorkViewProps) => {
   const { assignment, submission } = props;
-  const { t } = useTranslation(['assignments', 'common']);
+  const { t } = useTranslation(['assignments', 'classes', 'common']);
   const { orgId } = useMembership();
   const { formatDayAndTime } = useDateFormatter();
   const withdrawal = useApiMutation(withdrawWorkMutation());
@@ -208,6 +209,14 @@ const SentWork = ({ draftControls, ...props }: WorkViewProps) => {
       {...props}
       notice={
         <>
+          {assignment.isClassArchived && (
+            <Banner
+              tone="gray"
+              icon={Archive}
+              title={t('classes:archive.banner')}
+              message={draftControls.draft ? t('work.draftKeptUntilRestore') : undefined}
+            />
+          )}
           {submission.status === 'submitted' && (
             <Banner tone="green" icon={CircleCheck} title={t('work.received')} message={sentText} />
           )}
@@ -244,7 +253,7 @@ const SentWork = ({ draftControls, ...props }: WorkViewProps) => {
   );
 };
 
-/** Key it by the submission's revision, so that each change reads the stored draft again. */
+/** Key it by `revision` and `isClassArchived`, so that each change reads the stored draft again. */
 export const StudentAssignmentView = (props: StudentAssignmentViewProps) => {
   const { t } = useTranslation('assignments');
   const { assignment, submission } = props;

@@ -51,7 +51,7 @@ export const useSubmissionEditor = (
   const submission = useApiMutation({
     ...submitWorkMutation(),
     showRefusal: ({ code, field }, message) => {
-      if (code === 'already_submitted')
+      if (code === 'already_submitted' || code === 'class_archived')
         void queryClient.invalidateQueries({ queryKey: assignmentKey });
       if (field !== 'text' && field !== 'fileIds') return false;
       setErrors({ [field]: message });

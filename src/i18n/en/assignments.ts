@@ -89,6 +89,8 @@ export const assignments = {
     uploading: 'Uploading files…',
     fileFailed: 'Retry or remove the files that didn’t upload',
     draftKept: 'Your draft is kept on this phone until you submit',
+    draftKeptUntilRestore:
+      'Your draft stays on this phone in case your teacher restores the class.',
     offline: 'You’re offline. Keep working, and submit when you’re back online.',
     notSent: 'Your work hasn’t been sent',
     notSentMessage: 'It’s safe on this phone. Check your connection and submit again.',

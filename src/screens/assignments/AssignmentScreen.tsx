@@ -17,7 +17,7 @@ export const AssignmentScreen = ({ route }: ScreenProps<'Assignment'>) => {
       {assignment =>
         assignment.ownSubmission ? (
           <StudentAssignmentView
-            key={assignment.ownSubmission.revision}
+            key={`${assignment.ownSubmission.revision}:${assignment.isClassArchived}`}
             assignment={assignment}
             submission={assignment.ownSubmission}
             query={query}

@@ -76,6 +76,65 @@ test('a draft that differs from the received version is pointed out', async () =
   expect(await screen.findByText('These changes on this phone weren’t sent')).toBeOnTheScreen();
 });
 
+describe('a class that is archived while a student types', () => {
+  const openAssignment = {
+    ...exercise,
+    progress: null,
+    ownSubmission: emptySubmission,
+    allowedActions: ['submit'],
+  };
+  const archivedAssignment = { ...openAssignment, isClassArchived: true, allowedActions: [] };
+  const archivedTitle = 'This class is archived and read-only';
+  let assignment;
+  let queryClient;
+
+  const refetchAs = nextAssignment => {
+    assignment = nextAssignment;
+    return act(() => queryClient.invalidateQueries());
+  };
+
+  beforeEach(async () => {
+    assignment = openAssignment;
+    const routes = {
+      'GET /assignments/:id': () => assignment,
+      'POST /assignments/:id/submissions': () => {
+        throw createRefusal(409, 'class_archived');
+      },
+    };
+    ({ queryClient } = await renderScreen(AssignmentScreen, { params, routes }));
+    fireEvent.changeText(await screen.findByLabelText('Your answer'), 'x = 13');
+  });
+
+  test('is named as the reason', async () => {
+    await refetchAs(archivedAssignment);
+
+    expect(await screen.findByText(archivedTitle)).toBeOnTheScreen();
+  });
+
+  test('is named as the reason after a refused submission', async () => {
+    assignment = archivedAssignment;
+
+    await pressButton('Submit');
+
+    expect(await screen.findByText(archivedTitle)).toBeOnTheScreen();
+  });
+
+  test('shows the unsent answer', async () => {
+    await refetchAs(archivedAssignment);
+
+    expect(await screen.findByText('x = 13')).toBeOnTheScreen();
+  });
+
+  test('returns the answer to its field after a restore', async () => {
+    await refetchAs(archivedAssignment);
+    await screen.findByText('Nothing was sent in the app');
+
+    await refetchAs(openAssignment);
+
+    expect(await screen.findByLabelText('Your answer')).toHaveDisplayValue('x = 13');
+  });
+});
+
 test('the tracker lists a student whose work is missing', async () => {
   await renderAsTeacher(AssignmentScreen, {
     'GET /assignments/:id/submissions': buildPage([{ ...emptySubmission, status: 'missing' }]),
