@@ -214,8 +214,8 @@ test('a co-teacher who leaves a class returns to the class list', async ({ api, 
   await pressTab(page, 'People');
 
   await pressButton(page, /Wipa/);
-  await pressButton(page, 'Remove from class');
-  await confirmDialog(page, 'Remove');
+  await pressButton(page, 'Leave class');
+  await confirmDialog(page, 'Leave class');
 
   await expect(findText(page, 'No classes yet')).toBeVisible();
 });

@@ -1,6 +1,6 @@
 import { test } from './fixtures';
 import { confirmDialog, fillField, openLink, pressButton, pressTab } from '../support/actions';
-import { createClass } from '../support/classes';
+import { createClass, createSchoolWithClass } from '../support/classes';
 import { expect } from '../support/fixtures';
 
 test('teacher', async ({ openApp, signInDemo, capture, text: { classes, common } }) => {
@@ -113,4 +113,16 @@ test('empty and archived', async ({ api, openApp, capture, text: { classes, comm
   await capture(page, 'archived');
   await openLink(page, 'classes/archived');
   await capture(page, 'archived-list');
+});
+
+test('a co-teacher leaves', async ({ api, openApp, capture, text: { classes } }) => {
+  const { school, teacher, classId } = await createSchoolWithClass(api);
+  const coTeacher = await school.addMember('teacher', 'วิภา รุ่งเรือง');
+  await teacher.callApi('POST', `/classes/${classId}/teachers`, { userIds: [coTeacher.userId] });
+  const page = await openApp(coTeacher);
+  await openLink(page, `classes/${classId}`);
+  await pressTab(page, classes.tabs.members);
+  await pressButton(page, /วิภา/);
+  await pressButton(page, classes.people.leave);
+  await capture(page, 'leave');
 });

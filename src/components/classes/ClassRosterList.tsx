@@ -59,11 +59,11 @@ export const ClassRosterList = ({ schoolClass }: { schoolClass: ClassDetail }) =
   const navigation = useNavigation();
   const { orgId, userId, hasPermission } = useMembership();
   const query = useClassRosterQuery(schoolClass.id);
+  const keepsAccess = hasPermission('manageAllClasses');
   const removal = useApiMutation({
     ...removeClassMemberMutation(),
     // A teacher who leaves the class can no longer read this screen.
-    onSuccess: (_, { path }) =>
-      path.userId === userId && !hasPermission('manageAllClasses') && navigation.goBack(),
+    onSuccess: (_, { path }) => path.userId === userId && !keepsAccess && navigation.goBack(),
   });
   const [selected, setSelected] = useState<RosterItem>();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
@@ -96,14 +96,22 @@ export const ClassRosterList = ({ schoolClass }: { schoolClass: ClassDetail }) =
     setIsMenuOpen(true);
   };
 
-  const confirmRemoval = async ({ id, displayName, role }: RosterItem) => {
-    const isConfirmed = await askConfirmation({
-      title: t('people.removeQuestion', { name: displayName }),
-      message: t(`people.removeEffect.${role}`),
-      confirmLabel: t('common:remove'),
-      isDestructive: true,
-    });
-    if (isConfirmed) removal.mutate({ path: { orgId, classId: schoolClass.id, userId: id } });
+  const describeRemoval = ({ id, displayName, role }: RosterItem) =>
+    id === userId
+      ? {
+          title: t('people.leaveQuestion', { name: schoolClass.name }),
+          message: t(`people.leaveEffect.${keepsAccess ? 'admin' : 'teacher'}`),
+          confirmLabel: t('people.leave'),
+        }
+      : {
+          title: t('people.removeQuestion', { name: displayName }),
+          message: t(`people.removeEffect.${role}`),
+          confirmLabel: t('common:remove'),
+        };
+
+  const confirmRemoval = async (item: RosterItem) => {
+    const isConfirmed = await askConfirmation({ ...describeRemoval(item), isDestructive: true });
+    if (isConfirmed) removal.mutate({ path: { orgId, classId: schoolClass.id, userId: item.id } });
   };
 
   return (
@@ -133,7 +141,7 @@ export const ClassRosterList = ({ schoolClass }: { schoolClass: ClassDetail }) =
         onClose={() => setIsMenuOpen(false)}
         actions={[
           !!selected && {
-            label: t('people.remove'),
+            label: selected.id === userId ? t('people.leave') : t('people.remove'),
             icon: UserMinus,
             isDestructive: true,
             onPress: () => confirmRemoval(selected),

@@ -160,6 +160,14 @@ export const classes = {
       student: 'Their work and scores are kept, and come back if you add them again.',
       teacher: 'The work that they set and the scores that they gave stay in the class.',
     },
+    leave: 'Leave class',
+    leaveQuestion: 'Leave {{name}}?',
+    leaveEffect: {
+      teacher:
+        'You’ll lose access to this class until another teacher adds you again. The work that you set and the scores that you gave stay.',
+      admin:
+        'You can still open it as an admin. The work that you set and the scores that you gave stay.',
+    },
   },
   rollCall: {
     title: 'Roll call',

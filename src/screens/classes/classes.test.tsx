@@ -283,3 +283,27 @@ test('a saved roll call shows its marks', async () => {
 
   expect(await screen.findByRole('radio', { name: 'Late' })).toBeChecked();
 });
+
+test.each([
+  ['a teacher', TEACHER_ROLE, /^You’ll lose access to this class/],
+  ['an admin', adminMembership, /^You can still open it as an admin/],
+])(
+  '%s who leaves a class is told what happens to their access',
+  async (_, organisation, effect) => {
+    const coTeacher = { ...currentPerson, id: buildId(111), displayName: 'Wipa' };
+    await renderScreen(ClassDetailScreen, {
+      organisation,
+      params: { classId: mathsClass.id },
+      routes: {
+        'GET /classes/:classId': mathsClass,
+        'GET /classes/:classId/members': { ...classRoster, teachers: [currentPerson, coTeacher] },
+      },
+    });
+    fireEvent.press(await screen.findByRole('tab', { name: 'People' }));
+    fireEvent.press(await screen.findByText(currentPerson.displayName));
+
+    await pressButton('Leave class');
+
+    expect(await screen.findByText(effect)).toBeOnTheScreen();
+  }
+);
