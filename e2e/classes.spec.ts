@@ -231,3 +231,46 @@ test('a teacher’s open classwork shows a colleague’s assignment', async ({ a
 
   await expect(findText(page, 'Exercise 3.2')).toBeVisible({ timeout: 60_000 });
 });
+
+for (const reducedMotion of ['reduce', 'no-preference'] as const)
+  test.describe(`with reducedMotion=${reducedMotion}`, () => {
+    test('a sheet that is still opening does not cover the next screen', async ({
+      api,
+      openApp,
+    }) => {
+      const { teacher, classId } = await createSchoolWithClass(api);
+      const page = await openApp(teacher);
+      await page.emulateMedia({ reducedMotion });
+      await page.reload();
+      await openLink(page, `classes/${classId}`);
+      await pressTab(page, 'Classwork');
+      // Follows the link as soon as the sheet is mounted, which is before it is measured.
+      await page.evaluate(() => {
+        const observer = new MutationObserver(() => {
+          if (!document.querySelector('[role=dialog]')) return;
+          observer.disconnect();
+          location.hash = 'notifications';
+        });
+        observer.observe(document.body, { childList: true, subtree: true });
+      });
+
+      await pressButton(page, 'Create work');
+      await page.getByRole('heading', { name: 'Notifications', exact: true }).waitFor();
+
+      await expect(page.getByRole('dialog')).toHaveCount(0);
+    });
+
+    test('Close dismisses a sheet', async ({ api, openApp }) => {
+      const { teacher, classId } = await createSchoolWithClass(api);
+      const page = await openApp(teacher);
+      await page.emulateMedia({ reducedMotion });
+      await page.reload();
+      await openLink(page, `classes/${classId}`);
+      await pressTab(page, 'Classwork');
+      await pressButton(page, 'Create work');
+
+      await pressButton(page, 'Close');
+
+      await expect(page.getByRole('dialog')).toHaveCount(0);
+    });
+  });

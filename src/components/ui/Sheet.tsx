@@ -59,6 +59,8 @@ export const Sheet = ({ title, isOpen, hasUnsavedChanges, onClose, children }: S
   const { height } = useWindowDimensions();
   const modalRef = useRef<BottomSheetModal>(null);
   const isPresented = useRef(false);
+  // `dismiss()` before the opening animation does not close the modal, and blocks its updates.
+  const hasStartedOpening = useRef(false);
   // A call or a notification can open another screen, which the sheet would cover.
   const isShown = useIsFocused() && isOpen;
 
@@ -66,7 +68,7 @@ export const Sheet = ({ title, isOpen, hasUnsavedChanges, onClose, children }: S
     if (isShown) {
       Keyboard.dismiss();
       modalRef.current?.present();
-    } else if (isPresented.current) {
+    } else if (isPresented.current && hasStartedOpening.current) {
       modalRef.current?.dismiss();
     }
     isPresented.current = isShown;
@@ -87,7 +89,20 @@ export const Sheet = ({ title, isOpen, hasUnsavedChanges, onClose, children }: S
     paddingBottom: insets.bottom + spacing.gutter,
   };
 
+  const handleAnimate = () => {
+    hasStartedOpening.current = true;
+  };
+
+  const handleChange = (snapIndex: number) => {
+    if (snapIndex < 0) return;
+    // With reduced motion, `onAnimate` does not fire.
+    hasStartedOpening.current = true;
+    // Hidden between `present()` and the opening animation.
+    if (!isPresented.current) modalRef.current?.dismiss();
+  };
+
   const handleDismiss = () => {
+    hasStartedOpening.current = false;
     // Dismissed by a gesture. After a close through `isOpen`, the owner may have another sheet open.
     if (!isPresented.current) return;
     isPresented.current = false;
@@ -97,6 +112,8 @@ export const Sheet = ({ title, isOpen, hasUnsavedChanges, onClose, children }: S
   return (
     <BottomSheetModal
       ref={modalRef}
+      onAnimate={handleAnimate}
+      onChange={handleChange}
       onDismiss={handleDismiss}
       stackBehavior="push"
       accessible={false}
