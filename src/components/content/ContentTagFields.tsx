@@ -69,6 +69,7 @@ export const ContentTagFields = ({ form, item }: ContentTagFieldsProps) => {
                 <SelectField
                   label={t('common:learningArea')}
                   options={learningAreaOptions}
+                  focusRef={field.ref}
                   value={field.value}
                   onChange={area => {
                     field.onChange(area);

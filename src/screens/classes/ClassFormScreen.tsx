@@ -1,5 +1,5 @@
 import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
-import { useWatch } from 'react-hook-form';
+import { Controller, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { ClassPlacementFields } from '@/components/classes/ClassPlacementFields';
@@ -88,12 +88,19 @@ const ClassEditor = ({ schoolClass }: { schoolClass?: ClassDetail }) => {
             label={t('form.name')}
             hint={t('form.nameHint')}
           />
-          <SelectField
-            label={t('common:level')}
-            options={levelOptions}
-            value={level}
-            onChange={changeLevel}
-            error={form.formState.errors.level?.message}
+          <Controller
+            control={control}
+            name="level"
+            render={({ field, fieldState }) => (
+              <SelectField
+                label={t('common:level')}
+                options={levelOptions}
+                focusRef={field.ref}
+                value={field.value}
+                onChange={changeLevel}
+                error={fieldState.error?.message}
+              />
+            )}
           />
           {!schoolClass && <ClassPlacementFields form={form} />}
         </Card>

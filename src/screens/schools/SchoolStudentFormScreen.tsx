@@ -60,9 +60,12 @@ export const SchoolStudentFormScreen = ({
     isReturning: !!student?.isFormer,
   });
   const { control } = form;
-  const homeroom = useController({ control, name: 'homeroomId' });
+  const {
+    field: { ref: homeroomRef, value: homeroomValue, onChange: setHomeroom },
+    fieldState: homeroomState,
+  } = useController({ control, name: 'homeroomId' });
   const joinsClasses = useWatch({ control, name: 'joinsClasses' });
-  const isMove = !!student?.homeroom && homeroom.field.value !== student.homeroom.id;
+  const isMove = !!student?.homeroom && homeroomValue !== student.homeroom.id;
   const editTitleKey = student?.isFormer ? 'student.restore' : 'student.edit';
   const allowLeave = useDiscardGuard(form.formState.isDirty);
   const saving = useApiMutation({
@@ -78,7 +81,7 @@ export const SchoolStudentFormScreen = ({
   );
 
   const chooseHomeroom = (chosenId: string) => {
-    homeroom.field.onChange(chosenId);
+    setHomeroom(chosenId);
     // A roll number belongs to one room.
     form.setValue('rollNumber', chosenId === student?.homeroom?.id ? initialRollNumber : '');
   };
@@ -115,10 +118,11 @@ export const SchoolStudentFormScreen = ({
                   value: option.id,
                   label: formatLevelAndRoom(option),
                 }))}
-                value={homeroom.field.value}
+                focusRef={homeroomRef}
+                value={homeroomValue}
                 onChange={chooseHomeroom}
                 hint={homerooms.length === 0 ? t('student.noHomerooms') : undefined}
-                error={homeroom.fieldState.error?.message}
+                error={homeroomState.error?.message}
               />
               <FormTextField
                 control={control}
