@@ -6,8 +6,13 @@ from uuid import UUID
 
 from sqlalchemy import CTE, Subquery, func, select, true, tuple_, union_all
 
-from rabiang.classes.access import get_class_access, get_required_role, select_visible_class
-from rabiang.classes.models import ClassRole
+from rabiang.classes.access import (
+    build_role_filter,
+    get_class_access,
+    get_required_role,
+    select_visible_class,
+)
+from rabiang.classes.models import ClassRole, SchoolClass
 from rabiang.classes.parameters import CLASS_ID
 from rabiang.classwork.paging import (
     AFTER_ALL_TIMES,
@@ -22,13 +27,16 @@ from rabiang.classwork.progress import select_with_progress
 from rabiang.classwork.schemas import ClassworkItem
 from rabiang.classwork.sources import STUDENT_SOURCES, TEACHER_SOURCES
 from rabiang.core.errors import NotFoundError
-from rabiang.core.pagination import AnySelect, Page, PagedStatement, PageQuery
+from rabiang.core.pagination import AnyRow, AnySelect, Page, PagedStatement, PageQuery
+from rabiang.core.runtime import Runtime
 from rabiang.core.unit_of_work import UnitOfWork
 from rabiang.organisations.bound_caller import get_caller_parameters
-from rabiang.organisations.caller import Caller
+from rabiang.organisations.caller import SELECT_ACTIVE_USER_ID, Caller, CallerClaim
+from rabiang.organisations.models import Membership, Role
 from rabiang.organisations.reader import Reader
 
 MAX_UNIT_COUNT = 30
+UNSENT_COLUMN_NAMES = ("class_id", "created_at", "started_at")
 FIRST_BOUNDARY = bind_first_boundary(AFTER_ALL_TIMES, "", AFTER_ALL_TIMES, ANY_ID)
 
 
@@ -73,19 +81,30 @@ def select_page(sources: Sequence[AnySelect]) -> CTE:
     return rows.order_by(*(column.desc() for column in sort_key)).limit(ROW_LIMIT).cte("page")
 
 
-@cache
-def build_classwork_pages(role: ClassRole | None) -> PagedStatement:
-    """The statement has no rows unless the class is visible with `role`."""
-    if role is ClassRole.STUDENT:
-        statement = select(select_page(STUDENT_SOURCES))
-    else:
-        statement = select_with_progress(select_page(TEACHER_SOURCES))
-    statement = statement.where(select_visible_class(role).exists())
+def build_guarded_pages(statement: AnySelect, visible_class: AnySelect) -> PagedStatement:
+    """The pages are empty unless `visible_class` has a row."""
     work = statement.selected_columns
     sort_key = [work.started_at, work.unit, work.created_at, work.id]
-    return PagedStatement(statement, sort_key, descending=True)
+    fields = [column for column in work if column.name not in UNSENT_COLUMN_NAMES]
+    guarded = statement.with_only_columns(*fields).where(visible_class.exists())
+    return PagedStatement(guarded, sort_key, descending=True)
 
 
+@cache
+def build_classwork_pages(role: ClassRole | None) -> PagedStatement:
+    statement = SELECT_STUDENT_WORK if role is ClassRole.STUDENT else SELECT_TEACHER_WORK
+    return build_guarded_pages(statement, select_visible_class(role))
+
+
+SELECT_STUDENT_WORK = select(select_page(STUDENT_SOURCES))
+SELECT_TEACHER_WORK = select_with_progress(select_page(TEACHER_SOURCES))
+CLAIMED_TEACHER_ID = SELECT_ACTIVE_USER_ID.where(Membership.role == Role.TEACHER).scalar_subquery()
+CLAIMED_TEACHER_PAGES = build_guarded_pages(
+    SELECT_TEACHER_WORK,
+    select(SchoolClass.id).where(
+        SchoolClass.id == CLASS_ID, build_role_filter(ClassRole.TEACHER, user_id=CLAIMED_TEACHER_ID)
+    ),
+)
 UNIT_TIMES = select_unit_times(TEACHER_SOURCES)
 SELECT_UNIT_NAMES = (
     select(UNIT_TIMES.c.unit)
@@ -94,6 +113,31 @@ SELECT_UNIT_NAMES = (
     .order_by(func.max(UNIT_TIMES.c.created_at).desc())
     .limit(MAX_UNIT_COUNT)
 )
+
+
+def build_page(
+    rows: Sequence[AnyRow], next_cursor: str | None, detail_field: str
+) -> Page[ClassworkItem]:
+    items = [{**work, detail_field: work} for work in convert_to_dicts(rows)]
+    return Page[ClassworkItem](items=items, next_cursor=next_cursor)
+
+
+async def try_list_as_teacher(
+    runtime: Runtime, claim: CallerClaim, class_id: UUID, query: PageQuery
+) -> Page[ClassworkItem] | None:
+    """Check `claim` inside the page's statement. Return None if `list_classwork` must decide."""
+    async with runtime.autocommit_engine.connect() as connection:
+        rows, next_cursor = await CLAIMED_TEACHER_PAGES.fetch_page(
+            connection,
+            query,
+            login_session_id=claim.login_session_id,
+            caller_org_id=claim.org_id,
+            org_id=claim.org_id,
+            class_id=class_id,
+            now=runtime.adapters.clock.get_time(),
+            **FIRST_BOUNDARY,
+        )
+    return build_page(rows, next_cursor, "progress") if rows else None
 
 
 async def list_classwork(reader: Reader, class_id: UUID, query: PageQuery) -> Page[ClassworkItem]:
@@ -113,9 +157,7 @@ async def list_classwork(reader: Reader, class_id: UUID, query: PageQuery) -> Pa
         visible_classes = await reader.connection.execute(select_visible_class(role), parameters)
         if visible_classes.first() is None:
             raise NotFoundError(f"class_id={class_id} not found")
-    detail_field = "standing" if role is ClassRole.STUDENT else "progress"
-    items = [{**work, detail_field: work} for work in convert_to_dicts(rows)]
-    return Page[ClassworkItem](items=items, next_cursor=next_cursor)
+    return build_page(rows, next_cursor, "standing" if role is ClassRole.STUDENT else "progress")
 
 
 async def list_units(uow: UnitOfWork, caller: Caller, class_id: UUID) -> list[str]:

@@ -10,7 +10,13 @@ from rabiang.classes.access import ClassId
 from rabiang.classes.models import SchoolClass
 from rabiang.classes.schemas import ClassCreate, ClassDetail, ClassUpdate
 from rabiang.classwork import deletion, listing, stream, to_do
-from rabiang.classwork.schemas import ClassStreamEntry, ClassworkItem, ToDoItem, ToDoQuery
+from rabiang.classwork.schemas import (
+    ClassStreamEntry,
+    ClassworkItem,
+    ClassworkQuery,
+    ToDoItem,
+    ToDoQuery,
+)
 from rabiang.core.pagination import Page, PageQuery
 from rabiang.core.unit_of_work import RequestUnitOfWork
 from rabiang.meetings import lessons
@@ -25,9 +31,14 @@ async def list_classwork(
     request: Request,
     claim: RequestClaim,
     class_id: ClassId,
-    query: Annotated[PageQuery, Query()],
+    query: Annotated[ClassworkQuery, Query()],
 ) -> Page[ClassworkItem]:
-    async with open_reader(request.app.state.runtime, claim) as reader:
+    runtime = request.app.state.runtime
+    if query.is_teacher and (
+        page := await listing.try_list_as_teacher(runtime, claim, class_id, query)
+    ):
+        return page
+    async with open_reader(runtime, claim) as reader:
         return await listing.list_classwork(reader, class_id, query)
 
 

@@ -17,6 +17,12 @@ class ClassworkKind(StrEnum):
     LESSON = "lesson"
 
 
+class ClassworkQuery(PageQuery):
+    is_teacher: bool = Field(
+        default=False, description="Saves a teacher one statement. It never changes the response"
+    )
+
+
 class ClassworkReference(ApiModel):
     id: UUID
     kind: ClassworkKind

@@ -66,7 +66,8 @@ export const useClassStreamQuery = (classId: string) => {
 };
 
 export const useClassworkQuery = (classId: string) => {
-  const options = listClassworkInfiniteOptions(useClassPath(classId));
+  const query = { isTeacher: useMembership().organisation.role === 'teacher' };
+  const options = listClassworkInfiniteOptions({ ...useClassPath(classId), query });
   useRefreshOnNotification(options.queryKey);
   return usePagedQuery({ ...options, ...useClassQueryOptions() });
 };
