@@ -44,15 +44,18 @@ def select_visible_assignment(
         .join(SchoolClass, SchoolClass.id == Assignment.class_id)
         .where(Assignment.id == ASSIGNMENT_ID, build_role_filter(role))
     )
-    if role is ClassRole.STUDENT:
+    is_student = role is ClassRole.STUDENT
+    if is_student:
         statement = statement.where(Assignment.posted_at.is_not(None))
-    return statement.with_for_update(of=Assignment, key_share=True) if lock else statement
+    if lock:
+        statement = statement.with_for_update(of=Assignment, key_share=True, read=is_student)
+    return statement
 
 
 async def get_visible_assignment(
     uow: UnitOfWork, caller: Caller, assignment_id: UUID, *, lock: bool = False
 ) -> tuple[Assignment, ClassAccess]:
-    """`lock` holds off teachers' other writes to the assignment until the commit."""
+    """Until the commit, `lock` blocks the deletion, and a teacher's blocks all teachers' writes."""
     statement = select_visible_assignment(get_required_role(caller), lock)
     parameters = {**get_caller_parameters(caller), "assignment_id": assignment_id}
     row = (await uow.session.execute(statement, parameters)).one_or_none()

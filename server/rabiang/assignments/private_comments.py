@@ -38,9 +38,9 @@ def emit_thread_change(
 
 
 async def get_thread_access(
-    uow: UnitOfWork, caller: Caller, assignment_id: UUID, student_id: UUID
+    uow: UnitOfWork, caller: Caller, assignment_id: UUID, student_id: UUID, *, lock: bool = False
 ) -> tuple[Assignment, ClassAccess]:
-    assignment, access = await get_visible_assignment(uow, caller, assignment_id)
+    assignment, access = await get_visible_assignment(uow, caller, assignment_id, lock=lock)
     if not access.is_teacher and student_id != caller.user_id:
         raise NotFoundError(f"the thread of student_id={student_id} is not the caller's")
     return assignment, access
@@ -69,7 +69,7 @@ async def create_private_comment(
     student_id: UUID,
     request: ClassCommentCreate,
 ) -> None:
-    assignment, access = await get_thread_access(uow, caller, assignment_id, student_id)
+    assignment, access = await get_thread_access(uow, caller, assignment_id, student_id, lock=True)
     school_class = access.school_class
     access.require_unarchived()
     require_posted(assignment)

@@ -24,7 +24,7 @@ def is_zero_for_missing_work(submission: Submission | StudentSubmission) -> bool
 async def lock_own_submission(
     uow: UnitOfWork, caller: Caller, assignment_id: UUID
 ) -> tuple[Submission, SchoolClass]:
-    _, access = await get_visible_assignment(uow, caller, assignment_id)
+    _, access = await get_visible_assignment(uow, caller, assignment_id, lock=True)
     access.require_student()
     access.require_unarchived()
     return await lock_submission(uow, assignment_id, caller.user_id), access.school_class

@@ -1,6 +1,10 @@
 from uuid import uuid4
 
+from sqlalchemy import delete
+
+from rabiang.assignments.models import Assignment
 from tests.support.assignments import get_own_submission
+from tests.support.locks import run_during_transaction
 
 
 def build_thread_url(assignment, student):
@@ -16,6 +20,16 @@ async def test_classmate_cannot_read_the_thread(student, classmate, assignment):
     await send_comment(student, assignment, student)
 
     assert (await classmate.get(build_thread_url(assignment, student))).status_code == 404
+
+
+async def test_question_sent_during_the_deletion_is_refused(runtime, student, assignment):
+    body = {"id": str(uuid4()), "text": "ส่งวันไหนคะ"}
+
+    response = await run_during_transaction(
+        runtime, delete(Assignment), student.post(build_thread_url(assignment, student), json=body)
+    )
+
+    assert response.status_code == 404
 
 
 async def test_question_stays_open_until_a_teacher_replies(student, teacher, assignment):

@@ -3,7 +3,9 @@ from datetime import datetime
 from uuid import uuid4
 
 import pytest
+from sqlalchemy import delete
 
+from rabiang.assignments.models import Assignment
 from tests.support.assignments import (
     extend_due_time,
     get_own_submission,
@@ -13,6 +15,7 @@ from tests.support.assignments import (
     update_assignment,
     withdraw_work,
 )
+from tests.support.locks import run_during_transaction
 
 
 @pytest.mark.parametrize(
@@ -169,6 +172,14 @@ async def test_extension_before_the_due_time_is_refused(student, teacher, assign
     response = await extend_due_time(teacher, assignment, student, "2027-01-12T08:00:00+07:00")
 
     assert response.json()["code"] == "extension_too_early"
+
+
+async def test_work_sent_during_the_deletion_is_refused(runtime, student, assignment):
+    response = await run_during_transaction(
+        runtime, delete(Assignment), submit_work(student, assignment)
+    )
+
+    assert response.status_code == 404
 
 
 async def test_archived_class_takes_no_work(student, teacher, school_class, assignment):
