@@ -4,8 +4,7 @@ from typing import Any
 
 from sqlalchemy import Select, bindparam, func, null, select
 
-from rabiang.assignments.models import Assignment, Submission, SubmissionStatus
-from rabiang.assignments.status import IS_OUTSTANDING, STUDENT_DUE_AT, build_submission_join
+from rabiang.assignments.models import Assignment, Submission, SubmissionStatus, ToDoEntry
 from rabiang.classes.models import ClassMember, ClassRole, SchoolClass
 from rabiang.classes.roster import select_member_ids
 from rabiang.core.agenda import AgendaItem, AgendaKind, AgendaRoom, get_agenda_bounds
@@ -46,12 +45,17 @@ def select_own_assignments(role: ClassRole) -> Select[*tuple[Any, ...]]:
 
 @cache
 def select_work_due_soon() -> Select[*tuple[Any, ...]]:
-    start, end = (bindparam(name, type_=STUDENT_DUE_AT.type) for name in ("start", "end"))
     return (
         select_own_assignments(ClassRole.STUDENT)
-        .add_columns(STUDENT_DUE_AT.label("at"), null().label("waiting_count"))
-        .outerjoin(Submission, build_submission_join(BoundCaller.user_id))
-        .where(IS_OUTSTANDING, start <= STUDENT_DUE_AT, end > STUDENT_DUE_AT)
+        .add_columns(ToDoEntry.due_at.label("at"), null().label("waiting_count"))
+        .join(ToDoEntry, ToDoEntry.assignment_id == Assignment.id)
+        .where(
+            ToDoEntry.student_id == BoundCaller.user_id,
+            ToDoEntry.class_id == SchoolClass.id,
+            ~ToDoEntry.is_done,
+            ToDoEntry.due_at >= bindparam("start"),
+            ToDoEntry.due_at < bindparam("end"),
+        )
     )
 
 

@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID, uuid4
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint, text
+from sqlalchemy import CheckConstraint, Computed, ForeignKey, Index, UniqueConstraint, false, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from rabiang.accounts.models import User
@@ -63,7 +63,6 @@ class Submission(Base):
         CheckConstraint("score >= 0", name="score_not_negative"),
         CheckConstraint("(status = 'graded') = (score IS NOT NULL)", name="scored_when_graded"),
         Index(None, "student_id", "assignment_id", postgresql_include=["status"]),
-        Index(None, "student_id", postgresql_where=text("extended_due_at IS NOT NULL")),
         Index(None, "assignment_id", postgresql_where=text("status = 'submitted'")),
         Index(None, "remind_at", postgresql_where=text("remind_at IS NOT NULL")),
     )
@@ -104,6 +103,30 @@ class SubmissionTotals(Base):
     returned_count: Mapped[int]
     excused_count: Mapped[int]
     score_sum: Mapped[int]
+
+
+class ToDoEntry(Base):
+    """One posted assignment of one student, indexed so that a to-do list reads only its page.
+
+    Only triggers write it, from `Assignment`, `ClassMember` and `Submission`. A student who leaves
+    the class keeps their rows, so a read must check the membership.
+    """
+
+    __tablename__ = "to_do_entries"
+    __table_args__ = (Index(None, "student_id", "class_id", "is_done", "due_at", "assignment_id"),)
+
+    assignment_id: Mapped[UUID] = mapped_column(
+        ForeignKey(Assignment.id, ondelete="CASCADE"), primary_key=True
+    )
+    student_id: Mapped[UUID] = mapped_column(ForeignKey(User.id), primary_key=True)
+    class_id: Mapped[UUID]
+    # Each copied column has one source table, so concurrent triggers never undo each other.
+    class_due_at: Mapped[datetime]
+    extended_due_at: Mapped[datetime | None]
+    is_done: Mapped[bool] = mapped_column(server_default=false())
+    due_at: Mapped[datetime] = mapped_column(
+        Computed("GREATEST(class_due_at, extended_due_at)", persisted=True)
+    )
 
 
 class SubmissionVersion(Base):

@@ -180,6 +180,8 @@ async def post_scheduled_assignments(uow: UnitOfWork) -> None:
         select(Assignment, SchoolClass)
         .join(SchoolClass, SchoolClass.id == Assignment.class_id)
         .where(Assignment.scheduled_at <= uow.now)
+        # Posting takes a lock for each organisation, so concurrent sweeps need one order.
+        .order_by(SchoolClass.org_id)
         .limit(SWEEP_BATCH_SIZE)
         .with_for_update(of=Assignment, key_share=True, skip_locked=True)
     )

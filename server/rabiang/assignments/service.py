@@ -2,7 +2,7 @@ from functools import cache
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Select, bindparam, select
+from sqlalchemy import Select, bindparam, select, true
 
 from rabiang.assignments.access import get_visible_assignment
 from rabiang.assignments.lessons import list_attached_lessons
@@ -19,6 +19,7 @@ from rabiang.assignments.submissions import is_zero_for_missing_work
 from rabiang.assignments.tracking import load_progress, load_student_submission
 from rabiang.classes.access import ClassAccess, build_role_filter, get_required_role
 from rabiang.classes.models import ClassRole, SchoolClass
+from rabiang.classes.paging import AFTER_ALL_TIMES, ANY_ID, bind_first_boundary, limit_to_page
 from rabiang.classes.parameters import CLASS_ID
 from rabiang.core.pagination import Page, PagedStatement, PageQuery
 from rabiang.core.unit_of_work import UnitOfWork
@@ -119,17 +120,18 @@ async def get_assignment_detail(
     )
 
 
+CLASS_PAGE = limit_to_page(
+    select(Assignment.id, Assignment.title, Assignment.due_at).where(
+        Assignment.class_id == SchoolClass.id
+    ),
+    Assignment.due_at,
+    Assignment.id,
+).lateral()
 REUSABLE_PAGES = PagedStatement(
-    select(
-        Assignment.id,
-        Assignment.title,
-        Assignment.due_at,
-        *CLASS_LABEL_COLUMNS,
-        SchoolClass.learning_area,
-    )
-    .join(SchoolClass, SchoolClass.id == Assignment.class_id)
+    select(CLASS_PAGE, *CLASS_LABEL_COLUMNS, SchoolClass.learning_area)
+    .join_from(SchoolClass, CLASS_PAGE, true())
     .where(build_role_filter(ClassRole.TEACHER)),
-    [Assignment.due_at, Assignment.id],
+    [CLASS_PAGE.c.due_at, CLASS_PAGE.c.id],
     descending=True,
 )
 
@@ -139,6 +141,6 @@ async def list_reusable_assignments(
 ) -> Page[ReusableAssignment]:
     """The assignments of the classes that the caller teaches or taught, newest first."""
     caller.require_permission(Permission.TEACH)
-    parameters = get_caller_parameters(caller)
+    parameters = {**get_caller_parameters(caller), **bind_first_boundary(AFTER_ALL_TIMES, ANY_ID)}
     rows, next_cursor = await REUSABLE_PAGES.fetch_page(uow.session, query, **parameters)
     return Page(items=list(map(ReusableAssignment.model_validate, rows)), next_cursor=next_cursor)

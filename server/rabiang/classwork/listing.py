@@ -1,10 +1,12 @@
 """A class's work by unit: the newest unit first, and the newest work first within it."""
 
 from collections.abc import Sequence
+from datetime import datetime
 from functools import cache
 from uuid import UUID
 
-from sqlalchemy import CTE, Subquery, func, select, true, tuple_, union_all
+from sqlalchemy import CTE, Subquery, select, true, tuple_, union_all
+from sqlalchemy.orm import QueryableAttribute
 
 from rabiang.classes.access import (
     build_role_filter,
@@ -13,8 +15,7 @@ from rabiang.classes.access import (
     select_visible_class,
 )
 from rabiang.classes.models import ClassRole, SchoolClass
-from rabiang.classes.parameters import CLASS_ID
-from rabiang.classwork.paging import (
+from rabiang.classes.paging import (
     AFTER_ALL_TIMES,
     ANY_ID,
     ROW_LIMIT,
@@ -23,6 +24,8 @@ from rabiang.classwork.paging import (
     convert_to_dicts,
     limit_to_page,
 )
+from rabiang.classes.parameters import CLASS_ID
+from rabiang.classwork.models import ClassUnit
 from rabiang.classwork.progress import select_with_progress
 from rabiang.classwork.schemas import ClassworkItem
 from rabiang.classwork.sources import STUDENT_SOURCES, TEACHER_SOURCES
@@ -40,27 +43,13 @@ UNSENT_COLUMN_NAMES = ("class_id", "created_at", "started_at")
 FIRST_BOUNDARY = bind_first_boundary(AFTER_ALL_TIMES, "", AFTER_ALL_TIMES, ANY_ID)
 
 
-def select_unit_times(sources: Sequence[AnySelect]) -> Subquery:
-    """The `unit` and `created_at` of all of the class's work."""
-    return union_all(
-        *(
-            source.with_only_columns(
-                source.selected_columns.unit, source.selected_columns.created_at
-            ).where(source.selected_columns.class_id == CLASS_ID)
-            for source in sources
-        )
-    ).subquery()
-
-
-def select_page_units(sources: Sequence[AnySelect]) -> Subquery:
+def select_page_units(started_at: QueryableAttribute[datetime | None]) -> Subquery:
     """The cursor's unit, which may have no work left, and enough older ones to fill a page."""
-    work = select_unit_times(sources)
-    started_at = func.min(work.c.created_at)
+    sort_key = (started_at, ClassUnit.name)
     return (
-        select(work.c.unit, started_at.label("started_at"))
-        .group_by(work.c.unit)
-        .having(tuple_(started_at, work.c.unit) <= build_boundary(started_at, work.c.unit))
-        .order_by(started_at.desc(), work.c.unit.desc())
+        select(ClassUnit.name.label("unit"), started_at.label("started_at"))
+        .where(ClassUnit.class_id == CLASS_ID, tuple_(*sort_key) <= build_boundary(*sort_key))
+        .order_by(*(column.desc() for column in sort_key))
         .limit(ROW_LIMIT + 1)
         .subquery("units")
     )
@@ -73,8 +62,7 @@ def select_unit_work(source: AnySelect, units: Subquery) -> AnySelect:
     return limit_to_page(in_unit, *sort_key, constant_count=2)
 
 
-def select_page(sources: Sequence[AnySelect]) -> CTE:
-    units = select_page_units(sources)
+def select_page(sources: Sequence[AnySelect], units: Subquery) -> CTE:
     work = union_all(*(select_unit_work(source, units) for source in sources)).lateral("work")
     rows = select(work, units.c.started_at).join_from(units, work, true())
     sort_key = (units.c.started_at, units.c.unit, work.c.created_at, work.c.id)
@@ -96,8 +84,10 @@ def build_classwork_pages(role: ClassRole | None) -> PagedStatement:
     return build_guarded_pages(statement, select_visible_class(role))
 
 
-SELECT_STUDENT_WORK = select(select_page(STUDENT_SOURCES))
-SELECT_TEACHER_WORK = select_with_progress(select_page(TEACHER_SOURCES))
+STUDENT_UNITS = select_page_units(ClassUnit.first_visible_created_at)
+TEACHER_UNITS = select_page_units(ClassUnit.first_created_at)
+SELECT_STUDENT_WORK = select(select_page(STUDENT_SOURCES, STUDENT_UNITS))
+SELECT_TEACHER_WORK = select_with_progress(select_page(TEACHER_SOURCES, TEACHER_UNITS))
 CLAIMED_TEACHER_ID = SELECT_ACTIVE_USER_ID.where(Membership.role == Role.TEACHER).scalar_subquery()
 CLAIMED_TEACHER_PAGES = build_guarded_pages(
     SELECT_TEACHER_WORK,
@@ -105,12 +95,10 @@ CLAIMED_TEACHER_PAGES = build_guarded_pages(
         SchoolClass.id == CLASS_ID, build_role_filter(ClassRole.TEACHER, user_id=CLAIMED_TEACHER_ID)
     ),
 )
-UNIT_TIMES = select_unit_times(TEACHER_SOURCES)
 SELECT_UNIT_NAMES = (
-    select(UNIT_TIMES.c.unit)
-    .where(UNIT_TIMES.c.unit != "")
-    .group_by(UNIT_TIMES.c.unit)
-    .order_by(func.max(UNIT_TIMES.c.created_at).desc())
+    select(ClassUnit.name)
+    .where(ClassUnit.class_id == CLASS_ID, ClassUnit.name != "")
+    .order_by(ClassUnit.last_created_at.desc())
     .limit(MAX_UNIT_COUNT)
 )
 

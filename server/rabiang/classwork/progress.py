@@ -11,6 +11,8 @@ from sqlalchemy import (
     func,
     literal_column,
     select,
+    true,
+    union,
     union_all,
 )
 
@@ -28,11 +30,28 @@ ROSTER = SELECT_MEMBER_IDS[ClassRole.STUDENT].cte("roster")
 ROSTER_IDS = select(ROSTER.c.user_id)
 STUDENT_COUNT = select(func.count()).select_from(ROSTER).correlate(None).scalar_subquery()
 # Everyone who may have a submission in the class without being on its roster.
-FORMER_STUDENT_IDS = union_all(
-    *(
-        select(model.user_id).where(model.class_id == CLASS_ID, model.user_id.not_in(ROSTER_IDS))
-        for model in (ClassMember, ClassMemberRemoval)
+FORMER_STUDENTS = (
+    union(
+        *(
+            select(model.user_id).where(
+                model.class_id == CLASS_ID, model.user_id.not_in(ROSTER_IDS)
+            )
+            for model in (ClassMember, ClassMemberRemoval)
+        )
     )
+    .cte("former_students")
+    .prefix_with("MATERIALIZED")
+)
+# LIMIT forces one index probe for each former student, instead of a scan of the whole class.
+FORMER_SUBMISSION = (
+    select(Submission.status, Submission.score)
+    .where(
+        Submission.assignment_id == SubmissionTotals.assignment_id,
+        Submission.student_id == FORMER_STUDENTS.c.user_id,
+    )
+    .correlate_except(Submission)
+    .limit(literal_column("1"))
+    .lateral("former_submission")
 )
 
 
@@ -40,20 +59,15 @@ def select_assignment_counts(work_ids: ColumnElement[bool]) -> AnySelect:
     """The stored totals, less the submissions of former students."""
     former = (
         select(
-            Submission.assignment_id,
             *(
-                func.count().filter(Submission.status == status).label(status.value)
+                func.count().filter(FORMER_SUBMISSION.c.status == status).label(status.value)
                 for status in SubmissionStatus
                 if status is not SubmissionStatus.UNSUBMITTED
             ),
-            func.sum(Submission.score).label("score_sum"),
+            func.sum(FORMER_SUBMISSION.c.score).label("score_sum"),
         )
-        .where(
-            Submission.assignment_id == work_ids,
-            Submission.student_id == any_(func.array(FORMER_STUDENT_IDS.scalar_subquery())),
-        )
-        .group_by(Submission.assignment_id)
-        .subquery("former")
+        .join_from(FORMER_STUDENTS, FORMER_SUBMISSION, true())
+        .lateral("former")
     )
 
     def subtract_former(total: SQLColumnExpression[int], name: str) -> ColumnElement[int]:
@@ -71,7 +85,7 @@ def select_assignment_counts(work_ids: ColumnElement[bool]) -> AnySelect:
             subtract_former(SubmissionTotals.returned_count, "returned").label("returned"),
             (score_sum / func.nullif(graded_count, ZERO)).label("average_score"),
         )
-        .outerjoin(former, former.c.assignment_id == SubmissionTotals.assignment_id)
+        .join_from(SubmissionTotals, former, true())
         .where(SubmissionTotals.assignment_id == work_ids)
     )
 

@@ -7,8 +7,8 @@ from sqlalchemy import false, null, select, union_all
 from rabiang.classes.access import get_class_access
 from rabiang.classes.announcements import load_announcement_details
 from rabiang.classes.models import Announcement
+from rabiang.classes.paging import AFTER_ALL_TIMES, ANY_ID, bind_first_boundary, limit_to_page
 from rabiang.classes.parameters import CLASS_ID
-from rabiang.classwork.paging import AFTER_ALL_TIMES, ANY_ID, bind_first_boundary, limit_to_page
 from rabiang.classwork.schemas import ClassStreamEntry
 from rabiang.classwork.sources import NO_LESSON_ID, TEACHER_SOURCES
 from rabiang.core.pagination import AnySelect, Page, PagedStatement, PageQuery

@@ -1,40 +1,47 @@
 """A student's work across their unarchived classes."""
 
 from datetime import datetime, timedelta
-from uuid import UUID
 
 from sqlalchemy import (
     ARRAY,
+    Boolean,
     ColumnElement,
-    CompoundSelect,
+    DateTime,
     SQLColumnExpression,
     Text,
+    and_,
     any_,
     bindparam,
-    case,
+    cast,
+    column,
+    false,
     func,
+    literal_column,
+    or_,
     select,
     true,
     union_all,
+    values,
 )
 
-from rabiang.assignments.models import Assignment, Submission
-from rabiang.assignments.status import WorkStatus, build_overdue_filter
+from rabiang.assignments.models import Assignment, ToDoEntry
+from rabiang.assignments.status import WorkStatus, build_minute_start
 from rabiang.classes.access import build_role_filter
 from rabiang.classes.models import ClassRole, SchoolClass
-from rabiang.classes.parameters import NOW, ORG_ID, STUDENT_ID
-from rabiang.classwork.paging import (
+from rabiang.classes.paging import (
     AFTER_ALL_TIMES,
     ANY_ID,
     BEFORE_ALL_TIMES,
     bind_first_boundary,
+    build_boundary,
     convert_to_dicts,
-    limit_to_page,
+    sort_and_limit,
 )
+from rabiang.classes.parameters import NOW, ORG_ID, STUDENT_ID
 from rabiang.classwork.schemas import ToDoItem, ToDoQuery, ToDoSection
 from rabiang.classwork.sources import STUDENT_SOURCES
 from rabiang.core.clock import get_day_bounds, get_local_date
-from rabiang.core.pagination import Page, PagedStatement
+from rabiang.core.pagination import AnySelect, Page, PagedStatement
 from rabiang.organisations.models import Role
 from rabiang.organisations.reader import Reader
 
@@ -51,59 +58,86 @@ CLASSES = (
     .cte("own_classes")
 )
 CLASS_IDS = func.array(select(CLASSES.c.id).correlate(None).scalar_subquery())
-SECTIONS = bindparam("sections", type_=ARRAY(Text))
+ENTRY_KEY = (ToDoEntry.due_at, ToDoEntry.assignment_id)
 DONE_STATUS = any_(bindparam("done", DONE_STATUSES, ARRAY(Text)))
-OWN_ASSIGNMENT_IDS = select(Submission.assignment_id).where(Submission.student_id == STUDENT_ID)
-DONE_IDS = OWN_ASSIGNMENT_IDS.where(Submission.status == DONE_STATUS)
-EXTENDED_IDS = OWN_ASSIGNMENT_IDS.where(Submission.extended_due_at.is_not(None))
+
+TIME = DateTime(timezone=True)
+END_OF_TODAY = bindparam("end_of_today", type_=TIME)
+END_OF_WEEK = bindparam("end_of_week", type_=TIME)
+NO_START, NO_END = (cast(literal_column(text), TIME) for text in ("'-infinity'", "'infinity'"))
+ALL_SECTIONS = values(
+    column("name", Text),
+    column("is_done", Boolean),
+    column("starts_at", TIME),
+    column("ends_at", TIME),
+    name="all_sections",
+).data(
+    [
+        (ToDoSection.MISSING.value, false(), NO_START, build_minute_start(NOW)),
+        (ToDoSection.TODAY.value, false(), build_minute_start(NOW), END_OF_TODAY),
+        (ToDoSection.THIS_WEEK.value, false(), END_OF_TODAY, END_OF_WEEK),
+        (ToDoSection.LATER.value, false(), END_OF_WEEK, NO_END),
+        (ToDoSection.DONE.value, true(), NO_START, NO_END),
+    ]
+)
+SECTIONS = (
+    select(ALL_SECTIONS)
+    .where(ALL_SECTIONS.c.name == any_(bindparam("sections", type_=ARRAY(Text))))
+    .cte("sections")
+)
 
 
-def build_section(
-    is_done: ColumnElement[bool], due_at: SQLColumnExpression[datetime | None]
-) -> ColumnElement[str]:
-    return case(
-        (is_done, ToDoSection.DONE.value),
-        (build_overdue_filter(due_at, NOW), ToDoSection.MISSING.value),
-        (due_at < bindparam("end_of_today"), ToDoSection.TODAY.value),
-        (due_at < bindparam("end_of_week"), ToDoSection.THIS_WEEK.value),
-        else_=ToDoSection.LATER.value,
+def build_section_filter(
+    is_done: SQLColumnExpression[bool], due_at: SQLColumnExpression[datetime]
+) -> ColumnElement[bool]:
+    return and_(
+        is_done == SECTIONS.c.is_done, due_at >= SECTIONS.c.starts_at, due_at < SECTIONS.c.ends_at
     )
 
 
-def select_candidate_ids(*, descending: bool) -> CompoundSelect[UUID]:
-    """Every assignment that can be on the page, found from indexes alone.
+def build_cursor_filter(*, descending: bool) -> ColumnElement[bool]:
+    """Given a row comparison, the index scan would start at the cursor even before the section."""
+    due_at, assignment_id = ENTRY_KEY
+    cursor_time, cursor_id = build_boundary(*ENTRY_KEY).clauses
+    if descending:
+        return and_(due_at <= cursor_time, or_(due_at < cursor_time, assignment_id < cursor_id))
+    return and_(due_at >= cursor_time, or_(due_at > cursor_time, assignment_id > cursor_id))
 
-    That is one page of those at their class's due time, and all of those with an extension.
-    """
-    section = build_section(Assignment.id.in_(DONE_IDS), Assignment.due_at)
-    in_class = select(Assignment.due_at, Assignment.id).where(
-        Assignment.class_id == CLASSES.c.id,
-        Assignment.posted_at.is_not(None),
-        section == any_(SECTIONS),
-        Assignment.id.not_in(EXTENDED_IDS),
+
+def select_page_assignment_ids(*, descending: bool) -> AnySelect:
+    """One page of assignments, merged from one page for each class and section."""
+    entries = select(*ENTRY_KEY).where(
+        ToDoEntry.student_id == STUDENT_ID,
+        ToDoEntry.class_id == CLASSES.c.id,
+        build_section_filter(ToDoEntry.is_done, ToDoEntry.due_at),
+        build_cursor_filter(descending=descending),
     )
-    class_page = limit_to_page(
-        in_class.correlate(CLASSES), Assignment.due_at, Assignment.id, descending=descending
+    pages = sort_and_limit(
+        entries.correlate(CLASSES, SECTIONS), *ENTRY_KEY, descending=descending
     ).lateral()
-    page = limit_to_page(
-        select(class_page.c.id).join_from(CLASSES, class_page, true()),
-        *class_page.c,
-        descending=descending,
-    )
-    return union_all(page, EXTENDED_IDS)
+    merged = select(pages.c.assignment_id).join_from(CLASSES, SECTIONS, true()).join(pages, true())
+    return sort_and_limit(merged, *pages.c, descending=descending).correlate(None)
 
 
 def build_to_do_pages(*, descending: bool) -> PagedStatement:
-    candidate_ids = func.array(select_candidate_ids(descending=descending).scalar_subquery())
+    page_ids = func.array(select_page_assignment_ids(descending=descending).scalar_subquery())
     assignments, *other_sources = STUDENT_SOURCES
     work = union_all(
-        assignments.where(Assignment.id == any_(candidate_ids)), *other_sources
+        assignments.where(Assignment.id == any_(page_ids)),
+        *(
+            source.where(source.selected_columns.class_id == any_(CLASS_IDS))
+            for source in other_sources
+        ),
     ).subquery("work")
-    section = build_section(work.c.status == DONE_STATUS, work.c.due_at)
+    is_in_section = build_section_filter(
+        work.c.status == DONE_STATUS, func.coalesce(work.c.due_at, AFTER_ALL_TIMES)
+    )
     items = (
-        select(work, section.label("section"), CLASSES.c.class_name, CLASSES.c.learning_area)
-        .join(CLASSES, CLASSES.c.id == work.c.class_id)
-        .where(work.c.class_id == any_(CLASS_IDS), section == any_(SECTIONS))
+        select(
+            work, SECTIONS.c.name.label("section"), CLASSES.c.class_name, CLASSES.c.learning_area
+        )
+        .join_from(work, CLASSES, CLASSES.c.id == work.c.class_id)
+        .join(SECTIONS, is_in_section)
     )
     sort_time = func.coalesce(work.c.due_at, work.c.created_at if descending else AFTER_ALL_TIMES)
     return PagedStatement(items, [sort_time, work.c.id], descending=descending)

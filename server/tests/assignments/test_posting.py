@@ -97,6 +97,27 @@ async def test_reuse_keeps_the_files_of_a_colleague(teacher, admin, school_class
     assert [copied["id"] for copied in copy["files"]] == [file["id"]]
 
 
+async def test_reusable_assignments_of_all_classes_have_the_latest_first(teacher, school_class):
+    classes = [school_class, await create_class(teacher)]
+    for day in range(12, 18):
+        due_at = f"2027-01-{day}T12:00:00+07:00"
+        await create_assignment(teacher, classes[day % 2], title=str(day), dueAt=due_at)
+    titles, params = [], {"limit": 1}
+
+    while params.get("cursor", True):
+        page = (await teacher.get("/assignments", params=params)).json()
+        titles += [item["title"] for item in page["items"]]
+        params["cursor"] = page["nextCursor"]
+
+    assert titles == ["17", "16", "15", "14", "13", "12"]
+
+
+async def test_reusable_assignments_leave_out_other_teachers_classes(school, assignment):
+    colleague = await school.add_member(Role.TEACHER)
+
+    assert (await colleague.get("/assignments")).json()["items"] == []
+
+
 async def test_reminder_reaches_only_those_who_have_not_submitted(
     student, classmate, teacher, assignment, pushes
 ):

@@ -14,7 +14,7 @@ from tests.support.assignments import (
     submit_work,
     withdraw_work,
 )
-from tests.support.classes import create_class
+from tests.support.classes import add_student, create_class, remove_student
 from tests.support.gradebook import GradebookClient
 
 SHARED_FIELDS = (
@@ -54,15 +54,6 @@ async def recount_progress(teacher, assignment):
     }
 
 
-def remove_student(teacher, school_class, student):
-    return teacher.delete(f"/classes/{school_class['id']}/members/{student.user_id}")
-
-
-def add_student(teacher, school_class, student):
-    url = f"/classes/{school_class['id']}/students"
-    return teacher.post(url, json={"userIds": [student.user_id]})
-
-
 async def test_student_removed_from_the_class_is_not_counted(
     teacher, students, school_class, assignment
 ):
@@ -73,6 +64,18 @@ async def test_student_removed_from_the_class_is_not_counted(
 
     progress = await load_progress(teacher, assignment)
     assert (progress["studentCount"], progress["doneCount"], progress["averageScore"]) == (3, 1, 9)
+
+
+async def test_student_added_again_who_then_leaves_the_school_is_subtracted_once(
+    school, teacher, students, school_class, assignment
+):
+    await submit_work(students[0], assignment)
+    await remove_student(teacher, school_class, students[0])
+    await add_student(teacher, school_class, students[0])
+
+    await school.update_membership(students[0], status=MembershipStatus.REMOVED)
+
+    assert (await load_progress(teacher, assignment))["waitingCount"] == 0
 
 
 async def test_student_added_again_is_counted(teacher, students, school_class, assignment):

@@ -52,3 +52,19 @@ async def test_done_work_has_the_latest_first(student, assignments):
 )
 async def test_section_filter(student, assignments, section, expected_days):
     assert await list_due_days(student, sections=section) == expected_days
+
+
+@pytest.mark.parametrize("section", ["later", "done"])
+async def test_pages_keep_all_work_with_the_same_due_time(teacher, student, school_class, section):
+    for day in range(3):
+        assignment = await create_assignment(
+            teacher, school_class, title=str(day), dueAt="2027-01-19T00:00:00+07:00"
+        )
+        if section == "done":
+            await submit_work(student, assignment)
+
+    assert sorted(await list_due_days(student, sections=section)) == [0, 1, 2]
+
+
+async def test_sections_that_are_not_adjacent(student, assignments):
+    assert await list_due_days(student, sections=["today", "later"]) == [11, 10]

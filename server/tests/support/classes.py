@@ -32,3 +32,12 @@ async def save_roll_call(teacher, school_class, statuses=None, roll_call_id=None
     ]
     url = f"/classes/{school_class['id']}/roll-calls/{roll_call_id or uuid4()}"
     return await teacher.put(url, json={"heldOn": "2027-01-11", "marks": marks, **overrides})
+
+
+def add_student(teacher, school_class, student):
+    url = f"/classes/{school_class['id']}/students"
+    return teacher.post(url, json={"userIds": [student.user_id]})
+
+
+def remove_student(teacher, school_class, student):
+    return teacher.delete(f"/classes/{school_class['id']}/members/{student.user_id}")

@@ -1,6 +1,6 @@
-"""Keyset pages over a union, in which each source stops after one page of its own rows.
+"""Keyset pages over several sources, each of which stops after one page of its own rows.
 
-PostgreSQL does not push a limit into a union, so it would read and sort all of a class's work.
+PostgreSQL does not push a limit into a union or a join, so it would read and sort all of the work.
 """
 
 from collections.abc import Sequence
@@ -34,22 +34,20 @@ def bind_first_boundary(*values: object) -> Parameters:
     return {f"sort_key_{index}": value for index, value in enumerate(values)}
 
 
-def limit_to_page(
-    source: AnySelect,
-    *sort_key: SQLColumnExpression[Any],
-    constant_count: int = 0,
-    descending: bool = True,
+def sort_and_limit(
+    source: AnySelect, *sort_key: SQLColumnExpression[Any], descending: bool
 ) -> AnySelect:
-    """Keep one page. The first `constant_count` key columns are equal in all rows."""
+    ordering = (column.desc() if descending else column for column in sort_key)
     # A known limit makes a custom plan look cheaper, so PostgreSQL would plan every execution.
-    key, boundary = tuple_(*sort_key), build_boundary(*sort_key)
-    return (
-        source.where(key < boundary if descending else key > boundary)
-        .order_by(
-            *(column.desc() if descending else column for column in sort_key[constant_count:])
-        )
-        .limit(select(ROW_LIMIT).scalar_subquery())
-    )
+    return source.order_by(*ordering).limit(select(ROW_LIMIT).scalar_subquery())
+
+
+def limit_to_page(
+    source: AnySelect, *sort_key: SQLColumnExpression[Any], constant_count: int = 0
+) -> AnySelect:
+    """Keep one descending page. The first `constant_count` key columns are equal in all rows."""
+    after_cursor = source.where(tuple_(*sort_key) < build_boundary(*sort_key))
+    return sort_and_limit(after_cursor, *sort_key[constant_count:], descending=True)
 
 
 def convert_to_dicts(rows: Sequence[AnyRow]) -> list[dict[str, Any]]:
