@@ -2,7 +2,7 @@ from typing import Annotated
 from uuid import UUID
 
 from fastapi import Path
-from sqlalchemy import ColumnElement, and_, exists, or_
+from sqlalchemy import ColumnElement, and_, exists, or_, select
 
 from rabiang.chat.errors import ChatErrorCode
 from rabiang.classes.access import build_visible_class_filter
@@ -46,6 +46,12 @@ async def lock_visible_room(uow: UnitOfWork, caller: Caller, meeting_id: UUID) -
     if room is None:
         raise NotFoundError(f"meeting_id={meeting_id} not found")
     return room
+
+
+async def require_visible_meeting(uow: UnitOfWork, caller: Caller, meeting_id: UUID) -> None:
+    is_visible = exists().where(Meeting.id == meeting_id, build_visible_meeting_filter(caller))
+    if not await uow.session.scalar(select(is_visible)):
+        raise NotFoundError(f"meeting_id={meeting_id} not found")
 
 
 async def lock_hosted_room(uow: UnitOfWork, caller: Caller, meeting_id: UUID) -> Room:

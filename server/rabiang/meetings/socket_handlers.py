@@ -8,7 +8,7 @@ from rabiang.adapters.media import FeedKind, FeedTrack, MediaServerError, MediaS
 from rabiang.chat.access import require_member
 from rabiang.core.errors import ConflictError
 from rabiang.core.events import get_member_room
-from rabiang.meetings.access import lock_visible_room
+from rabiang.meetings.access import lock_visible_room, require_visible_meeting
 from rabiang.meetings.assignment import open_media_session
 from rabiang.meetings.calls import end_failed_call
 from rabiang.meetings.connection import MeetingConnection, find_connection
@@ -115,6 +115,8 @@ async def open_session_or_end_call(room: Room, connection: MeetingConnection) ->
 async def join_meeting(request: SocketRequest, join: MeetingJoin) -> MeetingGrant:
     uow, caller = request.uow, request.caller
     room = await lock_visible_room(uow, caller, join.meeting_id)
+    # The locking statement's snapshot misses a removal that committed while it waited for the lock.
+    await require_visible_meeting(uow, caller, join.meeting_id)
     check_joinable(room, caller)
     if conversation_id := room.meeting.conversation_id:
         # Refuses someone who was removed from the group after its call began.
