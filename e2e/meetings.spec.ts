@@ -146,10 +146,12 @@ test('a student who is removed from the class leaves its lesson', async ({ api, 
   const studentMember = await school.addMember('student', 'Nicha');
   const classId = await createClass(school.admin, [studentMember]);
   const { meetingId } = await school.admin.callApi('POST', `/classes/${classId}/live-lesson`);
-  const student = await openApp(studentMember);
-  await openLink(student, `meetings/${meetingId}`);
-  await pressButton(student, 'Join');
-  await student.getByRole('button', { name: /^Participants/ }).waitFor();
+  const [teacher, student] = await Promise.all([openApp(school.admin), openApp(studentMember)]);
+  for (const page of [teacher, student]) {
+    await openLink(page, `meetings/${meetingId}`);
+    await pressButton(page, 'Join');
+    await page.getByRole('button', { name: /^Participants/ }).waitFor();
+  }
 
   await school.admin.callApi('DELETE', `/classes/${classId}/members/${studentMember.userId}`);
 
@@ -158,16 +160,15 @@ test('a student who is removed from the class leaves its lesson', async ({ api, 
 
 test('closing the preview of a new lesson cancels it', async ({ api, openApp }) => {
   const school = await api.createOrganisation('school');
-  const studentMember = await school.addMember('student', 'Nicha');
-  const classId = await createClass(school.admin, [studentMember]);
-  const [teacher, student] = await Promise.all([openApp(school.admin), openApp(studentMember)]);
+  const classId = await createClass(school.admin, [await school.addMember('student', 'Nicha')]);
+  const teacher = await openApp(school.admin);
   await openLink(teacher, `classes/${classId}`);
   await pressButton(teacher, 'Start lesson');
-  await pressButton(student, /Maths 4.*Join now/);
-  await findText(student, 'Nobody is here yet').waitFor();
-  await findText(teacher, 'Nobody is here yet').waitFor();
+  await findText(teacher, 'Students can come in once you join').waitFor();
 
   await pressButton(teacher, 'Close');
 
-  await expect(findText(student, 'This meeting was cancelled')).toBeVisible();
+  await expect
+    .poll(() => school.admin.callApi('GET', `/classes/${classId}/live-lesson`))
+    .toEqual({ liveMeetingId: null });
 });

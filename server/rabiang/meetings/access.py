@@ -18,12 +18,26 @@ from rabiang.organisations.bound_caller import AnyCaller
 from rabiang.organisations.caller import Caller
 from rabiang.organisations.models import Role
 from rabiang.organisations.people import require_active_members
+from rabiang.organisations.permissions import Permission
 
 MeetingId = Annotated[UUID, Path(alias="meetingId")]
 
+HAS_HOST_JOINED = (
+    exists()
+    .where(
+        Participant.meeting_id == Meeting.id,
+        Participant.is_host,
+        Participant.first_joined_at.is_not(None),
+    )
+    .correlate(Meeting)
+)
+
 
 def build_visible_meeting_filter(caller: AnyCaller) -> ColumnElement[bool]:
-    """A lesson is open to its class, and any other meeting to its invitees, until removed."""
+    """A lesson is open to its class, and any other meeting to its invitees, until removed.
+
+    Students see a lesson only after a host has joined it.
+    """
     has_row = (
         exists()
         .where(Participant.meeting_id == Meeting.id, Participant.user_id == caller.user_id)
@@ -34,9 +48,11 @@ def build_visible_meeting_filter(caller: AnyCaller) -> ColumnElement[bool]:
         .where(SchoolClass.id == Meeting.class_id, build_visible_class_filter(caller))
         .correlate(Meeting)
     )
+    is_teacher = caller.has_permission(Permission.TEACH)
+    is_lesson_visible = is_class_visible if is_teacher else and_(is_class_visible, HAS_HOST_JOINED)
     return and_(
         Meeting.org_id == caller.org_id,
-        or_(and_(Meeting.class_id.is_(None), has_row), is_class_visible),
+        or_(and_(Meeting.class_id.is_(None), has_row), is_lesson_visible),
         ~has_row.where(Participant.is_removed),
     )
 

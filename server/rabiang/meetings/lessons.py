@@ -11,7 +11,7 @@ from rabiang.core.unit_of_work import UnitOfWork
 from rabiang.meetings.access import build_visible_meeting_filter
 from rabiang.meetings.models import Meeting, MeetingKind, MeetingStatus, Participant
 from rabiang.meetings.notices import notify_about_meeting
-from rabiang.meetings.room import lock_room, lock_rooms
+from rabiang.meetings.room import Room, lock_room, lock_rooms
 from rabiang.meetings.service import add_meeting
 from rabiang.organisations.caller import Caller
 from rabiang.organisations.people import list_member_ids_with
@@ -29,7 +29,7 @@ async def find_live_lesson_id(uow: UnitOfWork, caller: Caller, class_id: UUID) -
 
 
 async def start_lesson(uow: UnitOfWork, caller: Caller, class_id: UUID) -> UUID:
-    """Open the class's room and notify its students. A repeat returns the room that is open."""
+    """Create the class's room for its teachers. A repeat returns the room that is live."""
     access = await get_class_access(uow, caller, class_id)
     access.require_teacher()
     school_class = access.school_class
@@ -54,8 +54,19 @@ async def start_lesson(uow: UnitOfWork, caller: Caller, class_id: UUID) -> UUID:
         start_at=uow.now,
     )
     await add_meeting(uow, caller, meeting, teacher_ids | {caller.user_id}, student_ids)
-    await notify_about_meeting(uow, meeting, student_ids, "lesson_started")
     return meeting.id
+
+
+async def announce_lesson(room: Room, class_id: UUID) -> None:
+    """Tell the class that the first host has joined, which opens the lesson to its students."""
+    uow, meeting = room.uow, room.meeting
+    student_ids = set(
+        await uow.session.scalars(select_member_ids(meeting.org_id, class_id, ClassRole.STUDENT))
+    )
+    # A lesson's duration leaves out the camera preview.
+    meeting.live_since = uow.now
+    room.broadcast_list_change(student_ids | room.participants.keys())
+    await notify_about_meeting(uow, meeting, student_ids, "lesson_started")
 
 
 async def end_lessons(uow: UnitOfWork, class_filter: ColumnElement[bool]) -> None:

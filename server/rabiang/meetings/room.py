@@ -169,7 +169,7 @@ class Room:
         if self.uow.now < self.meeting.start_at - EARLY_JOIN_WINDOW and not self.is_answered():
             # A host who only tried the room ahead of time must not cancel the meeting.
             self.participants[self.meeting.host_id].first_joined_at = None
-        # A guest who gave up waiting must not end a meeting or lesson before its host arrives.
+        # A guest who gave up waiting must not end a meeting before its host arrives.
         if self.has_host_joined() or kind is MeetingKind.GROUP_CALL:
             await self.end_meeting()
         elif kind is MeetingKind.MEETING:

@@ -23,6 +23,7 @@ from rabiang.meetings.events import (
     SdpAnswer,
     SubscriptionChange,
 )
+from rabiang.meetings.lessons import announce_lesson
 from rabiang.meetings.models import MeetingStatus, Participant
 from rabiang.meetings.room import Room
 from rabiang.meetings.service import is_joinable
@@ -131,6 +132,8 @@ async def join_meeting(request: SocketRequest, join: MeetingJoin) -> MeetingGran
     if room.meeting.conversation_id and not room.is_answered():
         # A call's duration leaves out the ringing.
         room.meeting.live_since = uow.now
+    if room.meeting.class_id and not room.has_host_joined():
+        await announce_lesson(room, room.meeting.class_id)
     participant.first_joined_at = participant.first_joined_at or uow.now
     participant.camera_feed_id = participant.screen_feed_id = None
     participant.is_muted = join.is_muted

@@ -1,6 +1,6 @@
 import pytest
 
-from tests.support.meetings import enter_meeting, schedule_meeting
+from tests.support.meetings import enter_meeting, join_meeting, schedule_meeting, start_lesson
 
 
 @pytest.fixture
@@ -29,3 +29,11 @@ async def guest_socket(student, meeting, connect_socket):
     socket = await connect_socket(student)
     await enter_meeting(socket, meeting["id"])
     return socket
+
+
+@pytest.fixture
+async def lesson_id(teacher, school_class, connect_socket):
+    """A lesson of `school_class` that the teacher has joined."""
+    lesson_id = await start_lesson(teacher, school_class)
+    await join_meeting(await connect_socket(teacher), lesson_id)
+    return lesson_id

@@ -8,7 +8,7 @@ from sqlalchemy import text
 from rabiang.core.unit_of_work import open_unit_of_work
 from rabiang.meetings.models import Meeting
 from rabiang.meetings.room import lock_room
-from tests.support.meetings import join_meeting, start_lesson
+from tests.support.meetings import join_meeting
 
 LOCK_WAIT_TIMEOUT_SECONDS = 5
 COUNT_BLOCKED_TRANSACTIONS = text("""
@@ -24,13 +24,6 @@ async def wait_until_blocked(runtime, transaction_count):
                 if await connection.scalar(COUNT_BLOCKED_TRANSACTIONS) == transaction_count:
                     return
             await asyncio.sleep(0.01)
-
-
-@pytest.fixture
-async def lesson_id(teacher, school_class, connect_socket):
-    lesson_id = await start_lesson(teacher, school_class)
-    await join_meeting(await connect_socket(teacher), lesson_id)
-    return lesson_id
 
 
 @pytest.fixture

@@ -10,17 +10,15 @@ async def test_starting_a_lesson_twice_opens_one_room(teacher, school_class):
     assert first == second
 
 
-async def test_student_of_another_class_cannot_see_the_lesson(school, teacher, school_class):
-    lesson = (await teacher.post(f"/classes/{school_class['id']}/live-lesson")).json()
+async def test_student_of_another_class_cannot_see_the_lesson(school, lesson_id):
     other_student = await school.add_member(Role.STUDENT)
 
-    assert (await other_student.get(f"/meetings/{lesson['meetingId']}")).status_code == 404
+    assert (await other_student.get(f"/meetings/{lesson_id}")).status_code == 404
 
 
 async def test_student_who_joins_the_class_during_a_lesson_finds_it_listed(
-    school, teacher, school_class
+    school, teacher, school_class, lesson_id
 ):
-    await teacher.post(f"/classes/{school_class['id']}/live-lesson")
     newcomer = await school.add_member("student")
 
     await teacher.post(
@@ -32,18 +30,18 @@ async def test_student_who_joins_the_class_during_a_lesson_finds_it_listed(
     ]
 
 
-async def test_lesson_attendance_lists_who_joined(teacher, student, school_class, connect_socket):
-    url = f"/classes/{school_class['id']}/live-lesson"
-    await join_meeting(await connect_socket(student), (await teacher.post(url)).json()["meetingId"])
+async def test_lesson_attendance_lists_who_joined(
+    teacher, student, school_class, lesson_id, connect_socket
+):
+    url = f"/classes/{school_class['id']}/live-lesson-attendance"
+    await join_meeting(await connect_socket(student), lesson_id)
 
-    attendance = await teacher.get(f"{url}-attendance", params={"day": "2027-01-11"})
+    attendance = await teacher.get(url, params={"day": "2027-01-11"})
 
     assert attendance.json() == {"studentIds": [student.user_id]}
 
 
-async def test_lesson_leaves_the_level_for_the_app_to_translate(teacher, student, school_class):
-    await teacher.post(f"/classes/{school_class['id']}/live-lesson")
-
+async def test_lesson_leaves_the_level_for_the_app_to_translate(student, school_class, lesson_id):
     [lesson] = (await student.get("/meetings")).json()["items"]
 
     assert (lesson["title"], lesson["level"]) == (school_class["name"], school_class["level"])

@@ -16,6 +16,7 @@ export const PreJoinView = ({ controls }: { controls: MeetingControls }) => {
   const { t } = useTranslation(['meetings', 'common']);
   const { meeting, media, phase, session } = controls;
   const hasFailed = phase.name === 'failed';
+  const emptyRoomText = meeting.kind === 'lesson' ? t('lesson.opensOnJoin') : t('nobodyPresent');
 
   return (
     <Screen
@@ -47,7 +48,7 @@ export const PreJoinView = ({ controls }: { controls: MeetingControls }) => {
         <Text color="mutedText" align="center">
           {meeting.presentCount > 0
             ? t('presentCount', { count: meeting.presentCount })
-            : t('nobodyPresent')}
+            : emptyRoomText}
         </Text>
         <Row style={styles.toggles}>
           <MediaToggles controls={controls} />

@@ -98,6 +98,7 @@ export const meetings = {
   lesson: {
     start: 'Start lesson',
     join: 'Join lesson',
+    opensOnJoin: 'Students can come in once you join',
   },
   call: {
     voice: 'Voice call',

@@ -100,6 +100,7 @@ export const meetings: typeof english = {
   lesson: {
     start: 'เริ่มสอน',
     join: 'เข้าเรียน',
+    opensOnJoin: 'นักเรียนจะเข้าห้องได้เมื่อคุณเข้าร่วม',
   },
   call: {
     voice: 'โทรด้วยเสียง',

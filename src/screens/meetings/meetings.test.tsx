@@ -90,6 +90,19 @@ test('the edit form starts with the saved title', async () => {
   expect(await screen.findByDisplayValue('Weekly review')).toBeOnTheScreen();
 });
 
+test('the preview of a new lesson says when students can come in', async () => {
+  await renderScreen(MeetingScreen, {
+    params,
+    routes: {
+      'GET /meetings/:id': { ...meeting, kind: 'lesson', presentCount: 0 },
+      'DELETE /meetings/:id': undefined,
+    },
+    adapters: createFakeAdapters({ rtc: createFakeRtc() }),
+  });
+
+  expect(await screen.findByText('Students can come in once you join')).toBeOnTheScreen();
+});
+
 test('a refused camera is explained', async () => {
   await renderPreJoin({ captureCamera: () => Promise.reject(new Error('denied')) });
 
