@@ -7,6 +7,8 @@ import { isJanusInstalled } from '../dev/scripts/janus';
 
 test.skip(!isJanusInstalled(), 'Janus is not on PATH');
 
+const MIN_CAPTION_GAP = 12;
+
 const manageGuest = async (host, action) => {
   await pressButton(host, 'Participants (2)');
   await pressButton(host, 'Manage Gus Guest');
@@ -91,6 +93,18 @@ test('a new meeting appears for its invitee', async ({ api, openApp }) => {
   await pressButton(guest, 'Meeting rooms');
 
   await expect(findText(guest, 'Launch plan')).toBeVisible();
+});
+
+test('control captions stay apart on a narrow phone', async ({ room: { guest } }) => {
+  const getCaptionBox = (name: string) =>
+    guest.getByRole('button', { name }).getByText(/\w/).boundingBox();
+  await guest.setViewportSize({ width: 360, height: 640 });
+
+  await pressButton(guest, 'Raise hand');
+
+  const hand = await getCaptionBox('Lower hand');
+  const video = await getCaptionBox('Stop video');
+  expect(hand.x - (video.x + video.width)).toBeGreaterThanOrEqual(MIN_CAPTION_GAP);
 });
 
 test('a student joins a started lesson from Home', async ({ api, openApp }) => {

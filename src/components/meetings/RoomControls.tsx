@@ -52,6 +52,7 @@ export const RoomControls = ({ controls, isAudioOnly, onAudioOnlyChange }: RoomC
         <RoundControl
           icon={Volume2}
           label={speakerLabel}
+          caption={isSpeakerOn ? t('captions.useEarpiece') : t('captions.useSpeaker')}
           variant={isSpeakerOn ? 'engaged' : 'idle'}
           onPress={toggleSpeaker}
         />
@@ -59,6 +60,7 @@ export const RoomControls = ({ controls, isAudioOnly, onAudioOnlyChange }: RoomC
         <RoundControl
           icon={Hand}
           label={self?.isHandRaised ? t('controls.lowerHand') : t('controls.raiseHand')}
+          caption={self?.isHandRaised ? t('captions.lowerHand') : t('captions.raiseHand')}
           variant={self?.isHandRaised ? 'engaged' : 'idle'}
           onPress={() => session.setHandRaised(!self?.isHandRaised)}
         />

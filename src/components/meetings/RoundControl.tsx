@@ -13,11 +13,14 @@ const ICON_COLORS = {
 interface RoundControlProps {
   icon: IconSource;
   label: string;
+  /** Shown instead of a `label` that is too wide. Screen readers still read `label`. */
+  caption?: string;
   variant?: keyof typeof ICON_COLORS;
   onPress: () => void;
 }
 
-export const RoundControl = ({ icon, label, variant = 'idle', onPress }: RoundControlProps) => {
+export const RoundControl = (props: RoundControlProps) => {
+  const { icon, label, caption = label, variant = 'idle', onPress } = props;
   const styles = useStyles();
 
   return (
@@ -26,7 +29,7 @@ export const RoundControl = ({ icon, label, variant = 'idle', onPress }: RoundCo
         <Icon source={icon} color={ICON_COLORS[variant]} size={24} />
       </View>
       <Text variant="caption" align="center" numberOfLines={2} maxFontSizeMultiplier={1.2}>
-        {label}
+        {caption}
       </Text>
     </Touchable>
   );

@@ -61,6 +61,12 @@ export const meetings = {
     audioOnlyHint: 'Saves data on a weak connection',
     showVideo: 'Show video again',
   },
+  captions: {
+    raiseHand: 'Raise',
+    lowerHand: 'Lower',
+    useSpeaker: 'Speaker',
+    useEarpiece: 'Earpiece',
+  },
   sharing: {
     own: 'You’re sharing your screen',
     other: '{{name}} is sharing',

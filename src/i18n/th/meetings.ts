@@ -63,6 +63,12 @@ export const meetings: typeof english = {
     audioOnlyHint: 'ประหยัดเน็ตเมื่อสัญญาณอ่อน',
     showVideo: 'แสดงวิดีโออีกครั้ง',
   },
+  captions: {
+    raiseHand: 'ยกมือ',
+    lowerHand: 'เอามือลง',
+    useSpeaker: 'ลำโพง',
+    useEarpiece: 'ลำโพง',
+  },
   sharing: {
     own: 'คุณกำลังแชร์หน้าจอ',
     other: '{{name}} กำลังแชร์หน้าจอ',
