@@ -28,7 +28,14 @@ export interface QuestionImport {
 }
 
 const KEY_PROBLEM_CODES = ['missing_key', 'invalid_key', 'conflicting_keys'];
-const TEXT_FIELDS = ['q', 'choices', 'passage', 'explanation', 'standardCode'] as const;
+const TEXT_FIELDS = [
+  'q',
+  'choices',
+  'passage',
+  'explanation',
+  'standardCode',
+  'indicator',
+] as const;
 
 /** The importer's problems in `question` that no edit has touched. A new key fixes only the key. */
 export const listOpenProblems = (result: QuestionImport, question: DraftQuestion) => {
@@ -82,6 +89,7 @@ export const useQuestionImport = (draftId: string) => {
           passage: question.passage ?? '',
           explanation: question.explanation ?? '',
           standardCode: question.standardCode ?? '',
+          indicator: question.indicator ?? '',
         })
       );
       const { labelStyle } = usePaperDraftStore.getState()[draftId] ?? EMPTY_DRAFT;

@@ -100,6 +100,25 @@ test('an import problem is shown with its line', async () => {
   expect(await screen.findByText(/Line 3: Not a single-answer question/)).toBeOnTheScreen();
 });
 
+describe('an imported indicator', () => {
+  const tags = { standardCode: 'ค 1.1', indicator: 'ป.1/2' };
+  const question = { ...createQuestion({ answerIndex: 0, ...tags }), lineNumber: 2 };
+
+  test('is shown in the review', async () => {
+    await importText(openDraft(), { questions: [question] });
+
+    expect(await screen.findByText('ค 1.1 · ป.1/2')).toBeOnTheScreen();
+  });
+
+  test('is added to the paper', async () => {
+    await importText(openDraft(), { questions: [question] });
+
+    await pressButton('Add 1 question');
+
+    expect(getDraftQuestions()[0]).toMatchObject(tags);
+  });
+});
+
 test('leaving out an imported question can be undone', async () => {
   const question = { ...createQuestion({ answerIndex: 0 }), lineNumber: 2 };
   await importText(openDraft(), { questions: [question] });

@@ -32,7 +32,8 @@ class QuestionDraft:
     keys: list[TypedKey] = field(default_factory=list)
     passage: str = ""
     explanation: str = ""
-    standard: str = ""
+    # The text of each standard or indicator line or cell, none of them empty.
+    curriculum_tags: list[str] = field(default_factory=list)
     is_markdown: bool = False
     problems: list[QuestionImportProblem] = field(default_factory=list)
 

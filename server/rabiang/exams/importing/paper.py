@@ -36,7 +36,9 @@ EXPLANATION = re.compile(
     r"(?:(?:คำอธิบาย|อธิบาย|เหตุผล|แนวคิด|วิธีทำ)(?:\s?:|\s|$)|(?:explanation|feedback)\s?:)",
     re.IGNORECASE,
 )
-STANDARD = re.compile(r"(?:มาตรฐาน|ตัวชี้วัด|standard)\s?(?::|(?=[ก-ฮ]\s?\d))", re.IGNORECASE)
+CURRICULUM_TAG = re.compile(
+    r"(?:มาตรฐาน(?:/ตัวชี้วัด)?|ตัวชี้วัด|standard|indicator)\s?(?::|(?=[ก-ฮ]\.?\s?\d))", re.IGNORECASE
+)
 
 
 class PaperParser:
@@ -104,7 +106,7 @@ class PaperParser:
         return True
 
     def read_annotation(self, line: SourceLine) -> bool:
-        """Read a key, explanation or standard line of the current question."""
+        """Read a key, explanation, standard or indicator line of the current question."""
         question = self.current
         if question is None:
             return False
@@ -113,9 +115,10 @@ class PaperParser:
         if value and (question.choice_lines or keys.LABELLED_VALUE.match(value)):
             self.attach_continuation(question, is_certain=True)
             question.draft.keys.append(TypedKey(line, value))
-        elif match := STANDARD.match(line.text):
+        elif match := CURRICULUM_TAG.match(line.text):
             self.attach_continuation(question, is_certain=True)
-            question.draft.standard = line.text[match.end() :].strip()
+            if tag := line.text[match.end() :].strip():
+                question.draft.curriculum_tags.append(tag)
         elif is_after_stem and (match := EXPLANATION.match(line.text)):
             self.attach_continuation(question, is_certain=True)
             question.explanation_lines.append(SourceLine(line.number, line.text[match.end() :]))

@@ -24,6 +24,7 @@ class QuestionImportProblemCode(StrEnum):
     CONFLICTING_KEYS = "conflicting_keys"
     KEY_WITHOUT_QUESTION = "key_without_question"
     UNKNOWN_STANDARD = "unknown_standard"
+    INDICATOR_TOO_LONG = "indicator_too_long"
     IMAGE_NOT_IMPORTED = "image_not_imported"
     EQUATION_NOT_IMPORTED = "equation_not_imported"
     UNDERLINE_NOT_IMPORTED = "underline_not_imported"
@@ -49,6 +50,7 @@ class ImportedQuestion(ApiModel):
     passage: str | None = Field(description="Equal for the questions that share it")
     explanation: str | None
     standard_code: str | None
+    indicator: str | None
 
 
 class QuestionImportPreview(ApiModel):

@@ -1,6 +1,6 @@
 import re
 
-from rabiang.content.standards import find_standard
+from rabiang.exams.importing.curriculum_tags import resolve_indicator, resolve_standard_code
 from rabiang.exams.importing.drafts import QuestionDraft, SourceLine
 from rabiang.exams.importing.formats import parse_file
 from rabiang.exams.importing.keys import resolve_key
@@ -51,16 +51,10 @@ def resolve_answer_index(draft: QuestionDraft) -> int | None:
     return None
 
 
-def resolve_standard_code(draft: QuestionDraft) -> str | None:
-    standard = find_standard(draft.standard)
-    if draft.standard and standard is None:
-        draft.report_problem(ProblemCode.UNKNOWN_STANDARD)
-    return standard.code if standard else None
-
-
 def build_question(draft: QuestionDraft) -> ImportedQuestion:
     check_content(draft)
     answer_index = resolve_answer_index(draft)
+    standard_code = resolve_standard_code(draft)
     convert = str if draft.is_markdown else convert_to_source_text
     return ImportedQuestion(
         q=convert(draft.stem),
@@ -69,7 +63,8 @@ def build_question(draft: QuestionDraft) -> ImportedQuestion:
         line_number=draft.line.number,
         passage=convert(draft.passage) or None,
         explanation=convert(draft.explanation) or None,
-        standard_code=resolve_standard_code(draft),
+        standard_code=standard_code,
+        indicator=resolve_indicator(draft, standard_code),
     )
 
 

@@ -18,7 +18,8 @@ HEADER_PATTERNS = {
         r"เฉลย|ตอบ|(คำตอบ|ข้อ)(ที่)?ถูก(ต้อง)?|คำตอบ|(correct)?answer(key)?|key|correct(option|choice)?"
     ),
     "explanation": re.compile(r"(คำ)?อธิบาย(เฉลย)?|เหตุผล|(answer)?explanation|feedback"),
-    "standard": re.compile(r"มาตรฐาน(การเรียนรู้)?|ตัวชี้วัด|standard(code)?"),
+    "standard": re.compile(r"มาตรฐาน(การเรียนรู้)?(/ตัวชี้วัด)?|standard(code)?"),
+    "indicator": re.compile(r"ตัวชี้วัด|indicator"),
     "passage": re.compile(r"บทอ่าน|บทความ|ข้อความ|สถานการณ์|passage"),
 }
 CHOICE_HEADER = re.compile(
@@ -79,7 +80,7 @@ def build_draft(header: TableHeader, row: TableRow, line: SourceLine) -> Questio
         keys=[TypedKey(line, fields["key"])] if fields.get("key") else [],
         passage=fields.get("passage", ""),
         explanation=fields.get("explanation", ""),
-        standard=fields.get("standard", ""),
+        curriculum_tags=[fields[name] for name in ("standard", "indicator") if fields.get(name)],
     )
     if None in displayed_values.values():
         draft.report_problem(ProblemCode.CELL_FORMAT_NOT_IMPORTED)

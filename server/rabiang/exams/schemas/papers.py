@@ -14,9 +14,12 @@ MIN_CHOICE_COUNT = 2
 MAX_CHOICE_COUNT = 6
 # A draft may keep an imported question's surplus choices until its author removes them.
 MAX_DRAFT_CHOICE_COUNT = 50
+MAX_CURRICULUM_CODE_LENGTH = 40
 
 QuestionText = Annotated[str, StringConstraints(strip_whitespace=True, max_length=20_000)]
-CurriculumCode = Annotated[str, StringConstraints(strip_whitespace=True, max_length=40)]
+CurriculumCode = Annotated[
+    str, StringConstraints(strip_whitespace=True, max_length=MAX_CURRICULUM_CODE_LENGTH)
+]
 
 
 class ExamQuestionSource(ApiModel):

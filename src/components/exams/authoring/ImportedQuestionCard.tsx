@@ -40,6 +40,7 @@ export const ImportedQuestionCard = (props: ImportedQuestionCardProps) => {
           <Text variant="secondary">
             {joinDetails(
               question.standardCode,
+              question.indicator,
               !!question.passage && t('passage'),
               !!question.explanation && t('explanation')
             )}

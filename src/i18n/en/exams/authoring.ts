@@ -90,6 +90,7 @@ export const authoringText = {
     conflicting_keys: 'Has more than one key',
     key_without_question: 'This key matches no question',
     unknown_standard: 'The standard isn’t in the curriculum',
+    indicator_too_long: 'The indicator is too long, so some or all of it wasn’t imported',
     invalid_markup: 'A formula or image can’t be shown',
     image_not_imported: 'An image wasn’t imported. Add it again.',
     equation_not_imported: 'An equation wasn’t imported. Type it again.',

@@ -91,6 +91,7 @@ export const authoringText: typeof english = {
     conflicting_keys: 'มีเฉลยมากกว่าหนึ่งคำตอบ',
     key_without_question: 'เฉลยนี้ไม่ตรงกับข้อใด',
     unknown_standard: 'ไม่พบมาตรฐานนี้ในหลักสูตร',
+    indicator_too_long: 'ตัวชี้วัดยาวเกินไป จึงนำเข้าได้ไม่ครบ',
     invalid_markup: 'มีสูตรหรือรูปภาพที่แสดงไม่ได้',
     image_not_imported: 'ไม่ได้นำเข้ารูปภาพ กรุณาเพิ่มเอง',
     equation_not_imported: 'ไม่ได้นำเข้าสมการ กรุณาพิมพ์ใหม่',
