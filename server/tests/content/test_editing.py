@@ -148,6 +148,16 @@ async def test_replaced_cover_is_deleted(editor):
     assert (await editor.root.get(cover["url"])).status_code == 404
 
 
+async def test_older_draft_restores_a_removed_image(editor):
+    draft_markdown = f"![](image:{(await upload_image(editor))['id']})"
+    item = await create_item(editor, bodyMarkdown=draft_markdown)
+    (await save_item(editor, item, bodyMarkdown="No image")).raise_for_status()
+
+    saved = (await save_item(editor, item, bodyMarkdown=draft_markdown)).json()
+
+    assert [block["type"] for block in saved["body"]["blocks"]] == ["image"]
+
+
 async def test_someone_elses_image_cannot_be_embedded(editor, student):
     image = await upload_image(student)
 
