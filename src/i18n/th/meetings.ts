@@ -63,6 +63,12 @@ export const meetings: typeof english = {
     audioOnlyHint: 'ประหยัดเน็ตเมื่อสัญญาณอ่อน',
     showVideo: 'แสดงวิดีโออีกครั้ง',
   },
+  captions: {
+    raiseHand: 'ยกมือ',
+    lowerHand: 'เอามือลง',
+    useSpeaker: 'ลำโพง',
+    useEarpiece: 'ลำโพง',
+  },
   sharing: {
     own: 'คุณกำลังแชร์หน้าจอ',
     other: '{{name}} กำลังแชร์หน้าจอ',
@@ -100,6 +106,7 @@ export const meetings: typeof english = {
   lesson: {
     start: 'เริ่มสอน',
     join: 'เข้าเรียน',
+    opensOnJoin: 'นักเรียนจะเข้าห้องได้เมื่อคุณเข้าร่วม',
   },
   call: {
     voice: 'โทรด้วยเสียง',
