@@ -4,6 +4,8 @@ export interface Toast {
   message: string;
   kind?: 'success' | 'warning' | 'error';
   action?: { label: string; onPress: () => void };
+  /** Whether `action` resends a failed write. */
+  isRetry?: boolean;
 }
 
 export interface Confirmation {
@@ -24,6 +26,11 @@ export const useFeedbackStore = create<Feedback>(() => ({ toast: null, confirmat
 export const showToast = (toast: Toast) => useFeedbackStore.setState({ toast });
 
 export const hideToast = () => useFeedbackStore.setState({ toast: null });
+
+/** Call when a form is edited: Retry would save the values from before the edit, and close it. */
+export const hideRetryToast = () => {
+  if (useFeedbackStore.getState().toast?.isRetry) hideToast();
+};
 
 export const askConfirmation = (confirmation: Confirmation) =>
   new Promise<boolean>(resolve => {

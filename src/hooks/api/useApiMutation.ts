@@ -28,7 +28,8 @@ export const useApiMutation = <Data, Error, Variables = void, Context = unknown>
     const refusal = getRefusal(error);
     const message = getErrorMessage(error);
     if (!refusal) {
-      showToast({ kind: 'error', message, action: { label: t('retry'), onPress: retry } });
+      const action = { label: t('retry'), onPress: retry };
+      showToast({ kind: 'error', message, action, isRetry: true });
     } else if (!APP_WIDE_ERROR_CODES.includes(refusal.code) && !showRefusal?.(refusal, message)) {
       showToast({ kind: 'error', message });
     }

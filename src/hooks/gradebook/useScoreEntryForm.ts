@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { useDraft } from '@/hooks/forms/useDraft';
+import { useHideRetryOnEdit } from '@/hooks/forms/useHideRetryOnEdit';
 import type {
   Gradebook,
   GradebookCell,
@@ -61,6 +62,7 @@ export const useScoreEntryForm = (classId: string, { items, rows }: Gradebook, i
   );
   const form = useForm<ScoreInputs>({ defaultValues, mode: 'onChange' });
   const { subscribe, setValue, getValues, resetField } = form;
+  useHideRetryOnEdit(form);
   const { storedDraft, saveDraft } = useDraft<ScoreInputs>(`scores:${classId}:${itemId ?? 'term'}`);
 
   useEffect(() => {
