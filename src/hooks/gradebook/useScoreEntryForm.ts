@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
 
+import { useMembership } from '@/hooks/app/useMembership';
 import { useDraft } from '@/hooks/forms/useDraft';
 import { useHideRetryOnEdit } from '@/hooks/forms/useHideRetryOnEdit';
 import type {
@@ -9,6 +10,7 @@ import type {
   GradebookRow,
   ScoreChange,
 } from '@/services/api/generated/types.gen';
+import { useSessionStore } from '@/store/session';
 import { parseTypedNumber } from '@/utils/text';
 
 export interface TypedScore {
@@ -56,6 +58,7 @@ const listEdits = (inputs: ScoreInputs) =>
 
 /** One column's inputs. Edits are stored until the screen closes, so they survive a restart. */
 export const useScoreEntryForm = (classId: string, { items, rows }: Gradebook, itemId?: string) => {
+  const { orgId } = useMembership();
   const itemIndex = items.findIndex(item => item.id === itemId);
   const [defaultValues] = useState<ScoreInputs>(() =>
     Object.fromEntries(rows.map(row => [row.student.id, getSavedInput(row, itemIndex)]))
@@ -79,9 +82,10 @@ export const useScoreEntryForm = (classId: string, { items, rows }: Gradebook, i
     });
     return () => {
       unsubscribe();
-      void saveDraft(null);
+      // An expired session or a switch of organisation unmounts the screen without asking.
+      if (useSessionStore.getState().orgId === orgId) void saveDraft(null);
     };
-  }, [saveDraft, defaultValues, setValue, storedDraft, subscribe]);
+  }, [orgId, saveDraft, defaultValues, setValue, storedDraft, subscribe]);
 
   // An input that has not been edited follows the server, such as after marking in the queue.
   useEffect(() => {
@@ -106,13 +110,16 @@ export const useScoreEntryForm = (classId: string, { items, rows }: Gradebook, i
   };
 
   const listChanges = (): ScoreChange[] =>
-    listEdits(getValues()).map(([studentId, { text, isExcused, seenCell }]) => ({
-      itemId: itemId ?? null,
-      studentId,
-      score: isExcused || !text.trim() ? null : parseScore(text),
-      isExcused,
-      seenCell,
-    }));
+    listEdits(getValues())
+      // The form keeps the input of a student who has left the class, which the server refuses.
+      .filter(([studentId]) => rows.some(row => row.student.id === studentId))
+      .map(([studentId, { text, isExcused, seenCell }]) => ({
+        itemId: itemId ?? null,
+        studentId,
+        score: isExcused || !text.trim() ? null : parseScore(text),
+        isExcused,
+        seenCell,
+      }));
 
   return { form, itemIndex, fillBlanks, listChanges };
 };
