@@ -2,7 +2,9 @@ import { useIsFocused } from '@react-navigation/native';
 import { keepPreviousData, useQueries } from '@tanstack/react-query';
 
 import { PERSISTED, useApiQuery, usePagedQuery } from '@/hooks/api/useApiQuery';
+import { useIsOnline } from '@/hooks/app/useIsOnline';
 import { useMembership } from '@/hooks/app/useMembership';
+import { useRefreshOnNotification } from '@/hooks/notifications/useRefreshOnNotification';
 import {
   getReportCardOptions,
   getReportDirectoryOptions,
@@ -19,8 +21,10 @@ export interface RoomTerm {
 
 export const useReportCardQuery = (studentId: string) => {
   const { orgId, userId } = useMembership();
+  const options = getReportCardOptions({ path: { orgId, studentId } });
+  useRefreshOnNotification(options.queryKey);
   return useApiQuery({
-    ...getReportCardOptions({ path: { orgId, studentId } }),
+    ...options,
     // A notification can open the card moments after it was last fetched.
     staleTime: 0,
     // A teacher's hundreds of cards would crowd out the rest of the offline cache.
@@ -46,10 +50,12 @@ export const useReportDirectoryQuery = (termId: string | undefined) => {
 
 export const useReportStudentListQuery = (search: string) => {
   const { orgId } = useMembership();
+  const isOnline = useIsOnline();
   return usePagedQuery({
     ...listReportStudentsInfiniteOptions({ path: { orgId }, query: { search } }),
     ...(!search && PERSISTED),
-    placeholderData: keepPreviousData,
+    // Offline, the previous list would stay as if it were the result of `search`.
+    placeholderData: isOnline ? keepPreviousData : undefined,
   });
 };
 

@@ -1,9 +1,10 @@
+import { onlineManager } from '@tanstack/react-query';
 import { pressButton } from '@test/actions';
 import { createRefusal } from '@test/fakeApi';
 import { homeroom, reportCard, reportStudent, term } from '@test/fixtures/gradebook';
 import { buildId, buildPage } from '@test/fixtures/organisations';
 import { renderScreen } from '@test/renderScreen';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { HomeroomAssessmentsScreen } from './HomeroomAssessmentsScreen';
 import { LevelOverviewScreen } from './LevelOverviewScreen';
@@ -56,6 +57,37 @@ test('a primary student sees both terms and the year’s grade', async () => {
 
   expect(await screen.findByText(/Term 1: 70 · Term 2: 89/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Grade 4')).toBeOnTheScreen();
+});
+
+test('an open card shows a result that is published meanwhile', async () => {
+  const loadCard = jest.fn(() => reportCard).mockReturnValueOnce({ ...reportCard, terms: [] });
+  const { realtime } = await renderScreen(ReportHomeScreen, {
+    routes: { ...routes, 'GET /reports/students/:studentId': loadCard },
+  });
+  await screen.findByText('No results yet');
+
+  act(() => realtime.receiveEvent('notification:new'));
+
+  expect(await screen.findByLabelText('Grade 4')).toBeOnTheScreen();
+});
+
+describe('offline', () => {
+  afterEach(() => act(async () => onlineManager.setOnline(true)));
+
+  test('a search does not list the students that it has not matched', async () => {
+    await renderStaffScreen(
+      ReportHomeScreen,
+      {},
+      { 'GET /reports/students': buildPage([reportStudent]) }
+    );
+    const input = await screen.findByLabelText('Search by name or student ID');
+    await act(async () => onlineManager.setOnline(false));
+
+    fireEvent.changeText(input, 'Somchai');
+
+    expect(await screen.findByText('You’re offline')).toBeOnTheScreen();
+    expect(screen.queryByText(reportStudent.displayName)).toBeNull();
+  });
 });
 
 test('mastery is requested without waiting for the card', async () => {
