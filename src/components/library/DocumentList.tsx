@@ -5,7 +5,10 @@ import { useTranslation } from 'react-i18next';
 
 import { EmptyState, PaginatedList, SearchField } from '@/components/ui';
 import { useSettledValue } from '@/hooks/app/useSettledValue';
-import { useLibraryDocumentsQuery } from '@/hooks/library/useLibraryQueries';
+import {
+  useLibraryCategoriesQuery,
+  useLibraryDocumentsQuery,
+} from '@/hooks/library/useLibraryQueries';
 
 import { DocumentRow } from './DocumentRow';
 
@@ -23,11 +26,17 @@ export const DocumentList = ({ categoryId, header, emptyState }: DocumentListPro
   const [typedSearch, setTypedSearch] = useState('');
   const search = useSettledValue(typedSearch.trim());
   const query = useLibraryDocumentsQuery(categoryId, search);
+  // The screens around this list show the categories, so they refresh and fail with it.
+  const categoriesQuery = useLibraryCategoriesQuery();
   const isEmpty = !typedSearch && !search && !!query.data && query.items.length === 0;
 
   return (
     <PaginatedList
-      query={query}
+      query={{
+        ...query,
+        error: query.error ?? (query.data && categoriesQuery.error),
+        refetch: () => Promise.all([query.refetch(), categoriesQuery.refetch()]),
+      }}
       isGrouped
       getKey={document => document.id}
       getSectionTitle={categoryId || search ? undefined : () => t('recentlyUpdated')}

@@ -73,13 +73,17 @@ export const QueryFallback = ({ query, skeleton = <DetailSkeleton /> }: QueryFal
 export const RefreshFailedBanner = ({ query }: { query: QueryState }) => {
   const { t } = useTranslation();
   const { formatDayAndTime } = useDateFormatter();
+  // Data that was read from a file on the phone has none.
+  const hasFetchTime = query.dataUpdatedAt > 0;
 
   return (
     <Banner
       tone="red"
       icon={CloudAlert}
       title={t('refreshFailed')}
-      message={t('showingFrom', { time: formatDayAndTime(query.dataUpdatedAt) })}
+      message={
+        hasFetchTime ? t('showingFrom', { time: formatDayAndTime(query.dataUpdatedAt) }) : undefined
+      }
       action={{ label: t('retry'), onPress: query.refetch, isBusy: query.isFetching }}
     />
   );

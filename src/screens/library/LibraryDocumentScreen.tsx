@@ -11,6 +11,7 @@ import {
   Divider,
   IconButton,
   QueryScreen,
+  RefreshFailedBanner,
   Screen,
   ScrollContent,
   Text,
@@ -60,6 +61,7 @@ export const LibraryDocumentScreen = ({ route }: ScreenProps<'LibraryDocument'>)
               </>
             }
           >
+            {!!query.error && <RefreshFailedBanner query={query} />}
             {file ? (
               <FilePreview key={file.id} file={file} />
             ) : (

@@ -1,8 +1,10 @@
 import { pressButton } from '@test/actions';
 import { createRefusal } from '@test/fakeApi';
+import { createFakeAdapters } from '@test/fakeServices';
 import { buildId, buildPage } from '@test/fixtures/organisations';
 import { renderScreen } from '@test/renderScreen';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
 
 import { LibraryCategoryFormScreen } from './LibraryCategoryFormScreen';
 import { LibraryCategoryScreen } from './LibraryCategoryScreen';
@@ -58,6 +60,27 @@ test('a member sees documents and cannot add one', async () => {
   expect(screen.queryByRole('button', { name: 'Add a document' })).toBeNull();
 });
 
+test('pulling the list shows a category that a colleague added', async () => {
+  const listCategories = jest
+    .fn(() => [category, { ...category, id: buildId(812), name: 'Rules' }])
+    .mockReturnValueOnce([category]);
+  await renderLibrary(LibraryScreen, {}, { 'GET /library/categories': listCategories });
+  await screen.findByText('Sick leave');
+
+  await act(() => screen.UNSAFE_getByType(RefreshControl).props.onRefresh());
+
+  expect(await screen.findByText('Rules')).toBeOnTheScreen();
+});
+
+test('categories that failed to load are fetched again by Retry', async () => {
+  const listCategories = jest.fn(() => [category]).mockRejectedValueOnce(new Error('timeout'));
+  await renderLibrary(LibraryScreen, {}, { 'GET /library/categories': listCategories });
+
+  await pressButton('Retry');
+
+  expect(await screen.findByText('1 document')).toBeOnTheScreen();
+});
+
 test('a category that was deleted says so', async () => {
   await renderLibrary(LibraryCategoryScreen, { categoryId: buildId(819) });
 
@@ -92,6 +115,29 @@ test('an opened article is then listed as saved', async () => {
   await renderLibrary(LibrarySavedScreen);
 
   expect(await screen.findByText('Sick leave')).toBeOnTheScreen();
+});
+
+describe('a saved article whose refresh fails', () => {
+  const renderSavedCopy = async () => {
+    const adapters = createFakeAdapters();
+    adapters.fileStore.getSize = jest.fn(async () => 1);
+    adapters.fileStore.readText = jest.fn(async () => JSON.stringify(article));
+    await renderScreen(LibraryDocumentScreen, { params: { documentId: article.id }, adapters });
+    await screen.findByText('Sick leave');
+  };
+
+  test('offers Retry', async () => {
+    await renderSavedCopy();
+
+    expect(await screen.findByRole('button', { name: 'Retry' })).toBeOnTheScreen();
+  });
+
+  test('names no fetch time', async () => {
+    await renderSavedCopy();
+
+    await screen.findByRole('button', { name: 'Retry' });
+    expect(screen.queryByText(/^Last updated/)).toBeNull();
+  });
 });
 
 test('the copy of a document that the server no longer has is erased', async () => {
