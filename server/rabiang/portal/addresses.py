@@ -16,13 +16,17 @@ REFUSED_SCHEMES = frozenset(
     {"javascript", "vbscript", "data", "blob", "about", "file", "content", "intent", "android-app"}
 )
 APP_LINK = re.compile(r"(?P<scheme>[A-Za-z][A-Za-z0-9+.-]*):[^\s\x00-\x1f]*")
+# A file name such as `manual.pdf` has the shape of a domain.
+FILE_EXTENSION = r"(?:pdf|docx?|xlsx?|pptx?|jpe?g|png)\b"
 # An explicit scheme may follow Thai text with no space. A bare domain must start a word.
 PASTED_ADDRESS = re.compile(
     r"https?://\S+"
-    r"|(?<![^\s,;(<])(?:[\wก-๙-]{1,63}\.){1,8}(?:[a-z]{2,24}|ไทย)(?::\d+)?(?:[/?#]\S*)?(?![^\s,;)>])",
+    rf"|(?<![^\s,;(<])(?:[\wก-๙-]{{1,63}}\.){{1,8}}(?!{FILE_EXTENSION})(?:[a-z]{{2,24}}|ไทย)"
+    r"(?::\d+)?(?:[/?#]\S*)?(?=\.?(?:[\s,;)>]|$))",
     re.IGNORECASE,
 )
-LIST_MARKER = re.compile(r"^\s*(?:[-*•]|\d{1,3}[.)])\s+")
+# A number with no space after it is a marker only before a title, unlike in `1.example.com`.
+LIST_MARKER = re.compile(r"^\s*(?:(?:[-*•]|\d{1,3}[.)])\s+|\d{1,2}[.)](?=\D.*(?:\s\S|://)))")
 TITLE_SEPARATORS = ' \t,;:|-–—()<>[]"'
 
 

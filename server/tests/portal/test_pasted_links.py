@@ -12,6 +12,7 @@ def read_links(text):
     [
         "ตาราง ม.2/1 https://example.com/a",
         "1. ตาราง ม.2/1: example.com/a",
+        "1.ตาราง ม.2/1 example.com/a",
         "- ตาราง ม.2/1https://example.com/a.",
         "example.com/a\tตาราง ม.2/1",
         "ตาราง ม.2/1,example.com/a",
@@ -24,6 +25,19 @@ def test_title_is_the_text_beside_the_address(line):
 
 def test_host_is_the_title_of_a_bare_address():
     assert read_links(" www.example.com ") == [("example.com", "https://www.example.com/")]
+
+
+def test_full_stop_after_a_bare_domain_is_not_part_of_it():
+    assert read_links("ห้องสมุด lib.example.com.") == [("ห้องสมุด", "https://lib.example.com/")]
+
+
+@pytest.mark.parametrize(("text", "title"), [("1.SGS", "SGS"), ("คู่มือ.pdf", "คู่มือ.pdf")])
+def test_numbered_title_or_file_name_is_not_a_domain(text, title):
+    assert read_links(f"{text} example.com/a") == [(title, "https://example.com/a")]
+
+
+def test_domain_may_start_with_a_number():
+    assert read_links("1.example.com") == [("1.example.com", "https://1.example.com/")]
 
 
 def test_line_with_two_addresses_gives_two_links():
