@@ -1,7 +1,7 @@
 """A class's sheet together with its students and published entries, for the class's teachers."""
 
 from collections import defaultdict
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from uuid import UUID
 
 from sqlalchemy import and_, select
@@ -57,6 +57,14 @@ class ClassResults:
         return evaluate_year(student.first_term_mark, mark)
 
 
+def drop_obsolete_resit(results: ClassResults, student: StudentResult) -> StudentResult:
+    """Leave out a stored `resit_score` whose score has since been corrected to a pass."""
+    mark = student.totals.mark
+    if mark.resit_score is None or results.evaluate_mark(student, mark).can_resit:
+        return student
+    return replace(student, totals=replace(student.totals, mark=replace(mark, resit_score=None)))
+
+
 async def load_first_term_marks(
     uow: UnitOfWork, sheet: ClassSheet, student_ids: list[UUID]
 ) -> dict[UUID, TermMark]:
@@ -102,4 +110,5 @@ async def load_class_results(
         )
         for row in rows
     ]
-    return ClassResults(sheet, students)
+    results = ClassResults(sheet, students)
+    return replace(results, students=[drop_obsolete_resit(results, row) for row in students])

@@ -98,6 +98,17 @@ async def test_resit_is_published_after_the_class_is_archived(teacher, student):
     assert (outcome["score"], outcome["originalGrade"], outcome["grade"]) == (40, 0, 1)
 
 
+async def test_resit_is_not_published_once_the_score_passes(teacher, student):
+    gradebook = await publish_scores(teacher, {student: 40})
+    await gradebook.save_result(student, termScore=40, resitScore=60)
+    await gradebook.save_scores(None, {student: 80})
+
+    await gradebook.publish()
+
+    expected = {"score": 80, "flag": None, "resitScore": None}
+    assert (await gradebook.load_row(student))["publishedMark"] == expected
+
+
 async def test_primary_gradebook_grades_the_year_in_term_2(runtime, teacher, student):
     first_term_id = await insert_earlier_term(runtime, teacher, 2569, 1)
     await publish_scores(teacher, {student: 70}, level="P4", termId=first_term_id)
