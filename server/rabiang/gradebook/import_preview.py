@@ -37,6 +37,7 @@ MAX_PROBLEM_COUNT = 50
 MAX_QUOTED_LENGTH = 80
 # A comma is a decimal mark only before one or two digits, because "1,000" is ambiguous.
 SCORE_PATTERN = re.compile(r"[-+]?(\d{1,9}(\.\d*|,\d{1,2})?|\.\d+)", re.ASCII)
+ROW_PATTERN = re.compile(r"(?P<student>.+?) ?[ ,;] ?(?P<score>\d+,\d{1,2}|[^ ,;]+)")
 EXCUSED_TEXTS = {fold_for_search(labels["excused"]) for labels in LABELS.values()}
 
 
@@ -50,6 +51,24 @@ def parse_cell(text: str) -> Cell | None:
     if SCORE_PATTERN.fullmatch(folded):
         return Cell(GradebookCellState.ENTERED, convert_score(Decimal(folded.replace(",", "."))))
     return None
+
+
+def split_line(line: str) -> list[str]:
+    """Split `line` into a student and a score, unless all of it is one score."""
+    text = " ".join(line.split())
+    match = ROW_PATTERN.fullmatch(text) if parse_cell(text) is None else None
+    return [match["student"], match["score"]] if match else [text]
+
+
+def read_untabbed_rows(lines: list[str]) -> list[TableRow]:
+    """Return `lines` as rows if most are a student and a score. Otherwise return no rows."""
+    rows = [
+        TableRow(None, line_number, split_line(line))
+        for line_number, line in enumerate(lines, start=1)
+        if line.strip()
+    ]
+    pair_count = sum(len(row.cells) > 1 for row in rows)
+    return rows if 2 * pair_count > len(rows) else []
 
 
 class PreviewBuilder:
@@ -185,12 +204,15 @@ def preview_file(
 
 
 def preview_text(results: ClassResults, target: ScoreImportTarget, text: str) -> ScoreImportPreview:
-    """`text` is cells that a spreadsheet copied: tab-separated rows, or a single column."""
+    """`text` is tab-separated rows, lines of a student and a score, or a single column."""
     if "\t" in text:
         return preview_file(results, target, text.encode())
     builder = PreviewBuilder(results, target)
-    if builder.target:
-        builder.add_column(text.splitlines(), builder.target)
+    lines = text.splitlines()
+    if rows := read_untabbed_rows(lines):
+        builder.add_table(rows)
+    elif builder.target:
+        builder.add_column(lines, builder.target)
     else:
         builder.add_problem(ScoreImportProblemKind.NO_SCORE_COLUMN)
     return builder.preview

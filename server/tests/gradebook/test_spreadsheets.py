@@ -81,6 +81,11 @@ async def test_edited_export_imports_only_its_changes(room_students, room_gradeb
         "1001\t8\t\n1003\t7.5\t",
         "ณิชา แสงทอง\t8\nเด็กหญิงน้ําฝน  แก้วใส\t7.5",
         "ชื่อ\tนามสกุล\tคะแนน\nณิชา\tแสงทอง\t8\nน้ำฝน\tแก้วใส\t7.5\nเฉลี่ย\t\t7.75",
+        "1003 7,5\n1001  8\n",
+        "1 8\n\n3 7.5",
+        "ด.ญ.ณิชา แสงทอง ๘\nกมล ใจดี -\nน้ำฝน แก้วใส 7.5",
+        "ชื่อ,คะแนน\nณิชา แสงทอง,8\nน้ำฝน แก้วใส, 7.5",
+        "Quiz 1\n8\n\n7.5",
     ],
 )
 async def test_pasted_scores_reach_the_right_students(room_gradebook, column_id, text):
@@ -94,6 +99,13 @@ async def test_pasted_column_of_another_length_is_refused(room_gradebook, column
     preview = await preview_text(room_gradebook, text, itemId=column_id)
 
     assert (preview["changes"], preview["problems"][0]["kind"]) == ([], "rowCountMismatch")
+
+
+async def test_space_separated_row_with_an_invalid_score_is_reported(room_gradebook, column_id):
+    preview = await preview_text(room_gradebook, "1001 8\n1002 7\n\n1003 8/10", itemId=column_id)
+
+    [problem] = preview["problems"]
+    assert (problem["kind"], problem["lineNumber"]) == ("invalidScore", 4)
 
 
 async def test_windows_874_csv_with_a_title_sets_term_scores(room_gradebook):
