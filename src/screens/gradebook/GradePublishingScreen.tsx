@@ -24,6 +24,7 @@ import { useApiMutation } from '@/hooks/api/useApiMutation';
 import { useDateFormatter } from '@/hooks/app/useDateFormatter';
 import { useMembership } from '@/hooks/app/useMembership';
 import { useDiscardGuard } from '@/hooks/forms/useDiscardGuard';
+import { useRefreshGradebook } from '@/hooks/gradebook/useRefreshGradebook';
 import type { ScreenProps } from '@/routes';
 import { publishGradebookMutation } from '@/services/api/generated/@tanstack/react-query.gen';
 import type { Gradebook, GradebookRow } from '@/services/api/generated/types.gen';
@@ -64,8 +65,14 @@ const GradePublishingForm = ({ navigation, route, gradebook }: GradePublishingFo
   const hasChanges = changedRows.length > 0;
   const isReady = hasChanges && !gradebook.blockingExam && rows.every(row => row.isSettled);
   const allowLeave = useDiscardGuard(!!reason.trim());
+  const refreshGradebook = useRefreshGradebook(classId);
   const publication = useApiMutation({
     ...publishGradebookMutation(),
+    // The gradebook has changed since this screen found it ready.
+    showRefusal: () => {
+      void refreshGradebook();
+      return false;
+    },
     onSuccess: () => {
       showToast({ kind: 'success', message: t('publishing.done') });
       allowLeave();

@@ -190,6 +190,23 @@ test('an unsettled score disables publishing', async () => {
   expect(await screen.findByRole('button', { name: 'Publish results' })).toBeDisabled();
 });
 
+test('a refused publication shows the scores that now block it', async () => {
+  const loadGradebook = jest
+    .fn(() => gradebook)
+    .mockReturnValueOnce({ ...gradebook, rows: [scoredRow] });
+  const refusal = createRefusal(409, 'gradebook_unsettled_scores');
+  const routes = {
+    [`GET ${ROUTE}`]: loadGradebook,
+    [`POST ${ROUTE}/publication`]: () => Promise.reject(refusal),
+  };
+  await renderGradebookScreen(GradePublishingScreen, {}, routes);
+
+  await pressButton('Publish results');
+  await pressButton('Publish');
+
+  expect(await screen.findByText('1 student has unsettled scores')).toBeOnTheScreen();
+});
+
 test('an import with a problem names it and offers nothing to apply', async () => {
   const problem = { kind: 'unknownStudent', lineNumber: 2, params: { name: 'Sam' } };
   const preview = { changes: [], unchangedCount: 0, ignoredHeaders: [], problems: [problem] };
