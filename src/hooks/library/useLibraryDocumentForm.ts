@@ -10,7 +10,10 @@ import { useSingleAttachment } from '@/hooks/files/useSingleAttachment';
 import { useClientId } from '@/hooks/forms/useClientId';
 import { useDiscardGuard } from '@/hooks/forms/useDiscardGuard';
 import { useValidatedForm } from '@/hooks/forms/useValidatedForm';
-import { getLibraryDocumentOptions } from '@/services/api/generated/@tanstack/react-query.gen';
+import {
+  getLibraryDocumentOptions,
+  listLibraryCategoriesQueryKey,
+} from '@/services/api/generated/@tanstack/react-query.gen';
 import { createLibraryDocument, updateLibraryDocument } from '@/services/api/generated/sdk.gen';
 import type {
   LibraryDocumentCreate,
@@ -84,6 +87,10 @@ export const useLibraryDocumentForm = ({
   const save = useApiMutation({
     mutationFn: sendDocument,
     showRefusal: (refusal, message): boolean => {
+      if (refusal.code === 'library_category_gone') {
+        const queryKey = listLibraryCategoriesQueryKey({ path: { orgId } });
+        void queryClient.invalidateQueries({ queryKey });
+      }
       if (refusal.code !== 'library_document_changed') return showRefusal(refusal, message);
       void offerOverwrite(message, Number(refusal.params.revision));
       return true;

@@ -191,3 +191,20 @@ test('a document without a category asks for a choice', async () => {
 
   expect(await screen.findByText('Choose a category')).toBeOnTheScreen();
 });
+
+test('a category that the server says is gone leaves the form', async () => {
+  const listCategories = jest
+    .fn(() => [{ ...category, id: buildId(812), name: 'Rules' }])
+    .mockReturnValueOnce([category]);
+  const routes = {
+    'GET /library/categories': listCategories,
+    'POST /library/documents': refuseWith(409, 'library_category_gone', 'categoryId'),
+  };
+  await renderLibrary(LibraryDocumentFormScreen, { kind: 'pdf', categoryId: category.id }, routes);
+  await screen.findByText('Manuals');
+  fireEvent.changeText(screen.getByLabelText('Title'), 'Handbook');
+
+  await pressButton('Save');
+
+  await waitFor(() => expect(screen.queryByText('Manuals')).toBeNull());
+});
