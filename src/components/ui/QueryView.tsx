@@ -70,7 +70,12 @@ export const QueryFallback = ({ query, skeleton = <DetailSkeleton /> }: QueryFal
   return <LoadingState>{skeleton}</LoadingState>;
 };
 
-export const RefreshFailedBanner = ({ query }: { query: QueryState }) => {
+interface RefreshFailedBannerProps {
+  query: QueryState;
+  isFullWidth?: boolean;
+}
+
+export const RefreshFailedBanner = ({ query, isFullWidth }: RefreshFailedBannerProps) => {
   const { t } = useTranslation();
   const { formatDayAndTime } = useDateFormatter();
   // Data that was read from a file on the phone has none.
@@ -80,6 +85,7 @@ export const RefreshFailedBanner = ({ query }: { query: QueryState }) => {
     <Banner
       tone="red"
       icon={CloudAlert}
+      isFullWidth={isFullWidth}
       title={t('refreshFailed')}
       message={
         hasFetchTime ? t('showingFrom', { time: formatDayAndTime(query.dataUpdatedAt) }) : undefined

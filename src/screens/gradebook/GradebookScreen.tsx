@@ -55,7 +55,7 @@ export const GradebookScreen = ({ navigation, route }: ScreenProps<'Gradebook'>)
           actions={<GradebookMenu classId={classId} gradebook={gradebook} />}
           footer={!isGradebookEmpty(gradebook) && renderFooter(gradebook)}
         >
-          {!!query.error && <RefreshFailedBanner query={query} />}
+          {!!query.error && <RefreshFailedBanner isFullWidth query={query} />}
           {isGradebookEmpty(gradebook) ? (
             <ScrollContent onRefresh={query.refetch}>
               <GradebookEmptyState classId={classId} gradebook={gradebook} />

@@ -61,7 +61,7 @@ export const LibraryDocumentScreen = ({ route }: ScreenProps<'LibraryDocument'>)
               </>
             }
           >
-            {!!query.error && <RefreshFailedBanner query={query} />}
+            {!!query.error && <RefreshFailedBanner isFullWidth query={query} />}
             {file ? (
               <FilePreview key={file.id} file={file} />
             ) : (
