@@ -70,16 +70,26 @@ export const QueryFallback = ({ query, skeleton = <DetailSkeleton /> }: QueryFal
   return <LoadingState>{skeleton}</LoadingState>;
 };
 
-export const RefreshFailedBanner = ({ query }: { query: QueryState }) => {
+interface RefreshFailedBannerProps {
+  query: QueryState;
+  isFullWidth?: boolean;
+}
+
+export const RefreshFailedBanner = ({ query, isFullWidth }: RefreshFailedBannerProps) => {
   const { t } = useTranslation();
   const { formatDayAndTime } = useDateFormatter();
+  // Data that was read from a file on the phone has none.
+  const hasFetchTime = query.dataUpdatedAt > 0;
 
   return (
     <Banner
       tone="red"
       icon={CloudAlert}
+      isFullWidth={isFullWidth}
       title={t('refreshFailed')}
-      message={t('showingFrom', { time: formatDayAndTime(query.dataUpdatedAt) })}
+      message={
+        hasFetchTime ? t('showingFrom', { time: formatDayAndTime(query.dataUpdatedAt) }) : undefined
+      }
       action={{ label: t('retry'), onPress: query.refetch, isBusy: query.isFetching }}
     />
   );
