@@ -69,6 +69,10 @@ export const assignments = {
     scheduledAtHint: 'Leave this empty to post now',
     copies: 'Make the same changes in',
     copiesHint: 'Only what you change here is copied',
+    uncheckedCopies_one:
+      'The copy in {{classNames}} stays as it is. To cancel it, delete it in that class.',
+    uncheckedCopies_other:
+      'The copies in {{classNames}} stay as they are. To cancel them, delete them in those classes.',
     assign: 'Assign',
     schedule: 'Schedule',
     saveDraft: 'Save draft',

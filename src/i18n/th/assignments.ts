@@ -69,6 +69,8 @@ export const assignments: typeof english = {
     scheduledAtHint: 'เว้นว่างไว้หากต้องการมอบหมายทันที',
     copies: 'แก้ในห้องอื่นด้วย',
     copiesHint: 'เปลี่ยนเฉพาะส่วนที่แก้ในครั้งนี้',
+    uncheckedCopies_one: 'งานใน {{classNames}} ยังอยู่ตามเดิม หากต้องการยกเลิก ให้ลบงานในห้องนั้น',
+    uncheckedCopies_other: 'งานใน {{classNames}} ยังอยู่ตามเดิม หากต้องการยกเลิก ให้ลบงานในห้องนั้น',
     assign: 'มอบหมาย',
     schedule: 'ตั้งเวลา',
     saveDraft: 'บันทึกร่าง',

@@ -113,7 +113,7 @@ const AssignmentEditor = (props: AssignmentFormOptions) => {
                 defaultTime="08:00"
                 isClearable
               />
-              <OtherClassesField form={form} classId={classId} />
+              <OtherClassesField form={form} classId={classId} copies={edited?.copies ?? []} />
             </>
           )}
         </Card>
