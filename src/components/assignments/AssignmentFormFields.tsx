@@ -20,9 +20,10 @@ export const UnitField = ({ form: { control }, classId }: AssignmentFieldProps) 
   const { t } = useTranslation('assignments');
   const { field } = useController({ control, name: 'unit' });
   const typedUnit = field.value ?? '';
+  const searchText = typedUnit.trim().toLowerCase();
   const units = useClassUnitsQuery(classId).data ?? [];
   const suggestions = units
-    .filter(unit => unit !== typedUnit && unit.includes(typedUnit))
+    .filter(unit => unit !== typedUnit && unit.toLowerCase().includes(searchText))
     .slice(0, SUGGESTED_UNIT_COUNT);
 
   return (

@@ -37,3 +37,11 @@ describe('an unposted assignment with a copy in another class', () => {
     expect(await screen.findByText(keptCopyHint)).toBeOnTheScreen();
   });
 });
+
+test.each(['pythagoras', 'Pythagoras '])('typing "%s" suggests the existing unit', async text => {
+  await renderEditor(exercise, { 'GET /classes/:classId/units': ['Unit 4: Pythagoras'] });
+
+  fireEvent.changeText(await screen.findByLabelText('Unit (optional)'), text);
+
+  expect(await screen.findByRole('button', { name: 'Unit 4: Pythagoras' })).toBeOnTheScreen();
+});
