@@ -3,6 +3,7 @@
 from uuid import UUID
 
 from rabiang.assignments.access import get_editable_assignment, lock_submission, require_posted
+from rabiang.assignments.clearing import get_ungraded_status, load_return_comments
 from rabiang.assignments.errors import AssignmentErrorCode
 from rabiang.assignments.models import Assignment, Submission, SubmissionStatus
 from rabiang.assignments.notices import Notice, send_notice
@@ -46,14 +47,6 @@ def require_current_revision(submission: Submission, caller: Caller, revision: i
             AssignmentErrorCode.SUBMISSION_CHANGED,
             f"revision={revision} is not the current revision={submission.revision}",
         )
-
-
-def get_ungraded_status(submission: Submission) -> SubmissionStatus:
-    """Return the status that `submission` has without its score or excusal."""
-    if submission.status not in SETTLED_STATUSES:
-        return submission.status
-    has_work = submission.first_submitted_at is not None
-    return SubmissionStatus.SUBMITTED if has_work else SubmissionStatus.UNSUBMITTED
 
 
 def apply_feedback(
@@ -125,10 +118,18 @@ async def return_submission(
 async def clear_grade(
     uow: UnitOfWork, caller: Caller, assignment_id: UUID, student_id: UUID, revision: int | None
 ) -> None:
-    submission, _, _ = await lock_student_submission(uow, caller, assignment_id, student_id)
-    if submission.status in SETTLED_STATUSES:
-        feedback = SubmissionFeedback(comment="", revision=revision)
-        apply_feedback(submission, caller, get_ungraded_status(submission), None, feedback)
+    submission, assignment, school_class = await lock_student_submission(
+        uow, caller, assignment_id, student_id
+    )
+    if submission.status not in SETTLED_STATUSES:
+        return
+    was_excused = submission.status is SubmissionStatus.EXCUSED
+    return_comments = await load_return_comments(uow, [submission.id])
+    status = get_ungraded_status(submission, return_comments)
+    feedback = SubmissionFeedback(comment=return_comments.get(submission.id, ""), revision=revision)
+    apply_feedback(submission, caller, status, None, feedback)
+    if was_excused:
+        await send_notice(uow, Notice.EXCUSAL_CLEARED, assignment, school_class, [student_id])
 
 
 async def extend_due_time(

@@ -21,6 +21,7 @@ class Notice(Enum):
     GRADED = ("ครูตรวจงานแล้ว", "Work graded")
     RETURNED = ("ครูส่งงานกลับให้แก้", "Returned for revision")
     EXCUSED = ("ครูยกเว้นงานนี้ให้แล้ว", "Excused from an assignment")
+    EXCUSAL_CLEARED = ("ครูยกเลิกการยกเว้นงานนี้", "No longer excused")
     QUESTION = ("นักเรียนมีคำถาม", "Question from a student")
     REPLY = ("ข้อความส่วนตัวจากครู", "Private comment from your teacher")
 

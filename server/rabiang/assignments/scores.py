@@ -8,7 +8,8 @@ from uuid import UUID
 from sqlalchemy import select
 
 from rabiang.assignments.access import INSERT_EMPTY_SUBMISSION
-from rabiang.assignments.grading import apply_feedback, get_ungraded_status
+from rabiang.assignments.clearing import get_ungraded_status, load_return_comments
+from rabiang.assignments.grading import apply_feedback
 from rabiang.assignments.models import Assignment, Submission, SubmissionStatus
 from rabiang.assignments.notices import Notice, send_notice
 from rabiang.assignments.schemas import SubmissionFeedback
@@ -28,12 +29,13 @@ class TypedScore:
     is_excused: bool
 
     @property
-    def status(self) -> SubmissionStatus:
-        if self.is_excused:
-            return SubmissionStatus.EXCUSED
-        if self.score is None:
-            return get_ungraded_status(self.submission)
-        return SubmissionStatus.GRADED
+    def is_blank(self) -> bool:
+        return self.score is None and not self.is_excused
+
+    def get_status(self, returned_ids: Collection[UUID]) -> SubmissionStatus:
+        if self.is_blank:
+            return get_ungraded_status(self.submission, returned_ids)
+        return SubmissionStatus.EXCUSED if self.is_excused else SubmissionStatus.GRADED
 
 
 async def lock_posted_assignments(
@@ -83,11 +85,15 @@ async def save_typed_scores(
 ) -> None:
     """Grade or excuse each locked submission, keeping its comment, and notify its student."""
     recipient_ids = defaultdict(list)
+    cleared_ids = [typed.submission.id for typed in typed_scores if typed.is_blank]
+    return_comments = await load_return_comments(uow, cleared_ids)
     for typed in typed_scores:
-        submission, status = typed.submission, typed.status
+        submission, status = typed.submission, typed.get_status(return_comments)
+        was_excused = submission.status is SubmissionStatus.EXCUSED
+        notice = NOTICES.get(status, Notice.EXCUSAL_CLEARED if was_excused else None)
         score = None if typed.is_excused else typed.score
         feedback = SubmissionFeedback(revision=submission.revision)
-        if apply_feedback(submission, caller, status, score, feedback) and status in NOTICES:
-            recipient_ids[submission.assignment_id, NOTICES[status]].append(submission.student_id)
+        if apply_feedback(submission, caller, status, score, feedback) and notice:
+            recipient_ids[submission.assignment_id, notice].append(submission.student_id)
     for (assignment_id, notice), student_ids in recipient_ids.items():
         await send_notice(uow, notice, assignments[assignment_id], school_class, student_ids)
