@@ -5,7 +5,9 @@ from typing import Any
 from sqlalchemy import Select, bindparam, func, null, select
 
 from rabiang.assignments.models import Assignment, Submission, SubmissionStatus, ToDoEntry
+from rabiang.assignments.status import build_overdue_filter
 from rabiang.classes.models import ClassMember, ClassRole, SchoolClass
+from rabiang.classes.parameters import NOW
 from rabiang.classes.roster import select_member_ids
 from rabiang.core.agenda import AgendaItem, AgendaKind, AgendaRoom, get_agenda_bounds
 from rabiang.core.unit_of_work import UnitOfWork
@@ -48,6 +50,7 @@ def select_work_due_soon() -> Select[*tuple[Any, ...]]:
     return (
         select_own_assignments(ClassRole.STUDENT)
         .add_columns(ToDoEntry.due_at.label("at"), null().label("waiting_count"))
+        .add_columns(build_overdue_filter(ToDoEntry.due_at, NOW).label("is_overdue"))
         .join(ToDoEntry, ToDoEntry.assignment_id == Assignment.id)
         .where(
             ToDoEntry.student_id == BoundCaller.user_id,
@@ -86,11 +89,16 @@ async def list_agenda_items(uow: UnitOfWork, caller: Caller) -> list[AgendaItem]
     else:
         return []
     start, end = get_agenda_bounds(uow.now, caller.time_zone, includes_tomorrow=True)
-    parameters = {**get_caller_parameters(caller), "start": start - MISSING_WORK_PERIOD, "end": end}
+    parameters = {
+        **get_caller_parameters(caller),
+        "start": start - MISSING_WORK_PERIOD,
+        "end": end,
+        "now": uow.now,
+    }
     return [
         AgendaItem(
             id=row.id,
-            kind=AgendaKind.MISSING_ASSIGNMENT if is_student and row.at < start else kind,
+            kind=AgendaKind.MISSING_ASSIGNMENT if is_student and row.is_overdue else kind,
             title=row.title,
             context=row.name,
             room=AgendaRoom.model_validate(row) if kind is AgendaKind.GRADING else None,

@@ -1,5 +1,7 @@
 from datetime import timedelta
 
+import pytest
+
 from rabiang.organisations.models import Role
 from tests.support.assignments import create_assignment
 from tests.support.exams import create_class_exam
@@ -28,6 +30,19 @@ async def test_agenda_holds_work_due_by_tomorrow_in_the_school_time_zone(
     agenda = (await student.get("/home")).json()["agenda"]
 
     assert [item["title"] for item in agenda] == ["Soon"]
+
+
+@pytest.mark.parametrize(
+    ("due_time", "expected_kind"), [("08:59", "missingAssignment"), ("09:00", "assignment")]
+)
+async def test_work_is_overdue_after_its_minute(
+    teacher, student, school_class, due_time, expected_kind
+):
+    await create_assignment(teacher, school_class, dueAt=f"2027-01-11T{due_time}:00+07:00")
+
+    [item] = (await student.get("/home")).json()["agenda"]
+
+    assert item["kind"] == expected_kind
 
 
 async def test_overdue_work_comes_last(teacher, student, school_class, clock):
