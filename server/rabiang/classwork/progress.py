@@ -20,10 +20,12 @@ from rabiang.assignments.models import Submission, SubmissionStatus, SubmissionT
 from rabiang.classes.models import ClassMember, ClassMemberRemoval, ClassRole
 from rabiang.classes.parameters import CLASS_ID
 from rabiang.classes.roster import SELECT_MEMBER_IDS
+from rabiang.classwork.entered_exams import IS_FILLED_EXAM_CELL
 from rabiang.classwork.sources import NULL_INTEGER
 from rabiang.content.models import ContentProgress, LessonAssignment
 from rabiang.core.pagination import AnySelect
-from rabiang.exams.models import ExamAttempt
+from rabiang.exams.models import ClassExam, ExamAttempt
+from rabiang.gradebook.models import EnteredScore
 
 ZERO: ColumnElement[int] = literal_column("0")
 ROSTER = SELECT_MEMBER_IDS[ClassRole.STUDENT].cte("roster")
@@ -91,19 +93,24 @@ def select_assignment_counts(work_ids: ColumnElement[bool]) -> AnySelect:
 
 
 def select_exam_counts(work_ids: ColumnElement[bool]) -> AnySelect:
-    best_attempts = (
-        select(ExamAttempt.class_exam_id, func.max(ExamAttempt.score).label("score"))
-        .where(
-            ExamAttempt.class_exam_id == work_ids,
-            ExamAttempt.finished_at.is_not(None),
-            ExamAttempt.student_id.in_(ROSTER_IDS),
-        )
-        .group_by(ExamAttempt.class_exam_id, ExamAttempt.student_id)
+    """A score or an excusal in the gradebook counts as done. The average is of attempts only."""
+    results = union_all(
+        select(ExamAttempt.class_exam_id, ExamAttempt.student_id, ExamAttempt.score).where(
+            ExamAttempt.class_exam_id == work_ids, ExamAttempt.finished_at.is_not(None)
+        ),
+        select(ClassExam.id, EnteredScore.student_id, NULL_INTEGER).where(
+            ClassExam.id == work_ids, IS_FILLED_EXAM_CELL
+        ),
+    ).subquery()
+    best_results = (
+        select(results.c.class_exam_id, func.max(results.c.score).label("score"))
+        .where(results.c.student_id.in_(ROSTER_IDS))
+        .group_by(results.c.class_exam_id, results.c.student_id)
         .subquery()
     )
     return select(
-        best_attempts.c.class_exam_id, func.count(), ZERO, ZERO, func.avg(best_attempts.c.score)
-    ).group_by(best_attempts.c.class_exam_id)
+        best_results.c.class_exam_id, func.count(), ZERO, ZERO, func.avg(best_results.c.score)
+    ).group_by(best_results.c.class_exam_id)
 
 
 def select_lesson_counts(work_ids: ColumnElement[bool]) -> AnySelect:

@@ -28,10 +28,12 @@ from rabiang.assignments.status import (
     build_work_status,
 )
 from rabiang.classes.parameters import NOW, STUDENT_ID
+from rabiang.classwork.entered_exams import build_cell_join
 from rabiang.classwork.schemas import ClassworkKind
 from rabiang.content.models import ContentItem, ContentProgress, LessonAssignment
 from rabiang.exams.models import ClassExam, ExamAllowance
 from rabiang.exams.scores import build_finished_filter
+from rabiang.gradebook.models import EnteredScore
 
 NULL_INTEGER = cast(null(), Integer)
 NO_LESSON_ID = cast(null(), Uuid).label("lesson_id")
@@ -91,11 +93,19 @@ def build_completion_status(
         (is_finished, WorkStatus.SUBMITTED.value),
         (build_overdue_filter(due_at, NOW), WorkStatus.MISSING.value),
         else_=WorkStatus.ASSIGNED.value,
-    ).label("status")
+    )
 
 
 EXAM_CLOSES_AT = func.greatest(
     ClassExam.closes_at, ExamAllowance.retake_closes_at, type_=DateTime(timezone=True)
+)
+EXAM_STATUS = case(
+    (EnteredScore.is_excused, WorkStatus.EXCUSED.value),
+    (EnteredScore.score.is_not(None), WorkStatus.SUBMITTED.value),
+    else_=build_completion_status(build_finished_filter(STUDENT_ID), EXAM_CLOSES_AT),
+)
+LESSON_STATUS = build_completion_status(
+    ContentProgress.finished_at.is_not(None), LessonAssignment.due_at
 )
 
 # Posted work with one student's due time and standing. They take `student_id` and `now`.
@@ -110,17 +120,19 @@ STUDENT_SOURCES = (
     .where(Assignment.posted_at.is_not(None)),
     EXAMS.add_columns(
         EXAM_CLOSES_AT.label("due_at"),
-        build_completion_status(build_finished_filter(STUDENT_ID), EXAM_CLOSES_AT),
+        EXAM_STATUS.label("status"),
         false().label("late"),
         NULL_INTEGER.label("score"),
-    ).outerjoin_from(
+    )
+    .outerjoin_from(
         ClassExam,
         ExamAllowance,
         and_(ExamAllowance.class_exam_id == ClassExam.id, ExamAllowance.student_id == STUDENT_ID),
-    ),
+    )
+    .outerjoin(EnteredScore, build_cell_join(STUDENT_ID)),
     LESSONS.add_columns(
         LessonAssignment.due_at,
-        build_completion_status(ContentProgress.finished_at.is_not(None), LessonAssignment.due_at),
+        LESSON_STATUS.label("status"),
         false().label("late"),
         NULL_INTEGER.label("score"),
     ).outerjoin(

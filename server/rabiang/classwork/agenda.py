@@ -1,7 +1,10 @@
-from sqlalchemy import and_, or_, select
+"""Home's exams. They depend on the gradebook, which `exams` cannot import."""
+
+from sqlalchemy import and_, exists, or_, select
 
 from rabiang.classes.access import build_visible_class_filter
 from rabiang.classes.models import ClassMember, SchoolClass
+from rabiang.classwork.entered_exams import build_cell_join
 from rabiang.core.agenda import AgendaItem, AgendaKind, AgendaRoom, get_agenda_bounds
 from rabiang.core.unit_of_work import UnitOfWork
 from rabiang.exams.models import ClassExam
@@ -35,6 +38,7 @@ async def list_agenda_items(uow: UnitOfWork, caller: Caller) -> list[AgendaItem]
             or_(opens_in_bounds, ClassExam.closes_at < end),
             or_(ClassExam.closes_at.is_(None), ClassExam.closes_at > uow.now),
             ~build_finished_filter(caller.user_id),
+            ~exists().where(build_cell_join(caller.user_id)),
         )
     )
     items = []
