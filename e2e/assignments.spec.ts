@@ -41,6 +41,19 @@ test('a draft is posted to two classes and reaches the to-do list', async ({ api
   await expect(studentPage.getByRole('button', { name: /^Essay/ })).toHaveCount(2);
 });
 
+test('a deleted assignment leaves an open to-do list', async ({ api, openApp }) => {
+  const { teacher, nicha, classId } = await createSchoolWithClass(api);
+  const assignmentId = await createAssignment(teacher, classId);
+  const page = await openApp(nicha);
+  await openLink(page, 'to-do');
+  const row = page.getByRole('button', { name: /^Exercise 3.2/ });
+  await expect(row).toBeVisible();
+
+  await teacher.callApi('DELETE', `/assignments/${assignmentId}`);
+
+  await expect(row).toBeHidden();
+});
+
 test('empty work is refused at the answer', async ({ api, openApp }) => {
   const { teacher, nicha, classId } = await createSchoolWithClass(api);
   const assignmentId = await createAssignment(teacher, classId);

@@ -11,6 +11,7 @@ from rabiang.assignments.notices import Notice, send_notice
 from rabiang.assignments.reminders import SWEEP_BATCH_SIZE, get_reminder_time
 from rabiang.assignments.schemas import AssignmentCreate, AssignmentFields, AssignmentUpdate
 from rabiang.classes.access import get_editable_class
+from rabiang.classes.events import emit_classwork_deletion
 from rabiang.classes.models import ClassRole, SchoolClass
 from rabiang.classes.roster import list_member_ids
 from rabiang.content.summaries import require_available_lessons
@@ -171,6 +172,8 @@ async def update_assignment(
 
 async def delete_assignment(uow: UnitOfWork, caller: Caller, assignment_id: UUID) -> None:
     assignment, _ = await get_editable_assignment(uow, caller, assignment_id)
+    if assignment.posted_at:
+        await emit_classwork_deletion(uow, caller.org_id, assignment.class_id)
     await uow.session.delete(assignment)
 
 

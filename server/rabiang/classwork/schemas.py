@@ -6,7 +6,7 @@ from pydantic import Field
 
 from rabiang.assignments.status import WorkStatus
 from rabiang.classes.schemas import AnnouncementDetail
-from rabiang.core.curriculum import LearningArea
+from rabiang.core.curriculum import LearningArea, Level
 from rabiang.core.pagination import PageQuery
 from rabiang.core.schemas import ApiModel
 
@@ -84,6 +84,8 @@ class ToDoQuery(PageQuery):
 
 class ToDoItem(ClassworkSummary):
     class_name: str
+    level: Level
+    room_number: int | None
     learning_area: LearningArea
     section: ToDoSection
     standing: ClassworkStanding

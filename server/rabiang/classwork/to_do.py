@@ -27,21 +27,30 @@ from rabiang.classes.paging import (
     convert_to_dicts,
     sort_and_limit,
 )
-from rabiang.classes.parameters import ORG_ID, STUDENT_ID
+from rabiang.classes.parameters import STUDENT_ID
 from rabiang.classwork.schemas import ToDoItem, ToDoQuery, ToDoSection
 from rabiang.classwork.sources import STUDENT_SOURCES
 from rabiang.classwork.to_do_sections import SECTIONS, bind_sections, build_section_filter
+from rabiang.content.access import build_catalogue_filter
+from rabiang.content.models import LessonAssignment
 from rabiang.core.pagination import AnySelect, Page, PagedStatement
-from rabiang.organisations.models import Role
+from rabiang.exams.models import ClassExam
+from rabiang.organisations.bound_caller import BoundCaller, get_caller_parameters
+from rabiang.organisations.models import OrganisationType, Role
 from rabiang.organisations.reader import Reader
 
 DONE_STATUSES = [WorkStatus.SUBMITTED.value, WorkStatus.GRADED.value, WorkStatus.EXCUSED.value]
 
+STUDENT = BoundCaller(Role.STUDENT, OrganisationType.SCHOOL)
+CLASS_COLUMNS = (
+    SchoolClass.name.label("class_name"),
+    SchoolClass.level,
+    SchoolClass.room_number.label("room_number"),
+    SchoolClass.learning_area,
+)
 CLASSES = (
-    select(SchoolClass.id, SchoolClass.name.label("class_name"), SchoolClass.learning_area)
-    .where(
-        build_role_filter(ClassRole.STUDENT, ORG_ID, STUDENT_ID), SchoolClass.archived_at.is_(None)
-    )
+    select(SchoolClass.id, *CLASS_COLUMNS)
+    .where(build_role_filter(ClassRole.STUDENT), SchoolClass.archived_at.is_(None))
     .cte("own_classes")
 )
 CLASS_IDS = func.array(select(CLASSES.c.id).correlate(None).scalar_subquery())
@@ -75,12 +84,12 @@ def select_page_assignment_ids(*, descending: bool) -> AnySelect:
 
 def build_to_do_pages(*, descending: bool) -> PagedStatement:
     page_ids = func.array(select_page_assignment_ids(descending=descending).scalar_subquery())
-    assignments, *other_sources = STUDENT_SOURCES
+    assignments, exams, lessons = STUDENT_SOURCES
     work = union_all(
         assignments.where(Assignment.id == any_(page_ids)),
-        *(
-            source.where(source.selected_columns.class_id == any_(CLASS_IDS))
-            for source in other_sources
+        exams.where(ClassExam.class_id == any_(CLASS_IDS)),
+        lessons.where(
+            LessonAssignment.class_id == any_(CLASS_IDS), build_catalogue_filter(STUDENT)
         ),
     ).subquery("work")
     is_in_section = build_section_filter(
@@ -88,7 +97,9 @@ def build_to_do_pages(*, descending: bool) -> PagedStatement:
     )
     items = (
         select(
-            work, SECTIONS.c.name.label("section"), CLASSES.c.class_name, CLASSES.c.learning_area
+            work,
+            SECTIONS.c.name.label("section"),
+            *(CLASSES.c[column.key] for column in CLASS_COLUMNS),
         )
         .join_from(work, CLASSES, CLASSES.c.id == work.c.class_id)
         .join(SECTIONS, is_in_section)
@@ -111,9 +122,9 @@ async def list_to_do_items(reader: Reader, query: ToDoQuery) -> Page[ToDoItem]:
     rows, next_cursor = await pages.fetch_page(
         reader.connection,
         query,
-        org_id=caller.org_id,
         student_id=caller.user_id,
         now=reader.now,
+        **get_caller_parameters(caller),
         **bind_sections(query.sections, reader.now, caller.time_zone),
         **bind_first_boundary(AFTER_ALL_TIMES if is_history else BEFORE_ALL_TIMES, ANY_ID),
     )

@@ -7,18 +7,19 @@ from sqlalchemy import ColumnElement, and_, or_, select
 from rabiang.content.models import ContentItem, ContentPublisher, ContentStatus
 from rabiang.core.errors import NotFoundError
 from rabiang.core.unit_of_work import UnitOfWork
+from rabiang.organisations.bound_caller import AnyCaller
 from rabiang.organisations.caller import Caller
 from rabiang.organisations.permissions import Permission
 
 ItemId = Annotated[UUID, Path(alias="itemId")]
 
 
-def build_audience_filter(caller: Caller) -> ColumnElement[bool]:
+def build_audience_filter(caller: AnyCaller) -> ColumnElement[bool]:
     is_shared = ContentItem.org_id.in_(select(ContentPublisher.org_id))
     return or_(ContentItem.org_id == caller.org_id, is_shared)
 
 
-def build_catalogue_filter(caller: Caller) -> ColumnElement[bool]:
+def build_catalogue_filter(caller: AnyCaller) -> ColumnElement[bool]:
     """Condition on `ContentItem`: published by the caller's school or an approved publisher."""
     return and_(ContentItem.status == ContentStatus.PUBLISHED, build_audience_filter(caller))
 

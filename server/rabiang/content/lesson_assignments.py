@@ -10,6 +10,7 @@ from rabiang.classes.access import (
     build_visible_class_filter,
     get_editable_class,
 )
+from rabiang.classes.events import emit_classwork_deletion
 from rabiang.classes.models import ClassRole, SchoolClass
 from rabiang.classes.roster import build_class_student, select_member_ids, select_students
 from rabiang.content.models import ContentProgress, LessonAssignment
@@ -145,4 +146,6 @@ async def update_assignment(
 
 
 async def delete_assignment(uow: UnitOfWork, caller: Caller, assignment_id: UUID) -> None:
-    await uow.session.delete(await get_editable_assignment(uow, caller, assignment_id))
+    assignment = await get_editable_assignment(uow, caller, assignment_id)
+    await emit_classwork_deletion(uow, caller.org_id, assignment.class_id)
+    await uow.session.delete(assignment)

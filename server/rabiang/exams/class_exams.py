@@ -9,6 +9,7 @@ from sqlalchemy import and_, exists, select
 from sqlalchemy.dialects.postgresql import insert
 
 from rabiang.classes.access import ClassAccess, get_editable_class
+from rabiang.classes.events import emit_classwork_deletion
 from rabiang.core.errors import ConflictError
 from rabiang.core.unit_of_work import UnitOfWork
 from rabiang.exams.access import get_own_paper, get_visible_exam, lock_editable_exam
@@ -141,7 +142,9 @@ async def update_class_exam(
 
 
 async def delete_class_exam(uow: UnitOfWork, caller: Caller, class_exam_id: UUID) -> None:
-    await uow.session.delete(await lock_editable_exam(uow, caller, class_exam_id))
+    exam = await lock_editable_exam(uow, caller, class_exam_id)
+    await emit_classwork_deletion(uow, caller.org_id, exam.class_id)
+    await uow.session.delete(exam)
 
 
 async def release_results(uow: UnitOfWork, caller: Caller, class_exam_id: UUID) -> None:

@@ -5,6 +5,7 @@ import pytest
 from rabiang.organisations.models import MembershipStatus, Role
 from tests.support.assignments import create_assignment, grade_work, submit_work
 from tests.support.classes import create_announcement, create_class
+from tests.support.gradebook import insert_homeroom
 
 
 async def list_items(member, path, **params):
@@ -115,6 +116,15 @@ async def test_submitted_work_moves_to_done(teacher, student, school_class):
 
     assert await list_items(student, "/to-do") == []
     assert len(await list_items(student, "/to-do", sections="done")) == 1
+
+
+async def test_to_do_names_the_room_of_the_class(runtime, teacher, student):
+    homeroom_id = await insert_homeroom(runtime, teacher, [student], room_number=3)
+    await create_assignment(teacher, await create_class(teacher, homeroomIds=[homeroom_id]))
+
+    [item] = await list_items(student, "/to-do")
+
+    assert (item["level"], item["roomNumber"]) == ("M2", 3)
 
 
 async def test_to_do_leaves_out_other_classes(teacher, student, school_class):

@@ -7,7 +7,7 @@ import { useSessionStore } from '@/store/session';
 import { useServices } from './useServices';
 import { useSocketEvent } from './useSocketEvent';
 
-/** Keeps the socket open for the current organisation, and follows changes of the membership. */
+/** Keeps the socket open for the current organisation, and follows events that affect many screens. */
 export const useRealtimeSession = () => {
   const { realtime } = useServices();
   const queryClient = useQueryClient();
@@ -19,6 +19,7 @@ export const useRealtimeSession = () => {
   }, [orgId, realtime, token]);
 
   useSocketEvent('connect', () => void refreshOrganisations());
+  useSocketEvent('classwork:deleted', () => void queryClient.invalidateQueries());
   useSocketEvent('membership:changed', async () => {
     await refreshOrganisations();
     await queryClient.invalidateQueries();

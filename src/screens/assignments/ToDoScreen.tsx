@@ -12,6 +12,7 @@ import { ChipFilter, EmptyState, IconTile, ListRow, PaginatedList, Screen } from
 import { useToDoQuery } from '@/hooks/assignments/useAssignmentQueries';
 import type { ToDoItem, ToDoSection } from '@/services/api/generated/types.gen';
 import { openPath } from '@/store/pendingLink';
+import { formatClassName } from '@/utils/classNames';
 import { getClassworkPath } from '@/utils/classwork';
 
 const FILTER_SECTIONS = ['missing', 'today', 'thisWeek', 'done'] as const;
@@ -23,7 +24,7 @@ const ToDoRow = ({ item }: { item: ToDoItem }) => {
   return (
     <ListRow
       title={item.title}
-      subtitle={`${formatClassworkTime(item)}\n${item.className}`}
+      subtitle={`${formatClassworkTime(item)}\n${formatClassName(item)}`}
       leading={
         <IconTile
           icon={CLASSWORK_STYLES[kind].icon}

@@ -269,3 +269,10 @@ test('the to-do list groups work by section', async () => {
 
   expect(await screen.findByRole('heading', { name: 'Later' })).toBeOnTheScreen();
 });
+
+test('a to-do row names the room of its class', async () => {
+  const item = { ...exerciseSummary, section: 'later', standing: emptySubmission };
+  await renderScreen(ToDoScreen, { routes: { 'GET /to-do': buildPage([item]) } });
+
+  expect(await screen.findByText(/Maths 4 · M2\/1/)).toBeOnTheScreen();
+});

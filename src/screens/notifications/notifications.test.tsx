@@ -46,6 +46,8 @@ const buildToDoItem = (id, dueAt) => ({
   durationMinutes: null,
   lessonId: null,
   className: 'Maths 4',
+  level: 'M2',
+  roomNumber: 1,
   learningArea: 'mathematics',
   section: 'today',
   standing: { status: 'assigned', late: false, score: null },
