@@ -10,6 +10,7 @@ import {
 } from 'react-native';
 
 import { IconButton, type ListQueryState } from '@/components/ui';
+import { useNextPage } from '@/hooks/api/useNextPage';
 import { useDateFormatter } from '@/hooks/app/useDateFormatter';
 import { useMembership } from '@/hooks/app/useMembership';
 import { isGroupChange } from '@/hooks/chat/useMessagePreviewText';
@@ -52,6 +53,7 @@ export const MessageList = (props: MessageListProps) => {
   const palette = usePalette();
   const { userId } = useMembership();
   const { toCalendarDate } = useDateFormatter();
+  const { requestNextPage } = useNextPage(query);
   const listRef = useRef<FlashListRef<ListItem>>(null);
   const [isFarFromEnd, setIsFarFromEnd] = useState(false);
   const messages = [...query.items].reverse();
@@ -102,10 +104,8 @@ export const MessageList = (props: MessageListProps) => {
   const handleScroll = ({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) => {
     const { contentOffset, contentSize, layoutMeasurement } = nativeEvent;
     setIsFarFromEnd(contentSize.height - contentOffset.y > 2 * layoutMeasurement.height);
-    // Not `onStartReached`, which does not fire again after a failed or overlapping fetch.
-    const isNearStart = contentOffset.y < layoutMeasurement.height;
-    if (isNearStart && query.hasNextPage && !query.isFetching && !query.error)
-      void query.fetchNextPage?.();
+    // Not `onStartReached`, which does not fire again while the list stays near its start.
+    if (contentOffset.y < layoutMeasurement.height) requestNextPage();
   };
 
   return (

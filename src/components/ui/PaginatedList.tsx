@@ -1,9 +1,13 @@
 import { FlashList } from '@shopify/flash-list';
+import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
+import { useNextPage } from '@/hooks/api/useNextPage';
 import { spacing, usePalette } from '@/theme';
 
+import { Banner } from './Banner';
 import { GroupedItem } from './Card';
 import { getShownData, QueryFallback, RefreshFailedBanner, type QueryState } from './QueryView';
 import { useContentStyle, useRefreshControl } from './ScrollContent';
@@ -33,9 +37,25 @@ interface PaginatedListProps<Item> {
   getSectionTitle?: (item: Item) => string;
 }
 
+const NextPageStatus = ({ query }: { query: QueryState }) => {
+  const { t } = useTranslation();
+  const palette = usePalette();
+
+  if (query.isPaused) return null;
+  if (!query.error) return <ActivityIndicator color={palette.primary} />;
+  return (
+    <Banner
+      tone="red"
+      icon={CloudAlert}
+      title={t('loadMoreFailed')}
+      action={{ label: t('retry'), onPress: query.refetch, isBusy: query.isFetching }}
+    />
+  );
+};
+
 export const PaginatedList = <Item,>(props: PaginatedListProps<Item>) => {
   const { query, getKey, renderItem, emptyState, header, isGrouped, getSectionTitle } = props;
-  const palette = usePalette();
+  const { isNextPageRequested, requestNextPage } = useNextPage(query);
   const hasData = getShownData(query) !== undefined;
   const items = hasData ? query.items : [];
   const hasRefreshError = hasData && !!query.error;
@@ -60,16 +80,12 @@ export const PaginatedList = <Item,>(props: PaginatedListProps<Item>) => {
     );
   };
 
-  const loadNextPage = () => {
-    if (query.hasNextPage && !query.isFetching) void query.fetchNextPage?.();
-  };
-
   return (
     <FlashList
       data={items}
       keyExtractor={getKey}
       renderItem={renderCell}
-      onEndReached={loadNextPage}
+      onEndReached={requestNextPage}
       onEndReachedThreshold={1}
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
@@ -91,9 +107,7 @@ export const PaginatedList = <Item,>(props: PaginatedListProps<Item>) => {
           )}
         </View>
       }
-      ListFooterComponent={
-        query.isFetchingNextPage ? <ActivityIndicator color={palette.primary} /> : null
-      }
+      ListFooterComponent={hasData && isNextPageRequested ? <NextPageStatus query={query} /> : null}
     />
   );
 };

@@ -33,6 +33,7 @@ export const common = {
   loading: 'Loading',
   cannotOpenLink: 'This device can’t open that',
   loadFailed: 'Couldn’t load this',
+  loadMoreFailed: 'Couldn’t load more',
   refreshFailed: 'Couldn’t refresh',
   showingFrom: 'Last updated: {{time}}',
   noResults: 'Nothing matches your search',

@@ -35,6 +35,7 @@ export const common: typeof english = {
   loading: 'กำลังโหลด',
   cannotOpenLink: 'เครื่องนี้เปิดรายการนี้ไม่ได้',
   loadFailed: 'โหลดข้อมูลไม่สำเร็จ',
+  loadMoreFailed: 'โหลดรายการเพิ่มไม่สำเร็จ',
   refreshFailed: 'อัปเดตข้อมูลไม่สำเร็จ',
   showingFrom: 'ข้อมูลล่าสุด {{time}}',
   noResults: 'ไม่พบผลการค้นหา',
