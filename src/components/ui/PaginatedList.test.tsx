@@ -86,3 +86,13 @@ test('Retry below the last row loads a failed next page', async () => {
 
   expect(await screen.findByText('Row 40')).toBeOnTheScreen();
 });
+
+test('a row that moved to a later page is listed once, with its newer content', async () => {
+  const movedRow = { ...buildRow(PAGE_SIZE - 1), title: 'Moved row' };
+  await renderList(jest.fn(async () => ({ items: [movedRow], nextCursor: null })));
+
+  await scrollToEnd();
+
+  await screen.findByText('Moved row');
+  expect(screen.UNSAFE_getByType(PaginatedList).props.query.items).toHaveLength(PAGE_SIZE);
+});

@@ -20,10 +20,21 @@ export const useApiQuery = <Fetched, Error, Data, Key extends QueryKey>(
   options: UseQueryOptions<Fetched, Error, Data, Key>
 ) => useQuery({ ...options, subscribed: useIsFocused() });
 
+type PageItem = { id: string } | { student: { id: string } };
+
 interface Page {
-  items: unknown[];
+  items: PageItem[];
   nextCursor: string | null;
 }
+
+const getItemId = (item: PageItem) => ('id' in item ? item.id : item.student.id);
+
+/** An item that moved between two page requests is in both pages. The later copy is the newer. */
+const mergePages = <Fetched extends Page>(pages: Fetched[]) => {
+  const items = pages.flatMap<Fetched['items'][number]>(page => page.items);
+  const lastIndexById = new Map(items.map((item, index) => [getItemId(item), index]));
+  return items.filter((item, index) => lastIndexById.get(getItemId(item)) === index);
+};
 
 /** `useApiQuery` for a cursor-paginated list. Takes the generated `…InfiniteOptions`. */
 export const usePagedQuery = <Fetched extends Page, Error, Key extends QueryKey, PageParam>(
@@ -39,9 +50,6 @@ export const usePagedQuery = <Fetched extends Page, Error, Key extends QueryKey,
     getNextPageParam: lastPage => lastPage.nextCursor as PageParam,
     subscribed: useIsFocused(),
   });
-  const items = useMemo(
-    () => query.data?.pages.flatMap<Fetched['items'][number]>(page => page.items) ?? [],
-    [query.data]
-  );
+  const items = useMemo(() => mergePages(query.data?.pages ?? []), [query.data]);
   return { ...query, items };
 };
