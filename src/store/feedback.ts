@@ -27,8 +27,16 @@ export const showToast = (toast: Toast) => useFeedbackStore.setState({ toast });
 
 export const hideToast = () => useFeedbackStore.setState({ toast: null });
 
-/** Call when a form is edited: Retry would save the values from before the edit, and close it. */
-export const hideRetryToast = () => {
+let userInputCount = 0;
+
+export const getUserInputCount = () => userInputCount;
+
+/**
+ * Every control calls this before its own handler. It withdraws Retry, which would save the values
+ * from before the input and then close their form.
+ */
+export const recordUserInput = () => {
+  userInputCount += 1;
   if (useFeedbackStore.getState().toast?.isRetry) hideToast();
 };
 

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { TextInput } from 'react-native';
 
 import { Chip, ChipRow, Column, Field, IconButton, Row, Text } from '@/components/ui';
+import { recordUserInput } from '@/store/feedback';
 import { createStylesHook, fonts, MAX_FONT_SCALE, sizes, usePalette } from '@/theme';
 import { listQuickScores } from '@/utils/scores';
 import { parseTypedNumber } from '@/utils/text';
@@ -48,7 +49,10 @@ export const ScoreInput = ({ value, maxScore, error, onChange }: ScoreInputProps
           placeholder="–"
           placeholderTextColor={palette.mutedText}
           value={value}
-          onChangeText={onChange}
+          onChangeText={text => {
+            recordUserInput();
+            onChange(text);
+          }}
           style={[styles.input, !!error && styles.invalidInput]}
         />
         <Text variant="strong" color="mutedText">{`/${maxScore}`}</Text>

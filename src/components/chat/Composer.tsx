@@ -8,6 +8,7 @@ import type { z } from 'zod';
 
 import { BottomBar, Column, Gradient, Icon, Row, Text, Touchable } from '@/components/ui';
 import { useDraft } from '@/hooks/forms/useDraft';
+import { recordUserInput } from '@/store/feedback';
 import {
   createStylesHook,
   fonts,
@@ -119,6 +120,7 @@ export const Composer = (props: ComposerProps) => {
           maxFontSizeMultiplier={MAX_FONT_SCALE}
           value={text}
           onChangeText={nextText => {
+            recordUserInput();
             changeText(nextText);
             onType?.();
           }}

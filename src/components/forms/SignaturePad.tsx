@@ -7,6 +7,7 @@ import Svg, { G, Line, Path } from 'react-native-svg';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { Button, Row, Text, useInputStyles } from '@/components/ui';
+import { recordUserInput } from '@/store/feedback';
 import { lightPalette, radii, usePalette } from '@/theme';
 import {
   buildStrokePath,
@@ -47,6 +48,11 @@ export const SignaturePad = ({ label, strokes, onChange, isInvalid }: SignatureP
     };
   };
 
+  const reportStrokes = (newStrokes: Stroke[]) => {
+    recordUserInput();
+    onChange(newStrokes);
+  };
+
   const clearStrokes = () => {
     liveStroke.set([]);
     finishedStrokes.set([]);
@@ -62,7 +68,7 @@ export const SignaturePad = ({ label, strokes, onChange, isInvalid }: SignatureP
     .onUpdate(event => liveStroke.set([...liveStroke.get(), toPoint(event)]))
     .onFinalize(() => {
       finishedStrokes.set([...finishedStrokes.get(), liveStroke.get()]);
-      scheduleOnRN(onChange, finishedStrokes.get());
+      scheduleOnRN(reportStrokes, finishedStrokes.get());
     });
 
   return (

@@ -6,6 +6,7 @@ import SquareCheck from 'lucide-react-native/icons/square-check';
 import type { ReactNode } from 'react';
 import { StyleSheet, Switch, View } from 'react-native';
 
+import { recordUserInput } from '@/store/feedback';
 import { fixedColors, sizes, spacing, usePalette, type ColorName } from '@/theme';
 
 import { Icon } from './Icon';
@@ -110,7 +111,10 @@ export const SwitchRow = ({ value, onChange, ...content }: SwitchRowProps) => {
         aria-label={content.title}
         aria-checked={value}
         value={value}
-        onValueChange={onChange}
+        onValueChange={isOn => {
+          recordUserInput();
+          onChange(isOn);
+        }}
         thumbColor={fixedColors.onGradient}
         trackColor={{ false: palette.inputBorder, true: palette.primary }}
       />

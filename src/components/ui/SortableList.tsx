@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Sortable from 'react-native-sortables';
 
+import { recordUserInput } from '@/store/feedback';
 import { sizes, spacing } from '@/theme';
 import { moveItem } from '@/utils/collections';
 import { playLightHaptic } from '@/utils/haptics';
@@ -28,6 +29,7 @@ export const SortableList = <Item,>(props: SortableListProps<Item>) => {
   const handleMove = (fromIndex: number, toIndex: number) => {
     const item = items[fromIndex];
     if (item === undefined || fromIndex === toIndex || !(toIndex in items)) return;
+    recordUserInput();
     onReorder(moveItem(items, fromIndex, toIndex), item, toIndex);
   };
 

@@ -8,6 +8,7 @@ import { useController, type Control, type FieldValues, type Path } from 'react-
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
+import { recordUserInput } from '@/store/feedback';
 import { fonts, MAX_FONT_SCALE, usePalette } from '@/theme';
 
 import { IconButton } from './Button';
@@ -68,6 +69,10 @@ export const TextField = (props: TextFieldProps) => {
           maxFontSizeMultiplier={MAX_FONT_SCALE}
           {...inputProps}
           secureTextEntry={props.secureTextEntry && !isRevealed}
+          onChangeText={text => {
+            recordUserInput();
+            props.onChangeText?.(text);
+          }}
           onFocus={event => {
             setIsFocused(true);
             props.onFocus?.(event);

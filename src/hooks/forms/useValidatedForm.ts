@@ -4,15 +4,12 @@ import type { z } from 'zod';
 
 import type { Refusal } from '@/services/api/errors';
 
-import { useHideRetryOnEdit } from './useHideRetryOnEdit';
-
 /** A form checked by `schema`. Pass `showRefusal` to `useApiMutation` to show the server's errors. */
 export const useValidatedForm = <Input extends FieldValues, Output extends FieldValues>(
   schema: z.ZodType<Output, Input>,
   defaultValues: DefaultValues<Input>
 ) => {
   const form = useForm<Input, unknown, Output>({ resolver: zodResolver(schema), defaultValues });
-  useHideRetryOnEdit(form);
 
   const showRefusal = (refusal: Refusal, message: string) => {
     const fieldName = refusal.field?.split('.')[0];

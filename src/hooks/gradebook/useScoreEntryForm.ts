@@ -3,7 +3,6 @@ import { useForm } from 'react-hook-form';
 
 import { useMembership } from '@/hooks/app/useMembership';
 import { useDraft } from '@/hooks/forms/useDraft';
-import { useHideRetryOnEdit } from '@/hooks/forms/useHideRetryOnEdit';
 import type {
   Gradebook,
   GradebookCell,
@@ -65,7 +64,6 @@ export const useScoreEntryForm = (classId: string, { items, rows }: Gradebook, i
   );
   const form = useForm<ScoreInputs>({ defaultValues, mode: 'onChange' });
   const { subscribe, setValue, getValues, resetField } = form;
-  useHideRetryOnEdit(form);
   const { storedDraft, saveDraft } = useDraft<ScoreInputs>(`scores:${classId}:${itemId ?? 'term'}`);
 
   useEffect(() => {

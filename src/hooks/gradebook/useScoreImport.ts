@@ -7,7 +7,6 @@ import { useAdapters } from '@/hooks/app/useServices';
 import { previewPastedScores } from '@/services/api/generated/sdk.gen';
 import { zScoreImportPreview } from '@/services/api/generated/zod.gen';
 import { postFile } from '@/services/fileTransfers';
-import { hideRetryToast } from '@/store/feedback';
 
 /** Import targets, besides an item's id. */
 export const HEADER_TARGET = 'headers';
@@ -55,7 +54,6 @@ export const useScoreImport = (classId: string, initialTarget: string) => {
     setInput(current => ({ ...current, ...changes }));
     setInputError(undefined);
     previewRequest.reset();
-    hideRetryToast();
   };
 
   return {

@@ -27,7 +27,7 @@ import {
   saveCheckInZoneMutation,
 } from '@/services/api/generated/@tanstack/react-query.gen';
 import type { CheckInZone } from '@/services/api/generated/types.gen';
-import { askConfirmation, showToast } from '@/store/feedback';
+import { askConfirmation, recordUserInput, showToast } from '@/store/feedback';
 import { spacing } from '@/theme';
 import { fitViewport, type Coordinates } from '@/utils/geography';
 
@@ -113,7 +113,10 @@ const ZoneEditor = ({
           viewport={fitViewport(zone, zone ? null : ownArea)}
           zone={zone}
           position={position.fix}
-          onPress={setPickedCentre}
+          onPress={centre => {
+            recordUserInput();
+            setPickedCentre(centre);
+          }}
         />
       </View>
       <Column style={styles.controls}>

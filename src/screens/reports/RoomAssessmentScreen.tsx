@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AssessmentFields } from '@/components/reports/AssessmentFields';
@@ -11,7 +11,7 @@ import { useAssessmentListQuery } from '@/hooks/reports/useReportQueries';
 import type { ScreenProps } from '@/routes';
 import { saveRoomAssessmentsMutation } from '@/services/api/generated/@tanstack/react-query.gen';
 import type { AssessmentValues } from '@/services/api/generated/types.gen';
-import { hideRetryToast, showToast } from '@/store/feedback';
+import { showToast } from '@/store/feedback';
 
 const BLANK_VALUES: AssessmentValues = { ratings: {}, activities: {}, comment: '' };
 
@@ -21,7 +21,6 @@ export const RoomAssessmentScreen = ({ navigation, route }: ScreenProps<'RoomAss
   const studentCount = useAssessmentListQuery(route.params).data?.students.length ?? 0;
   const [values, setValues] = useState(BLANK_VALUES);
   const [keepsExisting, setKeepsExisting] = useState(true);
-  useEffect(() => hideRetryToast(), [values, keepsExisting]);
   const hasValues = values !== BLANK_VALUES;
   const allowLeave = useDiscardGuard(hasValues);
   const refreshAssessments = useRefreshAssessments(route.params);
