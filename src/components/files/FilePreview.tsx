@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Column, EmptyState, ProgressBar, QueryFallback, Text } from '@/components/ui';
+import { useIsOnline } from '@/hooks/app/useIsOnline';
 import { useAdapters } from '@/hooks/app/useServices';
 import { useDownloadedFile } from '@/hooks/files/useDownloadedFile';
 import type { FileRef } from '@/services/api/generated/types.gen';
@@ -33,12 +34,18 @@ export const FilePreview = ({ file }: { file: FileRef }) => {
   const { t } = useTranslation('files');
   const { PdfView, VideoPlayer, fileStore } = useAdapters();
   const { query, progress } = useDownloadedFile(file);
+  const isOnline = useIsOnline();
   const [hasFailed, setHasFailed] = useState(false);
 
   if (!query.data) {
+    // The query also runs offline, to find a saved copy, so it fails where others pause.
+    const isPaused = query.isError && !isOnline;
     return (
       <Column fill justify="center">
-        <QueryFallback query={query} skeleton={<DownloadProgress progress={progress} />} />
+        <QueryFallback
+          query={{ ...query, isPaused }}
+          skeleton={<DownloadProgress progress={progress} />}
+        />
       </Column>
     );
   }

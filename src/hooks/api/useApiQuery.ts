@@ -15,6 +15,13 @@ export const PERSISTED = { meta: { isPersisted: true }, gcTime: Infinity } as co
 /** Spread into the options of data that colleagues change without a notification. */
 export const POLLED = { staleTime: 5_000, refetchInterval: 20_000 } as const;
 
+/** Spread into the options of a download. It runs again on reconnecting, until it has succeeded. */
+export const DOWNLOADED_ONCE = {
+  staleTime: (query: { state: { data: unknown } }) => (query.state.data ? 'static' : 0),
+  refetchOnReconnect: true,
+  gcTime: 0,
+} as const;
+
 /** A query that fetches only while its screen is focused, and catches up when it is again. */
 export const useApiQuery = <Fetched, Error, Data, Key extends QueryKey>(
   options: UseQueryOptions<Fetched, Error, Data, Key>

@@ -1,6 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 
+import { DOWNLOADED_ONCE } from '@/hooks/api/useApiQuery';
 import { useMembership } from '@/hooks/app/useMembership';
 import { useAdapters } from '@/hooks/app/useServices';
 import type { FileRef } from '@/services/api/generated/types.gen';
@@ -20,8 +21,7 @@ export const useDownloadedFile = (file: FileRef) => {
       return { localFile, uri: await adapters.fileStore.getUri(localFile.path) };
     },
     networkMode: 'always',
-    staleTime: 'static',
-    gcTime: 0,
+    ...DOWNLOADED_ONCE,
   });
 
   return { query, progress };

@@ -1,5 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 
+import { DOWNLOADED_ONCE } from '@/hooks/api/useApiQuery';
 import { useMembership } from '@/hooks/app/useMembership';
 import { useAdapters } from '@/hooks/app/useServices';
 import { buildLocalPath } from '@/services/localFiles';
@@ -17,7 +18,6 @@ export const useRemotePdfQuery = (url: string) => {
       await fileStore.downloadFile({ url, headers: {}, path, signal });
       return fileStore.getUri(path);
     },
-    staleTime: 'static',
-    gcTime: 0,
+    ...DOWNLOADED_ONCE,
   });
 };
