@@ -5,6 +5,7 @@ import { UnreadChatsCard } from '@/components/chat/UnreadChatsCard';
 import { AgendaList } from '@/components/home/AgendaList';
 import { HomeHeader } from '@/components/home/HomeHeader';
 import { HomeTiles } from '@/components/home/HomeTiles';
+import { SavedDocumentsLink } from '@/components/library/SavedDocumentsLink';
 import { PendingJoinRequest } from '@/components/organisations/PendingJoinRequest';
 import { SetupChecklistCard } from '@/components/organisations/SetupChecklistCard';
 import {
@@ -56,6 +57,7 @@ const HomeContent = ({ home }: { home: Home }) => {
 export const HomeScreen = () => {
   const isWaiting = useMembership().organisation.status === 'invited';
   const query = useHomeQuery();
+  const isUnavailable = !query.data && (query.isPaused || query.isError);
 
   return (
     <Screen
@@ -68,6 +70,7 @@ export const HomeScreen = () => {
         ) : (
           <QueryView query={query}>{home => <HomeContent home={home} />}</QueryView>
         )}
+        {isUnavailable && <SavedDocumentsLink />}
       </ScrollContent>
     </Screen>
   );

@@ -69,3 +69,9 @@ test('an open exam says that its time is the closing time', async () => {
 
   expect(await screen.findByText(/^Closes /)).toBeOnTheScreen();
 });
+
+test('Home links to the Library’s saved documents when it cannot load', async () => {
+  await renderScreen(HomeScreen);
+
+  expect(await screen.findByRole('button', { name: /^Library/ })).toBeOnTheScreen();
+});
