@@ -2,7 +2,7 @@ import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import SearchX from 'lucide-react-native/icons/search-x';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import type { ReactNode } from 'react';
+import { createContext, useContext, useLayoutEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useDateFormatter } from '@/hooks/app/useDateFormatter';
@@ -27,6 +27,24 @@ const isNotFound = (query: QueryState) => getRefusal(query.error)?.status === 40
 export const getShownData = <Data,>(query: QueryState<Data>) =>
   isNotFound(query) ? undefined : query.data;
 
+/** Tells the `Screen` that an offline state is shown, until the returned function is called. */
+export const RegisterOfflineStateContext = createContext<(() => () => void) | null>(null);
+
+const OfflineState = () => {
+  const { t } = useTranslation();
+  const registerOfflineState = useContext(RegisterOfflineStateContext);
+  useLayoutEffect(() => registerOfflineState?.(), [registerOfflineState]);
+
+  return (
+    <EmptyState
+      icon={WifiOff}
+      tone="amber"
+      title={t('offline.title')}
+      message={t('offline.message')}
+    />
+  );
+};
+
 interface QueryFallbackProps {
   query: QueryState;
   skeleton?: ReactNode;
@@ -46,16 +64,7 @@ export const QueryFallback = ({ query, skeleton = <DetailSkeleton /> }: QueryFal
       />
     );
   }
-  if (query.isPaused) {
-    return (
-      <EmptyState
-        icon={WifiOff}
-        tone="amber"
-        title={t('offline.title')}
-        message={t('offline.message')}
-      />
-    );
-  }
+  if (query.isPaused) return <OfflineState />;
   if (query.error) {
     return (
       <EmptyState

@@ -2,7 +2,7 @@ import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import { useContext, useState, type ReactNode } from 'react';
+import { useCallback, useContext, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
@@ -13,6 +13,7 @@ import { createStylesHook, sizes, spacing, usePalette } from '@/theme';
 
 import { Banner } from './Banner';
 import { BottomBar } from './BottomBar';
+import { RegisterOfflineStateContext } from './QueryView';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 import { BottomInsetContext, FooterHeightContext } from './ScrollContent';
 import { Row } from './Stack';
@@ -29,13 +30,27 @@ interface ScreenProps extends ScreenHeaderProps {
   children?: ReactNode;
 }
 
+/** The standard text promises saved information, so it is left out above an offline state. */
+const useOfflineBanner = (offlineMessage: ScreenProps['offlineMessage']) => {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const [offlineStateCount, setOfflineStateCount] = useState(0);
+  const registerOfflineState = useCallback(() => {
+    setOfflineStateCount(count => count + 1);
+    return () => setOfflineStateCount(count => count - 1);
+  }, []);
+  const standardMessage = offlineStateCount === 0 ? t('offline.banner') : null;
+  const message = offlineMessage === undefined ? standardMessage : offlineMessage;
+
+  return { bannerMessage: isOnline ? null : message, registerOfflineState };
+};
+
 export const Screen = (props: ScreenProps) => {
   const { header, hasLightStatusBar, offlineMessage, footer, floatingAction, children } = props;
-  const { t } = useTranslation();
   const styles = useStyles();
   const { isDark } = usePalette();
   const isFocused = useIsFocused();
-  const isOnline = useIsOnline();
+  const { bannerMessage, registerOfflineState } = useOfflineBanner(offlineMessage);
   const insets = useSafeAreaInsets();
   const hasTabBar = useContext(BottomTabBarHeightContext) !== undefined;
   const homeBarInset = hasTabBar ? 0 : insets.bottom;
@@ -46,19 +61,16 @@ export const Screen = (props: ScreenProps) => {
     <View style={[styles.screen, { paddingLeft: insets.left, paddingRight: insets.right }]}>
       {isFocused && <StatusBar style={isDark || hasLightStatusBar ? 'light' : 'dark'} />}
       {header ?? <ScreenHeader {...props} />}
-      {!isOnline && offlineMessage !== null && (
-        <Banner
-          isFullWidth
-          tone="amber"
-          icon={WifiOff}
-          title={offlineMessage ?? t('offline.banner')}
-        />
-      )}
+      {!!bannerMessage && <Banner isFullWidth tone="amber" icon={WifiOff} title={bannerMessage} />}
       <View style={styles.body}>
         <BottomInsetContext
           value={bodyInset + (floatingAction ? sizes.control + spacing.gutter : 0)}
         >
-          <FooterHeightContext value={footer ? footerHeight : 0}>{children}</FooterHeightContext>
+          <FooterHeightContext value={footer ? footerHeight : 0}>
+            <RegisterOfflineStateContext value={registerOfflineState}>
+              {children}
+            </RegisterOfflineStateContext>
+          </FooterHeightContext>
         </BottomInsetContext>
         {!!floatingAction && (
           <BottomBar style={[styles.floating, { paddingBottom: bodyInset + spacing.gutter }]}>
