@@ -13,8 +13,11 @@ declare module 'i18next' {
 
 const NAMESPACES = Object.keys(en);
 
-export const initialiseI18n = (language: string) =>
-  registerPlugin(initReactI18next).init({
+const lowercaseFirst = (text: string) => text.charAt(0).toLowerCase() + text.slice(1);
+
+export const initialiseI18n = async (language: string) => {
+  const i18n = registerPlugin(initReactI18next);
+  await i18n.init({
     lng: language,
     fallbackLng: 'en',
     defaultNS: 'common',
@@ -22,6 +25,9 @@ export const initialiseI18n = (language: string) =>
     // The text goes to native views, and PDFs escape it in their own templates.
     interpolation: { escapeValue: false },
   });
+  // `{{time, midPhrase}}` turns "Tomorrow 09:00" into "tomorrow 09:00". A date starts with a digit.
+  i18n.services.formatter?.add('midPhrase', lowercaseFirst);
+};
 
 /** Each domain translates its own codes, under `errors` in its namespace. */
 export const translateErrorCode = (code: string, params: Record<string, string> = {}): string =>

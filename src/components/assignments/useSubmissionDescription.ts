@@ -4,7 +4,7 @@ import { useDateFormatter } from '@/hooks/app/useDateFormatter';
 import type { TrackedSubmission } from '@/services/api/generated/types.gen';
 import { joinDetails } from '@/utils/text';
 
-/** Returns a function that gives the line under a student's name, such as "No. 7 · Sent Today 07:12". */
+/** Returns a function that gives the line under a student's name, such as "No. 7 · Sent today 07:12". */
 export const useSubmissionDescription = () => {
   const { t } = useTranslation(['assignments', 'common']);
   const { formatShortDayAndTime } = useDateFormatter();

@@ -1,6 +1,6 @@
 export const assignments = {
   title: 'Assignment',
-  sentAt: 'Sent {{time}}',
+  sentAt: 'Sent {{time, midPhrase}}',
   points_one: '{{count}} point',
   points_other: '{{count}} points',
   waitingCount: '{{total}} to mark',
@@ -159,7 +159,7 @@ export const assignments = {
     title: 'Extend due time',
     dueAt: 'New due time',
     hint: 'Only for {{name}}',
-    until: 'Extended to {{time}}',
+    until: 'Extended to {{time, midPhrase}}',
     remove: 'Remove extension',
   },
   questions: {

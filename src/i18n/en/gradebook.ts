@@ -202,7 +202,8 @@ export const gradebook = {
     problems: {
       noStudentColumn: 'No column has this class’s student IDs, names or roll numbers',
       noScoreColumn: 'No score column found. Choose where to import, or name the column “Score”.',
-      rowCountMismatch: 'There are {{rowCount}} lines for {{studentCount}} students',
+      rowCountMismatch:
+        'The number of lines ({{rowCount}}) doesn’t match the number of students ({{studentCount}})',
       unknownStudent: '“{{name}}” isn’t in this class',
       ambiguousStudent: '“{{name}}” matches more than one student',
       duplicateStudent: '{{name}} appears more than once',

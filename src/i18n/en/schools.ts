@@ -42,7 +42,7 @@ export const schools = {
     activated: 'Can sign in',
     notActivated: 'Not activated',
     noCode: 'No code has been issued yet',
-    lastCode: 'Last code: {{name}}, {{time}}',
+    lastCode: 'Last code: {{name}}, {{time, midPhrase}}',
     issue: 'Issue a new code',
     confirmTitle: 'New code for {{name}}?',
     confirmMessage:
