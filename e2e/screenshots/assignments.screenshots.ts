@@ -90,7 +90,7 @@ test('student', async ({ openApp, signInDemo, capture, text: { assignments, comm
   await capture(page, 'submit-offline');
   await page.context().setOffline(false);
   await pressButton(page, common.back);
-  await pressButton(page, assignments.toDo.sections.done);
+  await pressTab(page, assignments.toDo.sections.done);
   await capture(page, 'to-do-done');
   await pressButton(page, /^แบบฝึกหัด 3.2/);
   await capture(page, 'graded');

@@ -91,5 +91,10 @@ const useStyles = createStylesHook(palette => ({
   filledChip: { flex: 1, justifyContent: 'center', paddingHorizontal: 0 },
   selectedChip: { borderColor: palette.primary, backgroundColor: palette.primary },
   row: { flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.gutter, marginVertical: -3 },
-  rowContent: { gap: spacing.sm, paddingHorizontal: spacing.gutter, paddingVertical: 3 },
+  rowContent: {
+    flexGrow: 1,
+    gap: spacing.sm,
+    paddingHorizontal: spacing.gutter,
+    paddingVertical: 3,
+  },
 }));

@@ -3,12 +3,21 @@ import ListChecks from 'lucide-react-native/icons/list-checks';
 import Sun from 'lucide-react-native/icons/sun';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { WorkStatusBadge } from '@/components/assignments/WorkStatusBadge';
 import { CLASSWORK_STYLES } from '@/components/classes/classworkStyles';
 import { useClassworkTimeFormatter } from '@/components/classes/useClassworkTimeFormatter';
 import { LEARNING_AREA_STYLES } from '@/components/curriculum/learningAreas';
-import { ChipFilter, EmptyState, IconTile, ListRow, PaginatedList, Screen } from '@/components/ui';
+import {
+  ChipRow,
+  EmptyState,
+  IconTile,
+  ListRow,
+  PaginatedList,
+  Screen,
+  Tabs,
+} from '@/components/ui';
 import { useToDoQuery } from '@/hooks/assignments/useAssignmentQueries';
 import type { ToDoItem, ToDoSection } from '@/services/api/generated/types.gen';
 import { openPath } from '@/store/pendingLink';
@@ -56,7 +65,14 @@ export const ToDoScreen = () => {
         isGrouped
         getKey={item => item.id}
         getSectionTitle={section ? undefined : item => t(`toDo.sections.${item.section}`)}
-        header={<ChipFilter options={options} value={section} onChange={setSection} />}
+        header={
+          // Five chips overflow a small phone. The row scrolls only with large text.
+          <ChipRow>
+            <View style={styles.filter}>
+              <Tabs variant="segmented" options={options} value={section} onChange={setSection} />
+            </View>
+          </ChipRow>
+        }
         emptyState={
           <EmptyState
             icon={ListChecks}
@@ -71,3 +87,5 @@ export const ToDoScreen = () => {
     </Screen>
   );
 };
+
+const styles = StyleSheet.create({ filter: { flexGrow: 1 } });
