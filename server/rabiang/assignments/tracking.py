@@ -27,6 +27,7 @@ from rabiang.assignments.status import (
 )
 from rabiang.classes.models import ClassMember, ClassRole, SchoolClass
 from rabiang.classes.parameters import NOW, STUDENT_ID, Parameters, get_class_parameters
+from rabiang.classes.roll_pages import FIRST_ROLL_BOUNDARY, PAGED_ROLL_ORDER, SELECT_PAGED_ROLL
 from rabiang.classes.roster import (
     ROLL_ORDER,
     SELECT_MEMBER_IDS,
@@ -96,13 +97,15 @@ SELECT_VERSIONS = (
 
 @cache
 def build_tracking_pages(tracking_filter: TrackingFilter, has_cursor: bool) -> PagedStatement:
-    """The whole roll is sorted, so `SUBMISSION_COLUMNS` are read only after the page is cut."""
-    roll = SELECT_ROLL
+    """`SUBMISSION_COLUMNS` are read only after the page is cut."""
+    roll = SELECT_PAGED_ROLL
     if tracking_filter is not TrackingFilter.ALL:
-        roll = join_submissions(roll, User.id).where(CONDITIONS[tracking_filter])
-    roll_pages = PagedStatement(roll, ROLL_ORDER)
+        roll = join_submissions(roll, roll.selected_columns.person_id).where(
+            CONDITIONS[tracking_filter]
+        )
+    roll_pages = PagedStatement(roll, PAGED_ROLL_ORDER)
     page = roll_pages.get_statement(has_cursor).subquery()
-    students = select(*(page.c[column.name] for column in SELECT_ROLL.selected_columns))
+    students = select(*(page.c[column.name] for column in SELECT_PAGED_ROLL.selected_columns))
     return PagedStatement(
         join_submissions(students.select_from(page), page.c.person_id).add_columns(
             *SUBMISSION_COLUMNS
@@ -144,7 +147,9 @@ async def list_tracked_submissions(
     access.require_teacher()
     parameters = get_work_parameters(uow, access.school_class, assignment_id)
     pages = build_tracking_pages(query.filter, bool(query.cursor))
-    rows, next_cursor = await pages.fetch_page(uow.session, query, **parameters)
+    rows, next_cursor = await pages.fetch_page(
+        uow.session, query, **parameters, **FIRST_ROLL_BOUNDARY
+    )
     items = [
         TrackedSubmission(**row._asdict(), student=build_class_student(caller, row)) for row in rows
     ]

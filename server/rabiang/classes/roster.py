@@ -15,18 +15,15 @@ from sqlalchemy import (
 from sqlalchemy.dialects.postgresql import insert
 
 from rabiang.accounts.models import User
-from rabiang.classes.access import get_class_access, get_editable_class, lock_class
-from rabiang.classes.attendance import PeriodCounts, count_attended_periods
+from rabiang.classes.access import get_editable_class, lock_class
 from rabiang.classes.errors import ClassErrorCode
 from rabiang.classes.models import ClassMember, ClassMemberRemoval, ClassRole, SchoolClass
 from rabiang.classes.parameters import CLASS_ID, ORG_ID, STUDENT_ID, TERM_ID, get_class_parameters
 from rabiang.classes.schemas import (
-    ClassRoster,
-    ClassRosterStudent,
     ClassStudent,
 )
 from rabiang.core.errors import ConflictError, NotFoundError
-from rabiang.core.pagination import AnySelect, PagedStatement, PageQuery
+from rabiang.core.pagination import AnySelect
 from rabiang.core.unit_of_work import UnitOfWork
 from rabiang.organisations.caller import Caller
 from rabiang.organisations.members import emit_membership_change
@@ -36,12 +33,9 @@ from rabiang.schools.models import Enrolment, Homeroom, Term
 
 UNNUMBERED = 1_000_000
 # The sort key of `select_students`. Students without a homeroom or a roll number come last.
-ROLL_ORDER = (
-    func.coalesce(Homeroom.room_number, UNNUMBERED),
-    func.coalesce(Enrolment.roll_number, UNNUMBERED),
-    User.sort_name,
-    User.id,
-)
+ROOM_ORDER = func.coalesce(Homeroom.room_number, UNNUMBERED)
+NUMBER_ORDER = func.coalesce(Enrolment.roll_number, UNNUMBERED)
+ROLL_ORDER = (ROOM_ORDER, NUMBER_ORDER, User.sort_name, User.id)
 
 
 def select_member_ids(
@@ -62,25 +56,36 @@ def select_member_ids(
     )
 
 
+def join_enrolments(
+    students: AnySelect,
+    student_id: SQLColumnExpression[UUID],
+    org_id: UUID | SQLColumnExpression[UUID],
+    term_id: UUID | SQLColumnExpression[UUID],
+) -> AnySelect:
+    """Outer-join each student's `Enrolment` and `Homeroom` in the school year of `term_id`."""
+    academic_year = select(Term.academic_year).where(Term.id == term_id)
+    is_enrolled_that_year = and_(
+        Enrolment.org_id == org_id,
+        Enrolment.student_id == student_id,
+        Enrolment.academic_year == academic_year.scalar_subquery(),
+    )
+    return students.outerjoin(Enrolment, is_enrolled_that_year).outerjoin(
+        Homeroom, Homeroom.id == Enrolment.homeroom_id
+    )
+
+
 def select_roll(
     org_id: UUID | SQLColumnExpression[UUID],
     class_id: UUID | SQLColumnExpression[UUID],
     term_id: UUID | SQLColumnExpression[UUID],
 ) -> AnySelect:
     """`PERSON_COLUMNS` and `roll_number` of the class's students, in no order."""
-    academic_year = select(Term.academic_year).where(Term.id == term_id)
-    is_enrolled_that_year = and_(
-        Enrolment.org_id == org_id,
-        Enrolment.student_id == User.id,
-        Enrolment.academic_year == academic_year.scalar_subquery(),
-    )
-    return (
+    students = (
         select(*PERSON_COLUMNS, Enrolment.roll_number)
         .select_from(User)
-        .outerjoin(Enrolment, is_enrolled_that_year)
-        .outerjoin(Homeroom, Homeroom.id == Enrolment.homeroom_id)
         .where(User.id.in_(select_member_ids(org_id, class_id, ClassRole.STUDENT)))
     )
+    return join_enrolments(students, User.id, org_id, term_id)
 
 
 def select_students(school_class: SchoolClass) -> AnySelect:
@@ -98,7 +103,6 @@ SELECT_TEACHERS = (
     .where(User.id.in_(SELECT_MEMBER_IDS[ClassRole.TEACHER]))
     .order_by(User.sort_name)
 )
-ROLL_PAGES = PagedStatement(SELECT_ROLL, ROLL_ORDER)
 
 
 def build_class_student(caller: Caller, row: Any) -> ClassStudent:
@@ -119,28 +123,6 @@ async def require_class_student(
     parameters = {**get_class_parameters(school_class), "student_id": student_id}
     if await uow.session.scalar(SELECT_STUDENT_ID, parameters) is None:
         raise NotFoundError(f"student_id={student_id} is not in class_id={school_class.id}")
-
-
-async def get_roster(
-    uow: UnitOfWork, caller: Caller, class_id: UUID, query: PageQuery
-) -> ClassRoster:
-    access = await get_class_access(uow, caller, class_id)
-    parameters = get_class_parameters(access.school_class)
-    teacher_rows = await uow.session.execute(SELECT_TEACHERS, parameters)
-    rows, next_cursor = await ROLL_PAGES.fetch_page(uow.session, query, **parameters)
-    shown_ids = [row.person_id for row in rows] if access.is_teacher else [caller.user_id]
-    period_counts = await count_attended_periods(uow, [class_id], shown_ids)
-    attendance = {key: period_counts.get((class_id, key), PeriodCounts()) for key in shown_ids}
-    return ClassRoster(
-        teachers=[build_person(caller, row) for row in teacher_rows],
-        items=[
-            ClassRosterStudent(
-                **vars(build_class_student(caller, row)), attendance=attendance.get(row.person_id)
-            )
-            for row in rows
-        ],
-        next_cursor=next_cursor,
-    )
 
 
 async def add_members(

@@ -5,7 +5,15 @@ from uuid import UUID
 
 from fastapi import APIRouter, Path, Query
 
-from rabiang.classes import announcements, comments, resources, roll_calls, roster, service
+from rabiang.classes import (
+    announcements,
+    comments,
+    resources,
+    roll_calls,
+    roll_pages,
+    roster,
+    service,
+)
 from rabiang.classes.access import ClassId
 from rabiang.classes.models import ClassRole
 from rabiang.classes.schemas import (
@@ -56,7 +64,7 @@ async def get_class_roster(
     class_id: ClassId,
     query: Annotated[PageQuery, Query()],
 ) -> ClassRoster:
-    return await roster.get_roster(uow, caller, class_id, query)
+    return await roll_pages.get_roster(uow, caller, class_id, query)
 
 
 @router.post("/classes/{classId}/students", status_code=204)
