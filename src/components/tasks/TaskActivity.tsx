@@ -93,7 +93,9 @@ const EventRow = ({ taskId, event }: { taskId: string; event: TaskEventDetail })
 export const TaskActivity = ({ task }: { task: TaskDetail }) => {
   const { t } = useTranslation('tasks');
   const [text, setText] = useState('');
-  const { applyAction, isPending } = useTaskAction(task.id, () => setText(''));
+  const { applyAction, isPending } = useTaskAction(task.id, sent =>
+    setText(current => (current === sent.text ? '' : current))
+  );
   useDiscardGuard(text.trim() !== '');
 
   return (

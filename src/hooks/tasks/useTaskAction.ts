@@ -12,7 +12,7 @@ import type { TaskActionRequest } from '@/services/api/generated/types.gen';
 import { playLightHaptic } from '@/utils/haptics';
 
 /** Starts, submits, decides or comments. A repeat of an unconfirmed request keeps its event id. */
-export const useTaskAction = (taskId: string, onSuccess?: () => void) => {
+export const useTaskAction = (taskId: string, onSuccess?: (sent: TaskActionRequest) => void) => {
   const queryClient = useQueryClient();
   const path = { orgId: useMembership().orgId, taskId };
   const { queryKey } = getTaskOptions({ path });
@@ -20,11 +20,11 @@ export const useTaskAction = (taskId: string, onSuccess?: () => void) => {
 
   const mutation = useApiMutation({
     ...applyTaskActionMutation(),
-    onSuccess: task => {
+    onSuccess: (task, { body }) => {
       playLightHaptic();
       unconfirmedEventIds.current.clear();
       queryClient.setQueryData(queryKey, task);
-      onSuccess?.();
+      onSuccess?.(body);
     },
     // Someone else may have moved the task on.
     onError: () => void queryClient.invalidateQueries({ queryKey }),

@@ -206,3 +206,22 @@ test('a different comment after a lost response gets a new id', async () => {
 
   await waitFor(() => expect(new Set(calls.flatMap(call => call.body?.id ?? [])).size).toBe(2));
 });
+
+test('text typed while a comment is being sent is kept', async () => {
+  let confirmSend;
+  const response = new Promise(resolve => (confirmSend = () => resolve(task)));
+  await renderScreen(TaskScreen, {
+    params: { taskId: task.id },
+    routes: { 'GET /tasks/:taskId': task, 'POST /tasks/:taskId/actions': () => response },
+  });
+  const sendButton = await screen.findByRole('button', { name: 'Send comment' });
+  fireEvent.changeText(screen.getByLabelText('Add a comment'), 'First');
+  fireEvent.press(sendButton);
+  fireEvent.changeText(screen.getByLabelText('Add a comment'), 'Second');
+  await waitFor(() => expect(sendButton).toBeDisabled());
+
+  confirmSend();
+
+  await waitFor(() => expect(sendButton).toBeEnabled());
+  expect(screen.getByLabelText('Add a comment')).toHaveDisplayValue('Second');
+});
