@@ -159,3 +159,35 @@ test('archived while typing', async ({ api, openApp, capture, text: { assignment
   await page.getByText(classes.archive.banner).waitFor();
   await capture(page, 'class-archived');
 });
+
+test('a next page fails', async ({ api, openApp, capture, text: { common } }) => {
+  const { teacher, anan, classId } = await createSchoolWithClass(api);
+  for (let number = 1; number <= 21; number++) {
+    await createAssignment(teacher, classId, { title: `แบบฝึกหัด ${number}` });
+  }
+  const page = await openApp(anan);
+  await page.route(/\/to-do\?.*cursor=/, route => route.abort());
+  await openLink(page, 'to-do');
+  await page
+    .getByRole('button', { name: /^แบบฝึกหัด/ })
+    .first()
+    .hover();
+  await page.mouse.wheel(0, 10_000);
+  await page.getByText(common.loadMoreFailed).scrollIntoViewIfNeeded();
+  await capture(page, 'to-do-next-page-failed');
+});
+
+test('an unchecked copy', async ({ api, openApp, capture, text }) => {
+  const { teacher, classId } = await createSchoolWithClass(api);
+  const otherClassIds = [await createClass(teacher, [], 'คณิตศาสตร์เพิ่มเติม 4')];
+  const fields = { title: 'แบบฝึกหัด 3.2', otherClassIds, isDraft: true };
+  const assignmentId = await createAssignment(teacher, classId, fields);
+  const page = await openApp(teacher);
+  await openLink(page, `assignments/${assignmentId}`);
+  await pressButton(page, text.common.more);
+  await pressButton(page, text.common.edit);
+  await pressButton(page, new RegExp(`^${text.classes.otherClasses}:`));
+  await page.getByRole('checkbox', { checked: true }).click();
+  await pressButton(page, text.common.done);
+  await capture(page, 'form-unchecked-copy');
+});
