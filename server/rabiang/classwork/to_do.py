@@ -39,6 +39,7 @@ from rabiang.organisations.bound_caller import BoundCaller, get_caller_parameter
 from rabiang.organisations.models import OrganisationType, Role
 from rabiang.organisations.reader import Reader
 
+# The `copy_submission_to_entry` trigger sets `ToDoEntry.is_done` for the same statuses.
 DONE_STATUSES = [WorkStatus.SUBMITTED.value, WorkStatus.GRADED.value, WorkStatus.EXCUSED.value]
 
 STUDENT = BoundCaller(Role.STUDENT, OrganisationType.SCHOOL)
