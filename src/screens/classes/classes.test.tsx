@@ -8,6 +8,7 @@ import {
 } from '@test/fixtures/classes';
 import { buildId, buildPage, currentPerson } from '@test/fixtures/organisations';
 import { adminMembership } from '@test/fixtures/schools';
+import { renderClassScreen } from '@test/renderClassScreen';
 import { renderScreen } from '@test/renderScreen';
 import { withPreviousScreen } from '@test/withPreviousScreen';
 import { act, fireEvent, screen } from '@testing-library/react-native';
@@ -36,16 +37,11 @@ const announcement = {
 };
 
 const renderAsTeacher = (Screen, routes = {}, params = {}) =>
-  renderScreen(Screen, {
-    organisation: TEACHER_ROLE,
-    params: { classId: mathsClass.id, ...params },
-    routes: {
-      'GET /classes/:classId': mathsClass,
-      'GET /classes/:classId/members': classRoster,
-      'GET /announcements/:announcementId': announcement,
-      ...routes,
-    },
-  });
+  renderClassScreen(
+    Screen,
+    { 'GET /announcements/:announcementId': announcement, ...routes },
+    params
+  );
 
 test('a teacher without classes is offered to create one', async () => {
   await renderAsTeacher(ClassListScreen, { 'GET /classes': buildPage([]) });
